@@ -1,0 +1,104 @@
+// Rebuilds assets/fonts. Usage: npm run fonts -- <path to LXGWWenKai-Bold.ttf>
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { createFont } from 'fonteditor-core';
+import subsetFont from 'subset-font';
+
+const GOOGLE_FONTS = 'node_modules/@expo-google-fonts';
+const LATIN_SYMBOLS = '–—‘’“”…−≠≤≥≈π′″';
+const CHINESE_SYMBOLS =
+  '，。、；：？！（）《》【】“”‘’…—～·∠△⊥∥⊙□○≌≅∽∴∵√Δ①②③④⑤⑥→←↑↓′″';
+
+function getCharacterRange(first, last) {
+  const codePoints = Array.from(
+    { length: last - first + 1 },
+    (_, offset) => first + offset,
+  );
+  return String.fromCodePoint(...codePoints);
+}
+
+/** GB 2312 level 1, so that most learner names render in the chalk font. */
+function getCommonChineseCharacters() {
+  const bytes = [];
+  for (let row = 0xb0; row <= 0xd7; row++) {
+    for (let cell = 0xa1; cell <= 0xfe; cell++) {
+      bytes.push(row, cell);
+    }
+  }
+  return new TextDecoder('gbk').decode(Uint8Array.from(bytes));
+}
+
+function readSourceText() {
+  return readdirSync('src', { recursive: true })
+    .filter(path => /\.(tsx?|json)$/.test(path))
+    .map(path => readFileSync(`src/${path}`, 'utf8'))
+    .join('');
+}
+
+/** Skipping layout closure drops contextual alternates, so a digit has one shape. */
+function createSubset(sourcePath, characters) {
+  return subsetFont(
+    readFileSync(sourcePath),
+    [...new Set(characters)].join(''),
+    {
+      targetFormat: 'truetype',
+      noLayoutClosure: true,
+    },
+  );
+}
+
+/** The OFL forbids a modified font from using its reserved names. */
+function renameFont(buffer, postScriptName) {
+  const font = createFont(buffer, { type: 'ttf', hinting: false });
+  const { name } = font.get();
+  font.get().name = {
+    copyright: name.copyright,
+    version: name.version,
+    fontFamily: postScriptName,
+    fontSubFamily: 'Regular',
+    uniqueSubFamily: postScriptName,
+    fullName: postScriptName,
+    postScriptName,
+  };
+  return font.write({ type: 'ttf', toBuffer: true });
+}
+
+const [chineseFontPath] = process.argv.slice(2);
+if (!chineseFontPath) {
+  throw new Error('Missing argument: path to LXGWWenKai-Bold.ttf');
+}
+
+const latinCharacters =
+  getCharacterRange(0x20, 0x17f) +
+  getCharacterRange(0x1cd, 0x1dc) +
+  LATIN_SYMBOLS;
+const chineseCharacters =
+  getCommonChineseCharacters() +
+  CHINESE_SYMBOLS +
+  readSourceText().replace(/[ -~]/g, '');
+
+const fonts = {
+  'PlaypenSans-Regular': await createSubset(
+    `${GOOGLE_FONTS}/playpen-sans/400Regular/PlaypenSans_400Regular.ttf`,
+    latinCharacters,
+  ),
+  'PlaypenSans-SemiBold': await createSubset(
+    `${GOOGLE_FONTS}/playpen-sans/600SemiBold/PlaypenSans_600SemiBold.ttf`,
+    latinCharacters,
+  ),
+  'ChalktrailMath-Italic': renameFont(
+    await createSubset(
+      `${GOOGLE_FONTS}/stix-two-text/500Medium_Italic/STIXTwoText_500Medium_Italic.ttf`,
+      getCharacterRange(0x61, 0x7a) + 'αβθ',
+    ),
+    'ChalktrailMath-Italic',
+  ),
+  'ChalktrailKai-Bold': renameFont(
+    await createSubset(chineseFontPath, chineseCharacters),
+    'ChalktrailKai-Bold',
+  ),
+};
+
+for (const [postScriptName, buffer] of Object.entries(fonts)) {
+  writeFileSync(`assets/fonts/${postScriptName}.ttf`, buffer);
+  console.log(`${postScriptName}.ttf: ${Math.round(buffer.length / 1024)} KB`);
+}
