@@ -1,0 +1,119 @@
+import { createRange } from '../../../math/integers';
+import type { ChalkColor } from '../../../types/chalk';
+import { text, type Sentence } from '../../../wording/text';
+import { drawCircle, drawDot, drawLabel, drawLine } from '../../draw';
+import { createScene, type Scene, type SceneElement } from '../../scene';
+import { movePoint, type Point } from '../../vectors';
+
+export interface ClockTime {
+  hour: number;
+  minute: number;
+}
+
+export interface ClockDiagram extends ClockTime {
+  type: 'clock';
+  /** Larger numerals and no minute ticks, for answer options. */
+  isSmall?: boolean;
+}
+
+export type ClockHand = 'hour' | 'minute';
+
+export const HAND_COLORS: Record<ClockHand, ChalkColor> = {
+  hour: 'coral',
+  minute: 'sky',
+};
+
+const CENTER: Point = [0, 0];
+const RADIUS = 96;
+const HAND_LENGTHS: Record<ClockHand, number> = { hour: 37, minute: 59 };
+
+/** `turn` is the fraction of a full turn clockwise from 12. */
+function locateOnDial(turn: number, distance: number): Point {
+  return movePoint(CENTER, turn * 360 - 90, distance);
+}
+
+export function locateHandTip(
+  { hour, minute }: ClockTime,
+  hand: ClockHand,
+): Point {
+  return locateOnDial(
+    hand === 'hour' ? (hour + minute / 60) / 12 : minute / 60,
+    HAND_LENGTHS[hand],
+  );
+}
+
+export function drawClockFace(isSmall = false): SceneElement[] {
+  const ticks = createRange(0, 59, isSmall ? 5 : 1).map(minute => {
+    const isHourTick = minute % 5 === 0;
+    const length = isHourTick && !isSmall ? 9 : 5;
+    return drawLine(
+      [
+        locateOnDial(minute / 60, RADIUS - length),
+        locateOnDial(minute / 60, RADIUS),
+      ],
+      {
+        color: isHourTick ? 'chalk' : 'dim',
+        weight: isHourTick ? 'normal' : 'thin',
+      },
+    );
+  });
+  const numerals = createRange(1, 12).map(hour =>
+    drawLabel(hour, locateOnDial(hour / 12, isSmall ? 74 : 75), 'en', {
+      fontSize: isSmall ? 22 : 16,
+    }),
+  );
+  return [
+    drawCircle(CENTER, RADIUS, { weight: 'bold' }),
+    ...ticks,
+    ...numerals,
+  ];
+}
+
+export function drawClockHands(time: ClockTime): SceneElement[] {
+  return [
+    drawLine([CENTER, locateHandTip(time, 'minute')], {
+      color: HAND_COLORS.minute,
+      weight: 'bold',
+    }),
+    drawLine([CENTER, locateHandTip(time, 'hour')], {
+      color: HAND_COLORS.hour,
+      weight: 'bold',
+    }),
+    drawDot(CENTER, 'chalk', 4.5),
+  ];
+}
+
+export function drawClock(diagram: ClockDiagram): Scene {
+  return createScene([
+    ...drawClockFace(diagram.isSmall),
+    ...drawClockHands(diagram),
+  ]);
+}
+
+function toDialNumeral(hour: number): number {
+  return hour % 12 || 12;
+}
+
+export function describeClock({ hour, minute }: ClockTime): Sentence {
+  const [numeral, nextNumeral] = [toDialNumeral(hour), toDialNumeral(hour + 1)];
+  const minuteNumeral = toDialNumeral(Math.floor(minute / 5));
+  const extraTicks = minute % 5;
+  const hourHand =
+    minute === 0
+      ? { en: text`points to ${numeral}`, zh: text`指向${numeral}` }
+      : {
+          en: text`is between ${numeral} and ${nextNumeral}`,
+          zh: text`在${numeral}和${nextNumeral}之间`,
+        };
+  const minuteHand =
+    extraTicks === 0
+      ? { en: text`points to ${minuteNumeral}`, zh: text`指向${minuteNumeral}` }
+      : {
+          en: text`is ${extraTicks} small ${extraTicks === 1 ? 'mark' : 'marks'} past ${minuteNumeral}`,
+          zh: text`走过${minuteNumeral}又${extraTicks}小格`,
+        };
+  return {
+    en: text`The short hand ${hourHand.en} and the long hand ${minuteHand.en}.`,
+    zh: text`时针${hourHand.zh}，分针${minuteHand.zh}。`,
+  };
+}
