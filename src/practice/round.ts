@@ -1,0 +1,65 @@
+import type { Question } from '../questions/question';
+import type { SlipId } from '../questions/slips';
+import { gradeResponse, type Verdict } from './grading';
+import type { Response } from './response';
+
+export interface Try {
+  response: Response;
+  slipId?: SlipId;
+}
+
+/** One question being answered. */
+export interface Round {
+  question: Question;
+  status: 'answering' | 'correct' | 'revealed';
+  tries: readonly Try[];
+  lastCheck?: { verdict: Verdict; response: Response; timestamp: number };
+}
+
+const MAX_TRIES = 2;
+const DOUBLE_TAP_MS = 700;
+
+export function startRound(question: Question): Round {
+  return { question, status: 'answering', tries: [] };
+}
+
+function isDoubleTap(
+  { lastCheck }: Round,
+  response: Response,
+  timestamp: number,
+): boolean {
+  return (
+    lastCheck !== undefined &&
+    Math.abs(timestamp - lastCheck.timestamp) < DOUBLE_TAP_MS &&
+    JSON.stringify(lastCheck.response) === JSON.stringify(response)
+  );
+}
+
+/** Returns the same `round` when the check is ignored. */
+export function submitResponse(
+  round: Round,
+  response: Response,
+  timestamp: number,
+): Round {
+  if (round.status !== 'answering' || isDoubleTap(round, response, timestamp)) {
+    return round;
+  }
+  const verdict = gradeResponse(round.question, response);
+  const checked = { ...round, lastCheck: { verdict, response, timestamp } };
+  if (verdict.kind === 'nudge') {
+    return checked;
+  }
+  if (verdict.kind === 'correct') {
+    return {
+      ...checked,
+      status: 'correct',
+      tries: [...round.tries, { response }],
+    };
+  }
+  const tries = [...round.tries, { response, slipId: verdict.slipId }];
+  return {
+    ...checked,
+    tries,
+    status: tries.length < MAX_TRIES ? 'answering' : 'revealed',
+  };
+}
