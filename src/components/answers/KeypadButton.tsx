@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII } from '../../config/theme';
+import { useDisplay } from '../../hooks/useDisplay';
+import type { MessageKey } from '../../i18n/translate';
+import type { KeypadKey } from '../../practice/keypadEntry';
+import { ChalkText } from '../common/ChalkText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface KeypadButtonProps {
+  keypadKey: KeypadKey;
+  onPress: (key: KeypadKey) => void;
+  isDisabled?: boolean;
+}
+
+const KEY_NAMES: Partial<Record<KeypadKey, MessageKey>> = {
+  backspace: 'keypad.backspace',
+  '.': 'keypad.point',
+  '-': 'keypad.minus',
+  '/': 'keypad.fractionBar',
+};
+
+export function KeypadButton({
+  keypadKey,
+  onPress,
+  isDisabled,
+}: KeypadButtonProps) {
+  const { translate, typeScale } = useDisplay();
+  const nameKey = KEY_NAMES[keypadKey];
+
+  function renderFace() {
+    if (keypadKey === 'backspace') {
+      return <Icon name="backspace-outline" size={22 * typeScale} />;
+    }
+    if (keypadKey === '/') {
+      return (
+        <View style={[styles.fraction, { transform: [{ scale: typeScale }] }]}>
+          <View style={styles.fractionPart} />
+          <View style={styles.fractionBar} />
+          <View style={styles.fractionPart} />
+        </View>
+      );
+    }
+    return (
+      <ChalkText size={23} maxFontSizeMultiplier={1.4}>
+        {keypadKey.replace('-', '−')}
+      </ChalkText>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={nameKey ? translate(nameKey) : keypadKey}
+      disabled={isDisabled}
+      onPress={() => onPress(keypadKey)}
+      style={styles.key}
+    >
+      {renderFace()}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.key,
+    backgroundColor: COLORS.raised,
+  },
+  fraction: { alignItems: 'center', gap: 3 },
+  fractionPart: {
+    width: 9,
+    height: 9,
+    borderWidth: 1.3,
+    borderColor: COLORS.chalk,
+    borderRadius: 2,
+  },
+  fractionBar: {
+    width: 20,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: COLORS.chalk,
+  },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { COLORS, FONTS, type ColorName } from '../../config/theme';
+import { useQuestionEvents } from '../../hooks/useQuestionEvents';
+import { MATH_METRICS } from '../../wording/measureRuns';
+import type { RunOf } from '../../wording/typeset';
+import { FontRuns } from '../common/FontRuns';
+
+export interface MathFont {
+  /** In points, already scaled. */
+  size: number;
+  color: ColorName;
+  /** Ignores the system's text size, for text that must fit a drawing. */
+  isFixedSize?: boolean;
+}
+
+interface TextRunsProps {
+  runs: readonly RunOf<'text'>[];
+  font: MathFont;
+  style?: StyleProp<TextStyle>;
+}
+
+/** The italic font has a smaller x-height than the chalk font. */
+const VARIABLE_SCALE = 1.2;
+
+export function TextRuns({
+  runs,
+  font: { size, color, isFixedSize },
+  style,
+}: TextRunsProps) {
+  const { onTermPress } = useQuestionEvents();
+  return (
+    <Text
+      allowFontScaling={!isFixedSize}
+      style={[
+        styles.text,
+        {
+          fontSize: size,
+          lineHeight: size * MATH_METRICS.lineHeight,
+          color: COLORS[color],
+        },
+        style,
+      ]}
+    >
+      {runs.map(({ text, color: runColor, isVariable, termId }, index) =>
+        runColor || isVariable || termId ? (
+          <Text
+            key={index}
+            onPress={termId ? () => onTermPress?.(termId) : undefined}
+            style={[
+              isVariable && [
+                styles.variable,
+                { fontSize: size * VARIABLE_SCALE },
+              ],
+              runColor && { color: COLORS[runColor] },
+              termId !== undefined && styles.term,
+            ]}
+          >
+            <FontRuns text={text} />
+          </Text>
+        ) : (
+          <FontRuns key={index} text={text} />
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONTS.regular },
+  variable: { fontFamily: FONTS.variable },
+  term: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: COLORS.dim,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII } from '../../config/theme';
+import type { ChalkColor } from '../../types/chalk';
+
+interface FeedbackNoteProps {
+  children: ReactNode;
+  color: ChalkColor;
+}
+
+export function FeedbackNote({ children, color }: FeedbackNoteProps) {
+  return (
+    <View
+      testID="feedback"
+      style={[styles.note, { borderColor: COLORS[color] }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    alignSelf: 'stretch',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: RADII.key,
+  },
+});

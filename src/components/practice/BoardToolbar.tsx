@@ -1,0 +1,100 @@
+import { StyleSheet, View } from 'react-native';
+import { useDisplay } from '../../hooks/useDisplay';
+import type { ScratchpadStore } from '../../stores/scratchpadStore';
+import { ChalkText } from '../common/ChalkText';
+import { RoundButton } from '../common/RoundButton';
+
+interface BoardToolbarProps {
+  /** Replaces the tools once the question is answered correctly. */
+  praise?: string;
+  scratchpad: ScratchpadStore;
+  isScratchpadOpen: boolean;
+  onToggleScratchpad: () => void;
+  onShowExample?: () => void;
+  onReplay: () => void;
+}
+
+export function BoardToolbar({
+  praise,
+  scratchpad,
+  isScratchpadOpen,
+  onToggleScratchpad,
+  onShowExample,
+  onReplay,
+}: BoardToolbarProps) {
+  const { translate } = useDisplay();
+  const { undoStroke, wipeStrokes } = scratchpad.getState();
+  return (
+    <View style={styles.toolbar}>
+      {praise === undefined ? (
+        <View style={styles.tools}>
+          {onShowExample && (
+            <RoundButton
+              isBare
+              icon="lightbulb-on-outline"
+              color="dim"
+              label={translate('practice.example')}
+              onPress={onShowExample}
+            />
+          )}
+          <RoundButton
+            isBare={!isScratchpadOpen}
+            icon="draw"
+            color={isScratchpadOpen ? 'lilac' : 'dim'}
+            label={translate(
+              isScratchpadOpen ? 'scratchpad.close' : 'scratchpad.open',
+            )}
+            onPress={onToggleScratchpad}
+          />
+          {isScratchpadOpen && (
+            <>
+              <RoundButton
+                isBare
+                icon="undo"
+                color="lilac"
+                label={translate('scratchpad.undo')}
+                onPress={undoStroke}
+              />
+              <RoundButton
+                isBare
+                icon="eraser"
+                color="lilac"
+                label={translate('scratchpad.wipe')}
+                onPress={wipeStrokes}
+              />
+            </>
+          )}
+        </View>
+      ) : (
+        <ChalkText
+          testID="praise"
+          size={16}
+          color="mint"
+          isBold
+          isCentered
+          style={styles.praise}
+        >
+          {praise}
+        </ChalkText>
+      )}
+      <RoundButton
+        isBare
+        icon="volume-high"
+        color="yellow"
+        label={translate('practice.replay')}
+        onPress={onReplay}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -6,
+    zIndex: 1,
+  },
+  tools: { flex: 1, flexDirection: 'row' },
+  praise: { flex: 1, paddingLeft: 24 },
+});

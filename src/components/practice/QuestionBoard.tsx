@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useResponse } from '../../hooks/useResponse';
+import { getRetryFeedback } from '../../practice/feedback';
+import { isEntryFull, MAX_ENTRY_LENGTH } from '../../practice/keypadEntry';
+import type { Round } from '../../practice/round';
+import { createScratchpadStore } from '../../stores/scratchpadStore';
+import { BoardScroll } from '../board/BoardScroll';
+import { MathText } from '../board/MathText';
+import { ChalkTick } from '../feedback/ChalkTick';
+import { FeedbackNote } from '../feedback/FeedbackNote';
+import { PopIn } from '../feedback/PopIn';
+import { Wobble } from '../feedback/Wobble';
+import { BoardToolbar } from './BoardToolbar';
+import { QuestionBody } from './QuestionBody';
+import { Scratchpad } from './Scratchpad';
+
+export interface QuestionBoardProps {
+  round: Round;
+  /** Shown once the round is answered correctly. */
+  praise: string;
+  showsNumberWords: boolean;
+  showsBothLanguages: boolean;
+  onReplay: () => void;
+  onShowExample?: () => void;
+}
+
+export function QuestionBoard({
+  round,
+  praise,
+  showsNumberWords,
+  showsBothLanguages,
+  onReplay,
+  onShowExample,
+}: QuestionBoardProps) {
+  const { language, translate } = useDisplay();
+  const [scratchpad] = useState(createScratchpadStore);
+  const [isScratchpadOpen, setScratchpadOpen] = useState(false);
+  const isBoxFull = useResponse(({ response, activeBoxIndex }) =>
+    isEntryFull(response.entries?.[activeBoxIndex] ?? ''),
+  );
+  const isCorrect = round.status === 'correct';
+  const feedback =
+    getRetryFeedback(round)?.[language] ??
+    (isBoxFull && !isCorrect
+      ? translate('keypad.full', { count: MAX_ENTRY_LENGTH })
+      : undefined);
+  const feedbackColor =
+    round.lastCheck?.verdict.kind === 'wrong' ? 'coral' : 'sky';
+  return (
+    <>
+      <BoardToolbar
+        praise={isCorrect ? praise : undefined}
+        scratchpad={scratchpad}
+        isScratchpadOpen={isScratchpadOpen}
+        onToggleScratchpad={() => setScratchpadOpen(!isScratchpadOpen)}
+        onShowExample={onShowExample}
+        onReplay={onReplay}
+      />
+      <Wobble
+        playCount={round.tries.length - (isCorrect ? 1 : 0)}
+        style={styles.content}
+      >
+        <BoardScroll isCompact followsEnd={feedback !== undefined}>
+          <QuestionBody
+            question={round.question}
+            isCorrect={isCorrect}
+            showsNumberWords={showsNumberWords}
+            showsBothLanguages={showsBothLanguages}
+          />
+        </BoardScroll>
+        <Scratchpad
+          store={scratchpad}
+          isOpen={isScratchpadOpen && !isCorrect}
+        />
+      </Wobble>
+      {feedback !== undefined && (
+        <View style={styles.feedback}>
+          <FeedbackNote color={feedbackColor}>
+            <MathText
+              line={feedback}
+              size={14}
+              color={feedbackColor}
+              isCentered
+            />
+          </FeedbackNote>
+        </View>
+      )}
+      {isCorrect && (
+        <View testID="tick" style={styles.tick}>
+          <PopIn>
+            <ChalkTick />
+          </PopIn>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  feedback: { paddingHorizontal: 6, paddingBottom: 6 },
+  tick: { position: 'absolute', right: 8, bottom: 8, pointerEvents: 'none' },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDisplay } from '../../hooks/useDisplay';
+import { getOtherLanguage } from '../../i18n/translate';
+import type { Question } from '../../questions/question';
+import { measureRuns } from '../../wording/measureRuns';
+import { typesetLine } from '../../wording/typeset';
+import { MathText } from '../board/MathText';
+
+interface QuestionPromptProps {
+  question: Question;
+  showsBothLanguages?: boolean;
+}
+
+/** Longer prompts get smaller type, so that a story leaves room for its picture. */
+function getPromptSize(widthInEms: number, isShortScreen: boolean): number {
+  if (widthInEms <= 26) {
+    return isShortScreen ? 19 : 21;
+  }
+  if (widthInEms <= 52) {
+    return isShortScreen ? 16 : 19;
+  }
+  return isShortScreen ? 15 : 17;
+}
+
+/** A width in ems that evens out the lines, so that no word or character is left alone on the last. */
+function balanceLineWidth(textWidth: number, availableWidth: number): number {
+  const slack = 3.5;
+  return textWidth / Math.ceil(textWidth / availableWidth) + slack;
+}
+
+export function QuestionPrompt({
+  question,
+  showsBothLanguages,
+}: QuestionPromptProps) {
+  const display = useDisplay();
+  const { language, isShort, isLandscape, isTablet, typeScale } = display;
+  const { fontScale } = useWindowDimensions();
+  const otherLanguage = getOtherLanguage(language);
+  const line = question.prompt[language];
+  const widthInEms = measureRuns(typesetLine(line, language), 1).width;
+  const size = getPromptSize(widthInEms, isShort || (isLandscape && !isTablet));
+  const fontSize = size * typeScale;
+  const maxWidth =
+    balanceLineWidth(widthInEms, getBoardContentWidth(display) / fontSize) *
+    fontSize *
+    fontScale;
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={[styles.prompt, { maxWidth }]}>
+          <MathText testID="prompt" line={line} size={size} isCentered />
+        </View>
+      </View>
+      {showsBothLanguages && (
+        <MathText
+          testID="other-prompt"
+          line={question.prompt[otherLanguage]}
+          language={otherLanguage}
+          size={12}
+          color="dim"
+          isCentered
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'center' },
+  prompt: { flexShrink: 1 },
+});
