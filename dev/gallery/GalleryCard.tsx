@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BoardScroll } from '../../src/components/board/BoardScroll';
+import { Chalkboard } from '../../src/components/board/Chalkboard';
+import { MathText } from '../../src/components/board/MathText';
+import { FeedbackNote } from '../../src/components/feedback/FeedbackNote';
+import { QuestionView } from '../../src/components/practice/QuestionView';
+import { WorkedSolution } from '../../src/components/practice/WorkedSolution';
+import { getTopic, isYoungGrade } from '../../src/curriculum/catalog';
+import { createDisplay, DisplayContext } from '../../src/hooks/useDisplay';
+import { startRound, submitResponse } from '../../src/practice/round';
+import type { Question } from '../../src/questions/question';
+import { createResponseStore } from '../../src/stores/responseStore';
+import type { Language } from '../../src/types/language';
+
+interface GalleryCardProps {
+  question: Question;
+  language: Language;
+  showsSolution: boolean;
+}
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+export function GalleryCard({
+  question,
+  language,
+  showsSolution,
+}: GalleryCardProps) {
+  const [display] = useState(() =>
+    createDisplay(
+      SMALL_PHONE,
+      language,
+      isYoungGrade(getTopic(question.topicId).gradeId),
+    ),
+  );
+  const [responseStore] = useState(() => createResponseStore(question.answer));
+  const [round, setRound] = useState(() => startRound(question));
+  const restartRound = () => setRound(startRound(question));
+  return (
+    <figure className="card">
+      <figcaption>{`${question.topicId} / ${question.form} / ${question.seed} / ${language}`}</figcaption>
+      <DisplayContext value={display}>
+        {showsSolution ? (
+          <Chalkboard>
+            <BoardScroll>
+              <WorkedSolution question={question} />
+              <FeedbackNote color="coral">
+                <MathText
+                  line={question.hint[language]}
+                  size={14}
+                  color="coral"
+                  isCentered
+                />
+              </FeedbackNote>
+            </BoardScroll>
+          </Chalkboard>
+        ) : (
+          <div className="question">
+            <GestureHandlerRootView style={styles.root}>
+              <QuestionView
+                round={round}
+                responseStore={responseStore}
+                praise=""
+                showsNumberWords={language === 'en'}
+                showsBothLanguages={false}
+                onCheck={() =>
+                  setRound(
+                    submitResponse(
+                      round,
+                      responseStore.getState().response,
+                      Date.now(),
+                    ),
+                  )
+                }
+                onNext={restartRound}
+                onReplay={restartRound}
+              />
+            </GestureHandlerRootView>
+          </div>
+        )}
+      </DisplayContext>
+    </figure>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export const REAL_NUMBERS_SOLVERS = {};

@@ -1,0 +1,1 @@
+export const WHOLE_NUMBERS_SOLVERS = {};

@@ -1,0 +1,1 @@
+export const WORD_PROBLEMS_SOLVERS = {};

@@ -1,0 +1,19 @@
+import { drawDiagram } from '../../../src/figures/diagrams';
+
+const sceneCaches = { en: new WeakMap(), zh: new WeakMap() };
+
+/** Several checks read the same scene, so each is drawn once. */
+export function getScene(diagram, language) {
+  const cache = sceneCaches[language];
+  if (!cache.has(diagram)) {
+    cache.set(diagram, drawDiagram(diagram, language));
+  }
+  return cache.get(diagram);
+}
+
+export function listDiagrams({ diagram, steps, answer }) {
+  return [
+    diagram,
+    ...[...steps, ...(answer.choices ?? [])].map(part => part.diagram),
+  ].filter(Boolean);
+}
