@@ -5,6 +5,7 @@ import type { Question } from '../../questions/question';
 import { measureRuns } from '../../wording/measureRuns';
 import { typesetLine } from '../../wording/typeset';
 import { MathText } from '../board/MathText';
+import { getBoardContentWidth } from '../layout/boardMetrics';
 
 interface QuestionPromptProps {
   question: Question;
