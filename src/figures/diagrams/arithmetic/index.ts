@@ -1,1 +1,5 @@
-export const ARITHMETIC_RENDERERS = {};
+import { describeArray, drawArray } from './array';
+
+export const ARITHMETIC_RENDERERS = {
+  array: { draw: drawArray, describe: describeArray },
+};
