@@ -33,7 +33,7 @@ function getLeadingNode(node: Expression): Expression {
   return node.kind === 'power' ? node.base : node;
 }
 
-function startsWithSign(node: Expression): boolean {
+export function startsWithSign(node: Expression): boolean {
   const leading = getLeadingNode(node);
   return leading.kind === 'suffix' || leading.kind === 'quantity'
     ? startsWithSign(leading.operand)
