@@ -39,6 +39,22 @@ function getColumnCount(
   return columnCount ?? Math.max(1, Math.min(count, groupCount === 1 ? 5 : 3));
 }
 
+export function drawCrossedOutCounter(
+  icon: IconName,
+  [x, y]: Point,
+  cellSize: number,
+): SceneElement[] {
+  const reach = cellSize * 0.38;
+  const slash: Point[] = [
+    [x - reach, y + reach],
+    [x + reach, y - reach],
+  ];
+  return [
+    drawGlyph(icon, [x, y], cellSize * 0.7, { color: 'dim' }),
+    drawLine(slash, { color: 'coral', weight: 'bold' }),
+  ];
+}
+
 function drawGroup(
   group: CounterGroup,
   left: number,
@@ -48,7 +64,6 @@ function drawGroup(
   const { noun, count, color, crossedOutCount = 0, hasFrame } = group;
   const rowCount = Math.max(1, Math.ceil(count / columnCount));
   const top = (-rowCount * cellSize) / 2;
-  const reach = cellSize * 0.38;
   const counters = createRange(0, count - 1).flatMap<SceneElement>(index => {
     const x = left + ((index % columnCount) + 0.5) * cellSize;
     const y = top + (Math.floor(index / columnCount) + 0.5) * cellSize;
@@ -57,14 +72,7 @@ function drawGroup(
         drawGlyph(noun.icon, [x, y], cellSize * 0.86, { color, countGroup: 0 }),
       ];
     }
-    const slash: Point[] = [
-      [x - reach, y + reach],
-      [x + reach, y - reach],
-    ];
-    return [
-      drawGlyph(noun.icon, [x, y], cellSize * 0.7, { color: 'dim' }),
-      drawLine(slash, { color: 'coral', weight: 'bold' }),
-    ];
+    return drawCrossedOutCounter(noun.icon, [x, y], cellSize);
   });
   const frame = listRectCorners(
     left - 2,
