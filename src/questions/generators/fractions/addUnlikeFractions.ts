@@ -5,76 +5,27 @@ import {
   exact,
   findLcm,
   math,
-  text,
-  toFloat,
   toFraction,
   type GeneratorContext,
   type Problem,
   type Random,
   type Rational,
-  type Step,
 } from '../../authoring';
-import { explainReducing, pickProperFraction } from './fractionSteps';
-
-interface Params {
-  denominators: number[];
-  maxCommonDenominator: number;
-}
-
-type Operator = '+' | '-';
+import { createFractionModel } from './fractionDiagrams';
+import { explainFractionSum, type SumOperator } from './fractionSteps';
+import {
+  pickUnlikeFractions,
+  type UnlikeFractionParams,
+} from './pickFractions';
 
 const HINT = {
   en: 'The parts are different sizes. Rename the fractions with a common denominator first.',
   zh: '分数单位不同，不能直接相加减，要先通分。',
 };
 
-/** The larger fraction comes first, so that a difference is positive. */
-function pickUnlikeFractions(
-  random: Random,
-  { denominators, maxCommonDenominator }: Params,
-): Rational[] {
-  return random
-    .pickWhere(
-      () => random.pickMany(denominators, 2),
-      ([first, second]) => findLcm(first, second) <= maxCommonDenominator,
-    )
-    .map(denominator => pickProperFraction(random, denominator))
-    .sort((left, right) => toFloat(right) - toFloat(left));
-}
-
-function explainCalculation(
-  left: Rational,
-  operator: Operator,
-  right: Rational,
-): Step[] {
-  const common = findLcm(left.denominator, right.denominator);
-  const leftCount = (left.numerator * common) / left.denominator;
-  const rightCount = (right.numerator * common) / right.denominator;
-  const resultCount =
-    operator === '+' ? leftCount + rightCount : leftCount - rightCount;
-  return [
-    {
-      en: text`The least common multiple of ${left.denominator} and ${right.denominator} is ${common}. Use it as the denominator.`,
-      zh: text`${left.denominator}和${right.denominator}的最小公倍数是${common}，用它作公分母通分。`,
-      equation: [left, right]
-        .filter(({ denominator }) => denominator !== common)
-        .map(
-          fraction =>
-            math`${fraction} = ${exact`${fraction} × ${common}`}/${common}`,
-        ),
-    },
-    {
-      en: `Keep the denominator and ${operator === '+' ? 'add' : 'subtract'} the numerators.`,
-      zh: `分母不变，分子相${operator === '+' ? '加' : '减'}。`,
-      equation: math`${leftCount}/${common} ${operator} ${rightCount}/${common} = ${resultCount}/${common}`,
-    },
-    ...explainReducing(resultCount, common),
-  ];
-}
-
 function askResult(
   left: Rational,
-  operator: Operator,
+  operator: SumOperator,
   right: Rational,
 ): Problem {
   const numeratorResult = exact`${left.numerator} ${operator} ${right.numerator}`;
@@ -85,25 +36,10 @@ function askResult(
       zh: '算一算。',
     },
     display: math`${applyColor(left, 'sky')} ${operator} ${applyColor(right, 'coral')} = □`,
-    diagram: {
-      type: 'fractionModel',
-      shape: 'bar',
-      wholes: [
-        {
-          partCount: left.denominator,
-          shadedCount: left.numerator,
-          color: 'sky',
-        },
-        {
-          partCount: right.denominator,
-          shadedCount: right.numerator,
-          color: 'coral',
-        },
-      ],
-    },
+    diagram: createFractionModel('bar', [left, right]),
     answer: createNumberAnswer(exact`${left} ${operator} ${right}`),
     hint: HINT,
-    steps: explainCalculation(left, operator, right),
+    steps: explainFractionSum(left, operator, right),
     slips: {
       combinedDenominators: exact`abs(${numeratorResult}/(${left.denominator} ${operator} ${right.denominator}))`,
       keptNumeratorsWhenRenaming: toFraction(
@@ -133,7 +69,7 @@ function askMissingAddend(sum: Rational, addend: Rational): Problem {
         zh: '一个加数等于和减另一个加数。',
         equation: math`${sum} - ${addend}`,
       },
-      ...explainCalculation(sum, '-', addend),
+      ...explainFractionSum(sum, '-', addend),
     ],
     slips: {
       combinedDenominators: createRational(
@@ -146,7 +82,7 @@ function askMissingAddend(sum: Rational, addend: Rational): Problem {
 
 export function generateAddUnlikeFractions(
   random: Random,
-  params: Params,
+  params: UnlikeFractionParams,
   { level }: GeneratorContext,
 ): Problem {
   const [larger, smaller] = pickUnlikeFractions(random, params);

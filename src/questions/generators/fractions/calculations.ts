@@ -1,0 +1,43 @@
+import {
+  createNumberAnswer,
+  decimal,
+  math,
+  toFraction,
+  toRational,
+  type Expression,
+  type NumberForm,
+  type Problem,
+  type Value,
+} from '../../authoring';
+import type { FractionTerms } from './pickFractions';
+import { CALCULATE_PROMPT } from './prompts';
+
+/** The equation that ends on the exact value of `expression`. */
+export function equateToValue(expression: Expression): Expression {
+  return math`${expression} = ${toRational(expression)}`;
+}
+
+/** Asks for the exact value of `expression`. */
+export function createCalculation(
+  form: string,
+  expression: Expression,
+  numberForm?: NumberForm,
+): Pick<Problem, 'form' | 'prompt' | 'display' | 'answer'> {
+  return {
+    form,
+    prompt: CALCULATE_PROMPT,
+    display: math`${expression} = □`,
+    answer: createNumberAnswer(toRational(expression), { form: numberForm }),
+  };
+}
+
+export function writeFraction({
+  numerator,
+  denominator,
+}: FractionTerms): Expression {
+  return toFraction(numerator, denominator);
+}
+
+export function toPercent(value: Value): Expression {
+  return math`${decimal`${value} × 100`}%`;
+}

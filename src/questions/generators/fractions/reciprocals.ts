@@ -1,0 +1,130 @@
+import {
+  createDecimal,
+  createMixedNumber,
+  createNumberAnswer,
+  exact,
+  invertRational,
+  math,
+  text,
+  toRational,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+  type Value,
+} from '../../authoring';
+import { writeFraction } from './calculations';
+import { pickFractionUpTo, type DenominatorParams } from './pickFractions';
+import { MISSING_NUMBER_PROMPT } from './prompts';
+
+const HINT = {
+  en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',
+  zh: '乘积是一的两个数互为倒数。先把这个数写成真分数或假分数。',
+};
+
+function askReciprocal(
+  form: string,
+  value: Value,
+  conversion: Step[] = [],
+): Problem {
+  const reciprocal = invertRational(toRational(value));
+  return {
+    form,
+    prompt: {
+      en: text`What is the reciprocal of ${value}? Give a fraction or a whole number.`,
+      zh: text`${value}的倒数是多少？（用分数或整数表示）`,
+    },
+    answer: createNumberAnswer(reciprocal, { form: 'fraction' }),
+    hint: HINT,
+    steps: [
+      ...conversion,
+      {
+        en: text`Swap the numerator and denominator to get ${reciprocal}.`,
+        zh: text`交换分子和分母的位置，得到${reciprocal}。`,
+      },
+      {
+        en: text`Check that the product is ${1}.`,
+        zh: text`检验：两个数的乘积是${1}。`,
+        equation: math`${toRational(value)} × ${reciprocal} = 1`,
+      },
+    ],
+    slips: { didNotInvert: value },
+  };
+}
+
+function explainConversion(value: Value): Step[] {
+  return [
+    {
+      en: 'Write the number as a single fraction.',
+      zh: '先把这个数写成真分数或假分数。',
+      equation: math`${value} = ${writeFraction(toRational(value))}`,
+    },
+  ];
+}
+
+function askOfFraction(random: Random, maxDenominator: number): Problem {
+  const fraction = pickFractionUpTo(random, maxDenominator);
+  return askReciprocal(
+    'ofFraction',
+    fraction.numerator > 1 && random.pickBoolean(0.3)
+      ? invertRational(fraction)
+      : fraction,
+  );
+}
+
+function askOfWholeNumber(random: Random, maxDenominator: number): Problem {
+  const whole = random.pickInteger(2, 2 * maxDenominator);
+  return askReciprocal('ofWholeNumber', whole, explainConversion(whole));
+}
+
+function askOfDecimal(random: Random): Problem {
+  const value = createDecimal(
+    random.pickOne([
+      5, 10, 15, 20, 25, 30, 35, 40, 50, 60, 70, 75, 80, 90, 120, 125, 150, 160,
+      240, 250,
+    ]),
+    2,
+  );
+  return askReciprocal('ofDecimal', value, explainConversion(value));
+}
+
+function askOfMixedNumber(random: Random): Problem {
+  const whole = random.pickInteger(1, 4);
+  const fraction = pickFractionUpTo(random, 8);
+  const mixed = createMixedNumber(
+    whole,
+    fraction.numerator,
+    fraction.denominator,
+  );
+  return {
+    ...askReciprocal('ofMixedNumber', mixed, explainConversion(mixed)),
+    slips: {
+      didNotInvert: mixed,
+      invertedFractionPartOnly: exact`${whole} + ${invertRational(fraction)}`,
+    },
+  };
+}
+
+function askMissingFactor(random: Random, maxDenominator: number): Problem {
+  const fraction = pickFractionUpTo(random, maxDenominator);
+  return {
+    ...askReciprocal('missingFactor', fraction),
+    prompt: MISSING_NUMBER_PROMPT,
+    display: math`${fraction} × □ = 1`,
+    answer: createNumberAnswer(invertRational(fraction)),
+  };
+}
+
+export function generateReciprocals(
+  random: Random,
+  { maxDenominator }: DenominatorParams,
+  { level }: GeneratorContext,
+): Problem {
+  const easyForms = [askOfFraction, askOfWholeNumber, askMissingFactor];
+  const askForm = random.pickOne(
+    level === 'easy'
+      ? easyForms
+      : [...easyForms, askOfDecimal, askOfMixedNumber],
+  );
+  return askForm(random, maxDenominator);
+}

@@ -1,0 +1,195 @@
+import {
+  createChoiceAnswer,
+  createDecimal,
+  createNumberAnswer,
+  math,
+  text,
+  toDecimal,
+  toQuantity,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import { pickSignificantDigits } from './pickFractions';
+import { DECIMAL_PLACE_NAMES } from './prompts';
+
+interface Params {
+  maxPlaces: number;
+  maxWhole: number;
+}
+
+/** Indexed by the number of places kept. */
+const PRECISIONS = [
+  { en: 'the nearest whole number', zh: '保留整数' },
+  { en: 'the nearest tenth', zh: '保留一位小数' },
+  { en: 'the nearest hundredth', zh: '保留两位小数' },
+];
+const HINT = {
+  en: 'Find the last place you keep. The digit just to its right decides whether to round up.',
+  zh: '先找到要保留的数位，再看它的下一位，用“四舍五入”法。',
+};
+
+function explainRounding(
+  digits: number,
+  givenPlaces: number,
+  places: number,
+): Step[] {
+  const value = createDecimal(digits, givenPlaces);
+  const keptDigits = Math.floor(digits / 10 ** (givenPlaces - places));
+  const nextDigit = Math.floor(digits / 10 ** (givenPlaces - places - 1)) % 10;
+  const [lower, upper] = [keptDigits, keptDigits + 1].map(count =>
+    toDecimal(createDecimal(count, places), places),
+  );
+  const place = DECIMAL_PLACE_NAMES[places + 1];
+  const decision =
+    nextDigit >= 5
+      ? {
+          en: text`${5} or more, so round up`,
+          zh: text`满${5}，向前一位进${1}`,
+        }
+      : { en: text`less than ${5}, so round down`, zh: text`小于${5}，舍去` };
+  return [
+    {
+      en: text`${value} lies between ${lower} and ${upper}.`,
+      zh: text`${value}在${lower}和${upper}之间。`,
+      diagram: {
+        type: 'numberLine',
+        minimum: lower,
+        maximum: upper,
+        step: createDecimal(1, places + 1),
+        labels: [lower, upper].map(at => ({ at, label: at })),
+        marks: [{ at: value, label: value }],
+      },
+    },
+    {
+      en: text`The ${place.en} digit is ${nextDigit}. That is ${decision.en}.`,
+      zh: text`${place.zh}上是${nextDigit}，${decision.zh}。`,
+      equation: math`${value} ≈ ${toDecimal(value, places)}`,
+    },
+  ];
+}
+
+function askRoundedValue(
+  random: Random,
+  keptDigits: number,
+  places: number,
+): Problem {
+  const givenPlaces = Math.min(3, places + random.pickInteger(1, 2));
+  const scale = 10 ** (givenPlaces - places);
+  const digits =
+    keptDigits * scale + pickSignificantDigits(random, 1, scale - 1);
+  const value = createDecimal(digits, givenPlaces);
+  return {
+    form: 'round',
+    prompt: {
+      en: `Round to ${PRECISIONS[places].en}.`,
+      zh: `用“四舍五入”法${PRECISIONS[places].zh}。`,
+    },
+    display: math`${value} ≈ □`,
+    answer: createNumberAnswer(toDecimal(value, places), { form: 'decimal' }),
+    hint: HINT,
+    steps: explainRounding(digits, givenPlaces, places),
+    slips: {
+      truncatedDecimal: createDecimal(keptDigits, places),
+      keptWrongDecimalPlaces: toDecimal(value, places === 0 ? 1 : places - 1),
+    },
+  };
+}
+
+function askRoundingSource(
+  random: Random,
+  keptDigits: number,
+  places: number,
+): Problem {
+  const rounded = toDecimal(createDecimal(keptDigits, places), places);
+  const createOption = (offset: number) =>
+    createDecimal(keptDigits * 10 + offset, places + 1);
+  const offset = random.pickOne([-5, -4, -3, -2, -1, 1, 2, 3, 4]);
+  return {
+    form: 'whichRoundsTo',
+    prompt: {
+      en: text`Which number becomes ${rounded} when rounded to ${PRECISIONS[places].en}?`,
+      zh: text`下面哪个数${PRECISIONS[places].zh}后是${rounded}？`,
+    },
+    answer: createChoiceAnswer(
+      createOption(offset),
+      random.pickMany([-12, -9, -7, -6, 11, 13], 2).map(createOption),
+    ),
+    hint: HINT,
+    steps: explainRounding(keptDigits * 10 + offset, places + 1, places),
+    slips: { truncatedDecimal: createOption(random.pickInteger(5, 9)) },
+  };
+}
+
+function askRoundingBound(
+  random: Random,
+  keptDigits: number,
+  places: number,
+): Problem {
+  const rounded = toDecimal(createDecimal(keptDigits, places), places);
+  const [least, greatest] = [-5, 4].map(offset =>
+    createDecimal(keptDigits * 10 + offset, places + 1),
+  );
+  const bound = random.pickOne([
+    { value: greatest, en: 'greatest', zh: '最大', truncatedOffset: 9 },
+    { value: least, en: 'least', zh: '最小', truncatedOffset: 0 },
+  ]);
+  const length = toQuantity(places + 1, {
+    one: 'decimal place',
+    other: 'decimal places',
+    zh: '位小数',
+  });
+  return {
+    form: `${bound.en}Source`,
+    prompt: {
+      en: text`A number has ${length}. Rounded to ${PRECISIONS[places].en}, it is ${rounded}. What is the ${bound.en} it can be?`,
+      zh: text`一个数有${length}，“四舍五入”${PRECISIONS[places].zh}后是${rounded}。这个数${bound.zh}是多少？`,
+    },
+    answer: createNumberAnswer(bound.value, { form: 'decimal' }),
+    hint: {
+      en: 'Some numbers round down to it and some round up to it. Which last digits do each?',
+      zh: '“四舍”得到的，原数比它大；“五入”得到的，原数比它小。',
+    },
+    steps: [
+      {
+        en: text`The least last digit that rounds up is ${5}. The greatest that rounds down is ${4}.`,
+        zh: text`“五入”时末位最小是${5}，“四舍”时末位最大是${4}。`,
+        equation: [math`${least} ≈ ${rounded}`, math`${greatest} ≈ ${rounded}`],
+      },
+      {
+        en: text`So the ${bound.en} the number can be is ${bound.value}.`,
+        zh: text`所以这个数${bound.zh}是${bound.value}。`,
+      },
+    ],
+    slips: {
+      truncatedDecimal: createDecimal(
+        keptDigits * 10 + bound.truncatedOffset,
+        places + 1,
+      ),
+    },
+  };
+}
+
+export function generateRoundDecimals(
+  random: Random,
+  { maxPlaces, maxWhole }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const places = random.pickInteger(0, maxPlaces);
+  const askForm =
+    level === 'easy'
+      ? askRoundedValue
+      : random.pickOne([
+          askRoundedValue,
+          askRoundedValue,
+          askRoundedValue,
+          askRoundingSource,
+          askRoundingBound,
+        ]);
+  return askForm(
+    random,
+    random.pickInteger(2, maxWhole * 10 ** places),
+    places,
+  );
+}
