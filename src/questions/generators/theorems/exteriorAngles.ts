@@ -4,76 +4,58 @@ import {
   interpolatePoints,
   math,
   text,
-  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
   type ShapeDiagram,
 } from '../../authoring';
+import { createFigure, listSegments, markAngle } from './figureMarks';
+import { presentFigure, requestAngle } from './figureQuestions';
+import type { AngleParams } from './params';
+import { THEOREMS } from './theoremStatements';
 
-interface Params {
-  angleStep: number;
-}
-
-interface RemoteAngles {
-  angleA: number;
-  angleB: number;
-}
-
-const THEOREM = {
-  en: 'An exterior angle of a triangle equals the sum of the two remote interior angles.',
-  zh: '三角形的外角等于与它不相邻的两个内角的和。',
-};
-
-function createFigure(
+function createExtendedTriangle(
   random: Random,
-  { angleA, angleB }: RemoteAngles,
-  unknown: 'BAC' | 'ACD',
+  angleA: number,
+  angleB: number,
+  angles: ShapeDiagram['angles'],
 ): ShapeDiagram {
   const triangle = constructTriangleFromAngles(angleB, 180 - angleA - angleB);
-  const labelAngle = (
-    vertices: string,
-    degrees: number,
-  ): { vertices: string; label: Expression } => ({
-    vertices,
-    label: vertices === unknown ? math`?` : math`${degrees}°`,
-  });
-  return {
-    type: 'shape',
+  return createFigure(random, {
     points: { ...triangle, D: interpolatePoints(triangle.B, triangle.C, 1.55) },
     polygons: [{ vertices: 'ABC' }],
-    segments: [{ ends: 'CD' }],
-    angles: [
-      labelAngle('BAC', angleA),
-      labelAngle('ABC', angleB),
-      labelAngle('ACD', angleA + angleB),
-    ],
-    rotation: random.pickOne([0, 0, 12, -12, 180]),
-    isMirrored: random.pickBoolean(),
+    segments: listSegments('CD'),
+    angles,
     description: {
       en: text`Side ${math`BC`} of ${math`△ABC`} is extended to ${math`D`}.`,
       zh: text`延长${math`△ABC`}的边${math`BC`}到点${math`D`}。`,
     },
-  };
+  });
 }
 
-function askExteriorAngle(random: Random, angles: RemoteAngles): Problem {
-  const { angleA, angleB } = angles;
+function pickRemoteAngles(random: Random, angleStep: number): number[] {
+  return [
+    random.pickInteger(40, 80, angleStep),
+    random.pickInteger(30, 65, angleStep),
+  ];
+}
+
+function askExteriorAngle(random: Random, { angleStep }: AngleParams): Problem {
+  const [angleA, angleB] = pickRemoteAngles(random, angleStep);
   const exterior = angleA + angleB;
+  const figure = createExtendedTriangle(random, angleA, angleB, [
+    markAngle('BAC', angleA),
+    markAngle('ABC', angleB),
+  ]);
   return {
     form: 'exterior',
-    prompt: {
-      en: text`Find the exterior angle ${math`∠ACD`}.`,
-      zh: text`如图，求${math`△ABC`}的外角${math`∠ACD`}的度数。`,
-    },
-    diagram: createFigure(random, angles, 'ACD'),
-    answer: createNumberAnswer(exterior, { layout: math`∠ACD = □°` }),
+    ...requestAngle(figure, 'ACD', exterior),
     hint: {
       en: 'Look at the two interior angles that do not touch the exterior angle.',
       zh: '想一想：外角和与它不相邻的两个内角有什么关系？',
     },
     steps: [
-      { ...THEOREM, equation: math`∠ACD = ∠A + ∠B` },
+      { ...THEOREMS.exteriorAngle, equation: math`∠ACD = ∠A + ∠B` },
       {
         en: 'Substitute the known angles.',
         zh: '代入已知角的度数。',
@@ -84,23 +66,22 @@ function askExteriorAngle(random: Random, angles: RemoteAngles): Problem {
   };
 }
 
-function askRemoteAngle(random: Random, angles: RemoteAngles): Problem {
-  const { angleA, angleB } = angles;
+function askRemoteAngle(random: Random, { angleStep }: AngleParams): Problem {
+  const [angleA, angleB] = pickRemoteAngles(random, angleStep);
   const exterior = angleA + angleB;
+  const figure = createExtendedTriangle(random, angleA, angleB, [
+    markAngle('ABC', angleB),
+    markAngle('ACD', exterior),
+  ]);
   return {
     form: 'remoteInterior',
-    prompt: {
-      en: text`${math`∠ACD`} is an exterior angle of ${math`△ABC`}. Find ${math`∠A`}.`,
-      zh: text`如图，${math`∠ACD`}是${math`△ABC`}的外角，求${math`∠A`}的度数。`,
-    },
-    diagram: createFigure(random, angles, 'BAC'),
-    answer: createNumberAnswer(angleA, { layout: math`∠A = □°` }),
+    ...requestAngle(figure, 'BAC', angleA, 'A'),
     hint: {
       en: 'Which two interior angles add up to the exterior angle?',
       zh: '哪两个内角的和等于这个外角？',
     },
     steps: [
-      { ...THEOREM, equation: math`∠A + ∠B = ∠ACD` },
+      { ...THEOREMS.exteriorAngle, equation: math`∠A + ∠B = ∠ACD` },
       {
         en: text`Subtract ${math`∠B`} from the exterior angle.`,
         zh: text`用外角减去${math`∠B`}。`,
@@ -111,16 +92,55 @@ function askRemoteAngle(random: Random, angles: RemoteAngles): Problem {
   };
 }
 
+function askVariable(random: Random, { angleStep }: AngleParams): Problem {
+  const multiple = random.pickInteger(2, 3);
+  const angleB = random.pickInteger(
+    25,
+    Math.floor(145 / (multiple + 1)),
+    angleStep,
+  );
+  const exterior = (multiple + 1) * angleB;
+  const figure = createExtendedTriangle(random, multiple * angleB, angleB, [
+    markAngle('BAC', math`${multiple}x`),
+    markAngle('ABC', math`x`),
+    markAngle('ACD', exterior),
+  ]);
+  return {
+    form: 'variable',
+    ...presentFigure(figure, {
+      en: text`Find ${math`x`}.`,
+      zh: text`求${math`x`}的值。`,
+    }),
+    answer: createNumberAnswer(angleB, { layout: math`x = □` }),
+    hint: {
+      en: 'Write an equation that links the exterior angle to the two remote interior angles.',
+      zh: '根据外角和与它不相邻的两个内角的关系列方程。',
+    },
+    steps: [
+      {
+        ...THEOREMS.exteriorAngle,
+        equation: math`${multiple}x + x = ${exterior}`,
+      },
+      {
+        en: text`Combine like terms, then divide by ${multiple + 1}.`,
+        zh: text`合并同类项，两边再同时除以${multiple + 1}。`,
+        equation: [math`${multiple + 1}x = ${exterior}`, math`x = ${angleB}`],
+      },
+    ],
+    slips: {
+      gaveAngleInsteadOfVariable: multiple * angleB,
+      gaveAdjacentInteriorAngle: 180 - exterior,
+    },
+  };
+}
+
 export function generateExteriorAngles(
   random: Random,
-  { angleStep }: Params,
+  params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const angles = {
-    angleA: random.pickInteger(40, 80, angleStep),
-    angleB: random.pickInteger(30, 65, angleStep),
-  };
-  return level === 'full' && random.pickBoolean()
-    ? askRemoteAngle(random, angles)
-    : askExteriorAngle(random, angles);
+  const easyForms = [askExteriorAngle];
+  const forms =
+    level === 'easy' ? easyForms : [...easyForms, askRemoteAngle, askVariable];
+  return random.pickOne(forms)(random, params);
 }

@@ -1,0 +1,210 @@
+import {
+  createNumberAnswer,
+  joinValues,
+  math,
+  sumNumbers,
+  text,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import {
+  constructRays,
+  createFigure,
+  listSegments,
+  markAngle,
+  markRightAngle,
+} from './figureMarks';
+import { presentFigure, requestMarkedAngle } from './figureQuestions';
+import type { AngleParams } from './params';
+
+const SUBTRACTION_HINT = {
+  en: 'How many degrees is the whole angle? Take away what you already know.',
+  zh: '先想整个角是多少度，再去掉已知的部分。',
+};
+
+function explainRemainingAngle(whole: number, parts: number[]): Step {
+  const difference = joinValues(
+    [whole, ...parts].map(degrees => math`${degrees}°`),
+    '-',
+  );
+  return {
+    en: 'Subtract what you know from the whole.',
+    zh: '从整个角里减去已知的部分。',
+    equation: math`${difference} = ${whole - sumNumbers(parts)}°`,
+  };
+}
+
+function askSum(random: Random, { angleStep }: AngleParams): Problem {
+  const first = random.pickInteger(35, 80, angleStep);
+  const second = random.pickInteger(35, 85, angleStep);
+  const figure = createFigure(random, {
+    points: constructRays({ A: 0, B: first, C: first + second }),
+    segments: [
+      { ends: 'OA', color: 'yellow' },
+      { ends: 'OB' },
+      { ends: 'OC', color: 'yellow' },
+    ],
+    angles: [markAngle('AOB', first), markAngle('BOC', second)],
+    description: {
+      en: 'Two angles join to make one large angle.',
+      zh: '两个角拼成一个大角。',
+    },
+  });
+  return {
+    form: 'sum',
+    ...presentFigure(figure, {
+      en: 'How many degrees is the large angle?',
+      zh: '这个大角是多少度？',
+    }),
+    answer: createNumberAnswer(first + second, { layout: math`□°` }),
+    hint: {
+      en: 'The large angle is made of both small angles, with no gap and no overlap.',
+      zh: '大角正好由两个小角拼成，没有空隙，也没有重叠。',
+    },
+    steps: [
+      {
+        en: text`The two parts are ${math`${first}°`} and ${math`${second}°`}, and they share a side.`,
+        zh: text`两个小角分别是${math`${first}°`}和${math`${second}°`}，它们有一条公共边。`,
+      },
+      {
+        en: 'Add the parts to get the whole.',
+        zh: '把两部分相加，就是大角的度数。',
+        equation: math`${first}° + ${second}° = ${first + second}°`,
+      },
+    ],
+    slips: { subtractedAngleParts: Math.abs(first - second) },
+  };
+}
+
+function askPartOfRightAngle(
+  random: Random,
+  { angleStep }: AngleParams,
+): Problem {
+  const known = random.pickInteger(30, 60, angleStep);
+  const figure = createFigure(random, {
+    points: constructRays({ A: 0, B: known, C: 90 }),
+    segments: listSegments('OA', 'OB', 'OC'),
+    angles: [markRightAngle('AOC'), markAngle('AOB', known)],
+    description: {
+      en: 'A right angle is split into two angles.',
+      zh: '一个直角被分成两个角。',
+    },
+  });
+  return {
+    form: 'partOfRightAngle',
+    ...requestMarkedAngle(figure, 'BOC', 90 - known),
+    hint: SUBTRACTION_HINT,
+    steps: [
+      {
+        en: text`The two angles make a right angle, which is ${math`90°`}.`,
+        zh: text`两个角合起来是直角，直角是${math`90°`}。`,
+      },
+      explainRemainingAngle(90, [known]),
+    ],
+    slips: { usedWrongAngleTotal: 180 - known },
+  };
+}
+
+function askPartOfStraightAngle(
+  random: Random,
+  { angleStep }: AngleParams,
+): Problem {
+  const known = random.pickInteger(35, 145, angleStep);
+  const figure = createFigure(random, {
+    points: constructRays({ A: 0, B: known, C: 180 }),
+    segments: listSegments('AC', 'OB'),
+    angles: [markAngle('AOB', known)],
+    description: {
+      en: 'A straight angle is split into two angles.',
+      zh: '一个平角被分成两个角。',
+    },
+  });
+  return {
+    form: 'partOfStraightAngle',
+    ...requestMarkedAngle(figure, 'BOC', 180 - known),
+    hint: SUBTRACTION_HINT,
+    steps: [
+      {
+        en: text`The two angles make a straight angle, which is ${math`180°`}.`,
+        zh: text`两个角合起来是平角，平角是${math`180°`}。`,
+      },
+      explainRemainingAngle(180, [known]),
+    ],
+    slips: { usedWrongAngleTotal: (known < 90 ? 90 : 360) - known },
+  };
+}
+
+function askThirdOnLine(random: Random, { angleStep }: AngleParams): Problem {
+  const first = random.pickInteger(35, 70, angleStep);
+  const second = random.pickInteger(35, 70, angleStep);
+  const figure = createFigure(random, {
+    points: constructRays({ A: 0, B: first, C: 180 - second, D: 180 }),
+    segments: listSegments('AD', 'OB', 'OC'),
+    angles: [markAngle('AOB', first), markAngle('COD', second)],
+    description: {
+      en: 'A straight angle is split into three angles.',
+      zh: '一个平角被分成三个角。',
+    },
+  });
+  return {
+    form: 'thirdOnLine',
+    ...requestMarkedAngle(figure, 'BOC', 180 - first - second),
+    hint: SUBTRACTION_HINT,
+    steps: [
+      {
+        en: text`The three angles make a straight angle, which is ${math`180°`}.`,
+        zh: text`三个角合起来是平角，平角是${math`180°`}。`,
+      },
+      explainRemainingAngle(180, [first, second]),
+    ],
+    slips: {
+      stoppedAtKnownAngleSum: first + second,
+      usedWrongAngleTotal: 360 - first - second,
+    },
+  };
+}
+
+function askPartOfFullTurn(
+  random: Random,
+  { angleStep }: AngleParams,
+): Problem {
+  const first = random.pickInteger(100, 150, angleStep);
+  const second = random.pickInteger(100, 150, angleStep);
+  const figure = createFigure(random, {
+    points: constructRays({ A: 0, B: first, C: first + second }),
+    segments: listSegments('OA', 'OB', 'OC'),
+    angles: [markAngle('AOB', first), markAngle('BOC', second)],
+    description: {
+      en: 'Three angles make a full turn.',
+      zh: '三个角拼成一个周角。',
+    },
+  });
+  return {
+    form: 'partOfFullTurn',
+    ...requestMarkedAngle(figure, 'AOC', 360 - first - second),
+    hint: SUBTRACTION_HINT,
+    steps: [
+      {
+        en: text`A full turn is ${math`360°`}.`,
+        zh: text`周角是${math`360°`}。`,
+      },
+      explainRemainingAngle(360, [first, second]),
+    ],
+    slips: { stoppedAtKnownAngleSum: first + second },
+  };
+}
+
+export function generateAddAngles(
+  random: Random,
+  params: AngleParams,
+  { level }: GeneratorContext,
+): Problem {
+  const easyForms = [askSum, askPartOfRightAngle, askPartOfStraightAngle];
+  const forms =
+    level === 'easy'
+      ? easyForms
+      : [...easyForms, askThirdOnLine, askPartOfFullTurn];
+  return random.pickOne(forms)(random, params);
+}

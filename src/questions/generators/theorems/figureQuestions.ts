@@ -1,0 +1,86 @@
+import {
+  createNumberAnswer,
+  joinSentences,
+  math,
+  text,
+  type Problem,
+  type Sentence,
+  type ShapeDiagram,
+  type Value,
+} from '../../authoring';
+import { extendFigure, markLength } from './figureMarks';
+
+type FigureQuestion = Pick<Problem, 'prompt' | 'diagram' | 'answer'>;
+
+/** The prompt states the figure's description, then `request`. */
+export function presentFigure(
+  figure: ShapeDiagram,
+  request: Sentence,
+): Pick<Problem, 'prompt' | 'diagram'> {
+  const { en, zh } = joinSentences([figure.description, request]);
+  return { prompt: { en, zh: text`如图，${zh}` }, diagram: figure };
+}
+
+export function requestAngle(
+  figure: ShapeDiagram,
+  vertices: string,
+  degrees: number,
+  name = vertices,
+): FigureQuestion {
+  const angle = math`∠${name}`;
+  return {
+    ...presentFigure(
+      extendFigure(figure, { angles: [{ vertices, label: math`?` }] }),
+      { en: text`Find ${angle}.`, zh: text`求${angle}的度数。` },
+    ),
+    answer: createNumberAnswer(degrees, { layout: math`${angle} = □°` }),
+  };
+}
+
+/** For elementary grades, where angles are not yet named by three letters. */
+export function requestMarkedAngle(
+  figure: ShapeDiagram,
+  vertices: string,
+  degrees: number,
+): FigureQuestion {
+  return {
+    ...presentFigure(
+      extendFigure(figure, { angles: [{ vertices, label: math`?` }] }),
+      {
+        en: 'Find the angle with the question mark.',
+        zh: '标问号的角是多少度？',
+      },
+    ),
+    answer: createNumberAnswer(degrees, { layout: math`□°` }),
+  };
+}
+
+export function requestLength(
+  figure: ShapeDiagram,
+  ends: string,
+  length: Value,
+  { isMarked = true } = {},
+): FigureQuestion {
+  const segments = isMarked ? [markLength(ends, math`?`)] : [];
+  return {
+    ...presentFigure(extendFigure(figure, { segments }), {
+      en: text`Find ${math`${ends}`}.`,
+      zh: text`求${math`${ends}`}的长。`,
+    }),
+    answer: createNumberAnswer(length, { layout: math`${ends} = □` }),
+  };
+}
+
+export function requestPerimeter(
+  figure: ShapeDiagram,
+  triangle: string,
+  perimeter: Value,
+): FigureQuestion {
+  return {
+    ...presentFigure(figure, {
+      en: text`Find the perimeter of ${math`△${triangle}`}.`,
+      zh: text`求${math`△${triangle}`}的周长。`,
+    }),
+    answer: createNumberAnswer(perimeter),
+  };
+}
