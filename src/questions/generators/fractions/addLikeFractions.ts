@@ -10,8 +10,9 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
+import type { SumOperator } from './calculations';
 import { createFractionModel } from './fractionDiagrams';
-import { explainLikeSum, type SumOperator } from './fractionSteps';
+import { explainLikeSum } from './fractionSteps';
 import type { DenominatorParams } from './pickFractions';
 import { MISSING_NUMBER_PROMPT } from './prompts';
 

@@ -11,8 +11,9 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
+import type { SumOperator } from './calculations';
 import { createFractionModel } from './fractionDiagrams';
-import { explainFractionSum, type SumOperator } from './fractionSteps';
+import { explainFractionSum } from './fractionSteps';
 import {
   pickUnlikeFractions,
   type UnlikeFractionParams,

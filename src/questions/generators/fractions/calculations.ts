@@ -7,10 +7,13 @@ import {
   type Expression,
   type NumberForm,
   type Problem,
+  type Step,
   type Value,
 } from '../../authoring';
 import type { FractionTerms } from './pickFractions';
 import { CALCULATE_PROMPT } from './prompts';
+
+export type SumOperator = '+' | '-';
 
 /** The equation that ends on the exact value of `expression`. */
 export function equateToValue(expression: Expression): Expression {
@@ -40,4 +43,17 @@ export function writeFraction({
 
 export function toPercent(value: Value): Expression {
   return math`${decimal`${value} × 100`}%`;
+}
+
+/** The last step of a calculation whose two terms are known. */
+export function explainFinalSum(
+  left: Value,
+  operator: SumOperator,
+  right: Value,
+): Step {
+  return {
+    en: operator === '+' ? 'Then add.' : 'Then subtract.',
+    zh: operator === '+' ? '最后算加法。' : '最后算减法。',
+    equation: equateToValue(math`${left} ${operator} ${right}`),
+  };
 }

@@ -10,10 +10,8 @@ import {
   type Rational,
   type Step,
 } from '../../authoring';
-import { writeFraction } from './calculations';
+import { writeFraction, type SumOperator } from './calculations';
 import type { FractionTerms } from './pickFractions';
-
-export type SumOperator = '+' | '-';
 
 /** No step when the fraction is already in lowest terms. */
 export function explainReducing(

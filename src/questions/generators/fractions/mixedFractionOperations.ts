@@ -8,8 +8,12 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createCalculation, equateToValue } from './calculations';
-import { findCommonDenominator, type SumOperator } from './fractionSteps';
+import {
+  createCalculation,
+  equateToValue,
+  type SumOperator,
+} from './calculations';
+import { findCommonDenominator } from './fractionSteps';
 import {
   pickProperFraction,
   pickUnlikeFractions,

@@ -11,11 +11,10 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
-  type Unit,
 } from '../../authoring';
 import { createDecimalPlaceTable } from './decimalDiagrams';
 import { pickSignificantDigits } from './pickFractions';
-import { CALCULATE_PROMPT, MISSING_NUMBER_PROMPT } from './prompts';
+import { CALCULATE_PROMPT, MISSING_NUMBER_PROMPT, PLACE } from './prompts';
 
 interface Params {
   maxShift: number;
@@ -29,7 +28,6 @@ interface Shift {
   offset: number;
 }
 
-const PLACE: Unit = { one: 'place', other: 'places', zh: '位' };
 const RIGHT = {
   operator: '×',
   verbEn: 'Multiplying',

@@ -1,3 +1,5 @@
+import type { Unit } from '../../authoring';
+
 export const CALCULATE_PROMPT = { en: 'Calculate.', zh: '计算。' };
 
 export const MISSING_NUMBER_PROMPT = {
@@ -12,3 +14,5 @@ export const DECIMAL_PLACE_NAMES = [
   { en: 'hundredths', zh: '百分位' },
   { en: 'thousandths', zh: '千分位' },
 ];
+
+export const PLACE: Unit = { one: 'place', other: 'places', zh: '位' };

@@ -1,1 +1,16 @@
-export {};
+export * from './addSubtractSigned';
+export * from './estimateRoots';
+export * from './multiplyDivideSigned';
+export * from './negativeNumbers';
+export * from './oppositesAbsoluteValue';
+export * from './orderRationalNumbers';
+export * from './radicalOperations';
+export * from './rationalOrIrrational';
+export * from './repeatingDecimals';
+export * from './scientificNotation';
+export * from './signedPowersMixed';
+export * from './simplifyRadicals';
+export * from './specialAngleTrig';
+export * from './squareCubeRoots';
+export * from './wholeNumberPowers';
+export * from './zeroNegativeExponents';

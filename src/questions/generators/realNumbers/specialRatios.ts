@@ -1,0 +1,133 @@
+import {
+  algebra,
+  createRational,
+  math,
+  text,
+  type Diagram,
+  type Expression,
+  type Random,
+  type Rational,
+  type Step,
+} from '../../authoring';
+import { simplifyRadical, writeRadical } from './radicals';
+
+export const SPECIAL_ANGLES = [30, 45, 60] as const;
+
+type SpecialAngle = (typeof SPECIAL_ANGLES)[number];
+
+export interface SpecialRatio {
+  name: RatioName;
+  angle: SpecialAngle;
+}
+
+/** The squared side lengths of the smallest familiar triangle with each angle. */
+const SQUARED_SIDES = {
+  30: { opposite: 1, adjacent: 3, hypotenuse: 4 },
+  45: { opposite: 1, adjacent: 1, hypotenuse: 2 },
+  60: { opposite: 3, adjacent: 1, hypotenuse: 4 },
+};
+const RATIOS = {
+  sin: {
+    top: 'opposite',
+    bottom: 'hypotenuse',
+    en: 'Sine is the opposite side over the hypotenuse.',
+    zh: '正弦等于对边比斜边。',
+  },
+  cos: {
+    top: 'adjacent',
+    bottom: 'hypotenuse',
+    en: 'Cosine is the adjacent side over the hypotenuse.',
+    zh: '余弦等于邻边比斜边。',
+  },
+  tan: {
+    top: 'opposite',
+    bottom: 'adjacent',
+    en: 'Tangent is the opposite side over the adjacent side.',
+    zh: '正切等于对边比邻边。',
+  },
+} as const;
+export const COMPLEMENTS = { 30: 60, 45: 45, 60: 30 } as const;
+
+type RatioName = keyof typeof RATIOS;
+
+export function pickSpecialRatio(random: Random): SpecialRatio {
+  return {
+    name: random.pickOne(['sin', 'cos', 'tan']),
+    angle: random.pickOne(SPECIAL_ANGLES),
+  };
+}
+
+export function writeRatio({ name, angle }: SpecialRatio): Expression {
+  return math`${name} ${angle}°`;
+}
+
+export function getSquaredValue({ name, angle }: SpecialRatio): Rational {
+  const { top, bottom } = RATIOS[name];
+  return createRational(
+    SQUARED_SIDES[angle][top],
+    SQUARED_SIDES[angle][bottom],
+  );
+}
+
+/** The square root of a rational, with a rational denominator. */
+export function writeSquareRoot({
+  numerator,
+  denominator,
+}: Rational): Expression {
+  const { coefficient, radicand } = simplifyRadical(numerator * denominator);
+  const scale = createRational(coefficient, denominator);
+  return algebra`${writeRadical({ coefficient: scale.numerator, radicand })}/${scale.denominator}`;
+}
+
+export function writeRatioValue(ratio: SpecialRatio): Expression {
+  return writeSquareRoot(getSquaredValue(ratio));
+}
+
+export function hasRationalRoot({ numerator, denominator }: Rational): boolean {
+  return simplifyRadical(numerator * denominator).radicand === 1;
+}
+
+export function toComplement({ name, angle }: SpecialRatio): SpecialRatio {
+  return { name, angle: COMPLEMENTS[angle] };
+}
+
+export function explainRatioValue(ratio: SpecialRatio): Step[] {
+  const { opposite, adjacent, hypotenuse } = SQUARED_SIDES[ratio.angle];
+  const angle = math`${ratio.angle}°`;
+  const { en, zh } = RATIOS[ratio.name];
+  const diagram: Diagram = {
+    type: 'shape',
+    points: {
+      A: [0, 0],
+      B: [Math.sqrt(adjacent), Math.sqrt(opposite)],
+      C: [Math.sqrt(adjacent), 0],
+    },
+    polygons: [{ vertices: 'ABC' }],
+    segments: Object.entries({
+      BC: opposite,
+      AC: adjacent,
+      AB: hypotenuse,
+    }).map(([ends, square]) => ({
+      ends,
+      label: writeSquareRoot(createRational(square)),
+    })),
+    angles: [
+      { vertices: 'BAC', label: angle },
+      { vertices: 'ACB', isRight: true },
+    ],
+    size: [190, 125],
+    description: { en: 'A right triangle.', zh: '一个直角三角形。' },
+  };
+  return [
+    {
+      en: text`A right triangle with a ${angle} angle has sides in this ratio.`,
+      zh: text`含${angle}角的直角三角形，三边的比如图所示。`,
+      diagram,
+    },
+    {
+      en,
+      zh,
+      equation: math`${writeRatio(ratio)} = ${writeRatioValue(ratio)}`,
+    },
+  ];
+}
