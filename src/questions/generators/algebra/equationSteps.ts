@@ -6,7 +6,8 @@ import {
 import {
   algebra,
   exact,
-  joinAsList,
+  joinLines,
+  joinSentences,
   math,
   text,
   toDecimal,
@@ -14,6 +15,7 @@ import {
   toFloat,
   toRational,
   type Expression,
+  type Sentence,
   type Step,
   type Value,
 } from '../../authoring';
@@ -27,6 +29,11 @@ export const REVERSED_SIGNS = {
   '≤': '≥',
   '≥': '≤',
 } as const;
+
+const REVERSAL_NOTE = {
+  en: 'It is negative, so reverse the inequality sign.',
+  zh: '它是负数，不等号的方向要改变。',
+};
 
 /** `{ left: [3, 11], right: [0, -4] }` is 3x + 11 = −4. The two coefficients must differ. */
 export interface LinearEquation {
@@ -88,6 +95,31 @@ function shouldSwapSides({
     : toNumber(left[0]) === 0;
 }
 
+/** Names an operation that is done to both sides. */
+export function describeOperation(
+  operator: '+' | '-' | '×' | '÷',
+  operand: Value,
+): Sentence {
+  return {
+    '+': {
+      en: text`Add ${operand} to both sides.`,
+      zh: text`两边同时加上${operand}。`,
+    },
+    '-': {
+      en: text`Subtract ${operand} from both sides.`,
+      zh: text`两边同时减去${operand}。`,
+    },
+    '×': {
+      en: text`Multiply both sides by ${operand}.`,
+      zh: text`两边同时乘${operand}。`,
+    },
+    '÷': {
+      en: text`Divide both sides by ${operand}.`,
+      zh: text`两边同时除以${operand}。`,
+    },
+  }[operator];
+}
+
 /** Cancels `term`, which has one non-zero part, on both sides. No step when it is zero. */
 function explainCanceling(term: LinearSide, result: LinearEquation): Step[] {
   const sign = Math.sign(toNumber(term[0]) + toNumber(term[1]));
@@ -100,11 +132,7 @@ function explainCanceling(term: LinearSide, result: LinearEquation): Step[] {
   );
   return [
     {
-      en:
-        sign > 0
-          ? text`Subtract ${magnitude} from both sides.`
-          : text`Add ${magnitude} to both sides.`,
-      zh: text`两边同时${sign > 0 ? '减去' : '加上'}${magnitude}。`,
+      ...describeOperation(sign > 0 ? '-' : '+', magnitude),
       equation: writeLinearEquation(result),
     },
   ];
@@ -123,17 +151,12 @@ function explainScaling(equation: LinearEquation): Step[] {
     usesReciprocal ? exact`1 ÷ ${coefficient}` : coefficient,
     isDecimal,
   );
-  const reversal =
-    resultSign === sign
-      ? { en: '', zh: '' }
-      : {
-          en: ' It is negative, so reverse the inequality sign.',
-          zh: '它是负数，不等号的方向要改变。',
-        };
+  const operation = describeOperation(usesReciprocal ? '×' : '÷', operand);
   return [
     {
-      en: text`${usesReciprocal ? 'Multiply' : 'Divide'} both sides by ${operand}.${reversal.en}`,
-      zh: text`两边同时${usesReciprocal ? '乘' : '除以'}${operand}。${reversal.zh}`,
+      ...joinSentences(
+        resultSign === sign ? [operation] : [operation, REVERSAL_NOTE],
+      ),
       equation: math`${variable} ${resultSign} ${solveLinearEquation(equation)}`,
     },
   ];
@@ -176,6 +199,14 @@ export function explainIsolating(equation: LinearEquation): Step[] {
   ];
 }
 
+/** "x = 3 and y = 5". */
+export function describeBindings(bindings: Bindings): Sentence {
+  const equations = Object.entries(bindings).map(
+    ([name, value]) => math`${name} = ${value}`,
+  );
+  return { en: joinLines(equations, ' and '), zh: joinLines(equations, '，') };
+}
+
 /** Checks `solution` in any `equation` by evaluating each side that needs calculating. */
 export function explainCheck(
   equation: Expression,
@@ -184,9 +215,7 @@ export function explainCheck(
 ): Step {
   const sides = listChildren(substituteVariables(equation, solution));
   const value = writeNumber(sides[0], isDecimal);
-  const values = joinAsList(
-    Object.entries(solution).map(([name, number]) => math`${name} = ${number}`),
-  );
+  const values = describeBindings(solution);
   return {
     en: text`Check: with ${values.en}, both sides equal ${value}.`,
     zh: text`检验：把${values.zh}代入原方程，左右两边都等于${value}。`,

@@ -1,0 +1,174 @@
+import {
+  capitalizeText,
+  createChoiceAnswer,
+  math,
+  text,
+  toSymbol,
+  type ChoiceContent,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import {
+  explainEndpoint,
+  findNearestSolution,
+  getDirection,
+  graphRays,
+  INEQUALITY_SIGNS,
+  isStrict,
+  reverseRay,
+  toggleEndpoint,
+  writeRay,
+  type Ray,
+} from './inequalities';
+import { pickForLevel } from './pickers';
+
+interface Params {
+  minBoundary: number;
+  maxBoundary: number;
+}
+
+const PHRASES = {
+  '<': { en: 'below', zh: '低于' },
+  '≤': { en: 'at most', zh: '不高于' },
+  '>': { en: 'above', zh: '高于' },
+  '≥': { en: 'at least', zh: '不低于' },
+};
+
+const GRAPH_HINT = {
+  en: 'Greater numbers lie to the right. A solid dot includes its number, and an open dot leaves it out.',
+  zh: '大于向右，小于向左；实心圆点包括这个数，空心圆圈不包括。',
+};
+
+function explainGraph(ray: Ray): Step[] {
+  const isGreater = getDirection(ray) > 0;
+  return [
+    {
+      en: text`Numbers ${isGreater ? 'greater' : 'less'} than ${ray.boundary} lie to its ${isGreater ? 'right' : 'left'}.`,
+      zh: text`比${ray.boundary}${isGreater ? '大' : '小'}的数在它的${isGreater ? '右' : '左'}边。`,
+    },
+    {
+      ...explainEndpoint(ray),
+      equation: writeRay(ray),
+      diagram: graphRays([ray]),
+    },
+  ];
+}
+
+function createOptions(
+  ray: Ray,
+  toOption: (variant: Ray) => ChoiceContent,
+): Pick<Problem, 'answer' | 'slips'> {
+  return {
+    answer: createChoiceAnswer(toOption(ray), [
+      toOption(toggleEndpoint(reverseRay(ray))),
+    ]),
+    slips: {
+      reversedInequalityDirection: toOption(reverseRay(ray)),
+      misjudgedInequalityEndpoint: toOption(toggleEndpoint(ray)),
+    },
+  };
+}
+
+function askInequality(ray: Ray): Problem {
+  return {
+    form: 'readGraph',
+    prompt: {
+      en: 'Which inequality does the number line show?',
+      zh: '数轴上表示的是哪个不等式的解集？',
+    },
+    diagram: graphRays([ray]),
+    ...createOptions(ray, writeRay),
+    hint: GRAPH_HINT,
+    steps: explainGraph(ray),
+  };
+}
+
+function askGraph(ray: Ray): Problem {
+  return {
+    form: 'chooseGraph',
+    prompt: {
+      en: 'Which number line shows this inequality?',
+      zh: '这个不等式的解集在数轴上怎样表示？',
+    },
+    display: writeRay(ray),
+    ...createOptions(ray, variant => graphRays([variant], 2)),
+    hint: GRAPH_HINT,
+    steps: explainGraph(ray),
+  };
+}
+
+function askFromWords(ray: Ray): Problem {
+  const phrase = PHRASES[ray.sign];
+  return {
+    form: 'fromWords',
+    prompt: {
+      en: text`The temperature is ${math`x`} degrees Celsius. It is ${phrase.en} ${ray.boundary}. Which inequality says this?`,
+      zh: text`现在的气温是${math`x`}摄氏度，${phrase.zh}${ray.boundary}摄氏度。用不等式怎样表示？`,
+    },
+    ...createOptions(ray, writeRay),
+    hint: {
+      en: 'Could it be warmer than that number, or colder? Could it be exactly that number?',
+      zh: '气温可以比这个数高，还是比它低？能不能正好等于它？',
+    },
+    steps: [
+      {
+        en: text`“${capitalizeText(phrase.en)}” is written with the sign ${toSymbol(ray.sign)}.`,
+        zh: text`“${phrase.zh}”用符号“${toSymbol(ray.sign)}”表示。`,
+      },
+      explainGraph(ray)[1],
+    ],
+  };
+}
+
+function askSolution(ray: Ray, random: Random): Problem {
+  const direction = getDirection(ray);
+  const nearest = findNearestSolution(ray);
+  const solution = nearest + direction * random.pickOne([0, 0, 1, 3]);
+  const nonSolutions = [1, 2, 4].map(
+    distance => nearest - direction * distance,
+  );
+  return {
+    form: 'chooseSolution',
+    prompt: {
+      en: 'Which number makes this inequality true?',
+      zh: '哪个数能使这个不等式成立？',
+    },
+    display: writeRay(ray),
+    answer: createChoiceAnswer(solution, nonSolutions),
+    hint: {
+      en: 'Put each number in place of the letter, and read the statement.',
+      zh: '把每个数分别代入，看不等式是否成立。',
+    },
+    steps: [
+      ...explainGraph(ray),
+      {
+        en: text`Of the options, only ${solution} is in that part.`,
+        zh: text`这几个数中，只有${solution}在这个范围内。`,
+        equation: math`${solution} ${ray.sign} ${ray.boundary}`,
+      },
+    ],
+    slips: {
+      misjudgedInequalityEndpoint: isStrict(ray) ? ray.boundary : undefined,
+      reversedInequalityDirection: nonSolutions[1],
+    },
+  };
+}
+
+export function generateGraphInequalities(
+  random: Random,
+  { minBoundary, maxBoundary }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const ray = {
+    sign: random.pickOne(INEQUALITY_SIGNS),
+    boundary: random.pickInteger(minBoundary, maxBoundary),
+  };
+  return pickForLevel(
+    random,
+    level,
+    [askInequality, askSolution],
+    [askGraph, askFromWords],
+  )(ray, random);
+}

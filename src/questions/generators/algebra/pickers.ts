@@ -1,0 +1,33 @@
+import {
+  createRange,
+  type GeneratorContext,
+  type Random,
+} from '../../authoring';
+
+/** One of `basic` at the easy level, and one of `basic` or `advanced` at the full level. */
+export function pickForLevel<const Basic, const Advanced>(
+  random: Random,
+  level: GeneratorContext['level'],
+  basic: readonly Basic[],
+  advanced: readonly Advanced[],
+): Basic | Advanced {
+  return random.pickOne<Basic | Advanced>(
+    level === 'easy' ? basic : [...basic, ...advanced],
+  );
+}
+
+/** An integer from -limit to limit other than −1, 0 and 1. */
+export function pickMultiplier(random: Random, limit: number): number {
+  return random.pickSign() * random.pickInteger(2, limit);
+}
+
+/** `count` non-zero integers from -limit to limit, no two of them equal or opposite. */
+export function pickDistinctMagnitudes(
+  random: Random,
+  limit: number,
+  count: number,
+): number[] {
+  return random
+    .pickMany(createRange(1, limit), count)
+    .map(magnitude => random.pickSign() * magnitude);
+}
