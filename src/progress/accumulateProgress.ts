@@ -1,0 +1,66 @@
+import type { Progress, SessionLog, TopicProgress } from '../types/records';
+import { countFirstTryCorrect, countStars } from './sessionLog';
+
+export const EMPTY_PROGRESS: Progress = { topics: {}, days: {} };
+
+export const TREND_LENGTH = 10;
+
+function accumulateTopic(
+  previous: TopicProgress | undefined,
+  session: SessionLog,
+): TopicProgress {
+  const { answeredAt, localDate } =
+    session.attempts[session.attempts.length - 1];
+  const attempts = (previous?.attempts ?? 0) + session.total;
+  const correct = (previous?.correct ?? 0) + session.correctCount;
+  const slipCounts = { ...previous?.slipCounts };
+  for (const slipId of session.attempts.flatMap(({ slipIds }) => slipIds)) {
+    slipCounts[slipId] = (slipCounts[slipId] ?? 0) + 1;
+  }
+  return {
+    learnerId: session.learnerId,
+    topicId: session.topicId,
+    attempts,
+    correct,
+    accuracy: correct / attempts,
+    firstTryCorrect:
+      (previous?.firstTryCorrect ?? 0) + countFirstTryCorrect(session.attempts),
+    stars: Math.max(
+      previous?.stars ?? 0,
+      session.status === 'completed' ? countStars(session.attempts) : 0,
+    ),
+    lastPracticedAt: answeredAt,
+    lastPracticedDate: localDate,
+    slipCounts,
+    trend: [
+      ...(previous?.trend ?? []),
+      {
+        date: localDate,
+        attempts: session.total,
+        correct: session.correctCount,
+      },
+    ].slice(-TREND_LENGTH),
+  };
+}
+
+/** Adds `sessions`, oldest first, to `progress`. */
+export function accumulateProgress(
+  progress: Progress,
+  sessions: readonly SessionLog[],
+): Progress {
+  const topics = { ...progress.topics };
+  const days = { ...progress.days };
+  for (const session of sessions.filter(
+    ({ attempts }) => attempts.length > 0,
+  )) {
+    topics[session.topicId] = accumulateTopic(topics[session.topicId], session);
+    for (const { localDate, correct } of session.attempts) {
+      const day = days[localDate] ?? { attempts: 0, correct: 0 };
+      days[localDate] = {
+        attempts: day.attempts + 1,
+        correct: day.correct + Number(correct),
+      };
+    }
+  }
+  return { topics, days };
+}

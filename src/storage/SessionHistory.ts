@@ -1,0 +1,188 @@
+import {
+  accumulateProgress,
+  EMPTY_PROGRESS,
+} from '../progress/accumulateProgress';
+import type { MissedAttempt, Progress, SessionLog } from '../types/records';
+import type { LearnerDirectory } from './LearnerDirectory';
+import { MAX_RECENT_MISSES } from './Repository';
+import { isSegment, isSummary, type Summary } from './schemas';
+
+const SESSIONS_PER_SEGMENT = 10;
+const SUMMARY_NAME = 'summary.json';
+const EMPTY_SUMMARY: Summary = {
+  segmentCount: 0,
+  progress: EMPTY_PROGRESS,
+  missSegments: {},
+};
+
+function getSegmentName(index: number): string {
+  return `sessions-${index}.json`;
+}
+
+async function findLastSegmentIndex(
+  directory: LearnerDirectory,
+): Promise<number> {
+  const names = await directory.listNames();
+  return names.reduce(
+    (last, name) =>
+      Math.max(last, Number(/^sessions-(\d+)/.exec(name)?.[1] ?? 0)),
+    0,
+  );
+}
+
+function appendSegment(
+  { segmentCount, progress, missSegments }: Summary,
+  sessions: readonly SessionLog[],
+): Summary {
+  const updatedMissSegments = { ...missSegments };
+  for (const { topicId } of sessions.filter(
+    ({ correctCount, total }) => correctCount < total,
+  )) {
+    updatedMissSegments[topicId] = [
+      ...(missSegments[topicId] ?? []),
+      segmentCount,
+    ].slice(-MAX_RECENT_MISSES);
+  }
+  return {
+    segmentCount: segmentCount + 1,
+    progress: accumulateProgress(progress, sessions),
+    missSegments: updatedMissSegments,
+  };
+}
+
+/**
+ * A learner's sessions, in numbered segment files. Only the last segment is open and rewritten,
+ * and the summary stands for all the others, so no everyday call grows with the history.
+ */
+export class SessionHistory {
+  private constructor(
+    private readonly directory: LearnerDirectory,
+    private summary: Summary,
+    private openSessions: SessionLog[],
+  ) {}
+
+  static async load(directory: LearnerDirectory): Promise<SessionHistory> {
+    const storedSummary = await directory.load(SUMMARY_NAME, isSummary);
+    const history = new SessionHistory(
+      directory,
+      storedSummary ?? EMPTY_SUMMARY,
+      [],
+    );
+    const isSummaryCurrent =
+      storedSummary &&
+      !directory.hasFoundDamage &&
+      !(await history.hasSegmentAfterOpen());
+    if (!isSummaryCurrent) {
+      await history.summarizeSegmentsBefore(
+        await findLastSegmentIndex(directory),
+      );
+    }
+    history.openSessions = await history.loadSegment(
+      history.summary.segmentCount,
+    );
+    return history;
+  }
+
+  getProgress(): Progress {
+    return accumulateProgress(this.summary.progress, this.openSessions);
+  }
+
+  getLatestSession(): SessionLog | undefined {
+    return this.openSessions.at(-1);
+  }
+
+  addSession(session: SessionLog): void {
+    if (this.openSessions.length >= SESSIONS_PER_SEGMENT) {
+      this.summary = appendSegment(this.summary, this.openSessions);
+      this.directory.queueSave(SUMMARY_NAME, this.summary);
+      this.openSessions = [];
+    }
+    this.saveOpenSessions([...this.openSessions, session]);
+  }
+
+  updateLatestSession(update: (session: SessionLog) => SessionLog): void {
+    const latest = this.getLatestSession();
+    const updated = latest && update(latest);
+    if (updated && updated !== latest) {
+      this.saveOpenSessions([...this.openSessions.slice(0, -1), updated]);
+    }
+  }
+
+  /** Reads every segment, and changes nothing unless all of them could be read. */
+  async removeTopic(topicId: string): Promise<void> {
+    const openIndex = this.summary.segmentCount;
+    const changedSegments = new Map<number, SessionLog[]>();
+    let summary = EMPTY_SUMMARY;
+    for (let index = 0; index <= openIndex; index++) {
+      const sessions =
+        index === openIndex ? this.openSessions : await this.loadSegment(index);
+      const keptSessions = sessions.filter(
+        session => session.topicId !== topicId,
+      );
+      if (keptSessions.length < sessions.length) {
+        changedSegments.set(index, keptSessions);
+      }
+      summary =
+        index < openIndex ? appendSegment(summary, keptSessions) : summary;
+    }
+    this.summary = summary;
+    this.openSessions = changedSegments.get(openIndex) ?? this.openSessions;
+    changedSegments.forEach((sessions, index) =>
+      this.directory.queueSaveWithBackup(getSegmentName(index), sessions),
+    );
+    this.directory.queueSaveWithBackup(SUMMARY_NAME, summary);
+    this.directory.queueRemovalOfDamagedCopies(JSON.stringify(topicId));
+  }
+
+  async listRecentMisses(topicId: string): Promise<MissedAttempt[]> {
+    const segments = await Promise.all(
+      (this.summary.missSegments[topicId] ?? []).map(index =>
+        this.loadSegment(index),
+      ),
+    );
+    return [...segments.flat(), ...this.openSessions]
+      .filter(session => session.topicId === topicId)
+      .flatMap(({ attempts, currency }) =>
+        attempts
+          .filter(({ correct }) => !correct)
+          .map(attempt => ({ ...attempt, currency })),
+      )
+      .slice(-MAX_RECENT_MISSES)
+      .reverse();
+  }
+
+  private async hasSegmentAfterOpen(): Promise<boolean> {
+    return (
+      (await this.directory.load(
+        getSegmentName(this.summary.segmentCount + 1),
+        isSegment,
+      )) !== undefined
+    );
+  }
+
+  /** Brings a missing or outdated summary up to date. */
+  private async summarizeSegmentsBefore(openIndex: number): Promise<void> {
+    if (this.summary.segmentCount >= openIndex) {
+      return;
+    }
+    while (this.summary.segmentCount < openIndex) {
+      this.summary = appendSegment(
+        this.summary,
+        await this.loadSegment(this.summary.segmentCount),
+      );
+    }
+    this.directory.queueSave(SUMMARY_NAME, this.summary);
+  }
+
+  private async loadSegment(index: number): Promise<SessionLog[]> {
+    return (await this.directory.load(getSegmentName(index), isSegment)) ?? [];
+  }
+
+  private saveOpenSessions(sessions: SessionLog[]): void {
+    this.openSessions = sessions;
+    this.directory.queueSave(
+      getSegmentName(this.summary.segmentCount),
+      sessions,
+    );
+  }
+}
