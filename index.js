@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createDeviceServices } from './src/device/createDeviceServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+function DeviceApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => DeviceApp);

@@ -73,6 +73,7 @@ export function GalleryCard({
                     ),
                   )
                 }
+                nextLabel={display.translate('summary.retry')}
                 onNext={restartRound}
                 onReplay={restartRound}
               />

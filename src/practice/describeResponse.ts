@@ -1,23 +1,11 @@
-import type { ClockTime } from '../figures/diagrams/common/clock';
-import type { Point } from '../figures/vectors';
 import type { Expression } from '../math/expression';
 import { sumNumbers } from '../math/integers';
 import { math } from '../math/notation';
 import { fillBoxes } from '../math/fillBoxes';
 import type { Answer } from '../questions/answers';
 import { describeAnswer } from '../questions/questionText';
+import type { Response } from '../types/records';
 import { toSentence, type Sentence } from '../wording/text';
-
-/** What the learner has entered. Only the field for the question's kind of input is set. */
-export interface Response {
-  /** The text in each keypad box. */
-  entries?: readonly string[];
-  choiceIndex?: number;
-  time?: ClockTime;
-  /** The value of each coin or note paid. */
-  pieces?: readonly number[];
-  point?: Point;
-}
 
 /** Typesets a valid keypad entry as it was typed, without reducing it. */
 function parseEntry(entry: string): Expression {

@@ -1,7 +1,27 @@
-import { translateMessage } from '../i18n/translate';
+import { translateMessage, type MessageKey } from '../i18n/translate';
+import type { Question } from '../questions/question';
+import { describeAnswer, getFullStep } from '../questions/questionText';
 import { describeSlip } from '../questions/slips';
-import type { Sentence } from '../wording/text';
+import { joinSentences, text, type Sentence } from '../wording/text';
 import type { Round } from './round';
+
+function translateToBoth(key: MessageKey): Sentence {
+  return { en: translateMessage('en', key), zh: translateMessage('zh', key) };
+}
+
+export function stateAnswer(question: Question): Sentence {
+  const introduction = translateToBoth('practice.correctAnswer');
+  const answer = describeAnswer(question);
+  return {
+    en: text`${introduction.en}: ${answer.en}`,
+    zh: text`${introduction.zh}：${answer.zh}`,
+  };
+}
+
+/** What is said after the second miss: the answer, then each step. */
+export function listSolutionSentences(question: Question): Sentence[] {
+  return [stateAnswer(question), ...question.steps.map(getFullStep)];
+}
 
 /** What to tell a learner who may still answer: a nudge, the slip's own feedback, or the hint. */
 export function getRetryFeedback({
@@ -11,13 +31,12 @@ export function getRetryFeedback({
 }: Round): Sentence | undefined {
   const verdict = status === 'answering' ? lastCheck?.verdict : undefined;
   if (verdict?.kind === 'nudge') {
-    const key = `nudge.${verdict.reason}` as const;
-    return { en: translateMessage('en', key), zh: translateMessage('zh', key) };
+    return translateToBoth(`nudge.${verdict.reason}`);
   }
   if (verdict?.kind === 'wrong') {
     return verdict.slipId
       ? describeSlip(verdict.slipId).feedback
-      : question.hint;
+      : joinSentences([translateToBoth('practice.notQuite'), question.hint]);
   }
   return undefined;
 }

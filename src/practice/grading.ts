@@ -13,7 +13,7 @@ import {
 } from '../questions/answerValues';
 import type { Question } from '../questions/question';
 import type { SlipId } from '../questions/slips';
-import type { Response } from './response';
+import type { Response } from '../types/records';
 
 export type NudgeReason =
   | NumberForm

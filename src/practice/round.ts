@@ -1,7 +1,7 @@
 import type { Question } from '../questions/question';
 import type { SlipId } from '../questions/slips';
 import { gradeResponse, type Verdict } from './grading';
-import type { Response } from './response';
+import type { Response } from '../types/records';
 
 export interface Try {
   response: Response;
@@ -17,21 +17,30 @@ export interface Round {
 }
 
 const MAX_TRIES = 2;
-const DOUBLE_TAP_MS = 700;
+const DOUBLE_TAP_MS = 500;
 
 export function startRound(question: Question): Round {
   return { question, status: 'answering', tries: [] };
 }
 
-function isDoubleTap(
+export function isWithinDoubleTap(
   { lastCheck }: Round,
-  response: Response,
   timestamp: number,
 ): boolean {
   return (
     lastCheck !== undefined &&
-    Math.abs(timestamp - lastCheck.timestamp) < DOUBLE_TAP_MS &&
-    JSON.stringify(lastCheck.response) === JSON.stringify(response)
+    Math.abs(timestamp - lastCheck.timestamp) < DOUBLE_TAP_MS
+  );
+}
+
+function isDoubleTap(
+  round: Round,
+  response: Response,
+  timestamp: number,
+): boolean {
+  return (
+    isWithinDoubleTap(round, timestamp) &&
+    JSON.stringify(round.lastCheck?.response) === JSON.stringify(response)
   );
 }
 
@@ -62,4 +71,9 @@ export function submitResponse(
     tries,
     status: tries.length < MAX_TRIES ? 'answering' : 'revealed',
   };
+}
+
+/** The wrong try to show with a solution: the last one that matched a slip, or else the last one. */
+export function selectTryToExplain({ tries }: Round): Try | undefined {
+  return tries.filter(({ slipId }) => slipId).at(-1) ?? tries.at(-1);
 }

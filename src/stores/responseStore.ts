@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { applyKey, type KeypadKey } from '../practice/keypadEntry';
-import type { Response } from '../practice/response';
+import type { Response } from '../types/records';
 import type { Answer } from '../questions/answers';
 
 export interface ResponseState {

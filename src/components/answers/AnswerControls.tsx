@@ -46,6 +46,7 @@ export function AnswerControls({
       <View style={isAnswered && styles.locked}>
         {answer.kind === 'choice' && (
           <RenderGuard
+            key={question.id}
             onError={onDiagramError}
             fallback={
               <ChoiceGrid

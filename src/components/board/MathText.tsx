@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../config/theme';
+import { markTerms, type Term } from '../../glossary/glossary';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { Expression } from '../../math/expression';
 import type { Language } from '../../types/language';
 import { breakRuns } from '../../wording/breakRuns';
 import { speakLine } from '../../wording/speakLine';
 import type { Line } from '../../wording/text';
-import { areTextRuns, typesetLine, type Run } from '../../wording/typeset';
+import { areTextRuns, typesetLine } from '../../wording/typeset';
 import { MathRow, type BoxRenderer } from './MathRow';
 import { TextRuns } from './TextRuns';
 
@@ -19,7 +20,8 @@ interface MathTextProps {
   /** The display's language by default. */
   language?: Language;
   renderBox?: BoxRenderer;
-  transformRuns?: (runs: Run[]) => Run[];
+  /** Glossary terms to underline. */
+  terms?: readonly Term[];
   testID?: string;
 }
 
@@ -31,12 +33,12 @@ export const MathText = memo(function MathText({
   isCentered,
   language,
   renderBox,
-  transformRuns = runs => runs,
+  terms = [],
   testID,
 }: MathTextProps) {
   const display = useDisplay();
   const lineLanguage = language ?? display.language;
-  const runs = transformRuns(typesetLine(line, lineLanguage));
+  const runs = markTerms(typesetLine(line, lineLanguage), terms, lineLanguage);
   const font = { size: size * display.typeScale, color };
   return (
     <View

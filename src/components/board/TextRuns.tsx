@@ -45,6 +45,7 @@ export function TextRuns({
         runColor || isVariable || termId ? (
           <Text
             key={index}
+            role={termId ? 'button' : undefined}
             onPress={termId ? () => onTermPress?.(termId) : undefined}
             style={[
               isVariable && [

@@ -7,6 +7,7 @@ import { RoundButton } from '../common/RoundButton';
 interface BoardToolbarProps {
   /** Replaces the tools once the question is answered correctly. */
   praise?: string;
+  showsVoiceNote?: boolean;
   scratchpad: ScratchpadStore;
   isScratchpadOpen: boolean;
   onToggleScratchpad: () => void;
@@ -16,6 +17,7 @@ interface BoardToolbarProps {
 
 export function BoardToolbar({
   praise,
+  showsVoiceNote,
   scratchpad,
   isScratchpadOpen,
   onToggleScratchpad,
@@ -64,6 +66,11 @@ export function BoardToolbar({
               />
             </>
           )}
+          {showsVoiceNote && !isScratchpadOpen && (
+            <ChalkText size={12} color="dim" style={styles.voiceNote}>
+              {translate('practice.voiceUnavailable')}
+            </ChalkText>
+          )}
         </View>
       ) : (
         <ChalkText
@@ -95,6 +102,7 @@ const styles = StyleSheet.create({
     marginBottom: -6,
     zIndex: 1,
   },
-  tools: { flex: 1, flexDirection: 'row' },
+  tools: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  voiceNote: { flex: 1, textAlign: 'right' },
   praise: { flex: 1, paddingLeft: 24 },
 });

@@ -22,6 +22,7 @@ export interface QuestionBoardProps {
   praise: string;
   showsNumberWords: boolean;
   showsBothLanguages: boolean;
+  showsVoiceNote?: boolean;
   onReplay: () => void;
   onShowExample?: () => void;
 }
@@ -31,6 +32,7 @@ export function QuestionBoard({
   praise,
   showsNumberWords,
   showsBothLanguages,
+  showsVoiceNote,
   onReplay,
   onShowExample,
 }: QuestionBoardProps) {
@@ -52,6 +54,7 @@ export function QuestionBoard({
     <>
       <BoardToolbar
         praise={isCorrect ? praise : undefined}
+        showsVoiceNote={showsVoiceNote}
         scratchpad={scratchpad}
         isScratchpadOpen={isScratchpadOpen}
         onToggleScratchpad={() => setScratchpadOpen(!isScratchpadOpen)}
@@ -62,7 +65,7 @@ export function QuestionBoard({
         playCount={round.tries.length - (isCorrect ? 1 : 0)}
         style={styles.content}
       >
-        <BoardScroll isCompact followsEnd={feedback !== undefined}>
+        <BoardScroll isCompact>
           <QuestionBody
             question={round.question}
             isCorrect={isCorrect}

@@ -1,5 +1,8 @@
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { findPromptTerms } from '../../glossary/glossary';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useQuestionEvents } from '../../hooks/useQuestionEvents';
 import { getOtherLanguage } from '../../i18n/translate';
 import type { Question } from '../../questions/question';
 import { measureRuns } from '../../wording/measureRuns';
@@ -36,6 +39,11 @@ export function QuestionPrompt({
   const display = useDisplay();
   const { language, isShort, isLandscape, isTablet, typeScale } = display;
   const { fontScale } = useWindowDimensions();
+  const { onTermPress } = useQuestionEvents();
+  const terms = useMemo(
+    () => (onTermPress ? findPromptTerms(question.prompt) : []),
+    [onTermPress, question],
+  );
   const otherLanguage = getOtherLanguage(language);
   const line = question.prompt[language];
   const widthInEms = measureRuns(typesetLine(line, language), 1).width;
@@ -49,7 +57,13 @@ export function QuestionPrompt({
     <>
       <View style={styles.row}>
         <View style={[styles.prompt, { maxWidth }]}>
-          <MathText testID="prompt" line={line} size={size} isCentered />
+          <MathText
+            testID="prompt"
+            line={line}
+            size={size}
+            isCentered
+            terms={terms}
+          />
         </View>
       </View>
       {showsBothLanguages && (

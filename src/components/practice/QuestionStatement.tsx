@@ -1,6 +1,7 @@
 import { isAnsweredInDisplay, type Question } from '../../questions/question';
 import { DiagramView } from '../board/DiagramView';
 import { LargeMath } from '../board/LargeMath';
+import { ChoiceList } from './ChoiceList';
 import { QuestionPrompt } from './QuestionPrompt';
 
 interface QuestionStatementProps {
@@ -14,7 +15,7 @@ export function QuestionStatement({
   question,
   isAnswerShown,
 }: QuestionStatementProps) {
-  const { display, diagram } = question;
+  const { display, diagram, answer } = question;
   return (
     <>
       <QuestionPrompt question={question} />
@@ -22,6 +23,7 @@ export function QuestionStatement({
         <LargeMath expression={display} maxSize={26} />
       )}
       {diagram && <DiagramView diagram={diagram} />}
+      {answer.kind === 'choice' && <ChoiceList choices={answer.choices} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useDisplay } from '../../hooks/useDisplay';
-import { describeResponse } from '../../practice/response';
+import { describeResponse } from '../../practice/describeResponse';
 import type { Try } from '../../practice/round';
 import type { Question } from '../../questions/question';
 import { describeSlip } from '../../questions/slips';

@@ -1,0 +1,27 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createDisplay, DisplayContext } from '../../hooks/useDisplay';
+import type { Language } from '../../types/language';
+
+interface DisplayProviderProps {
+  children: ReactNode;
+  language: Language;
+  isYoung?: boolean;
+}
+
+export function DisplayProvider({
+  children,
+  language,
+  isYoung = false,
+}: DisplayProviderProps) {
+  const dimensions = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const width = dimensions.width - left - right;
+  const height = dimensions.height - top - bottom;
+  const display = useMemo(
+    () => createDisplay({ width, height }, language, isYoung),
+    [width, height, language, isYoung],
+  );
+  return <DisplayContext value={display}>{children}</DisplayContext>;
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { findTopic } from '../../curriculum/catalog';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useLearner } from '../../hooks/useLearner';
+import {
+  findNextUnpracticed,
+  recommendTopic,
+} from '../../progress/recommendation';
+import type { Progress } from '../../types/records';
+import { TopicTile } from './TopicTile';
+import { UpNextRow } from './UpNextRow';
+
+interface HomeSuggestionsProps {
+  progress: Progress;
+}
+
+export function HomeSuggestions({ progress }: HomeSuggestionsProps) {
+  const { translate, isLandscape } = useDisplay();
+  const { grade, lastTopicId } = useLearner();
+  const lastTopic = lastTopicId === null ? undefined : findTopic(lastTopicId);
+  const lastResult = lastTopic && progress.topics[lastTopic.id]?.trend.at(-1);
+  const { topic: recommended, reason } = recommendTopic(grade, progress);
+  const upNext = findNextUnpracticed(grade, progress);
+  return (
+    <>
+      <View style={[styles.tiles, isLandscape && styles.sideBySide]}>
+        {lastTopic && (
+          <TopicTile
+            heading={translate('home.continue')}
+            topic={lastTopic}
+            note={
+              lastResult
+                ? translate('home.lastTime', {
+                    correct: lastResult.correct,
+                    total: lastResult.attempts,
+                  })
+                : translate('home.resume')
+            }
+          />
+        )}
+        <TopicTile
+          isHighlighted
+          heading={translate('home.recommended')}
+          topic={recommended}
+          note={translate(
+            progress.topics[recommended.id]?.accuracy === 1
+              ? 'home.mastered'
+              : `home.${reason}`,
+          )}
+        />
+      </View>
+      {upNext && upNext !== recommended && <UpNextRow topic={upNext} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexGrow: 1, gap: 8 },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useLearner } from '../../hooks/useLearner';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { useVoiceAvailability } from '../../hooks/useVoiceAvailability';
+import {
+  getCurrentRound,
+  isSessionFinished,
+  listOutcomes,
+} from '../../practice/session';
+import { measureStreaks } from '../../progress/sessionLog';
+import { getPraiseKey } from '../../voice/praise';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { Screen } from '../layout/Screen';
+import { PracticeHeader } from './PracticeHeader';
+import { RoundPlayer } from './RoundPlayer';
+
+export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
+  const { language, translate } = useDisplay();
+  const { voiceOn } = useLearner();
+  const session = useSession();
+  const { submitResponse, showNextQuestion, quitSession } =
+    useRuntime().sessionStore.getState();
+  const isFinished = isSessionFinished(session);
+  const leaving = useLeaveConfirmation(!isFinished);
+  const position = session.rounds.length;
+  const { streak } = measureStreaks(listOutcomes(session));
+
+  // The note shows once a session, on the question where the voice is first found missing.
+  const isVoiceMissing = useVoiceAvailability(language) === false || !voiceOn;
+  const [voiceNotePosition, setVoiceNotePosition] = useState<number>();
+  if (isVoiceMissing && voiceNotePosition === undefined) {
+    setVoiceNotePosition(position);
+  }
+
+  function showSummary() {
+    if (navigation.isFocused()) {
+      navigation.replace('Summary');
+    }
+  }
+
+  function confirmQuit() {
+    quitSession();
+    leaving.confirmLeaving();
+  }
+
+  return (
+    <Screen isFullWidth>
+      <PracticeHeader rounds={session.rounds} streak={streak} />
+      <RoundPlayer
+        round={getCurrentRound(session)}
+        praise={translate(
+          getPraiseKey(streak, session.learnerGrade, session.seed + position),
+          { streak },
+        )}
+        nextLabel={translate(isFinished ? 'practice.finish' : 'practice.next')}
+        showsVoiceNote={isVoiceMissing && voiceNotePosition === position}
+        isPaused={leaving.isAsking}
+        onSubmit={submitResponse}
+        onNext={isFinished ? showSummary : showNextQuestion}
+      />
+      {leaving.isAsking && (
+        <ConfirmDialog
+          title={translate('practice.quitTitle')}
+          message={translate('practice.quitMessage')}
+          confirmLabel={translate('practice.quit')}
+          cancelLabel={translate('practice.keepGoing')}
+          onConfirm={confirmQuit}
+          onCancel={leaving.cancelLeaving}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useEffect, useState } from 'react';
+import { NEXT_QUESTION_DELAY_MS } from '../../config/practice';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useHardwareKeys } from '../../hooks/useHardwareKeys';
+import { useHesitation } from '../../hooks/useHesitation';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useLearner } from '../../hooks/useLearner';
+import { useResponseInput } from '../../hooks/useResponseInput';
+import { useRoundSpeech } from '../../hooks/useRoundSpeech';
+import { useSpeech } from '../../hooks/useSpeech';
+import { useTimeout } from '../../hooks/useTimeout';
+import { isWithinDoubleTap, type Round } from '../../practice/round';
+import { speakPrompt } from '../../questions/questionText';
+import type { Response } from '../../types/records';
+import { QuestionScope } from './QuestionScope';
+import { QuestionView } from './QuestionView';
+
+interface RoundPlayerProps {
+  round: Round;
+  praise: string;
+  nextLabel: string;
+  showsVoiceNote?: boolean;
+  /** Stops the timers and the keyboard, as while a dialog is open. */
+  isPaused?: boolean;
+  onSubmit: (response: Response) => void;
+  onNext: () => void;
+}
+
+/** Plays a round with speech, timers and the keyboard. */
+export function RoundPlayer({
+  round,
+  praise,
+  nextLabel,
+  showsVoiceNote,
+  isPaused,
+  onSubmit,
+  onNext,
+}: RoundPlayerProps) {
+  const { question, status, tries } = round;
+  const { language, isYoung } = useDisplay();
+  const { numberWords, bothLanguages } = useLearner();
+  const navigation = useAppNavigation();
+  const { speakNow } = useSpeech();
+  const [openTermId, setOpenTermId] = useState<string>();
+  const isRunning =
+    useIsScreenActive() && !isPaused && openTermId === undefined;
+  const { responseStore, checkResponse } = useResponseInput(
+    question.answer,
+    isRunning && status === 'answering',
+    onSubmit,
+  );
+  const replayPrompt = () => speakNow(speakPrompt(question, language));
+  const showsPointer = useHesitation(
+    responseStore,
+    isYoung && isRunning && tries.length === 0,
+    replayPrompt,
+  );
+
+  function leaveSolution() {
+    // Next appears where Check was, so the second half of a double tap would skip the steps.
+    if (!isWithinDoubleTap(round, Date.now())) {
+      onNext();
+    }
+  }
+
+  function showExample() {
+    const { topicId, seed, level, currency } = question;
+    navigation.navigate('Example', { topicId, seed, level, currency });
+  }
+
+  useRoundSpeech(round, praise);
+  useTimeout(onNext, NEXT_QUESTION_DELAY_MS, isRunning && status === 'correct');
+  useHardwareKeys(key => {
+    const isNextKey = key === 'enter' && isRunning && status === 'revealed';
+    if (isNextKey) {
+      leaveSolution();
+    }
+    return isNextKey;
+  });
+  useEffect(() => {
+    // After a miss the entry stays, and typing replaces it instead of adding to it.
+    if (tries.length > 0) {
+      responseStore.setState({ isEntrySelected: true });
+    }
+  }, [responseStore, tries]);
+
+  return (
+    <QuestionScope
+      openQuestion={status === 'answering' ? question : undefined}
+      openTermId={openTermId}
+      onOpenTerm={setOpenTermId}
+    >
+      <QuestionView
+        round={round}
+        responseStore={responseStore}
+        praise={praise}
+        nextLabel={nextLabel}
+        showsNumberWords={numberWords && language === 'en'}
+        showsBothLanguages={bothLanguages}
+        showsVoiceNote={showsVoiceNote}
+        showsPointer={showsPointer}
+        onCheck={checkResponse}
+        onNext={leaveSolution}
+        onReplay={replayPrompt}
+        onShowExample={showExample}
+      />
+    </QuestionScope>
+  );
+}

@@ -1,0 +1,74 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useLearnerStore } from '../../hooks/useRuntime';
+import { Button } from '../common/Button';
+import { ChalkText } from '../common/ChalkText';
+import { LanguageOptions } from '../common/LanguageOptions';
+import { Screen } from '../layout/Screen';
+import { LearnerCard } from './LearnerCard';
+import { Wordmark } from './Wordmark';
+
+export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
+  const { language, translate, typeScale } = useDisplay();
+  const learners = useLearnerStore(state => state.learners);
+  const selectLearner = useLearnerStore(state => state.selectLearner);
+  const setGuestLanguage = useLearnerStore(state => state.setGuestLanguage);
+
+  function openLearner(learnerId: string, routeName: 'Home' | 'EditLearner') {
+    // A second finger on another card must not change the learner under the screen that is opening.
+    if (navigation.isFocused()) {
+      selectLearner(learnerId);
+      navigation.navigate(routeName);
+    }
+  }
+
+  return (
+    <Screen>
+      <View style={[styles.languages, { minWidth: 150 * typeScale }]}>
+        <LanguageOptions language={language} onSelect={setGuestLanguage} />
+      </View>
+      <FlatList
+        data={learners}
+        initialNumToRender={6}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            <Wordmark />
+            <ChalkText size={19} isCentered>
+              {translate(
+                learners.length > 0
+                  ? 'profiles.question'
+                  : 'profiles.emptyTitle',
+              )}
+            </ChalkText>
+          </>
+        }
+        ListEmptyComponent={
+          <ChalkText size={15} color="dim" isCentered style={styles.message}>
+            {translate('profiles.emptyMessage')}
+          </ChalkText>
+        }
+        renderItem={({ item }) => (
+          <LearnerCard
+            learner={item}
+            onOpen={() => openLearner(item.id, 'Home')}
+            onEdit={() => openLearner(item.id, 'EditLearner')}
+          />
+        )}
+      />
+      <Button
+        variant="main"
+        icon="plus"
+        label={translate('profiles.add')}
+        onPress={() => navigation.navigate('AddLearner')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  languages: { alignSelf: 'flex-end' },
+  list: { flexGrow: 1, justifyContent: 'center', gap: 8 },
+  message: { paddingHorizontal: 16, paddingBottom: 32 },
+});

@@ -1,0 +1,43 @@
+import { translateMessage } from '../i18n/translate';
+import type { Topic } from '../types/curriculum';
+import { LANGUAGES } from '../types/language';
+import { TOPICS } from './catalog';
+
+let searchIndex: { topic: Topic; text: string }[] | undefined;
+
+/** Drops case, width, spaces and punctuation, so that "o’ clock" finds "o'clock". */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s'’‘"“”,、.。()\-\u200b]/g, '');
+}
+
+function createSearchIndex() {
+  return TOPICS.map(topic => {
+    const modeNames = LANGUAGES.map(language =>
+      translateMessage(language, `modes.${topic.mode}`),
+    );
+    return {
+      topic,
+      text: normalizeText(
+        [topic.titleEn, topic.titleZh, ...modeNames].join('|'),
+      ),
+    };
+  });
+}
+
+/** Searches titles and mode names in both languages: for the whole query, or else for all of its words. */
+export function searchTopics(query: string): Topic[] {
+  const index = (searchIndex ??= createSearchIndex());
+  const findTopics = (terms: string[]) =>
+    index
+      .filter(({ text }) =>
+        terms.every(term => text.includes(normalizeText(term))),
+      )
+      .map(({ topic }) => topic);
+  const phraseMatches = findTopics([query]);
+  return phraseMatches.length > 0
+    ? phraseMatches
+    : findTopics(query.split(/\s+/));
+}
