@@ -37,3 +37,20 @@ body,
   outline: 2px solid #ffd966;
   outline-offset: -2px;
 }
+
+dialog {
+  width: min(640px, 80vw);
+  border-radius: 16px;
+}
+dialog pre {
+  font: 14px/1.5 sans-serif;
+  white-space: pre-wrap;
+}
+
+#announcements {
+  position: absolute;
+  top: 0;
+  overflow: hidden;
+  width: 1px;
+  height: 1px;
+}

@@ -13,7 +13,10 @@ import { LANGUAGES } from '../../../src/types/language';
 import { formatLine } from '../../../src/wording/plainText';
 import { isClose } from '../../solvers/evaluate';
 import { evaluateInBaseUnits } from '../../solvers/units';
-import { createCorrectResponse, listAnswerKeys } from '../correctResponse';
+import {
+  createCorrectResponse,
+  listAnswerKeys,
+} from '../../../dev/sample/responses';
 
 const LETTER_BINDINGS = Object.fromEntries(
   [...'abcdefghijklmnopqrstuvwxyz'].map((letter, index) => [

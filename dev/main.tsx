@@ -1,0 +1,20 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { openIndexedDbFileSystem } from './browser/openIndexedDbFileSystem';
+import { addSampleFamily } from './sample/addSampleFamily';
+
+const query = new URLSearchParams(location.search);
+const isSample = query.has('sample');
+const fileSystem = await openIndexedDbFileSystem(
+  isSample ? 'chalktrail-sample' : 'chalktrail',
+);
+const services = createBrowserServices(fileSystem, query);
+
+if (isSample && (await services.repository.listLearners()).length === 0) {
+  await addSampleFamily(services.repository);
+}
+
+createRoot(document.getElementById('root')!).render(
+  <App services={services} />,
+);
