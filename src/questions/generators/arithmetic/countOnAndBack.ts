@@ -1,0 +1,117 @@
+import {
+  applyColor,
+  createBoxesAnswer,
+  defineNoun,
+  math,
+  text,
+  toQuantity,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import {
+  calculateInteger,
+  combineParts,
+  invertOperator,
+  pickAdditiveOperator,
+  toEquation,
+  type AdditiveCalculation,
+} from './calculation';
+import { askResult } from './forms/calculationForms';
+import {
+  countFromStartingNumber,
+  createHopLine,
+  createStartLine,
+  explainCounting,
+} from './methods/counting';
+
+interface Params {
+  maxTotal: number;
+  maxHopCount: number;
+}
+
+const HOP = defineNoun('hop', '格', '');
+
+function askSumOnLine(calculation: AdditiveCalculation): Problem {
+  const isForward = calculation.operator === '+';
+  return askResult({
+    ...calculation,
+    instruction: {
+      en: `Count ${isForward ? 'on' : 'back'} from the dot.`,
+      zh: `从圆点起，${isForward ? '接着' : '倒着'}数一数。`,
+    },
+    diagram: createStartLine(calculation),
+    hint: {
+      en: `Put your finger on the dot. Move it ${isForward ? 'right' : 'left'}, and count each move.`,
+      zh: `手指点住圆点，向${isForward ? '右' : '左'}一格一格地跳，跳一格数一下。`,
+    },
+    steps: [explainCounting(calculation)],
+    slips: {
+      countedStartingNumber: countFromStartingNumber(calculation),
+      hoppedWrongWay: calculateInteger({
+        ...calculation,
+        operator: invertOperator(calculation.operator),
+      }),
+    },
+  });
+}
+
+function askLanding(calculation: AdditiveCalculation): Problem {
+  const { left, operator, right } = calculation;
+  const isForward = operator === '+';
+  return {
+    ...askSumOnLine(calculation),
+    form: isForward ? 'hopForward' : 'hopBack',
+    prompt: {
+      en: text`Start at ${left} and take ${toQuantity(right, HOP)} ${isForward ? 'forward' : 'back'}. Where do you land?`,
+      zh: text`从${left}出发，向${isForward ? '右' : '左'}跳${toQuantity(right, HOP)}，会跳到几？`,
+    },
+    display: undefined,
+  };
+}
+
+function explainHopCount(calculation: AdditiveCalculation): Step {
+  const hops = toQuantity(calculation.right, HOP);
+  const landing = calculateInteger(calculation);
+  return {
+    en: text`It takes ${hops} to get from ${calculation.left} to ${landing}.`,
+    zh: text`从${calculation.left}到${landing}，一共跳了${hops}。`,
+    equation: toEquation(calculation),
+  };
+}
+
+function askHopEquation(calculation: AdditiveCalculation): Problem {
+  const { left, operator, right } = calculation;
+  const landing = calculateInteger(calculation);
+  return {
+    form: 'readHops',
+    prompt: {
+      en: 'How many hops? Where do they end?',
+      zh: '跳了几格？跳到了几？',
+    },
+    display: math`${applyColor(left, 'sky')} ${operator} □ = □`,
+    diagram: createHopLine(calculation),
+    answer: createBoxesAnswer([right, landing], { equivalents: 'reject' }),
+    hint: {
+      en: 'Count the arrows. Then see where the last one points.',
+      zh: '先数有几个箭头，再看最后一个箭头指着几。',
+    },
+    steps: [explainHopCount(calculation)],
+    slips: { countedStartingNumber: [right + 1, landing] },
+  };
+}
+
+export function generateCountOnAndBack(
+  random: Random,
+  { maxTotal, maxHopCount }: Params,
+): Problem {
+  const hopCount = random.pickInteger(1, maxHopCount);
+  const calculation = combineParts(
+    random.pickInteger(1, maxTotal - hopCount),
+    pickAdditiveOperator(random),
+    hopCount,
+  );
+  return random.pickOne([askSumOnLine, askLanding, askHopEquation])(
+    calculation,
+  );
+}

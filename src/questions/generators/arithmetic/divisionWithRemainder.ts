@@ -1,0 +1,155 @@
+import {
+  createNumberAnswer,
+  math,
+  OBJECTS,
+  text,
+  toQuantity,
+  toRemainder,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { MISSING_NUMBER_PROMPT } from './forms/calculationForms';
+import {
+  askQuotientAndRemainder,
+  createRemainderDivision,
+  type RemainderDivision,
+} from './forms/remainderForm';
+import {
+  createGroupedPicture,
+  createUndividedPicture,
+} from './methods/pictures';
+import { formatRhyme } from './methods/timesTables';
+
+interface Params {
+  maxDivisor: number;
+  maxQuotient: number;
+}
+
+const MAX_PICTURED_COUNT = 24;
+const MAX_PICTURED_GROUP_COUNT = 5;
+
+function askDivision(division: RemainderDivision): Problem {
+  const { dividend, divisor, quotient, remainder } = division;
+  const product = divisor * quotient;
+  const isPictured =
+    dividend <= MAX_PICTURED_COUNT && quotient <= MAX_PICTURED_GROUP_COUNT;
+  return askQuotientAndRemainder(division, {
+    diagram: isPictured
+      ? createUndividedPicture(OBJECTS.apple, dividend)
+      : undefined,
+    hint: {
+      en: text`Go up the ${divisor} times table as far as you can without passing ${dividend}.`,
+      zh: text`想：${divisor}和几相乘的积最接近${dividend}，又比它小？`,
+    },
+    steps: [
+      {
+        en: text`${quotient} groups of ${divisor} fit in ${dividend}. One more group would be too many.`,
+        zh: text`想口诀：${formatRhyme(divisor, quotient)}。${dividend}里面最多有${quotient}个${divisor}。`,
+        equation: math`${quotient} × ${divisor} = ${product}`,
+        diagram: isPictured
+          ? createGroupedPicture(OBJECTS.apple, quotient, divisor, remainder)
+          : undefined,
+      },
+      {
+        en: 'Subtract to see what is left.',
+        zh: '再算还剩多少。',
+        equation: math`${dividend} - ${product} = ${remainder}`,
+      },
+    ],
+  });
+}
+
+function askPackingStory(division: RemainderDivision): Problem {
+  const apples = toQuantity(division.dividend, OBJECTS.apple);
+  return {
+    ...askDivision(division),
+    form: 'remainderStory',
+    prompt: {
+      en: text`Pack ${apples} into as many bags of ${division.divisor} as you can. How many bags are full, and how many apples are left?`,
+      zh: text`有${apples}，每${division.divisor}个装一袋。最多可以装满几袋，还剩几个？`,
+    },
+    diagram: undefined,
+  };
+}
+
+function askDividend({
+  dividend,
+  divisor,
+  quotient,
+  remainder,
+}: RemainderDivision): Problem {
+  const product = divisor * quotient;
+  return {
+    form: 'dividendFromRemainder',
+    prompt: MISSING_NUMBER_PROMPT,
+    display: math`□ ÷ ${divisor} = ${toRemainder(quotient, remainder)}`,
+    answer: createNumberAnswer(dividend),
+    hint: {
+      en: 'Find how many are in the full groups, then add what was left over.',
+      zh: '被除数等于商乘除数，再加余数。',
+    },
+    steps: [
+      {
+        en: text`There are ${quotient} full groups of ${divisor}.`,
+        zh: `先用商乘除数：${formatRhyme(divisor, quotient)}。`,
+        equation: math`${quotient} × ${divisor} = ${product}`,
+      },
+      {
+        en: 'Add the remainder.',
+        zh: '再加上余数。',
+        equation: math`${product} + ${remainder} = ${dividend}`,
+      },
+    ],
+    slips: { forgotToAddRemainder: product },
+  };
+}
+
+function askLargestRemainder({ divisor }: RemainderDivision): Problem {
+  return {
+    form: 'largestRemainder',
+    prompt: {
+      en: text`A whole number is divided by ${divisor}. What is the largest remainder it can have?`,
+      zh: text`一个数除以${divisor}，余数最大是几？`,
+    },
+    answer: createNumberAnswer(divisor - 1),
+    hint: {
+      en: 'When would the leftovers be enough for another group?',
+      zh: '想一想，余数和除数谁大？',
+    },
+    steps: [
+      {
+        en: text`With ${divisor} left over you could make another group, so the remainder is less than ${divisor}.`,
+        zh: text`剩下${divisor}个就又能分一份，所以余数要比除数${divisor}小。`,
+      },
+      {
+        en: 'The largest such number is one less.',
+        zh: text`最大的余数比除数少${1}。`,
+        equation: math`${divisor} - 1 = ${divisor - 1}`,
+      },
+    ],
+    slips: { remainderNotBelowDivisor: divisor },
+  };
+}
+
+export function generateDivisionWithRemainder(
+  random: Random,
+  { maxDivisor, maxQuotient }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const divisor = random.pickInteger(2, maxDivisor);
+  const division = createRemainderDivision(
+    divisor,
+    random.pickInteger(2, maxQuotient),
+    random.pickInteger(1, divisor - 1),
+  );
+  const harderForms =
+    level === 'full' ? [askDividend, askLargestRemainder] : [];
+  return random.pickOne([
+    askDivision,
+    askDivision,
+    askDivision,
+    askPackingStory,
+    ...harderForms,
+  ])(division);
+}

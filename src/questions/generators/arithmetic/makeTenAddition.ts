@@ -1,0 +1,114 @@
+import {
+  createNumberAnswer,
+  math,
+  text,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import {
+  toColoredOperation,
+  type AdditiveCalculation,
+  type WorkedCalculation,
+} from './calculation';
+import {
+  askMatchingCalculation,
+  askResult,
+  askStory,
+  pickForm,
+} from './forms/calculationForms';
+import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
+import { createAddendGrids } from './methods/pictures';
+
+interface Params {
+  minLargerAddend: number;
+}
+
+function pickSumOverTen(
+  random: Random,
+  { minLargerAddend }: Params,
+): AdditiveCalculation {
+  const larger = random.pickInteger(minLargerAddend, 9);
+  const [left, right] = random.shuffleItems([
+    larger,
+    random.pickInteger(11 - larger, larger),
+  ]);
+  return { left, operator: '+', right };
+}
+
+/** 凑十法: the smaller addend is split to fill the larger one up to ten. */
+function solveByMakingTen(calculation: AdditiveCalculation): WorkedCalculation {
+  const { left, right } = calculation;
+  const [larger, smaller] = [Math.max(left, right), Math.min(left, right)];
+  const partner = 10 - larger;
+  const rest = smaller - partner;
+  return {
+    ...calculation,
+    instruction: { en: 'Make a ten to add.', zh: '用凑十法算一算。' },
+    diagram: createAddendGrids(calculation),
+    hint: {
+      en: text`How many does ${larger} need to make ten? Take them from the other number.`,
+      zh: text`看大数，拆小数：${larger}和几凑成十？`,
+    },
+    steps: [
+      {
+        en: text`${larger} needs ${partner} to make ${10}, so split ${smaller} into ${partner} and ${rest}.`,
+        zh: text`${larger}和${partner}凑成${10}，把${smaller}分成${partner}和${rest}。`,
+        equation: math`${smaller} = ${partner} + ${rest}`,
+      },
+      {
+        en: 'Fill the ten.',
+        zh: '先凑成十。',
+        equation: math`${larger} + ${partner} = 10`,
+        diagram: {
+          type: 'tenGrid',
+          groups: [
+            { count: larger, color: left >= right ? 'sky' : 'coral' },
+            { count: smaller, color: left >= right ? 'coral' : 'sky' },
+          ],
+        },
+      },
+      {
+        en: text`Add the other ${rest}.`,
+        zh: text`再加剩下的${rest}。`,
+        equation: math`10 + ${rest} = ${10 + rest}`,
+      },
+    ],
+    slips: { madeTenWithoutSplitting: 10 + smaller, droppedTheTen: rest },
+  };
+}
+
+function askAmountOverTen(calculation: AdditiveCalculation): Problem {
+  const { left, right } = calculation;
+  const { diagram, hint, steps } = solveByMakingTen(calculation);
+  return {
+    form: 'amountOverTen',
+    prompt: {
+      en: 'Make a ten. How many are left over?',
+      zh: '凑成十以后，还要再加几？',
+    },
+    display: math`${toColoredOperation(calculation)} = 10 + □`,
+    diagram,
+    answer: createNumberAnswer(left + right - 10),
+    hint,
+    steps,
+    slips: {
+      madeTenWithoutSplitting: Math.min(left, right),
+      gaveTotalForPart: left + right,
+    },
+  };
+}
+
+export function generateMakeTenAddition(
+  random: Random,
+  params: Params,
+): Problem {
+  const calculation = pickSumOverTen(random, params);
+  const worked = solveByMakingTen(calculation);
+  return pickForm(random, [
+    () => askResult(worked),
+    () => askResult(worked),
+    () => askAmountOverTen(calculation),
+    () => askStory(random, worked, SMALL_NUMBER_STORIES),
+    () => askMatchingCalculation(random, () => pickSumOverTen(random, params)),
+  ]);
+}

@@ -1,0 +1,165 @@
+import {
+  ANIMALS,
+  createChoiceAnswer,
+  text,
+  toQuantity,
+  type CountableNoun,
+  type Diagram,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import {
+  calculateInteger,
+  type AdditiveCalculation,
+  type AdditiveOperator,
+} from './calculation';
+import { createSumPicture, explainPictureCount } from './methods/pictures';
+
+interface Params {
+  operator: AdditiveOperator;
+  maxCount: number;
+}
+
+/** Larger groups are too small to count inside an option. */
+const MAX_PICTURE_OPTION_START = 4;
+const MAX_NUMBER = 10;
+
+function createGroupPicture(
+  noun: CountableNoun,
+  count: number,
+  columnCount?: number,
+): Diagram {
+  return {
+    type: 'counters',
+    groups: [{ noun, count, color: 'sky', columnCount }],
+  };
+}
+
+/** The parts that every form shares. `toOption` shows a count as a numeral or as a picture. */
+function createChangeProblem(
+  calculation: AdditiveCalculation,
+  noun: CountableNoun,
+  toOption: (count: number) => number | Diagram = count => count,
+): Omit<Problem, 'form' | 'prompt'> {
+  const { left: count, operator } = calculation;
+  const result = calculateInteger(calculation);
+  const oppositeResult = 2 * count - result;
+  const neighbors = [1, -1, 2, -2, 3, -3]
+    .map(offset => result + offset)
+    .filter(value => value >= 0 && value <= MAX_NUMBER);
+  return {
+    identity: count,
+    answer: createChoiceAnswer(toOption(result), neighbors.map(toOption)),
+    hint:
+      operator === '+'
+        ? {
+            en: 'Count the blue ones, then say the next number.',
+            zh: '先数一数蓝色的，再接着往下数一个。',
+          }
+        : {
+            en: 'Leave one out, and count the rest.',
+            zh: '去掉一个不数，数一数剩下的。',
+          },
+    steps: [
+      {
+        ...explainPictureCount(calculation),
+        diagram: createSumPicture(calculation, noun),
+      },
+      operator === '+'
+        ? {
+            en: text`One more than ${count} is ${result}.`,
+            zh: text`${count}添上${1}是${result}。`,
+          }
+        : {
+            en: text`One fewer than ${count} is ${result}.`,
+            zh: text`${count}去掉${1}是${result}。`,
+          },
+    ],
+    slips: {
+      keptStartingCount: toOption(count),
+      confusedMoreAndFewer:
+        oppositeResult <= MAX_NUMBER ? toOption(oppositeResult) : undefined,
+    },
+  };
+}
+
+function askShownChange(
+  calculation: AdditiveCalculation,
+  noun: CountableNoun,
+): Problem {
+  const animals = toQuantity(calculation.left, noun);
+  const { measureWord } = noun;
+  const isJoining = calculation.operator === '+';
+  return {
+    ...createChangeProblem(calculation, noun),
+    form: isJoining ? 'oneJoins' : 'oneLeaves',
+    prompt: isJoining
+      ? {
+          en: text`You see ${animals}. One more comes. How many now?`,
+          zh: text`有${animals}，又来了一${measureWord}。现在有几${measureWord}？`,
+        }
+      : {
+          en: text`You see ${animals}. One goes away. How many are left?`,
+          zh: text`有${animals}，走了一${measureWord}。还剩几${measureWord}？`,
+        },
+    diagram: createSumPicture(calculation, noun),
+  };
+}
+
+function askImaginedChange(
+  calculation: AdditiveCalculation,
+  noun: CountableNoun,
+): Problem {
+  const { measureWord, one, zh } = noun;
+  const isJoining = calculation.operator === '+';
+  return {
+    ...createChangeProblem(calculation, noun),
+    form: isJoining ? 'imagineOneMore' : 'imagineOneFewer',
+    prompt: isJoining
+      ? {
+          en: `If another ${one} comes, how many will there be?`,
+          zh: `如果再来一${measureWord}${zh}，会有几${measureWord}？`,
+        }
+      : {
+          en: `If one ${one} goes away, how many will be left?`,
+          zh: `如果走了一${measureWord}${zh}，会剩下几${measureWord}？`,
+        },
+    diagram: createGroupPicture(noun, calculation.left),
+  };
+}
+
+function askChangedPicture(
+  calculation: AdditiveCalculation,
+  noun: CountableNoun,
+): Problem {
+  const isJoining = calculation.operator === '+';
+  return {
+    ...createChangeProblem(calculation, noun, count =>
+      createGroupPicture(noun, count, 3),
+    ),
+    form: isJoining ? 'pickOneMore' : 'pickOneFewer',
+    prompt: {
+      en: `Which picture has one ${isJoining ? 'more' : 'fewer'} ${noun.one} than this?`,
+      zh: `哪幅图里的${noun.zh}比这里${isJoining ? '多' : '少'}一${noun.measureWord}？`,
+    },
+    diagram: createGroupPicture(noun, calculation.left),
+  };
+}
+
+export function generateOneMoreOrFewer(
+  random: Random,
+  { operator, maxCount }: Params,
+): Problem {
+  const calculation = {
+    left: random.pickInteger(1, maxCount),
+    operator,
+    right: 1,
+  };
+  const noun = random.pickOne(Object.values(ANIMALS));
+  const fitsOptions = calculation.left <= MAX_PICTURE_OPTION_START;
+  return random.pickOne([
+    askShownChange,
+    askImaginedChange,
+    ...(fitsOptions ? [askChangedPicture] : []),
+  ])(calculation, noun);
+}

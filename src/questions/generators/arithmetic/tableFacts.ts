@@ -1,0 +1,132 @@
+import {
+  createNumberAnswer,
+  math,
+  text,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { toEquation, type Calculation, type NumberRange } from './calculation';
+import {
+  askFromKnownFact,
+  askMatchingCalculation,
+  askMissingOperand,
+  askResult,
+  askStory,
+  MISSING_NUMBER_PROMPT,
+  pickForm,
+} from './forms/calculationForms';
+import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
+import { solveDivisionFact, solveTimesFact } from './methods/timesTables';
+
+interface Params {
+  /** As in the 口诀, a fact belongs to the table of its larger factor. */
+  tableRange: NumberRange;
+  showsArray?: boolean;
+}
+
+function pickFactors(
+  random: Random,
+  { tableRange: [minTable, maxTable] }: Params,
+): [number, number] {
+  return random.pickWhere<[number, number]>(
+    () => [random.pickInteger(2, maxTable), random.pickInteger(2, maxTable)],
+    factors => Math.max(...factors) >= minTable,
+  );
+}
+
+function askMissingFactor(missingFactor: number, knownFactor: number): Problem {
+  const product = missingFactor * knownFactor;
+  const {
+    hint,
+    steps: [recallStep],
+  } = solveDivisionFact(product, knownFactor);
+  return {
+    form: 'missingFactor',
+    prompt: MISSING_NUMBER_PROMPT,
+    display: math`${knownFactor} × □ = ${product}`,
+    answer: createNumberAnswer(missingFactor),
+    hint,
+    steps: [
+      recallStep,
+      {
+        en: text`It takes ${missingFactor} groups of ${knownFactor} to make ${product}.`,
+        zh: text`${missingFactor}个${knownFactor}是${product}，所以填${missingFactor}。`,
+      },
+    ],
+    slips: {
+      oneGroupTooFew: missingFactor - 1,
+      oneGroupTooMany: missingFactor + 1,
+    },
+  };
+}
+
+function askNextFact(count: number, size: number): Problem {
+  const worked = solveTimesFact(count, size);
+  const knownFact: Calculation = {
+    left: count - 1,
+    operator: '×',
+    right: size,
+  };
+  const knownProduct = (count - 1) * size;
+  const addingStep = {
+    en: text`This is one more group of ${size}.`,
+    zh: text`${count}个${size}比${count - 1}个${size}多${1}个${size}。`,
+    equation: toEquation({ left: knownProduct, operator: '+', right: size }),
+  };
+  return askFromKnownFact(
+    {
+      ...worked,
+      steps: [addingStep, ...worked.steps.slice(-1)],
+      slips: { addedOneInsteadOfGroup: knownProduct + 1, ...worked.slips },
+    },
+    knownFact,
+  );
+}
+
+export function generateTimesTables(random: Random, params: Params): Problem {
+  const [count, size] = pickFactors(random, params);
+  const worked = solveTimesFact(count, size);
+  const askProduct = () =>
+    askResult({
+      ...worked,
+      diagram: params.showsArray
+        ? { type: 'array', rowCount: count, columnCount: size }
+        : undefined,
+    });
+  return pickForm(random, [
+    askProduct,
+    askProduct,
+    askProduct,
+    () => askNextFact(count, size),
+    () => askMissingFactor(count, size),
+    () => askStory(random, worked, SMALL_NUMBER_STORIES),
+    () =>
+      askMatchingCalculation(random, () =>
+        solveTimesFact(...pickFactors(random, params)),
+      ),
+  ]);
+}
+
+export function generateDivisionFacts(
+  random: Random,
+  params: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const pickDivision = () => {
+    const [divisor, quotient] = pickFactors(random, params);
+    return solveDivisionFact(divisor * quotient, divisor);
+  };
+  return pickForm(random, [
+    () => askResult(pickDivision()),
+    () => askResult(pickDivision()),
+    () => askStory(random, pickDivision(), SMALL_NUMBER_STORIES),
+    () => askMatchingCalculation(random, pickDivision),
+    ...(level === 'full'
+      ? [
+          () =>
+            askMissingOperand(solveTimesFact(...pickFactors(random, params))),
+        ]
+      : []),
+  ]);
+}

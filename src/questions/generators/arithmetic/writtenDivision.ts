@@ -1,0 +1,136 @@
+import {
+  capitalizeText,
+  createChoiceAnswer,
+  createRange,
+  text,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+  type Step,
+} from '../../authoring';
+import { toColoredOperation, type NumberRange } from './calculation';
+import { listStandardForms, pickForm } from './forms/calculationForms';
+import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
+import {
+  askQuotientAndRemainder,
+  createRemainderDivision,
+  type RemainderDivision,
+} from './forms/remainderForm';
+import {
+  createDivisionSetup,
+  dropQuotientZeros,
+  explainLongDivision,
+  listDivisionStages,
+  LONG_DIVISION_HINT,
+  solveByLongDivision,
+} from './methods/longDivision';
+import { getPlaceName } from './placeValue';
+
+interface Params {
+  divisorRange: NumberRange;
+  quotientRange: NumberRange;
+  maxDividend: number;
+}
+
+/** 试商: a divisor that is not a digit or a multiple of ten is rounded to estimate each quotient digit. */
+function explainTrialDivisor(divisor: number): Step[] {
+  if (divisor < 10 || divisor % 10 === 0) {
+    return [];
+  }
+  const rounded = Math.round(divisor / 10) * 10;
+  return [
+    rounded < divisor
+      ? {
+          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If the product is too big, try one less.`,
+          zh: text`把${divisor}看作${rounded}来试商。如果商大了，就调小。`,
+        }
+      : {
+          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If ${divisor} or more is left over, try one more.`,
+          zh: text`把${divisor}看作${rounded}来试商。如果余数不比除数小，就把商调大。`,
+        },
+  ];
+}
+
+function askLongRemainder(division: RemainderDivision): Problem {
+  const { dividend, divisor, quotient, remainder } = division;
+  return askQuotientAndRemainder(division, {
+    diagram: createDivisionSetup(dividend, divisor),
+    hint: LONG_DIVISION_HINT,
+    steps: [
+      ...explainTrialDivisor(divisor),
+      ...explainLongDivision(dividend, divisor),
+    ],
+    slips: { skippedZeroInQuotient: [dropQuotientZeros(quotient), remainder] },
+  });
+}
+
+function toPlaceOption(exponent: number): Sentence {
+  const { en, zh } = getPlaceName(exponent);
+  return { en: capitalizeText(en), zh };
+}
+
+function askFirstQuotientPlace({
+  dividend,
+  divisor,
+}: RemainderDivision): Problem {
+  const [{ column, partialDividend }] = listDivisionStages(dividend, divisor);
+  const highestExponent = Math.max(2, String(dividend).length - 1);
+  return {
+    form: 'firstQuotientPlace',
+    prompt: {
+      en: 'In which place is the first digit of the quotient?',
+      zh: '商的最高位在哪一位上？',
+    },
+    display: toColoredOperation({
+      left: dividend,
+      operator: '÷',
+      right: divisor,
+    }),
+    diagram: createDivisionSetup(dividend, divisor),
+    answer: createChoiceAnswer(
+      toPlaceOption(column),
+      createRange(0, highestExponent).map(toPlaceOption),
+    ),
+    hint: {
+      en: 'Take digits from the left of the dividend until they are enough to divide.',
+      zh: '从被除数的最高位看起，不够除就多看一位。',
+    },
+    steps: [
+      {
+        en: text`From the left of ${dividend}, the first number that is at least ${divisor} is ${partialDividend}.`,
+        zh: text`从${dividend}的最高位看起，看到${partialDividend}就够除了。`,
+      },
+      explainLongDivision(dividend, divisor)[0],
+    ],
+  };
+}
+
+export function generateWrittenDivision(
+  random: Random,
+  { divisorRange, quotientRange, maxDividend }: Params,
+  context: GeneratorContext,
+): Problem {
+  const divisor = random.pickInteger(...divisorRange);
+  const [minQuotient, maxQuotient] = quotientRange;
+  const quotient = random.pickInteger(
+    minQuotient,
+    Math.min(maxQuotient, Math.floor(maxDividend / divisor) - 1),
+  );
+  const exactDivision = solveByLongDivision(divisor * quotient, divisor);
+  const worked = {
+    ...exactDivision,
+    steps: [...explainTrialDivisor(divisor), ...exactDivision.steps],
+  };
+  const division = createRemainderDivision(
+    divisor,
+    quotient,
+    random.pickInteger(1, divisor - 1),
+  );
+  return pickForm(random, [
+    ...listStandardForms(random, worked, LARGE_NUMBER_STORIES, context),
+    () => askLongRemainder(division),
+    () => askLongRemainder(division),
+    () => askFirstQuotientPlace(division),
+  ]);
+}
