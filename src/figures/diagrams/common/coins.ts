@@ -12,6 +12,8 @@ export interface CoinsDiagram {
   currency: Currency;
   /** The value of each piece, in cents or fen. */
   pieces: readonly number[];
+  /** By default, as many as fit the board. */
+  maxColumnCount?: number;
 }
 
 /** A piece without a radius is a note. Relative sizes and colors follow the real pieces. */
@@ -48,6 +50,10 @@ const PIECE_STYLES: Record<
 const NOTE_WIDTH = 68;
 const NOTE_HEIGHT = 40;
 const COIN_CELL_SIZE = 58;
+
+export function isNote(cents: number, currency: Currency): boolean {
+  return !PIECE_STYLES[currency][cents].radius;
+}
 
 function drawPiece(
   cents: number,
@@ -87,10 +93,16 @@ function drawPiece(
   ];
 }
 
-export function drawCoins({ currency, pieces }: CoinsDiagram): Scene {
-  const hasNotes = pieces.some(cents => !PIECE_STYLES[currency][cents].radius);
+export function drawCoins({
+  currency,
+  pieces,
+  maxColumnCount,
+}: CoinsDiagram): Scene {
+  const hasNotes = pieces.some(cents => isNote(cents, currency));
   const cellWidth = hasNotes ? NOTE_WIDTH + 6 : COIN_CELL_SIZE;
-  const rowCount = Math.ceil(pieces.length / (hasNotes ? 4 : 5));
+  const rowCount = Math.ceil(
+    pieces.length / (maxColumnCount ?? (hasNotes ? 4 : 5)),
+  );
   const columnCount = Math.ceil(pieces.length / rowCount);
   return createScene(
     pieces.flatMap((cents, index) =>
@@ -104,6 +116,9 @@ export function drawCoins({ currency, pieces }: CoinsDiagram): Scene {
 
 export function describeCoins({ currency, pieces }: CoinsDiagram): Sentence {
   const values = joinAsList(pieces.map(cents => toMoney(cents, currency)));
+  if (pieces.length === 1) {
+    return values;
+  }
   return {
     en: text`Money marked ${values.en}.`,
     zh: text`面值是${values.zh}的钱币。`,

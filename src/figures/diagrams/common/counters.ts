@@ -1,7 +1,11 @@
 import type { Unit } from '../../../math/expression';
 import { createRange, sumNumbers } from '../../../math/integers';
 import type { ChalkColor, IconName } from '../../../types/chalk';
-import { joinSentences, type Sentence } from '../../../wording/text';
+import {
+  joinAsList,
+  joinSentences,
+  type Sentence,
+} from '../../../wording/text';
 import { drawGlyph, drawLine, drawPolygon } from '../../draw';
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners, type Point } from '../../vectors';
@@ -18,6 +22,8 @@ export interface CounterGroup {
   crossedOutCount?: number;
   columnCount?: number;
   hasFrame?: boolean;
+  /** Scatters the group: the grid cell of each counter, in reading order. */
+  cellIndexes?: readonly number[];
 }
 
 /** Groups of things to count, side by side. */
@@ -37,6 +43,14 @@ function getColumnCount(
   groupCount: number,
 ): number {
   return columnCount ?? Math.max(1, Math.min(count, groupCount === 1 ? 5 : 3));
+}
+
+function countRows(
+  { count, cellIndexes }: CounterGroup,
+  columnCount: number,
+): number {
+  const cellCount = cellIndexes ? Math.max(...cellIndexes) + 1 : count;
+  return Math.max(1, Math.ceil(cellCount / columnCount));
 }
 
 export function drawCrossedOutCounter(
@@ -62,11 +76,12 @@ function drawGroup(
   cellSize: number,
 ): SceneElement[] {
   const { noun, count, color, crossedOutCount = 0, hasFrame } = group;
-  const rowCount = Math.max(1, Math.ceil(count / columnCount));
+  const rowCount = countRows(group, columnCount);
   const top = (-rowCount * cellSize) / 2;
   const counters = createRange(0, count - 1).flatMap<SceneElement>(index => {
-    const x = left + ((index % columnCount) + 0.5) * cellSize;
-    const y = top + (Math.floor(index / columnCount) + 0.5) * cellSize;
+    const cellIndex = group.cellIndexes?.[index] ?? index;
+    const x = left + ((cellIndex % columnCount) + 0.5) * cellSize;
+    const y = top + (Math.floor(cellIndex / columnCount) + 0.5) * cellSize;
     if (index < count - crossedOutCount) {
       return [
         drawGlyph(noun.icon, [x, y], cellSize * 0.86, { color, countGroup: 0 }),
@@ -90,7 +105,7 @@ export function drawCounters({ groups }: CountersDiagram): Scene {
     getColumnCount(group, groups.length),
   );
   const rowCount = Math.max(
-    ...groups.map(({ count }, index) => Math.ceil(count / columnCounts[index])),
+    ...groups.map((group, index) => countRows(group, columnCounts[index])),
   );
   const widthInCells =
     sumNumbers(columnCounts) + GROUP_GAP * (groups.length - 1);
@@ -107,6 +122,11 @@ export function drawCounters({ groups }: CountersDiagram): Scene {
       return drawGroup(group, left, columnCounts[index], cellSize);
     }),
   );
+}
+
+/** "duck, duck, duck". */
+export function repeatNoun({ one, zh }: Unit, count: number): Sentence {
+  return joinAsList(createRange(1, count).map(() => ({ en: one, zh })));
 }
 
 /** Names each counter in turn, so that a listener counts as a viewer would. */

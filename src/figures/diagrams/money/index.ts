@@ -1,1 +1,5 @@
-export const MONEY_RENDERERS = {};
+import { describePriceTags, drawPriceTags } from './priceTags';
+
+export const MONEY_RENDERERS = {
+  priceTags: { draw: drawPriceTags, describe: describePriceTags },
+};

@@ -1,0 +1,178 @@
+import {
+  createChoiceAnswer,
+  createNumberAnswer,
+  createRange,
+  sumNumbers,
+  text,
+  toMoney,
+  type Currency,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import {
+  createTwoUnitAnswer,
+  getCoinUnit,
+  getMainUnit,
+  toNamedUnits,
+  type MoneyUnit,
+} from './amounts';
+import {
+  createCoinsPicture,
+  createMoneyEquation,
+  createPilePicture,
+  explainTotal,
+  PURSE_PIECES,
+  WHOLE_UNIT_PIECES,
+} from './pieces';
+
+interface Params {
+  maxPieceCount: number;
+}
+
+/** Grade 1 counts to 100. */
+const MAX_UNIT_COUNT = 99;
+
+function pickPieces(
+  random: Random,
+  denominations: readonly number[],
+  { maxPieceCount }: Params,
+): number[] {
+  return random.pickWhere(
+    () =>
+      createRange(1, random.pickInteger(3, maxPieceCount))
+        .map(() => random.pickOne(denominations))
+        .sort((left, right) => right - left),
+    pieces =>
+      new Set(pieces).size > 1 &&
+      sumNumbers(pieces) <= MAX_UNIT_COUNT * denominations[0],
+  );
+}
+
+function askTotal(
+  pieces: readonly number[],
+  currency: Currency,
+): Omit<Problem, 'form' | 'answer'> {
+  const total = toNamedUnits(sumNumbers(pieces), currency);
+  return {
+    identity: pieces.join(),
+    prompt: { en: 'How much money is here?', zh: '数一数，一共有多少钱？' },
+    diagram: createCoinsPicture(pieces, currency),
+    hint: {
+      en: 'Start with the piece that is worth the most, then count on.',
+      zh: '先数面值大的，再接着数面值小的。',
+    },
+    steps: [
+      explainTotal(pieces, currency),
+      { en: text`That is ${total} in all.`, zh: text`一共是${total}。` },
+    ],
+  };
+}
+
+function askUnitTotal(
+  form: string,
+  pieces: readonly number[],
+  unit: MoneyUnit,
+  currency: Currency,
+): Problem {
+  return {
+    ...askTotal(pieces, currency),
+    form,
+    answer: createNumberAnswer(sumNumbers(pieces) / unit.cents, { unit }),
+    slips: { countedPiecesNotValue: pieces.length },
+  };
+}
+
+function askCoins(random: Random, params: Params, currency: Currency): Problem {
+  const pieces = random.pickWhere(
+    () => pickPieces(random, PURSE_PIECES[currency], params),
+    candidates => sumNumbers(candidates) % 100 > 0,
+  );
+  const cents = sumNumbers(pieces);
+  if (cents < 100) {
+    return askUnitTotal('countCoins', pieces, getCoinUnit(currency), currency);
+  }
+  return {
+    ...askTotal(pieces, currency),
+    form: 'countInTwoUnits',
+    answer: createTwoUnitAnswer(cents, currency),
+  };
+}
+
+function askNotes(random: Random, params: Params, currency: Currency): Problem {
+  return askUnitTotal(
+    'countNotes',
+    pickPieces(random, WHOLE_UNIT_PIECES, params),
+    getMainUnit(currency),
+    currency,
+  );
+}
+
+function askRichestPile(
+  random: Random,
+  _params: Params,
+  currency: Currency,
+): Problem {
+  const piles = random
+    .pickWhere(
+      () =>
+        createRange(1, 3).map(() =>
+          pickPieces(
+            random,
+            PURSE_PIECES[currency].filter(cents => cents <= 100),
+            { maxPieceCount: 4 },
+          ),
+        ),
+      candidates =>
+        new Set(candidates.map(sumNumbers)).size === candidates.length,
+    )
+    .sort((left, right) => sumNumbers(right) - sumNumbers(left));
+  const [richest, ...others] = piles;
+  const total = toMoney(sumNumbers(richest), currency);
+  const longerPile = others.find(pile => pile.length > richest.length);
+  return {
+    form: 'findRichestPile',
+    prompt: {
+      en: 'Which group of coins is worth the most?',
+      zh: '哪一堆的钱最多？',
+    },
+    answer: createChoiceAnswer(
+      createPilePicture(richest, currency),
+      others.map(pile => createPilePicture(pile, currency)),
+    ),
+    hint: {
+      en: 'Work out what each group is worth, then compare.',
+      zh: '先数出每一堆是多少钱，再比一比。',
+    },
+    steps: [
+      {
+        en: 'Add up each group.',
+        zh: '算出每一堆的钱数。',
+        equation: piles.map(pile =>
+          createMoneyEquation(pile, '+', sumNumbers(pile), currency),
+        ),
+      },
+      {
+        en: text`${total} is the most.`,
+        zh: text`最多的是${total}。`,
+        diagram: createCoinsPicture(richest, currency),
+      },
+    ],
+    slips: {
+      countedPiecesNotValue:
+        longerPile && createPilePicture(longerPile, currency),
+    },
+  };
+}
+
+export function generateCountCoins(
+  random: Random,
+  params: Params,
+  { currency, level }: GeneratorContext,
+): Problem {
+  const forms =
+    level === 'easy'
+      ? [askCoins, askCoins, askNotes]
+      : [askCoins, askCoins, askNotes, askRichestPile];
+  return random.pickOne(forms)(random, params, currency);
+}

@@ -1,0 +1,214 @@
+import type { PricedItem } from '../../../figures/diagrams/money/priceTags';
+import {
+  addArticle,
+  createMoneyAnswer,
+  createNumberAnswer,
+  joinValues,
+  math,
+  pickPeople,
+  sumNumbers,
+  text,
+  toMoney,
+  toQuantity,
+  type CountableNoun,
+  type Currency,
+  type Expression,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { getCoinUnit, getMainUnit, toCoinUnits } from './amounts';
+import { SMALL_GOODS, TOYS } from './goods';
+import { explainAddingPrices } from './paying';
+import {
+  createMoneyEquation,
+  explainPaying,
+  PURSE_PIECES,
+  WHOLE_UNIT_PIECES,
+} from './pieces';
+
+interface Params {
+  /** In the till's smallest piece. */
+  payments: number[];
+  priceStep: number;
+}
+
+/** Goods, and the pieces that their change is given in. */
+interface Till {
+  goods: CountableNoun[];
+  denominations: number[];
+  currency: Currency;
+}
+
+interface Sale extends Till {
+  items: PricedItem[];
+  paidCents: number;
+}
+
+const MIN_PRICE = 15;
+const MAX_PRICE = 69;
+const HINT = {
+  en: 'Count up from the cost to the amount paid.',
+  zh: '找回的钱等于付的钱减去花的钱，也可以从价钱往上数。',
+};
+
+/** Subtracting each digit from ten makes 100 − 65 come out as 45. */
+function findTenTooMuch(
+  changeCents: number,
+  { denominations }: Till,
+): number | undefined {
+  const tenCents = 10 * denominations[0];
+  return changeCents % tenCents === 0 ? undefined : changeCents + tenCents;
+}
+
+function askChange(sale: Sale): Problem {
+  const { items, paidCents, denominations, currency } = sale;
+  const costCents = sumNumbers(items.map(({ cents }) => cents));
+  const changeCents = paidCents - costCents;
+  const paid = toMoney(paidCents, currency);
+  const { noun } = items[0];
+  const cost = toMoney(costCents, currency);
+  return {
+    form: 'giveChange',
+    identity: `${paidCents}:${costCents}`,
+    prompt: {
+      en: text`The ${noun.one} costs ${cost}. A customer pays ${paid}. Give the change.`,
+      zh: text`${noun.zh}的价钱是${cost}，顾客付了${paid}，请你找钱。`,
+    },
+    diagram: { type: 'priceTags', currency, items },
+    answer: createMoneyAnswer(changeCents, currency, denominations),
+    hint: HINT,
+    steps: [
+      {
+        en: 'The change is the amount paid minus the cost.',
+        zh: '付的钱减去花的钱，就是要找的钱。',
+        equation: createSubtraction(paidCents, costCents, sale),
+      },
+      ...explainPaying(changeCents, denominations, currency),
+    ],
+    slips: {
+      gaveThePriceItself: costCents,
+      changeOffByTen: findTenTooMuch(changeCents, sale),
+    },
+  };
+}
+
+/** Works in the till's own unit, so that $1 − 65¢ is shown as 100 cents − 65 cents. */
+function createSubtraction(
+  paidCents: number,
+  partCents: number,
+  { denominations, currency }: Till,
+): Expression[] {
+  const restCents = paidCents - partCents;
+  const equation = createMoneyEquation(
+    [paidCents, partCents],
+    '-',
+    restCents,
+    currency,
+  );
+  if (denominations[0] >= 100 || paidCents < 100) {
+    return [equation];
+  }
+  const [paid, part, rest] = [paidCents, partCents, restCents].map(cents =>
+    toCoinUnits(cents, currency),
+  );
+  return [
+    math`${toMoney(paidCents, currency)} = ${paid}`,
+    joinValues(
+      [
+        math`${paid} - ${part}`,
+        rest,
+        ...(restCents >= 100 ? [toMoney(restCents, currency)] : []),
+      ],
+      '=',
+    ),
+  ];
+}
+
+function askChangeForTwo(sale: Sale): Problem {
+  const { items, paidCents, currency } = sale;
+  const problem = askChange(sale);
+  const paid = toMoney(paidCents, currency);
+  return {
+    ...problem,
+    form: 'giveChangeForTwo',
+    prompt: {
+      en: text`A customer buys both and pays ${paid}. Give the change.`,
+      zh: text`顾客买了这两样东西，付了${paid}，请你找钱。`,
+    },
+    steps: [explainAddingPrices(items, currency), ...problem.steps],
+    slips: { ...problem.slips, leftOutOneItem: paidCents - items[0].cents },
+  };
+}
+
+function askPriceFromChange(random: Random, sale: Sale): Problem {
+  const { items, paidCents, denominations, currency } = sale;
+  const [{ noun, cents }] = items;
+  const [{ name }] = pickPeople(random, 1);
+  const unit =
+    denominations[0] === 100 ? getMainUnit(currency) : getCoinUnit(currency);
+  const [paid, change] = [
+    toMoney(paidCents, currency),
+    toMoney(paidCents - cents, currency),
+  ];
+  const price = toQuantity(cents / unit.cents, unit);
+  return {
+    form: 'priceFromChange',
+    identity: `${paidCents}:${cents}`,
+    prompt: {
+      en: text`${name} pays ${paid} for ${addArticle(noun.one)} and gets ${change} back. How many ${unit.other} does it cost?`,
+      zh: text`${name}买${noun.zh}，付了${paid}，找回${change}。${noun.zh}的价钱是多少${unit.zh}？`,
+    },
+    answer: createNumberAnswer(cents / unit.cents, { unit }),
+    hint: {
+      en: 'The price and the change together make the amount paid.',
+      zh: '花的钱和找回的钱合起来，就是付的钱。',
+    },
+    steps: [
+      {
+        en: 'Take the change away from the amount paid.',
+        zh: '用付的钱减去找回的钱。',
+        equation: createSubtraction(paidCents, paidCents - cents, sale),
+      },
+      {
+        en: text`The ${noun.one} costs ${price}.`,
+        zh: text`${noun.zh}的价钱是${price}。`,
+      },
+    ],
+    slips: { addedWholeAndPart: (2 * paidCents - cents) / unit.cents },
+  };
+}
+
+function pickSale(
+  random: Random,
+  { payments, priceStep }: Params,
+  itemCount: number,
+  currency: Currency,
+): Sale {
+  const till = random.pickOne<Till>([
+    { goods: SMALL_GOODS, denominations: PURSE_PIECES[currency], currency },
+    { goods: TOYS, denominations: WHOLE_UNIT_PIECES, currency },
+  ]);
+  const payment = random.pickOne(payments);
+  const [unitCents] = till.denominations;
+  const maxPrice = Math.min(MAX_PRICE, Math.floor((payment - 1) / itemCount));
+  const items = random.pickMany(till.goods, itemCount).map(noun => ({
+    noun,
+    cents: random.pickInteger(MIN_PRICE, maxPrice, priceStep) * unitCents,
+  }));
+  return { ...till, items, paidCents: payment * unitCents };
+}
+
+export function generateMakeChange(
+  random: Random,
+  params: Params,
+  { currency, level }: GeneratorContext,
+): Problem {
+  if (level === 'full' && random.pickBoolean(0.3)) {
+    return askChangeForTwo(pickSale(random, params, 2, currency));
+  }
+  const sale = pickSale(random, params, 1, currency);
+  return random.pickBoolean(0.25)
+    ? askPriceFromChange(random, sale)
+    : askChange(sale);
+}

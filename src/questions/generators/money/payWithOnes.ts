@@ -1,0 +1,118 @@
+import {
+  createRange,
+  text,
+  toMoney,
+  type CountableNoun,
+  type Currency,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+} from '../../authoring';
+import {
+  createPictureOptions,
+  pickNearbyCounts,
+} from '../wholeNumbers/counting';
+import { getCoinUnit, getMainUnit } from './amounts';
+import { SMALL_GOODS, TOYS, TRINKETS } from './goods';
+import { askPayingForOne, askPayingForTwo } from './paying';
+import { createPilePicture, explainPaying } from './pieces';
+
+interface Params {
+  maxCount: number;
+}
+
+/** Goods, and the one kind of piece that pays for them. */
+interface Stall {
+  goods: CountableNoun[];
+  pieceCents: number;
+  currency: Currency;
+}
+
+/** A larger pile is too small to count on an option's tile. */
+const MAX_PILE_COUNT = 6;
+
+function describePieceHint({ pieceCents, currency }: Stall): Sentence {
+  const piece = toMoney(pieceCents, currency);
+  return {
+    en: text`Each one is worth ${piece}. Count them one at a time.`,
+    zh: text`每个都是${piece}，一个一个地数。`,
+  };
+}
+
+function askPrice(random: Random, stall: Stall, { maxCount }: Params): Problem {
+  const { goods, pieceCents, currency } = stall;
+  const cents = random.pickInteger(2, maxCount) * pieceCents;
+  return {
+    ...askPayingForOne(
+      { noun: random.pickOne(goods), cents },
+      [pieceCents],
+      currency,
+    ),
+    hint: describePieceHint(stall),
+    slips: {
+      countedOneTwice: cents - pieceCents,
+      skippedOneWhenCounting: cents + pieceCents,
+    },
+  };
+}
+
+function askPile(random: Random, stall: Stall, { maxCount }: Params): Problem {
+  const { goods, pieceCents, currency } = stall;
+  const noun = random.pickOne(goods);
+  const count = random.pickInteger(2, Math.min(maxCount, MAX_PILE_COUNT));
+  const cents = count * pieceCents;
+  const price = toMoney(cents, currency);
+  return {
+    form: 'findPile',
+    identity: `findPile:${cents}`,
+    prompt: {
+      en: text`The ${noun.one} costs ${price}. Tap exactly that much money.`,
+      zh: text`${noun.zh}的价钱是${price}，哪一堆钱正好？`,
+    },
+    diagram: { type: 'priceTags', currency, items: [{ noun, cents }] },
+    ...createPictureOptions(
+      count,
+      pickNearbyCounts(random, count, MAX_PILE_COUNT),
+      option =>
+        createPilePicture(
+          createRange(1, option).map(() => pieceCents),
+          currency,
+        ),
+    ),
+    hint: describePieceHint(stall),
+    steps: explainPaying(cents, [pieceCents], currency),
+  };
+}
+
+function askTwoPrices(
+  random: Random,
+  { goods, pieceCents, currency }: Stall,
+  { maxCount }: Params,
+): Problem {
+  const items = random.pickMany(goods, 2).map(noun => ({
+    noun,
+    cents: random.pickInteger(1, Math.floor(maxCount / 2)) * pieceCents,
+  }));
+  return askPayingForTwo(items, [pieceCents], currency);
+}
+
+export function generatePayWithOnes(
+  random: Random,
+  params: Params,
+  { currency, level }: GeneratorContext,
+): Problem {
+  const stall = random.pickOne<Stall>([
+    { goods: TRINKETS, pieceCents: getCoinUnit(currency).cents, currency },
+    {
+      goods: currency === 'USD' ? TOYS : SMALL_GOODS,
+      pieceCents: getMainUnit(currency).cents,
+      currency,
+    },
+  ]);
+  const forms =
+    level === 'easy'
+      ? [askPrice, askPrice, askPile]
+      : [askPrice, askPrice, askPile, askTwoPrices];
+  return random.pickOne(forms)(random, stall, params);
+}

@@ -1,0 +1,27 @@
+import { spellEachDigit } from '../../../wording/numerals';
+import {
+  createNumberAnswer,
+  math,
+  text,
+  type Expression,
+  type KeypadAnswer,
+  type Sentence,
+  type Value,
+} from '../../authoring';
+
+export function toPercent(percent: Value): Expression {
+  return math`${percent}%`;
+}
+
+export function createPercentAnswer(percent: Value): KeypadAnswer {
+  return createNumberAnswer(percent, { layout: math`□%` });
+}
+
+/** English names the part taken off and Chinese the part paid: 15% off is 八五折. */
+export function describeDiscount(percentOff: number): Sentence {
+  const paidDigits = String(100 - percentOff).replace(/0$/, '');
+  return {
+    en: text`${toPercent(percentOff)} off`,
+    zh: `${spellEachDigit(paidDigits, 'zh')}折`,
+  };
+}

@@ -1,0 +1,114 @@
+import { getPlaceName } from '../../../figures/diagrams/wholeNumbers/placeNames';
+import {
+  createChoiceAnswer,
+  createRange,
+  listDigits,
+  math,
+  text,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import { findSign } from './comparisonSigns';
+import { concatenateNumbers, getDigit, listPlaces } from './places';
+
+interface Extreme extends Pick<Problem, 'form' | 'prompt' | 'answer'> {
+  target: number;
+  opposite: number;
+  conclusion: Step;
+}
+
+export const COMPARISON_HINT = {
+  en: 'A number with more digits is greater. Otherwise compare digits from the left.',
+  zh: '先看位数，位数多的数大；位数相同，就从最高位比起。',
+};
+
+/** `count` distinct numbers that have the first digit of `value` and its other digits in any order. */
+export function pickRearrangements(
+  random: Random,
+  value: number,
+  count: number,
+): number[] {
+  const [leading, ...rest] = listDigits(value);
+  return random.pickWhere(
+    () =>
+      createRange(1, count).map(() =>
+        concatenateNumbers([leading, ...random.shuffleItems(rest)]),
+      ),
+    values => new Set(values).size === count,
+  );
+}
+
+export function explainComparison(left: number, right: number): Step {
+  const [leftPlaces, rightPlaces] = [listPlaces(left), listPlaces(right)];
+  const equation = math`${left} ${findSign(left, right)} ${right}`;
+  if (leftPlaces.length !== rightPlaces.length) {
+    const greater = Math.max(left, right);
+    return {
+      en: text`${greater} has more digits, so it is greater.`,
+      zh: text`${greater}的位数多，所以它大。`,
+      equation,
+    };
+  }
+  const index = leftPlaces.findIndex(
+    ({ digit, exponent }) => digit !== getDigit(right, exponent),
+  );
+  if (index === -1) {
+    return {
+      en: 'Every digit matches, so they are equal.',
+      zh: '每一位上的数都相同，两边相等。',
+      equation,
+    };
+  }
+  const place = getPlaceName(leftPlaces[index].exponent);
+  const [leftDigit, rightDigit] = [
+    leftPlaces[index].digit,
+    rightPlaces[index].digit,
+  ];
+  return {
+    en: text`From the left, the first place that differs is the ${place.en}: ${leftDigit} is ${left > right ? 'greater' : 'less'} than ${rightDigit}.`,
+    zh: text`${index === 0 ? '先比' : '前面的数位相同，再比'}${place.zh}，${leftDigit}比${rightDigit}${left > right ? '大' : '小'}。`,
+    equation,
+  };
+}
+
+export function describeExtreme(
+  values: readonly number[],
+  isGreatest: boolean,
+): Extreme {
+  const [least, greatest] = [Math.min(...values), Math.max(...values)];
+  const [target, opposite] = isGreatest ? [greatest, least] : [least, greatest];
+  const word = isGreatest
+    ? { en: 'greatest', zh: '最大' }
+    : { en: 'least', zh: '最小' };
+  return {
+    form: word.en,
+    prompt: { en: `Which number is the ${word.en}?`, zh: `哪个数${word.zh}？` },
+    answer: createChoiceAnswer(target, values),
+    target,
+    opposite,
+    conclusion: {
+      en: text`${target} is the ${word.en}.`,
+      zh: text`${word.zh}的数是${target}。`,
+    },
+  };
+}
+
+export function askExtremeNumber(
+  random: Random,
+  values: readonly number[],
+): Problem {
+  const { target, opposite, conclusion, ...task } = describeExtreme(
+    values,
+    random.pickBoolean(),
+  );
+  const comparisons = values
+    .filter(value => value !== target)
+    .map(value => explainComparison(target, value));
+  return {
+    ...task,
+    hint: COMPARISON_HINT,
+    steps: [...comparisons, conclusion],
+    slips: { confusedGreaterAndLess: opposite },
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  createNumberAnswer,
+  createRange,
+  findGcd,
+  findLcm,
+  joinValues,
+  listPrimeFactors,
+  math,
+  OBJECTS,
+  omitChineseNoun,
+  text,
+  toQuantity,
+  UNITS,
+  type Problem,
+  type Random,
+  type Step,
+  type Unit,
+} from '../../authoring';
+import {
+  explainCommonDivision,
+  pickRelatedPair,
+  type PairParams,
+} from './commonFactors';
+import { sortAscending } from './numberLists';
+
+interface Params extends PairParams {
+  maxMultiple: number;
+}
+
+function explainLeastCommonMultiple(left: number, right: number): Step[] {
+  const gcd = findGcd(left, right);
+  const factors = [...listPrimeFactors(gcd), left / gcd, right / gcd];
+  const equation = math`${joinValues(factors, '×')} = ${findLcm(left, right)}`;
+  if (gcd === 1) {
+    return [
+      {
+        en: text`The only common factor of ${left} and ${right} is ${1}.`,
+        zh: text`${left}和${right}只有公因数${1}。`,
+      },
+      {
+        en: 'So their least common multiple is their product.',
+        zh: '所以它们的最小公倍数就是它们的乘积。',
+        equation,
+      },
+    ];
+  }
+  return [
+    explainCommonDivision(left, right),
+    {
+      en: 'Multiply the divisors on the left and the quotients at the bottom.',
+      zh: '把所有的除数和最后的两个商相乘，就是最小公倍数。',
+      equation,
+    },
+  ];
+}
+
+function askDirectly(left: number, right: number): Problem {
+  return {
+    form: 'lcmOfTwo',
+    prompt: {
+      en: text`What is the least common multiple of ${left} and ${right}?`,
+      zh: text`${left}和${right}的最小公倍数是多少？`,
+    },
+    answer: createNumberAnswer(findLcm(left, right)),
+    hint: {
+      en: 'List multiples of the greater number until one is also a multiple of the other.',
+      zh: '从小到大写出较大数的倍数，看哪个也是另一个数的倍数。',
+    },
+    steps: explainLeastCommonMultiple(left, right),
+    slips: {
+      commonMultipleNotLeast: left * right,
+      confusedFactorAndMultiple: findGcd(left, right),
+    },
+  };
+}
+
+function askStory(
+  left: number,
+  right: number,
+  unit: Unit,
+  story: Pick<Problem, 'form' | 'prompt'>,
+): Problem {
+  const reason = {
+    en: text`The answer is a multiple of both ${left} and ${right}, so find their least common multiple.`,
+    zh: text`要求的数既是${left}的倍数，又是${right}的倍数，就是求它们的最小公倍数。`,
+  };
+  const { hint, steps, slips } = askDirectly(left, right);
+  return {
+    ...story,
+    answer: createNumberAnswer(findLcm(left, right), { unit }),
+    hint,
+    steps: [reason, ...steps],
+    slips,
+  };
+}
+
+function askNextDeparture(left: number, right: number): Problem {
+  const [first, second] = [left, right].map(interval =>
+    toQuantity(interval, UNITS.minute),
+  );
+  return askStory(left, right, UNITS.minute, {
+    form: 'nextTogether',
+    prompt: {
+      en: text`One bus leaves every ${first} and another every ${second}. They have just left together. In how many minutes will they next leave together?`,
+      zh: text`两路公交车分别每${first}和每${second}发一班车。它们刚刚同时发车，至少再过多少分钟又会同时发车？`,
+    },
+  });
+}
+
+function askFewestCookies(left: number, right: number): Problem {
+  return askStory(left, right, omitChineseNoun(OBJECTS.cookie), {
+    form: 'fewestItems',
+    prompt: {
+      en: text`A batch of cookies can be packed in boxes of ${left} or in boxes of ${right} with none left over. What is the least number of cookies it could have?`,
+      zh: text`一批饼干，每盒装${left}块或每盒装${right}块，都正好装完。这批饼干至少有多少块？`,
+    },
+  });
+}
+
+export function generateLeastCommonMultiple(
+  random: Random,
+  params: Params,
+): Problem {
+  const [left, right] = random.pickWhere(
+    () =>
+      random.pickBoolean(0.2)
+        ? sortAscending(random.pickMany(createRange(3, 10), 2))
+        : pickRelatedPair(random, params),
+    ([smaller, larger]) => findLcm(smaller, larger) <= params.maxMultiple,
+  );
+  const ask = random.pickOne([
+    askDirectly,
+    askDirectly,
+    askNextDeparture,
+    askFewestCookies,
+  ]);
+  return { ...ask(left, right), identity: `${left}:${right}` };
+}
