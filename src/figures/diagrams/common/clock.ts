@@ -35,21 +35,22 @@ function locateOnDial(turn: number, distance: number): Point {
 export function locateHandTip(
   { hour, minute }: ClockTime,
   hand: ClockHand,
+  scale = 1,
 ): Point {
   return locateOnDial(
     hand === 'hour' ? (hour + minute / 60) / 12 : minute / 60,
-    HAND_LENGTHS[hand],
+    HAND_LENGTHS[hand] * scale,
   );
 }
 
-export function drawClockFace(isSmall = false): SceneElement[] {
+export function drawClockFace(isSmall = false, scale = 1): SceneElement[] {
   const ticks = createRange(0, 59, isSmall ? 5 : 1).map(minute => {
     const isHourTick = minute % 5 === 0;
     const length = isHourTick && !isSmall ? 9 : 5;
     return drawLine(
       [
-        locateOnDial(minute / 60, RADIUS - length),
-        locateOnDial(minute / 60, RADIUS),
+        locateOnDial(minute / 60, (RADIUS - length) * scale),
+        locateOnDial(minute / 60, RADIUS * scale),
       ],
       {
         color: isHourTick ? 'chalk' : 'dim',
@@ -58,24 +59,29 @@ export function drawClockFace(isSmall = false): SceneElement[] {
     );
   });
   const numerals = createRange(1, 12).map(hour =>
-    drawLabel(hour, locateOnDial(hour / 12, isSmall ? 74 : 75), 'en', {
-      fontSize: isSmall ? 22 : 16,
-    }),
+    drawLabel(
+      hour,
+      locateOnDial(hour / 12, (isSmall ? 74 : 75) * scale),
+      'en',
+      {
+        fontSize: (isSmall ? 22 : 16) * scale,
+      },
+    ),
   );
   return [
-    drawCircle(CENTER, RADIUS, { weight: 'bold' }),
+    drawCircle(CENTER, RADIUS * scale, { weight: 'bold' }),
     ...ticks,
     ...numerals,
   ];
 }
 
-export function drawClockHands(time: ClockTime): SceneElement[] {
+export function drawClockHands(time: ClockTime, scale = 1): SceneElement[] {
   return [
-    drawLine([CENTER, locateHandTip(time, 'minute')], {
+    drawLine([CENTER, locateHandTip(time, 'minute', scale)], {
       color: HAND_COLORS.minute,
       weight: 'bold',
     }),
-    drawLine([CENTER, locateHandTip(time, 'hour')], {
+    drawLine([CENTER, locateHandTip(time, 'hour', scale)], {
       color: HAND_COLORS.hour,
       weight: 'bold',
     }),
@@ -90,7 +96,7 @@ export function drawClock(diagram: ClockDiagram): Scene {
   ]);
 }
 
-function toDialNumeral(hour: number): number {
+export function toDialNumeral(hour: number): number {
   return hour % 12 || 12;
 }
 

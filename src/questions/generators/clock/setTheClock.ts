@@ -1,53 +1,164 @@
+import type { ClockTime } from '../../../figures/diagrams/common/clock';
 import {
   createTimeAnswer,
+  pickPeople,
   text,
-  toTime,
+  toQuantity,
+  toSentence,
+  UNITS,
+  type GeneratorContext,
   type Problem,
   type Random,
+  type Sentence,
 } from '../../authoring';
+import { pickForm } from '../measurement/forms';
+import {
+  addMinutes,
+  describeTimePast,
+  explainSetting,
+  HANDS_HINT,
+  pickTime,
+  swapHands,
+  toDigitalValue,
+  toMinutes,
+  toSlipResult,
+  toTimeValue,
+  type ClockParams,
+} from './clockTimes';
+import { askReadClock } from './readTheClock';
 
-export function generateHalfHour(random: Random): Problem {
-  const hour = random.pickInteger(1, 12);
-  const minute = random.pickOne([0, 30]);
-  const nextHour = (hour % 12) + 1;
-  const diagram = { type: 'clock', hour, minute } as const;
+const ROUTINES = [
+  { en: 'eats breakfast', zh: '吃早饭', hours: [7, 8] },
+  { en: 'goes to the library', zh: '去图书馆', hours: [9, 10, 2] },
+  { en: 'eats lunch', zh: '吃午饭', hours: [11, 12] },
+  { en: 'plays soccer', zh: '去踢足球', hours: [3, 4] },
+  { en: 'eats dinner', zh: '吃晚饭', hours: [5, 6] },
+  { en: 'goes to bed', zh: '上床睡觉', hours: [8, 9] },
+];
+
+function createSettingTask(
+  time: ClockTime,
+  { minuteStep }: ClockParams,
+): Omit<Problem, 'form' | 'prompt'> {
+  const { hour, minute } = time;
+  return {
+    answer: createTimeAnswer(hour, minute, minuteStep),
+    hint: HANDS_HINT,
+    steps: explainSetting(time),
+    slips: {
+      hourHandBeforeTheHour: minute >= 30 ? [hour - 1, minute] : undefined,
+      confusedNumeralWithMinutes: minute < 12 ? [hour, minute * 5] : undefined,
+      swappedClockHands: toSlipResult(swapHands(time)),
+    },
+    identity: `set ${hour}:${minute}`,
+  };
+}
+
+function askSetFromDigits(random: Random, params: ClockParams): Problem {
+  const time = pickTime(random, params);
   return {
     form: 'setFromDigits',
     prompt: {
-      en: text`Set the clock to ${toTime(hour, minute)}.`,
-      zh: text`在钟面上拨出${toTime(hour, minute)}。`,
+      en: text`Set the clock to ${toTimeValue(time)}.`,
+      zh: text`在钟面上拨出${toTimeValue(time)}。`,
     },
-    answer: createTimeAnswer(hour, minute, 30),
+    ...createSettingTask(time, params),
+  };
+}
+
+function askSetFromWords(random: Random, params: ClockParams): Problem {
+  const time = pickTime(random, params);
+  const words = describeTimePast(time);
+  return {
+    form: 'setFromWords',
+    prompt: {
+      en: text`Move the hands to ${words.en}.`,
+      zh: text`拨一拨，让钟面显示${words.zh}。`,
+    },
+    ...createSettingTask(time, params),
+  };
+}
+
+function askSetFromStory(random: Random, params: ClockParams): Problem {
+  const [{ name }] = pickPeople(random, 1);
+  const routine = random.pickOne(ROUTINES);
+  const time = {
+    ...pickTime(random, params),
+    hour: random.pickOne(routine.hours),
+  };
+  return {
+    form: 'setFromStory',
+    prompt: {
+      en: text`${name} ${routine.en} at ${toDigitalValue(time)}. Show that time.`,
+      zh: text`${name}${toDigitalValue(time)}${routine.zh}。请拨出这个时间。`,
+    },
+    ...createSettingTask(time, params),
+  };
+}
+
+function describeOffset(minuteCount: number): Sentence {
+  if (minuteCount === 30) {
+    return { en: 'half an hour', zh: '半小时' };
+  }
+  return toSentence(
+    minuteCount === 60 ? toQuantity(1, UNITS.hour) : toMinutes(minuteCount),
+  );
+}
+
+function askSetLater(random: Random, params: ClockParams): Problem {
+  const { minuteStep } = params;
+  const now = pickTime(random, params);
+  const minuteCount =
+    minuteStep * random.pickInteger(1, Math.min(4, 60 / minuteStep));
+  const later = addMinutes(now, minuteCount);
+  const offset = describeOffset(minuteCount);
+  return {
+    form: 'setLater',
+    prompt: {
+      en: text`It is ${toTimeValue(now)}. Show the time ${offset.en} later.`,
+      zh: text`现在是${toTimeValue(now)}，拨出再过${offset.zh}的时间。`,
+    },
+    answer: createTimeAnswer(later.hour, later.minute, minuteStep),
     hint: {
-      en: 'The short hand shows the hour. The long hand shows the minutes.',
-      zh: '短针是时针，表示几时；长针是分针，表示几分。',
+      en: 'Set the time it is now. Then turn the long hand forward.',
+      zh: '先拨出现在的时间，再把分针顺着往前拨。',
     },
-    steps:
-      minute === 0
-        ? [
-            {
-              en: 'On the hour, the long hand points to 12.',
-              zh: '整时，分针指向12。',
-            },
-            {
-              en: text`The short hand points to ${hour}.`,
-              zh: text`时针指向${hour}。`,
-              diagram,
-            },
-          ]
-        : [
-            {
-              en: 'At half past, the long hand points to 6.',
-              zh: '半时，分针指向6。',
-            },
-            {
-              en: text`The short hand is halfway between ${hour} and ${nextHour}.`,
-              zh: text`时针在${hour}和${nextHour}的正中间。`,
-              diagram,
-            },
-          ],
+    steps: [
+      {
+        en: text`The time ${offset.en} after ${toTimeValue(now)} is ${toTimeValue(later)}.`,
+        zh: text`${toTimeValue(now)}再过${offset.zh}是${toTimeValue(later)}。`,
+      },
+      ...explainSetting(later),
+    ],
     slips: {
-      hourHandBeforeTheHour: minute === 30 ? [hour - 1, minute] : undefined,
+      keptStartingTime: toSlipResult(now),
+      movedTimeWrongWay: toSlipResult(addMinutes(now, -minuteCount)),
     },
   };
+}
+
+export function generateSetTheClock(
+  random: Random,
+  params: ClockParams,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askSetFromDigits, askSetFromStory],
+    [askSetFromWords, askSetLater],
+  )(random, params);
+}
+
+export function generateTimeToTheMinute(
+  random: Random,
+  params: ClockParams,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askSetFromDigits, askReadClock],
+    [askSetFromWords, askSetLater],
+  )(random, params);
 }

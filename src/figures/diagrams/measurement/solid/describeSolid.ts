@@ -1,11 +1,6 @@
 import type { Bilingual } from '../../../../types/language';
-import {
-  addArticle,
-  capitalizeText,
-  joinAsList,
-  text,
-  type Sentence,
-} from '../../../../wording/text';
+import type { Sentence } from '../../../../wording/text';
+import { describeMeasures } from '../describeMeasures';
 import {
   DIMENSIONS,
   type Dimension,
@@ -76,19 +71,11 @@ function getDimensionName({ shape }: Solid, dimension: Dimension): Bilingual {
 
 export function describeSolid(diagram: SolidDiagram): Sentence {
   const name = getSolidName(diagram);
-  const facts = DIMENSIONS.flatMap(dimension => {
+  const measures = DIMENSIONS.flatMap(dimension => {
     const value = diagram.labels?.[dimension];
-    const { en, zh } = getDimensionName(diagram, dimension);
     return value === undefined
       ? []
-      : [{ en: text`${en} ${value}`, zh: text`${zh}${value}` }];
+      : [{ name: getDimensionName(diagram, dimension), value }];
   });
-  if (facts.length === 0) {
-    return name;
-  }
-  const list = joinAsList(facts);
-  return {
-    en: text`${capitalizeText(addArticle(name.en))}: ${list.en}.`,
-    zh: text`一个${name.zh}：${list.zh}。`,
-  };
+  return measures.length === 0 ? name : describeMeasures(name, measures);
 }

@@ -1,5 +1,11 @@
 import type { Language } from '../../../../types/language';
-import { drawDot, drawLine, drawValueLabel, fillPolygon } from '../../../draw';
+import {
+  drawArrowhead,
+  drawDot,
+  drawLine,
+  drawValueLabel,
+  fillPolygon,
+} from '../../../draw';
 import { createScene, type Scene, type SceneElement } from '../../../scene';
 import {
   addPoints,
@@ -63,6 +69,21 @@ function drawAuxiliaryLine(
   ];
 }
 
+function drawDimensionBar(
+  ends: readonly Point[],
+  barEnds: readonly Point[],
+): SceneElement[] {
+  const style = { color: 'sky', weight: 'thin' } as const;
+  return [
+    ...ends.map((end, index) =>
+      drawLine([end, barEnds[index]], { weight: 'grid' }),
+    ),
+    drawLine(barEnds, style),
+    drawArrowhead(barEnds[0], 180, style),
+    drawArrowhead(barEnds[1], 0, style),
+  ];
+}
+
 /** The solid centered on the origin and scaled to fit `size`, for scenes that hold several solids. */
 export function drawSolidElements(
   diagram: SolidDiagram,
@@ -78,9 +99,15 @@ export function drawSolidElements(
   const labeledLines = DIMENSIONS.flatMap(dimension => {
     const line = wireframe.dimensionLines[dimension];
     const value = labels[dimension];
-    return line && value !== undefined
-      ? [{ ...line, ends: line.ends.map(project), dimension, value }]
-      : [];
+    if (!line || value === undefined) {
+      return [];
+    }
+    const labelEnds = line.ends.map(end =>
+      project(addPoints(end, [0, line.barOffset ?? 0])),
+    );
+    return [
+      { ...line, ends: line.ends.map(project), labelEnds, dimension, value },
+    ];
   });
   const elements: SceneElement[] = [
     ...wireframe.visibleFaces.map(face =>
@@ -96,14 +123,17 @@ export function drawSolidElements(
     ...labeledLines.flatMap(({ isAuxiliary, dimension, ends }) =>
       isAuxiliary ? drawAuxiliaryLine(dimension, ends) : [],
     ),
+    ...labeledLines.flatMap(({ barOffset, ends, labelEnds }) =>
+      barOffset ? drawDimensionBar(ends, labelEnds) : [],
+    ),
     ...wireframe.visibleEdges.map(edge =>
       drawLine(edge.map(project), { color }),
     ),
   ];
-  for (const { ends, value } of labeledLines) {
+  for (const { labelEnds, value } of labeledLines) {
     const label = drawValueLabel(value, CENTER, language, { color: 'sky' });
     elements.push(
-      ...placeSegmentLabel(ends, { ends: '' }, label, CENTER, elements),
+      ...placeSegmentLabel(labelEnds, { ends: '' }, label, CENTER, elements),
     );
   }
   return elements;

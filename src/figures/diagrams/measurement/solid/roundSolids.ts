@@ -1,8 +1,10 @@
-import { listArcPoints, type Point } from '../../../vectors';
+import { listArcPoints, movePoint, type Point } from '../../../vectors';
 import type { RoundSolid, Wireframe } from './solidDiagram';
 
 const ORIGIN: Point = [0, 0];
 const ELLIPSE_RATIO = 0.32;
+const BAR_OFFSET_RATIO = 0.45;
+const SPHERE_RADIUS_DIRECTION = 55;
 
 /** An arc of a horizontal circle at `elevation`. Directions from 180 to 360 face the viewer. */
 function listRimPoints(
@@ -22,9 +24,14 @@ function createRimDimensions(
   elevation: number,
 ): Wireframe['dimensionLines'] {
   const rightEnd: Point = [radius, elevation];
+  const barOffset = (elevation > 0 ? 1 : -1) * radius * BAR_OFFSET_RATIO;
   return {
-    radius: { ends: [[0, elevation], rightEnd], isAuxiliary: true },
-    diameter: { ends: [[-radius, elevation], rightEnd], isAuxiliary: true },
+    radius: { ends: [[0, elevation], rightEnd], isAuxiliary: true, barOffset },
+    diameter: {
+      ends: [[-radius, elevation], rightEnd],
+      isAuxiliary: true,
+      barOffset,
+    },
   };
 }
 
@@ -86,9 +93,16 @@ function projectHemisphere(radius: number): Wireframe {
 
 function projectSphere(radius: number): Wireframe {
   const outline = listArcPoints(ORIGIN, radius);
+  const [upperEnd, lowerEnd] = [radius, -radius].map(distance =>
+    movePoint(ORIGIN, SPHERE_RADIUS_DIRECTION, distance),
+  );
   return {
     ...createProfileWireframe(radius, outline),
     visibleFaces: [outline],
+    dimensionLines: {
+      radius: { ends: [ORIGIN, upperEnd], isAuxiliary: true },
+      diameter: { ends: [upperEnd, lowerEnd], isAuxiliary: true },
+    },
   };
 }
 

@@ -1,0 +1,41 @@
+import type { ChalkColor } from '../../../types/chalk';
+import type { Sentence } from '../../../wording/text';
+import { drawGlyph } from '../../draw';
+import { createScene, type Scene } from '../../scene';
+import type { PicturedNoun } from '../common/counters';
+
+export type SizeRank = 1 | 2 | 3 | 4;
+
+export interface SizedPictureDiagram {
+  type: 'sizedPicture';
+  noun: PicturedNoun;
+  size: SizeRank;
+  color: ChalkColor;
+}
+
+const GLYPH_SIZES = { 1: 28, 2: 48, 3: 76, 4: 116 };
+
+export const SIZE_NAMES = {
+  1: { en: 'very small', zh: '很小的' },
+  2: { en: 'small', zh: '较小的' },
+  3: { en: 'big', zh: '较大的' },
+  4: { en: 'very big', zh: '很大的' },
+};
+
+export function drawSizedPicture({
+  noun,
+  size,
+  color,
+}: SizedPictureDiagram): Scene {
+  return createScene([
+    drawGlyph(noun.icon, [0, 0], GLYPH_SIZES[size], { color }),
+  ]);
+}
+
+export function describeSizedPicture({
+  noun,
+  size,
+}: SizedPictureDiagram): Sentence {
+  const { en, zh } = SIZE_NAMES[size];
+  return { en: `${en} ${noun.one}`, zh: zh + noun.zh };
+}

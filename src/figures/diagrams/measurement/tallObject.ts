@@ -1,0 +1,136 @@
+import { createRange } from '../../../math/integers';
+import type { ChalkColor } from '../../../types/chalk';
+import { text, type Sentence } from '../../../wording/text';
+import {
+  drawDot,
+  drawGlyph,
+  drawLine,
+  drawPolygon,
+  fillPolygon,
+} from '../../draw';
+import { createScene, type Scene, type SceneElement } from '../../scene';
+import {
+  listArcPoints,
+  listRectCorners,
+  movePoint,
+  type Point,
+} from '../../vectors';
+
+export const TALL_THING_NAMES = {
+  tree: { en: 'tree', zh: '树' },
+  flower: { en: 'flower', zh: '花' },
+  candle: { en: 'candle', zh: '蜡烛' },
+  ladder: { en: 'ladder', zh: '梯子' },
+  building: { en: 'building', zh: '楼房' },
+};
+
+export interface TallObjectDiagram {
+  type: 'tallObject';
+  thing: keyof typeof TALL_THING_NAMES;
+  /** From 3 to 10. */
+  height: number;
+  color: ChalkColor;
+}
+
+const UNIT_HEIGHT = 15;
+const FRAME = { left: -26, top: -10 * UNIT_HEIGHT, right: 26, bottom: 0 };
+
+function drawBody(outline: Point[], color: ChalkColor): SceneElement[] {
+  return [fillPolygon(outline, color, 'tint'), drawPolygon(outline, { color })];
+}
+
+function drawTree(height: number): SceneElement[] {
+  const radius = 10 + height / 10;
+  return [
+    ...drawBody(listRectCorners(-3, 0, 6, 2 * radius - height), 'coral'),
+    ...drawBody(listArcPoints([0, radius - height], radius), 'mint'),
+  ];
+}
+
+function drawFlower(height: number, color: ChalkColor): SceneElement[] {
+  const center: Point = [0, 14 - height];
+  return [
+    drawLine([[0, 0], center], { color: 'mint' }),
+    drawGlyph('leaf', [8, -height / 4], 20, { color: 'mint' }),
+    ...createRange(30, 330, 60).map(direction =>
+      drawDot(movePoint(center, direction, 9), color, 5),
+    ),
+    drawDot(center, 'chalk', 4),
+  ];
+}
+
+function drawCandle(height: number, color: ChalkColor): SceneElement[] {
+  return [
+    ...drawBody(listRectCorners(-9, 0, 18, 18 - height), color),
+    drawGlyph('water', [0, 8 - height], 22),
+  ];
+}
+
+function drawLadder(height: number, color: ChalkColor): SceneElement[] {
+  return [
+    ...[-13, 13].map(x =>
+      drawLine(
+        [
+          [x, 0],
+          [x, -height],
+        ],
+        { color },
+      ),
+    ),
+    ...createRange(8, height, UNIT_HEIGHT).map(y =>
+      drawLine(
+        [
+          [-13, -y],
+          [13, -y],
+        ],
+        { color },
+      ),
+    ),
+  ];
+}
+
+function drawBuilding(height: number, color: ChalkColor): SceneElement[] {
+  const windows = createRange(11, height, UNIT_HEIGHT).flatMap(y =>
+    [-11, 4].map(x =>
+      fillPolygon(listRectCorners(x, -y, 7, 7), color, 'solid'),
+    ),
+  );
+  return [...drawBody(listRectCorners(-19, 0, 38, -height), color), ...windows];
+}
+
+const THING_RENDERERS = {
+  tree: drawTree,
+  flower: drawFlower,
+  candle: drawCandle,
+  ladder: drawLadder,
+  building: drawBuilding,
+};
+
+export function drawTallObject({
+  thing,
+  height,
+  color,
+}: TallObjectDiagram): Scene {
+  const ground = drawLine(
+    [
+      [FRAME.left, 0],
+      [FRAME.right, 0],
+    ],
+    { color: 'dim' },
+  );
+  return createScene(
+    [ground, ...THING_RENDERERS[thing](height * UNIT_HEIGHT, color)],
+    FRAME,
+  );
+}
+
+export function describeTallObject({
+  thing,
+  height,
+}: TallObjectDiagram): Sentence {
+  const { en, zh } = TALL_THING_NAMES[thing];
+  return {
+    en: text`${en} ${height} spaces tall`,
+    zh: text`${height}格高的${zh}`,
+  };
+}

@@ -1,0 +1,82 @@
+import {
+  UNITS,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { TIME_BENCHMARKS } from '../measurement/benchmarks';
+import { askEitherDirection, type UnitPair } from '../measurement/conversions';
+import { askEstimate } from '../measurement/estimates';
+import { pickForm } from '../measurement/forms';
+import {
+  askExtremeMeasure,
+  askFromCompound,
+  askToCompound,
+} from '../measurement/mixedUnits';
+
+interface Params {
+  maxCount: number;
+}
+
+// Symbols keep a conversion with three units on one line.
+const HOUR = { ...UNITS.hour, symbol: 'hr' };
+const MINUTE = { ...UNITS.minute, symbol: 'min' };
+const SECOND = { ...UNITS.second, symbol: 'sec' };
+
+export const HOURS_TO_MINUTES: UnitPair = {
+  large: HOUR,
+  small: MINUTE,
+  rate: 60,
+  mistakenRate: 100,
+};
+const PAIRS: UnitPair[] = [
+  HOURS_TO_MINUTES,
+  {
+    large: { ...MINUTE, zh: '分' },
+    small: SECOND,
+    rate: 60,
+    mistakenRate: 100,
+  },
+];
+
+function askConversion(random: Random, { maxCount }: Params): Problem {
+  return askEitherDirection(
+    random,
+    random.pickOne(PAIRS),
+    random.pickInteger(2, maxCount),
+  );
+}
+
+function askCompound(random: Random): Problem {
+  return random.pickOne([askFromCompound, askToCompound])(
+    random.pickOne(PAIRS),
+    {
+      largeCount: random.pickInteger(1, 3),
+      smallCount: random.pickInteger(5, 55, 5),
+    },
+  );
+}
+
+function askComparison(random: Random): Problem {
+  return askExtremeMeasure(random, random.pickOne(PAIRS), {
+    greatest: { en: 'Which time is the longest?', zh: '哪段时间最长？' },
+    least: { en: 'Which time is the shortest?', zh: '哪段时间最短？' },
+  });
+}
+
+function askDurationEstimate(random: Random): Problem {
+  return askEstimate(random, TIME_BENCHMARKS);
+}
+
+export function generateHoursMinutesSeconds(
+  random: Random,
+  params: Params,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askConversion, askDurationEstimate],
+    [askCompound, askComparison],
+  )(random, params);
+}

@@ -1,0 +1,187 @@
+import {
+  toDialNumeral,
+  type ClockTime,
+} from '../../../figures/diagrams/common/clock';
+import {
+  createChoiceAnswer,
+  createNumberAnswer,
+  createTimeAnswer,
+  math,
+  text,
+  toTime,
+  UNITS,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+  type Step,
+} from '../../authoring';
+import { pickForm } from '../measurement/forms';
+import { appendResult } from '../measurement/measures';
+import {
+  addMinutes,
+  createClock,
+  explainReading,
+  explainSetting,
+  toMinutes,
+  toSlipResult,
+  toTimeValue,
+} from './clockTimes';
+
+/** A time as it is said: `offset` minutes past `hour`, or to it when negative. */
+interface SpokenTime {
+  hour: number;
+  offset: number;
+}
+
+const QUARTER = 15;
+const HINT = {
+  en: '"Past" is after the hour and "to" is before it. A quarter is one fourth of the way around.',
+  zh: '一刻是分针走一圈的四分之一；“差”表示还没到那个整时。',
+};
+
+function pickQuarterTime(random: Random): SpokenTime {
+  return {
+    hour: random.pickInteger(1, 12),
+    offset: random.pickSign() * QUARTER,
+  };
+}
+
+function toClockTime({ hour, offset }: SpokenTime): ClockTime {
+  return addMinutes({ hour, minute: 0 }, offset);
+}
+
+function describeSpokenTime({ hour, offset }: SpokenTime): Sentence {
+  const wholeHour = toTime(hour, 0);
+  switch (offset) {
+    case QUARTER:
+      return { en: text`quarter past ${hour}`, zh: text`${wholeHour}一刻` };
+    case -QUARTER:
+      return { en: text`quarter to ${hour}`, zh: text`差一刻${wholeHour}` };
+    default:
+      return {
+        en: text`${toMinutes(-offset)} to ${hour}`,
+        zh: text`差${-offset}分${wholeHour}`,
+      };
+  }
+}
+
+function explainSpokenTime(spoken: SpokenTime): Step {
+  const { hour, offset } = spoken;
+  const words = describeSpokenTime(spoken);
+  const [gap, wholeHour, time] = [
+    toMinutes(Math.abs(offset)),
+    toTime(hour, 0),
+    toTimeValue(toClockTime(spoken)),
+  ];
+  return offset > 0
+    ? {
+        en: text`We say ${words.en} for ${gap} after ${wholeHour}, which is ${time}.`,
+        zh: text`${words.zh}是${wholeHour}过了${gap}，也就是${time}。`,
+      }
+    : {
+        en: text`We say ${words.en} for ${gap} before ${wholeHour}, which is ${time}.`,
+        zh: text`${words.zh}是再过${gap}才到${wholeHour}，也就是${time}。`,
+        equation: appendResult(math`60 - ${-offset}`),
+      };
+}
+
+function askSetSpokenTime(form: string, spoken: SpokenTime): Problem {
+  const time = toClockTime(spoken);
+  const words = describeSpokenTime(spoken);
+  return {
+    form,
+    prompt: {
+      en: text`Show ${words.en} on the clock.`,
+      zh: text`在钟面上拨出${words.zh}。`,
+    },
+    answer: createTimeAnswer(time.hour, time.minute, 5),
+    hint: HINT,
+    steps: [explainSpokenTime(spoken), ...explainSetting(time)],
+    slips: {
+      confusedPastAndTo: toSlipResult(
+        toClockTime({ ...spoken, offset: -spoken.offset }),
+      ),
+      passedTheNamedHour:
+        spoken.offset < 0 ? [spoken.hour, time.minute] : undefined,
+    },
+  };
+}
+
+function askSetQuarter(random: Random): Problem {
+  const spoken = pickQuarterTime(random);
+  return askSetSpokenTime(
+    spoken.offset > 0 ? 'setQuarterPast' : 'setQuarterTo',
+    spoken,
+  );
+}
+
+function askSetMinutesTo(random: Random): Problem {
+  return askSetSpokenTime('setMinutesTo', {
+    hour: random.pickInteger(1, 12),
+    offset: -random.pickOne([5, 10, 20, 25]),
+  });
+}
+
+function askReadQuarter(random: Random): Problem {
+  const spoken = pickQuarterTime(random);
+  const { hour, offset } = spoken;
+  const time = toClockTime(spoken);
+  const otherHour = toDialNumeral(hour + Math.sign(offset));
+  return {
+    form: 'readQuarter',
+    prompt: { en: 'How do you say this time?', zh: '钟面上的时间怎么说？' },
+    diagram: createClock(time),
+    answer: createChoiceAnswer(describeSpokenTime(spoken), [
+      describeSpokenTime({ hour: otherHour, offset }),
+      describeSpokenTime({ hour: otherHour, offset: -offset }),
+    ]),
+    hint: HINT,
+    steps: [...explainReading(time), explainSpokenTime(spoken)],
+    slips: { confusedPastAndTo: describeSpokenTime({ hour, offset: -offset }) },
+  };
+}
+
+function askMinutesToHour(random: Random): Problem {
+  const hour = random.pickInteger(1, 12);
+  const gap = random.pickInteger(5, 25, 5);
+  const time = toClockTime({ hour, offset: -gap });
+  return {
+    form: 'minutesToHour',
+    prompt: {
+      en: text`How many minutes until ${toTime(hour, 0)}?`,
+      zh: text`还差多少分钟到${toTime(hour, 0)}？`,
+    },
+    diagram: createClock(time),
+    answer: createNumberAnswer(gap, { unit: UNITS.minute }),
+    hint: {
+      en: 'Count by fives from the long hand on to the top of the clock.',
+      zh: '从分针的位置起，五分五分地数到钟面最上面。',
+    },
+    steps: [
+      ...explainReading(time),
+      {
+        en: text`A whole hour is ${toMinutes(60)}.`,
+        zh: text`一小时是${toMinutes(60)}。`,
+        equation: appendResult(math`60 - ${time.minute}`, UNITS.minute),
+      },
+    ],
+    slips: {
+      confusedPastAndTo: time.minute,
+      confusedNumeralWithMinutes: gap / 5,
+    },
+  };
+}
+
+export function generateQuarterPastAndTo(
+  random: Random,
+  _params: unknown,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askSetQuarter, askReadQuarter],
+    [askSetMinutesTo, askMinutesToHour],
+  )(random);
+}

@@ -1,0 +1,210 @@
+import {
+  BOX,
+  createDecimal,
+  decimal,
+  defineNoun,
+  math,
+  text,
+  toQuantity,
+  UNITS,
+  type Expression,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { CAPACITY_BENCHMARKS, VOLUME_BENCHMARKS } from './benchmarks';
+import {
+  askEitherDirection,
+  CONVERSION_PROMPT,
+  createRateHint,
+  explainToLargeUnit,
+} from './conversions';
+import { askEstimate } from './estimates';
+import { pickForm } from './forms';
+import { appendResult, createMeasureAnswer } from './measures';
+import { explainRenaming, toCompound } from './mixedUnits';
+import {
+  CUBIC_DM_TO_CM,
+  CUBIC_DM_TO_ML,
+  CUBIC_M_TO_DM,
+  CUBIC_M_TO_L,
+  KG_TO_G,
+  KM_TO_M,
+  L_TO_CUBIC_CM,
+  L_TO_ML,
+  M_TO_CM,
+  SQUARE_M_TO_DM,
+  TONNE_TO_KG,
+} from './unitPairs';
+
+interface Params {
+  maxPlaces: number;
+}
+
+const MEASURE_PAIRS = [M_TO_CM, KM_TO_M, KG_TO_G, TONNE_TO_KG, SQUARE_M_TO_DM];
+const VOLUME_PAIRS = [CUBIC_DM_TO_CM, CUBIC_M_TO_DM, L_TO_ML];
+const CAPACITY_PAIRS = [CUBIC_M_TO_L, CUBIC_DM_TO_ML, L_TO_CUBIC_CM];
+
+function pickDecimalAmount(random: Random, { maxPlaces }: Params): Expression {
+  const places = random.pickInteger(1, maxPlaces);
+  const digits = random.pickWhere(
+    () => random.pickInteger(2, 10 ** (places + 1) - 1),
+    value => value % 10 !== 0,
+  );
+  return createDecimal(digits, places);
+}
+
+function askMeasureConversion(random: Random, params: Params): Problem {
+  return askEitherDirection(
+    random,
+    random.pickOne(MEASURE_PAIRS),
+    pickDecimalAmount(random, params),
+  );
+}
+
+function askCompoundToDecimal(random: Random): Problem {
+  const pair = random.pickOne(MEASURE_PAIRS);
+  const largeCount = random.pickInteger(1, 9);
+  const smallCount =
+    random.pickInteger(2, random.pickOne([9, 95])) * (pair.rate / 100);
+  const total = math`${largeCount} + ${decimal`${smallCount} ÷ ${pair.rate}`}`;
+  return {
+    form: 'compoundToDecimal',
+    prompt: {
+      en: 'Write the measure as a decimal.',
+      zh: '在方框里填上合适的小数。',
+    },
+    display: math`${toCompound(pair, largeCount, smallCount)} = ${toQuantity(BOX, pair.large)}`,
+    answer: createMeasureAnswer(total),
+    hint: createRateHint(pair),
+    steps: [
+      explainToLargeUnit(pair, smallCount),
+      {
+        en: 'Add the whole-number part.',
+        zh: '再和整数部分合起来。',
+        equation: appendResult(total, pair.large),
+      },
+    ],
+    slips: {
+      joinedUnitsWithPoint: math`${largeCount} + ${createDecimal(smallCount, String(smallCount).length)}`,
+      usedWrongUnitRate: math`${largeCount} + ${smallCount} ÷ ${pair.mistakenRate}`,
+    },
+  };
+}
+
+function askDecimalToCompound(random: Random): Problem {
+  const pair = random.pickOne(MEASURE_PAIRS);
+  const [largeCount, tenths] = [
+    random.pickInteger(1, 9),
+    random.pickInteger(1, 9),
+  ];
+  const fractionalPart = createDecimal(tenths, 1);
+  const amount = decimal`${largeCount} + ${fractionalPart}`;
+  return {
+    form: 'decimalToCompound',
+    prompt: CONVERSION_PROMPT,
+    display: math`${toQuantity(amount, pair.large)} = ${toCompound(pair, largeCount, BOX)}`,
+    answer: createMeasureAnswer(math`${fractionalPart} × ${pair.rate}`),
+    hint: {
+      en: 'Only the part after the decimal point changes to the smaller unit.',
+      zh: '整数部分不变，只把小数部分换算成低级单位。',
+    },
+    steps: [
+      {
+        en: 'Take away the whole-number part.',
+        zh: '先分出小数部分。',
+        equation: appendResult(math`${amount} - ${largeCount}`),
+      },
+      explainRenaming(pair, fractionalPart),
+    ],
+    slips: {
+      joinedUnitsWithPoint: tenths,
+      usedWrongUnitRate: math`${fractionalPart} × ${pair.mistakenRate}`,
+    },
+  };
+}
+
+function askVolumeConversion(random: Random, params: Params): Problem {
+  return askEitherDirection(
+    random,
+    random.pickOne(VOLUME_PAIRS),
+    pickDecimalAmount(random, params),
+  );
+}
+
+function askCapacityConversion(random: Random, params: Params): Problem {
+  return askEitherDirection(
+    random,
+    random.pickOne(CAPACITY_PAIRS),
+    pickDecimalAmount(random, params),
+  );
+}
+
+function askVolumeEstimate(random: Random): Problem {
+  return askEstimate(
+    random,
+    random.pickOne([VOLUME_BENCHMARKS, CAPACITY_BENCHMARKS]),
+  );
+}
+
+function askBottleCount(random: Random): Problem {
+  const [capacity, count] = [
+    random.pickOne([200, 250, 300, 400, 500]),
+    random.pickInteger(6, 18, 2),
+  ];
+  const liters = createDecimal(capacity * count, 3);
+  const [jug, bottle] = [
+    toQuantity(liters, UNITS.liter),
+    toQuantity(capacity, UNITS.milliliter),
+  ];
+  return {
+    form: 'bottleCount',
+    prompt: {
+      en: text`You pour ${jug} of juice into bottles that hold ${bottle} each. How many bottles does it fill?`,
+      zh: text`把${jug}果汁装进容积是${bottle}的瓶子里，可以装满多少瓶？`,
+    },
+    answer: createMeasureAnswer(count, defineNoun('bottle', '瓶', '')),
+    hint: {
+      en: 'Write both amounts in milliliters before you divide.',
+      zh: '先把升换算成毫升，再用除法。',
+    },
+    steps: [
+      explainRenaming(L_TO_ML, liters),
+      {
+        en: 'Divide by what one bottle holds.',
+        zh: '再除以每瓶的容积。',
+        equation: appendResult(math`${capacity * count} ÷ ${capacity}`),
+      },
+    ],
+    slips: {
+      usedWrongUnitRate: createDecimal(count, 1),
+      gaveIntermediateMeasure: capacity * count,
+    },
+  };
+}
+
+export function generateConvertWithDecimals(
+  random: Random,
+  params: Params,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askMeasureConversion],
+    [askCompoundToDecimal, askDecimalToCompound],
+  )(random, params);
+}
+
+export function generateVolumeAndCapacityUnits(
+  random: Random,
+  params: Params,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askVolumeConversion, askVolumeEstimate],
+    [askCapacityConversion, askBottleCount],
+  )(random, params);
+}

@@ -1,0 +1,137 @@
+import {
+  defineNoun,
+  math,
+  text,
+  toQuantity,
+  UNITS,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { TONNE_BENCHMARKS } from './benchmarks';
+import { explainToLargeUnit } from './conversions';
+import { askEstimate } from './estimates';
+import { pickForm } from './forms';
+import { appendResult, createMeasureAnswer } from './measures';
+import { createMixedDifference } from './mixedUnits';
+import { L_TO_ML, TONNE_TO_KG } from './unitPairs';
+
+function askLoadLeft(random: Random): Problem {
+  const largeCount = random.pickInteger(2, 5);
+  const smallCount = random.pickInteger(600, largeCount * 1000 - 100, 100);
+  const [limit, load] = [
+    toQuantity(largeCount, UNITS.tonne),
+    toQuantity(smallCount, UNITS.kilogram),
+  ];
+  return {
+    form: 'loadLeft',
+    prompt: {
+      en: text`A truck can carry ${limit}. It already holds ${load}. How many more kilograms can it take?`,
+      zh: text`一辆货车限载${limit}，已经装了${load}，最多还能装多少千克？`,
+    },
+    ...createMixedDifference(TONNE_TO_KG, { largeCount, smallCount }),
+  };
+}
+
+function askJuiceLeft(random: Random): Problem {
+  const amount = {
+    largeCount: random.pickInteger(1, 2),
+    smallCount: random.pickInteger(150, 850, 50),
+  };
+  const [bottle, poured] = [
+    toQuantity(amount.largeCount, UNITS.liter),
+    toQuantity(amount.smallCount, UNITS.milliliter),
+  ];
+  return {
+    form: 'juiceLeft',
+    prompt: {
+      en: text`A bottle holds ${bottle} of juice. You pour out ${poured}. How many milliliters are left?`,
+      zh: text`一瓶果汁有${bottle}，倒出${poured}，还剩多少毫升？`,
+    },
+    ...createMixedDifference(L_TO_ML, amount),
+  };
+}
+
+function askTotalTonnes(random: Random): Problem {
+  const [count, mass] = random.pickWhere(
+    () => [random.pickInteger(2, 8), random.pickInteger(200, 800, 50)],
+    ([machineCount, kilograms]) => (machineCount * kilograms) % 1000 === 0,
+  );
+  const total = count * mass;
+  const each = toQuantity(mass, UNITS.kilogram);
+  return {
+    form: 'totalTonnes',
+    prompt: {
+      en: text`One machine weighs ${each}. How many tonnes do ${count} of these machines weigh?`,
+      zh: text`一台机器重${each}，${count}台这样的机器共重多少吨？`,
+    },
+    answer: createMeasureAnswer(total / 1000, UNITS.tonne),
+    hint: {
+      en: 'Find the total in kilograms, then change it to tonnes.',
+      zh: '先算一共多少千克，再换算成吨。',
+    },
+    steps: [
+      {
+        en: 'Multiply to find the total mass.',
+        zh: '用乘法算出总质量。',
+        equation: appendResult(math`${mass} × ${count}`, UNITS.kilogram),
+      },
+      explainToLargeUnit(TONNE_TO_KG, total),
+    ],
+    slips: { skippedUnitConversion: total, usedWrongUnitRate: total / 100 },
+  };
+}
+
+function askBucketCount(random: Random): Problem {
+  const [capacity, count, used] = [
+    random.pickInteger(4, 9),
+    random.pickInteger(3, 9),
+    random.pickInteger(10, 40, 5),
+  ];
+  const rest = capacity * count;
+  const [tank, garden, bucket] = [rest + used, used, capacity].map(liters =>
+    toQuantity(liters, UNITS.liter),
+  );
+  return {
+    form: 'bucketCount',
+    prompt: {
+      en: text`A tank holds ${tank} of water. After ${garden} is used, the rest goes into buckets that hold ${bucket} each. How many buckets does it fill?`,
+      zh: text`水箱里有${tank}水，用去${garden}后，把剩下的装进水桶，每桶装${bucket}。能装满几桶？`,
+    },
+    answer: createMeasureAnswer(count, defineNoun('bucket', '桶', '')),
+    hint: {
+      en: 'Find how much water is left before you share it out.',
+      zh: '先算还剩多少水，再看能装几桶。',
+    },
+    steps: [
+      {
+        en: 'Subtract the water that was used.',
+        zh: '先算剩下的水。',
+        equation: appendResult(math`${rest + used} - ${used}`, UNITS.liter),
+      },
+      {
+        en: 'Divide by what one bucket holds.',
+        zh: '再除以每桶装的升数。',
+        equation: appendResult(math`${rest} ÷ ${capacity}`),
+      },
+    ],
+    slips: { gaveIntermediateMeasure: rest },
+  };
+}
+
+function askMassEstimate(random: Random): Problem {
+  return askEstimate(random, TONNE_BENCHMARKS);
+}
+
+export function generateMassAndCapacity(
+  random: Random,
+  _params: unknown,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askLoadLeft, askJuiceLeft, askMassEstimate],
+    [askTotalTonnes, askBucketCount],
+  )(random);
+}

@@ -1,0 +1,90 @@
+import type { ShapeSegment } from '../../../figures/diagrams/common/shape/shapeDiagram';
+import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
+import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
+import {
+  math,
+  toQuantity,
+  type Bilingual,
+  type Expression,
+  type Random,
+  type ShapeDiagram,
+  type Unit,
+} from '../../authoring';
+
+const MEASURE_NAMES = {
+  ...DIMENSION_NAMES,
+  side: { en: 'side', zh: '边长' },
+  slantSide: { en: 'slanted side', zh: '斜边' },
+  bottomBase: { en: 'bottom base', zh: '下底' },
+  slantSideHeight: { en: 'height to the slanted side', zh: '斜边上的高' },
+  innerRadius: { en: 'inner radius', zh: '内圆半径' },
+  outerRadius: { en: 'outer radius', zh: '外圆半径' },
+  roofHeight: { en: 'height of the triangle', zh: '三角形的高' },
+  top: { en: 'side opposite the length', zh: '与长相对的边' },
+  shortSide: { en: 'side opposite the width', zh: '与宽相对的边' },
+  holeSide: { en: 'side of the hole', zh: '洞的边长' },
+};
+
+export interface Measure extends Omit<ShapeSegment, 'label'> {
+  name: keyof typeof MEASURE_NAMES;
+  /** Null marks the unknown. */
+  amount: number | null;
+}
+
+export interface MeasuredFigure extends Omit<
+  ShapeDiagram,
+  'type' | 'description'
+> {
+  name: Bilingual;
+  unit: Unit;
+  measures: Measure[];
+}
+
+export const HEIGHT_STYLE = {
+  isDashed: true,
+  color: 'sky',
+  weight: 'thin',
+} as const;
+
+export function pickOrientation(
+  random: Random,
+): Pick<ShapeDiagram, 'rotation' | 'isMirrored'> {
+  return {
+    rotation: random.pickOne([0, 0, 0, 180, 14, -14]),
+    isMirrored: random.pickBoolean(),
+  };
+}
+
+export function markRightAngles(
+  ...angleNames: string[]
+): ShapeDiagram['angles'] {
+  return angleNames.map(vertices => ({ vertices, isRight: true }));
+}
+
+export function toMeasureLabel(amount: number | null, unit: Unit): Expression {
+  return amount === null ? math`?` : toQuantity(amount, unit);
+}
+
+/** A shape whose `measures` are both labeled in the picture and listed in its description. */
+export function createMeasuredFigure({
+  name,
+  unit,
+  measures,
+  segments = [],
+  ...parts
+}: MeasuredFigure): ShapeDiagram {
+  const labeled = measures.map(({ name: measureName, amount, ...segment }) => ({
+    name: MEASURE_NAMES[measureName],
+    value: toMeasureLabel(amount, unit),
+    segment,
+  }));
+  return {
+    type: 'shape',
+    ...parts,
+    segments: [
+      ...segments,
+      ...labeled.map(({ segment, value }) => ({ ...segment, label: value })),
+    ],
+    description: describeMeasures(name, labeled),
+  };
+}

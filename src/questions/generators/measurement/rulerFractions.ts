@@ -1,0 +1,183 @@
+import { LONG_THING_NAMES } from '../../../figures/diagrams/measurement/longThings';
+import type { RulerDiagram } from '../../../figures/diagrams/measurement/ruler';
+import {
+  BOX,
+  createBoxesAnswer,
+  createMixedNumber,
+  createNumberAnswer,
+  math,
+  text,
+  toFraction,
+  toQuantity,
+  UNITS,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+} from '../../authoring';
+import { pickForm } from './forms';
+import type { LengthParams } from './measuredObjects';
+import { appendResult, createMeasureAnswer, pickColor } from './measures';
+
+const HINT = {
+  en: 'Count the equal spaces in one inch. That tells you what fraction each space is.',
+  zh: '先数一英寸平均分成了几小格，就知道每小格是几分之一英寸。',
+};
+
+function pickRuler(
+  random: Random,
+  ticksPerUnit: number,
+  start: number,
+  length: number,
+): RulerDiagram {
+  const end = start + length;
+  return {
+    type: 'ruler',
+    unit: 'inch',
+    unitCount: Math.max(2, Math.ceil(end / ticksPerUnit)),
+    ticksPerUnit,
+    objects: [
+      {
+        thing: random.pickOne(['nail', 'ribbon']),
+        start,
+        end,
+        color: pickColor(random),
+      },
+    ],
+  };
+}
+
+function explainDivisions(ticksPerUnit: number): Step {
+  const space = toQuantity(toFraction(1, ticksPerUnit), UNITS.inch);
+  return {
+    en: text`Each inch has ${ticksPerUnit} equal spaces, so one space is ${space}.`,
+    zh: text`每英寸平均分成${ticksPerUnit}小格，每小格是${space}。`,
+  };
+}
+
+function askPartOfInch(random: Random, { maxLength }: LengthParams): Problem {
+  const ticksPerUnit = random.pickOne([2, 4, 4]);
+  const length = random.pickInteger(1, ticksPerUnit - 1);
+  const start = random.pickInteger(0, maxLength - 3) * ticksPerUnit;
+  const diagram = pickRuler(random, ticksPerUnit, start, length);
+  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
+  const fraction = toFraction(length, ticksPerUnit);
+  return {
+    form: 'partOfInch',
+    prompt: {
+      en: `What fraction of an inch long is the ${en}?`,
+      zh: `${zh}长几分之几英寸？`,
+    },
+    diagram,
+    answer: createNumberAnswer(fraction, { unit: UNITS.inch }),
+    hint: HINT,
+    steps: [
+      explainDivisions(ticksPerUnit),
+      {
+        en: text`The ${en} covers ${length} of those spaces.`,
+        zh: text`${zh}占了${length}小格。`,
+        equation: toQuantity(fraction, UNITS.inch),
+      },
+    ],
+    slips: {
+      countedMarksNotSpaces: toFraction(length + 1, ticksPerUnit),
+      ignoredStartOfObject: toFraction(start + length, ticksPerUnit),
+    },
+    identity: `part ${start} ${length}/${ticksPerUnit}`,
+  };
+}
+
+function askMixedNumber(random: Random, { maxLength }: LengthParams): Problem {
+  const ticksPerUnit = random.pickOne([2, 4, 4]);
+  const startInch = random.pickBoolean(0.7)
+    ? 0
+    : random.pickInteger(0, maxLength - 3);
+  const whole = random.pickInteger(1, maxLength - startInch - 1);
+  const extra = random.pickInteger(1, ticksPerUnit - 1);
+  const diagram = pickRuler(
+    random,
+    ticksPerUnit,
+    startInch * ticksPerUnit,
+    whole * ticksPerUnit + extra,
+  );
+  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
+  const inches = toQuantity(whole, UNITS.inch);
+  return {
+    form: 'mixedNumber',
+    prompt: {
+      en: `How long is the ${en}? Give whole inches and a fraction.`,
+      zh: `${zh}有多长？先填整英寸数，再填几分之几。`,
+    },
+    diagram,
+    answer: createBoxesAnswer([whole, extra, ticksPerUnit], {
+      layout: toQuantity(createMixedNumber(BOX, BOX, BOX), UNITS.inch),
+      equivalents: 'accept',
+    }),
+    hint: HINT,
+    steps: [
+      explainDivisions(ticksPerUnit),
+      {
+        en: text`From ${startInch} to ${startInch + whole} is ${inches}, and the ${en} covers ${extra} more of the small spaces.`,
+        zh: text`从刻度${startInch}到刻度${startInch + whole}是${inches}，还多出${extra}小格。`,
+        equation: toQuantity(
+          createMixedNumber(whole, extra, ticksPerUnit),
+          UNITS.inch,
+        ),
+      },
+    ],
+    slips: {
+      ignoredStartOfObject: [startInch + whole, extra, ticksPerUnit],
+      countedMarksNotSpaces: [whole, extra + 1, ticksPerUnit],
+    },
+    identity: `mixed ${startInch} ${whole} ${extra}/${ticksPerUnit}`,
+  };
+}
+
+function askSpaceCount(random: Random): Problem {
+  const ticksPerUnit = random.pickOne([2, 4]);
+  const [whole, extra] = [
+    random.pickInteger(1, 4),
+    random.pickInteger(1, ticksPerUnit - 1),
+  ];
+  const diagram = pickRuler(
+    random,
+    ticksPerUnit,
+    0,
+    whole * ticksPerUnit + extra,
+  );
+  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
+  const count = math`${whole} × ${ticksPerUnit} + ${extra}`;
+  return {
+    form: 'spaceCount',
+    prompt: {
+      en: `How many ${ticksPerUnit === 2 ? 'half' : 'quarter'} inches long is the ${en}?`,
+      zh: text`${zh}的长度是几个${toQuantity(toFraction(1, ticksPerUnit), UNITS.inch)}？`,
+    },
+    diagram,
+    answer: createMeasureAnswer(count),
+    hint: HINT,
+    steps: [
+      explainDivisions(ticksPerUnit),
+      {
+        en: 'Count the spaces in the whole inches, then the extra ones.',
+        zh: '先算整英寸里有几小格，再加上多出的小格。',
+        equation: appendResult(count),
+      },
+    ],
+    slips: { countedMarksNotSpaces: math`${count} + 1` },
+    identity: `count ${whole} ${extra}/${ticksPerUnit}`,
+  };
+}
+
+export function generateRulerFractions(
+  random: Random,
+  params: LengthParams,
+  context: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    context,
+    [askPartOfInch, askMixedNumber],
+    [askSpaceCount],
+  )(random, params);
+}
