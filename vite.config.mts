@@ -23,5 +23,6 @@ export default defineConfig(({ mode }) => ({
     extensions,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { outDir: '../build/web', emptyOutDir: true },
   server: { host: '127.0.0.1' },
 }));

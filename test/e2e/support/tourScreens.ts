@@ -1,0 +1,135 @@
+import { expect } from '@playwright/test';
+
+async function tourFirstLaunch({ app, page }, visit) {
+  await app.open();
+  await expect(app.getText('profiles.emptyTitle')).toBeVisible();
+  await visit('profiles-empty');
+  await app.tapButton('profiles.add');
+  await app.tapButton('common.save');
+  await visit('form-errors');
+  await page.getByRole('textbox').fill('Alexandria-Josephine');
+  await app.tapButton('common.back');
+  await visit('form-discard');
+  await app.tapButton('form.discard');
+  await app.addLearner({ name: 'Alexandria-Josephine', grade: 'PreK' });
+  await visit('home-young');
+  await app.tapButton('home.progress');
+  await visit('gate');
+  await app.passGate();
+  await visit('progress-empty');
+  await app.tapButton('home.browse');
+  await visit('browser-young');
+}
+
+async function tourInputs({ app, practice }, visit) {
+  await app.tapButton('search.title');
+  await visit('search-empty');
+  for (const topicId of [
+    'count-to-5',
+    'name-basic-shapes',
+    'half-hour',
+    'pay-exact-amount',
+  ]) {
+    await practice.startFromSearch(topicId);
+    await practice.answerCorrectly();
+    await visit(`practice-${topicId}`);
+    await practice.advance();
+    await practice.quit();
+  }
+}
+
+async function tourParentScreens({ app }, visit) {
+  await app.open('&sample');
+  await expect(app.getByTestId('learner')).toHaveCount(3, { timeout: 60_000 });
+  await visit('profiles');
+  const { language } = app;
+  await app.selectLearner('Mia');
+  Object.assign(app, { language: 'en', grade: 'G3' });
+  if (language === 'zh') {
+    await app.switchLanguage();
+  }
+  await visit('home');
+  await app.page
+    .getByRole('button', { name: app.translate('rewards.stickers') })
+    .tap();
+  await visit('album');
+  await app.tapButton('common.back');
+  await app.openProgress();
+  await visit('progress');
+  await app.tapButton('export.action');
+  await visit('export');
+  await app.tapButton('common.close');
+  await app
+    .getByTestId(/^progress-/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await visit('progress-areas');
+  await app
+    .getByTestId(/^progress-/)
+    .first()
+    .tap();
+  await visit('progress-topic');
+  await app.tapButton('progress.reset');
+  await visit('reset');
+  await app.tapButton('common.cancel');
+  await app.tapButton('common.back');
+  await app.tapButton('common.back');
+  await app.tapButton('home.settings');
+  await visit('settings');
+  await app.tapButton('settings.changeGrade');
+  await app.passGate();
+  await visit('change-grade');
+  await app.tapButton('common.cancel');
+  await app.tapButton('deletion.action');
+  await visit('delete');
+  await app.tapButton('common.cancel');
+  await app.tapButton('about.title');
+  await visit('about');
+  await app.tapButton('common.back');
+  await app.tapButton('common.back');
+}
+
+async function tourSession({ app, practice }, visit) {
+  await app.tapButton('home.browse');
+  await visit('browser');
+  await app.tapButton('search.title');
+  await practice.startFromSearch('parabola-vertex');
+  await practice.missOnce();
+  await visit('practice-grid');
+  await app.getByTestId('prompt').getByRole('button').first().tap();
+  await visit('glossary');
+  await app.tapButton('common.ok');
+  await practice.quit();
+  await visit('search');
+  await practice.startFromSearch('add-unlike-fractions');
+  await app.tapButton('practice.example');
+  await app.tapButton('example.firstStep');
+  await visit('example');
+  await app.tapButton('common.back');
+  await app.tapButton('practice.quit');
+  await visit('quit');
+  await app.tapButton('practice.keepGoing');
+  await practice.play(3);
+  await visit('practice-keypad');
+  await practice.missTwice();
+  await visit('practice-steps');
+  await practice.advance();
+  await practice.play(5, 1);
+  await visit('summary');
+  await app.tapButton('summary.review', { count: 2 });
+  await visit('review');
+  await app.getText('review.trySimilar').first().tap();
+  await visit('similar-question');
+}
+
+/** Between them, these open every screen, dialog and empty state, calling `visit(name)` on each. */
+export const TOURS = {
+  'first launch': async (fixtures, visit) => {
+    await tourFirstLaunch(fixtures, visit);
+    await tourInputs(fixtures, visit);
+  },
+  'sample family': async (fixtures, visit) => {
+    await tourParentScreens(fixtures, visit);
+    await tourSession(fixtures, visit);
+  },
+};
