@@ -27,7 +27,7 @@ export const PLOT_HEIGHT = 120;
 export const AXIS_FONT_SIZE = 13;
 export const AXIS_STYLE = { weight: 'thin' } as const;
 
-const GRID_STYLE = { color: 'dim', weight: 'grid' } as const;
+export const GRID_STYLE = { color: 'dim', weight: 'grid' } as const;
 const TICK_LABEL_Y = 14;
 const TICK_LENGTH = 4;
 const MAX_DECIMAL_PLACES = 3;

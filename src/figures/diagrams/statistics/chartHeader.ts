@@ -1,3 +1,4 @@
+import { createRange } from '../../../math/integers';
 import type { Bilingual, Language } from '../../../types/language';
 import { joinAsList, text, type Sentence } from '../../../wording/text';
 import { drawLabel, toLabelSentence } from '../../draw';
@@ -18,13 +19,15 @@ interface HeadedChart {
 const LEGEND_Y = -PLOT_HEIGHT - 18;
 const SWATCH_WIDTH = 26;
 
+export const TITLE_Y = LEGEND_Y - 20;
+
 /** The title, and a legend of the named series that ends at the plot's right edge. */
 export function drawChartHeader(
   { title, series }: HeadedChart,
   language: Language,
   drawSwatch: (center: Point, seriesIndex: number) => SceneElement[],
 ): SceneElement[] {
-  const elements = drawChartTitle(title, LEGEND_Y - 20, language);
+  const elements = drawChartTitle(title, TITLE_Y, language);
   let right = PLOT_WIDTH;
   for (let index = series.length - 1; index >= 0; index--) {
     const { name } = series[index];
@@ -92,4 +95,18 @@ export function describeSeries(
     en: text`${heading.en}: ${list.en}.`,
     zh: text`${heading.zh}：${list.zh}。`,
   };
+}
+
+/** Names each mark in turn, so that a listener counts as a viewer would. */
+export function describeMarks(
+  name: LabelContent,
+  mark: Sentence,
+  count: number,
+  trailingMarks: readonly Sentence[] = [],
+): Sentence {
+  const marks = [...createRange(1, count).map(() => mark), ...trailingMarks];
+  return describeSeries(
+    name,
+    marks.length > 0 ? marks : [{ en: 'nothing', zh: '没有' }],
+  );
 }

@@ -1,0 +1,89 @@
+import { createRange } from '../../../math/integers';
+import { toQuantity } from '../../../math/values';
+import { joinSentences, text, type Sentence } from '../../../wording/text';
+import { drawGlyph, drawLine } from '../../draw';
+import { createScene, type Scene } from '../../scene';
+import { measureDirection, movePoint, type Point } from '../../vectors';
+import type { PicturedNoun } from '../common/counters';
+import { CATEGORY_COLORS, CENTER, TOP_ANGLE } from './sectors';
+
+/** Things to be paired (连线): one group in a ring, or two groups in rows. */
+export interface LinkGraphDiagram {
+  type: 'linkGraph';
+  groups: readonly { noun: PicturedNoun; count: number }[];
+  /** Draws a line for every possible pair. */
+  showsLinks?: boolean;
+}
+
+const GLYPH_SIZE = 34;
+const GLYPH_CLEARANCE = 21;
+const RING_RADIUS = 58;
+const ROW_SPACING = 90;
+const COLUMN_SPACING = 56;
+
+function layOutRing(count: number): { positions: Point[][]; links: Point[][] } {
+  const ring = createRange(0, count - 1).map(index =>
+    movePoint(CENTER, TOP_ANGLE + (360 * index) / count, RING_RADIUS),
+  );
+  const anchors = ring.map(point =>
+    movePoint(point, measureDirection(point, CENTER), GLYPH_CLEARANCE),
+  );
+  return {
+    positions: [ring],
+    links: anchors.flatMap((start, index) =>
+      anchors.slice(index + 1).map(end => [start, end]),
+    ),
+  };
+}
+
+function layOutRows(counts: number[]): {
+  positions: Point[][];
+  links: Point[][];
+} {
+  const positions = counts.map((count, rowIndex) =>
+    createRange(0, count - 1).map<Point>(index => [
+      (index - (count - 1) / 2) * COLUMN_SPACING,
+      rowIndex * ROW_SPACING,
+    ]),
+  );
+  const links = positions[0].flatMap(([topX]) =>
+    positions[1].map<Point[]>(([bottomX]) => [
+      [topX, GLYPH_CLEARANCE],
+      [bottomX, ROW_SPACING - GLYPH_CLEARANCE],
+    ]),
+  );
+  return { positions, links };
+}
+
+export function drawLinkGraph({ groups, showsLinks }: LinkGraphDiagram): Scene {
+  const counts = groups.map(({ count }) => count);
+  const { positions, links } =
+    counts.length === 1 ? layOutRing(counts[0]) : layOutRows(counts);
+  return createScene([
+    ...(showsLinks
+      ? links.map(link => drawLine(link, { color: 'yellow', weight: 'thin' }))
+      : []),
+    ...groups.flatMap(({ noun }, index) =>
+      positions[index].map(position =>
+        drawGlyph(noun.icon, position, GLYPH_SIZE, {
+          color: CATEGORY_COLORS[index],
+        }),
+      ),
+    ),
+  ]);
+}
+
+export function describeLinkGraph({
+  groups,
+  showsLinks,
+}: LinkGraphDiagram): Sentence {
+  return joinSentences([
+    ...groups.map(({ noun, count }) => ({
+      en: text`A group of ${toQuantity(count, noun)}.`,
+      zh: text`图中有${toQuantity(count, noun)}。`,
+    })),
+    ...(showsLinks
+      ? [{ en: 'A line joins each possible pair.', zh: '每种搭配连一条线。' }]
+      : []),
+  ]);
+}
