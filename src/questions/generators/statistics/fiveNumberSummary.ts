@@ -1,0 +1,24 @@
+import {
+  createRange,
+  type Diagram,
+  type Random,
+  type Sentence,
+} from '../../authoring';
+import { sortAscending } from './dataSets';
+import type { Measurement } from './measurements';
+
+const AXIS = { minimum: 10, maximum: 55, step: 5 };
+
+/** A five-number summary whose values lie on the labeled grid lines of `createBoxPlot`. */
+export function pickSummary(random: Random): number[] {
+  return sortAscending(
+    random.pickMany(createRange(AXIS.minimum, AXIS.maximum, AXIS.step), 5),
+  );
+}
+
+export function createBoxPlot(
+  { axisTitle }: Measurement,
+  series: { name?: Sentence; summary: number[] }[],
+): Diagram {
+  return { type: 'boxPlot', axis: { ...AXIS, title: axisTitle }, series };
+}

@@ -1,0 +1,144 @@
+import type { CollectionItem } from '../../../figures/diagrams/statistics/collection';
+import {
+  addArticle,
+  ANIMALS,
+  COUNTABLE_NOUNS,
+  createChoiceAnswer,
+  OBJECTS,
+  type ChalkColor,
+  type Diagram,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+} from '../../authoring';
+import { CATEGORIES, ITEM_COLORS, SYMBOLS } from './sortingProps';
+
+interface Puzzle {
+  form: string;
+  odd: CollectionItem;
+  others: CollectionItem[];
+  hint: Sentence;
+  reason: Sentence;
+}
+
+/** Identical options would be merged, so matching pictures differ by an imperceptible tilt. */
+const TILTS = [-1, 0, 1];
+const UPRIGHT_NOUNS = [
+  ANIMALS.duck,
+  ANIMALS.dog,
+  ANIMALS.rabbit,
+  ANIMALS.elephant,
+  OBJECTS.car,
+  OBJECTS.boat,
+  OBJECTS.umbrella,
+  OBJECTS.flower,
+];
+
+function pickKindPuzzle(random: Random, color: ChalkColor): Puzzle {
+  const [oddNoun, noun] = random.pickMany(
+    random.pickOne([SYMBOLS, COUNTABLE_NOUNS]),
+    2,
+  );
+  return {
+    form: 'differentKind',
+    odd: { noun: oddNoun, color },
+    others: TILTS.map(rotation => ({ noun, color, rotation })),
+    hint: { en: 'Say the name of each picture.', zh: '说一说每幅图上是什么。' },
+    reason: {
+      en: `Three are ${noun.other}. Only one is ${addArticle(oddNoun.one)}.`,
+      zh: `其他的都是${noun.zh}，只有${oddNoun.zh}不一样。`,
+    },
+  };
+}
+
+function pickSizePuzzle(random: Random, color: ChalkColor): Puzzle {
+  const noun = random.pickOne(COUNTABLE_NOUNS);
+  const [oddSize, size] = random.shuffleItems(['big', 'small'] as const);
+  const sizesZh = { big: '大', small: '小' };
+  return {
+    form: 'differentSize',
+    odd: { noun, color, size: oddSize },
+    others: TILTS.map(rotation => ({ noun, color, size, rotation })),
+    hint: { en: 'Look at how big each one is.', zh: '比一比它们的大小。' },
+    reason: {
+      en: `Three are ${size}. Only one is ${oddSize}.`,
+      zh: `其他的都${sizesZh[size]}，只有这个${sizesZh[oddSize]}。`,
+    },
+  };
+}
+
+function pickDirectionPuzzle(random: Random, color: ChalkColor): Puzzle {
+  const noun = random.pickOne(UPRIGHT_NOUNS);
+  return {
+    form: 'differentDirection',
+    odd: { noun, color, isUpsideDown: true },
+    others: TILTS.map(rotation => ({ noun, color, rotation })),
+    hint: { en: 'Look at the top of each picture.', zh: '看一看它们的方向。' },
+    reason: {
+      en: 'Three are right side up. Only one is upside down.',
+      zh: '其他的都是正着的，只有这个倒过来了。',
+    },
+  };
+}
+
+function pickCategoryPuzzle(random: Random, color: ChalkColor): Puzzle {
+  const [oddCategory, { name, members }] = random.pickMany(CATEGORIES, 2);
+  const oddNoun = random.pickOne(oddCategory.members);
+  return {
+    form: 'differentCategory',
+    odd: { noun: oddNoun, color },
+    others: random.pickMany(members, 3).map(noun => ({ noun, color })),
+    hint: {
+      en: 'Is each one an animal, a fruit, or something to ride in?',
+      zh: '想一想：哪些是动物，哪些是水果，哪些是交通工具？',
+    },
+    reason: {
+      en: `Three are ${name.en}. The ${oddNoun.one} is not.`,
+      zh: `其他的都是${name.zh}，${oddNoun.zh}不是。`,
+    },
+  };
+}
+
+function toPicture(item: CollectionItem): Diagram {
+  return { type: 'collection', items: [item] };
+}
+
+export function generateOddOneOut(
+  random: Random,
+  _params: object,
+  { level }: GeneratorContext,
+): Problem {
+  const pickPuzzle = random.pickOne(
+    level === 'easy'
+      ? [pickKindPuzzle, pickSizePuzzle]
+      : [
+          pickKindPuzzle,
+          pickSizePuzzle,
+          pickDirectionPuzzle,
+          pickCategoryPuzzle,
+        ],
+  );
+  const { form, odd, others, hint, reason } = pickPuzzle(
+    random,
+    random.pickOne(ITEM_COLORS),
+  );
+  return {
+    form,
+    prompt:
+      form === 'differentCategory'
+        ? {
+            en: 'Tap the one that does not belong with the others.',
+            zh: '哪个和其他的不是一类？点一点。',
+          }
+        : {
+            en: 'Tap the one that is different.',
+            zh: '哪个和其他的不一样？点一点。',
+          },
+    answer: createChoiceAnswer(toPicture(odd), others.map(toPicture)),
+    hint,
+    steps: [{ ...reason, diagram: toPicture(odd) }],
+    slips: { choseOneThatBelongs: toPicture(others[0]) },
+    identity: `${form}:${odd.noun.one}:${others[0].noun.one}`,
+  };
+}

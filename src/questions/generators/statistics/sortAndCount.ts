@@ -1,0 +1,141 @@
+import {
+  createNumberAnswer,
+  createRange,
+  joinAsList,
+  OBJECTS,
+  sumNumbers,
+  text,
+  type Bilingual,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import {
+  CATEGORIES,
+  listCounts,
+  mixGroups,
+  pickGroups,
+  SYMBOLS,
+  type SortedGroup,
+} from './sortingProps';
+
+interface Params {
+  maxCount: number;
+  kindCount: number;
+}
+
+interface SortingTask {
+  form: string;
+  targetName: Bilingual;
+  measureWord: string;
+  targets: SortedGroup[];
+  others: SortedGroup[];
+}
+
+const SIZED_NOUNS = [
+  ...SYMBOLS,
+  OBJECTS.apple,
+  OBJECTS.balloon,
+  OBJECTS.ball,
+  OBJECTS.mushroom,
+];
+
+function pickKindTask(
+  random: Random,
+  { maxCount, kindCount }: Params,
+): SortingTask {
+  const nouns = random.pickMany(
+    random.pickOne([SYMBOLS, Object.values(OBJECTS)]),
+    kindCount,
+  );
+  const [target, ...others] = pickGroups(random, nouns, 2, maxCount);
+  const { other, zh, measureWord } = target.noun;
+  return {
+    form: 'countKind',
+    targetName: { en: other, zh },
+    measureWord,
+    targets: [target],
+    others,
+  };
+}
+
+function pickSizeTask(random: Random, { maxCount }: Params): SortingTask {
+  const noun = random.pickOne(SIZED_NOUNS);
+  const [size, otherSize] = random.shuffleItems(['big', 'small'] as const);
+  const [target, other] = pickGroups(random, [noun, noun], 2, maxCount);
+  return {
+    form: 'countSize',
+    targetName: {
+      en: `${size} ${noun.other}`,
+      zh: `${size === 'big' ? '大' : '小'}${noun.zh}`,
+    },
+    measureWord: noun.measureWord,
+    targets: [{ ...target, size }],
+    others: [{ ...other, color: target.color, size: otherSize }],
+  };
+}
+
+function pickCategoryTask(random: Random): SortingTask {
+  const categories = random.pickMany(CATEGORIES, 2);
+  const groups = pickGroups(
+    random,
+    categories.flatMap(({ members }) => random.pickMany(members, 2)),
+    1,
+    4,
+  );
+  return {
+    form: 'countCategory',
+    targetName: categories[0].name,
+    measureWord: '个',
+    targets: groups.slice(0, 2),
+    others: groups.slice(2),
+  };
+}
+
+export function generateSortAndCount(
+  random: Random,
+  params: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const pickTask = random.pickOne(
+    level === 'easy'
+      ? [pickKindTask, pickSizeTask]
+      : [pickKindTask, pickSizeTask, pickCategoryTask],
+  );
+  const { form, targetName, measureWord, targets, others } = pickTask(
+    random,
+    params,
+  );
+  const count = sumNumbers(listCounts(targets));
+  const otherCount = sumNumbers(listCounts(others));
+  const counting = joinAsList(createRange(1, count));
+  return {
+    form,
+    prompt: {
+      en: `How many ${targetName.en} are there?`,
+      zh: `数一数，有几${measureWord}${targetName.zh}？`,
+    },
+    diagram: mixGroups(random, [...targets, ...others]),
+    answer: createNumberAnswer(count),
+    hint: {
+      en: `Touch only the ${targetName.en} as you count.`,
+      zh: `只找${targetName.zh}，点一个，数一个。`,
+    },
+    steps: [
+      {
+        en: `Put the ${targetName.en} together.`,
+        zh: `把${targetName.zh}放在一起。`,
+        diagram: mixGroups(random, targets),
+      },
+      {
+        en: text`Count them: ${counting.en}. There are ${count}.`,
+        zh: text`数一数：${counting.zh}。一共有${count}${measureWord}。`,
+      },
+    ],
+    slips: {
+      countedEveryKind: count + otherCount,
+      readWrongCategory: others.length === 1 ? otherCount : undefined,
+    },
+    identity: `${form}:${count}:${otherCount}`,
+  };
+}

@@ -1,0 +1,107 @@
+import type {
+  CollectionDiagram,
+  CollectionItem,
+} from '../../../figures/diagrams/statistics/collection';
+import {
+  ANIMALS,
+  createRange,
+  defineNoun,
+  OBJECTS,
+  type Bilingual,
+  type ChalkColor,
+  type CountableNoun,
+  type Diagram,
+  type Random,
+} from '../../authoring';
+
+export interface Category {
+  /** A plural noun phrase. */
+  name: Bilingual;
+  members: CountableNoun[];
+}
+
+export interface SortedGroup extends CollectionItem {
+  noun: CountableNoun;
+  count: number;
+}
+
+export const ITEM_COLORS: ChalkColor[] = ['sky', 'coral', 'mint', 'lilac'];
+
+export const SYMBOLS: CountableNoun[] = [
+  { ...defineNoun('circle', '个', '圆'), icon: 'circle' },
+  { ...defineNoun('square', '个', '正方形'), icon: 'square' },
+  { ...defineNoun('triangle', '个', '三角形'), icon: 'triangle' },
+  { ...defineNoun('heart', '颗', '爱心'), icon: 'heart' },
+  OBJECTS.star,
+];
+
+export const CATEGORIES: Category[] = [
+  {
+    name: { en: 'animals', zh: '动物' },
+    members: [
+      ANIMALS.cat,
+      ANIMALS.dog,
+      ANIMALS.elephant,
+      ANIMALS.penguin,
+      ANIMALS.turtle,
+      ANIMALS.rabbit,
+    ],
+  },
+  {
+    name: { en: 'fruits', zh: '水果' },
+    members: [
+      OBJECTS.apple,
+      OBJECTS.pear,
+      { ...defineNoun('pineapple', '个', '菠萝'), icon: 'fruit-pineapple' },
+      { ...defineNoun('watermelon', '块', '西瓜'), icon: 'fruit-watermelon' },
+    ],
+  },
+  {
+    name: { en: 'vehicles', zh: '交通工具' },
+    members: [
+      OBJECTS.car,
+      OBJECTS.boat,
+      { ...defineNoun('truck', '辆', '卡车'), icon: 'truck' },
+      { ...defineNoun('airplane', '架', '飞机'), icon: 'airplane' },
+    ],
+  },
+];
+
+export function mixGroups(
+  random: Random,
+  groups: readonly SortedGroup[],
+): CollectionDiagram {
+  const items = groups.flatMap(({ count, ...item }) =>
+    createRange(1, count).map(() => item),
+  );
+  return { type: 'collection', items: random.shuffleItems(items) };
+}
+
+export function createSortedGraph(groups: readonly SortedGroup[]): Diagram {
+  return {
+    type: 'pictureGraph',
+    rows: groups.map(({ noun, count }) => ({
+      symbol: noun,
+      symbolCount: count,
+    })),
+  };
+}
+
+/** One group for each of `nouns`, no two of the same size. */
+export function pickGroups(
+  random: Random,
+  nouns: readonly CountableNoun[],
+  minCount: number,
+  maxCount: number,
+): SortedGroup[] {
+  const counts = random.pickMany(createRange(minCount, maxCount), nouns.length);
+  return nouns.map((noun, index) => ({
+    noun,
+    count: counts[index],
+    color: ITEM_COLORS[index],
+  }));
+}
+
+export function listCounts(groups: readonly { count: number }[]): number[] {
+  return groups.map(({ count }) => count);
+}
