@@ -1,0 +1,189 @@
+import {
+  capitalizeText,
+  text,
+  toQuantity,
+  UNITS,
+  type Bilingual,
+  type Sentence,
+  type Unit,
+} from '../../authoring';
+import { defineCountUnit } from './story';
+
+interface Subject extends Bilingual {
+  /** The short name beside its bar. */
+  label: Bilingual;
+}
+
+/** Two amounts of one kind, each believable from 2 to 100. */
+interface ComparisonSituation {
+  unit: Unit;
+  subjects: [Subject, Subject];
+  words: { more: Bilingual; less: Bilingual };
+  tellAmount: (subject: Bilingual, count: number) => Sentence;
+  tellGap: (
+    subject: Bilingual,
+    other: Bilingual,
+    word: Bilingual,
+    gap: number,
+  ) => Sentence;
+  askGap: (subject: Bilingual, other: Bilingual, word: Bilingual) => Sentence;
+  askAmount: (subject: Bilingual) => Sentence;
+}
+
+const COUNT_WORDS = {
+  more: { en: 'more', zh: '多' },
+  less: { en: 'fewer', zh: '少' },
+};
+
+export const COMPARISONS: ComparisonSituation[] = [
+  {
+    unit: defineCountUnit('stamp', '枚'),
+    subjects: [
+      { label: { en: 'Leo', zh: '乐乐' }, en: 'Leo', zh: '乐乐' },
+      { label: { en: 'Mia', zh: '小米' }, en: 'Mia', zh: '小米' },
+    ],
+    words: COUNT_WORDS,
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} has ${count} stamps.`,
+      zh: text`${subject.zh}有${count}枚邮票。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} has ${gap} ${word.en} than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}${gap}枚。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How many ${word.en} does ${subject.en} have than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}几枚？`,
+    }),
+    askAmount: subject => ({
+      en: text`How many stamps does ${subject.en} have?`,
+      zh: text`${subject.zh}有多少枚邮票？`,
+    }),
+  },
+  {
+    unit: UNITS.meter,
+    subjects: [
+      { label: { en: 'Old', zh: '旧绳' }, en: 'the old rope', zh: '旧绳' },
+      { label: { en: 'New', zh: '新绳' }, en: 'the new rope', zh: '新绳' },
+    ],
+    words: {
+      more: { en: 'longer', zh: '长' },
+      less: { en: 'shorter', zh: '短' },
+    },
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} is ${toQuantity(count, UNITS.meter)} long.`,
+      zh: text`${subject.zh}长${count}米。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} is ${toQuantity(gap, UNITS.meter)} ${word.en} than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}${gap}米。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How much ${word.en} is ${subject.en} than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}几米？`,
+    }),
+    askAmount: subject => ({
+      en: text`How long is ${subject.en}?`,
+      zh: text`${subject.zh}长多少米？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('jump', '下'),
+    subjects: [
+      { label: { en: 'Lily', zh: '丽丽' }, en: 'Lily', zh: '丽丽' },
+      { label: { en: 'Kai', zh: '小凯' }, en: 'Kai', zh: '小凯' },
+    ],
+    words: COUNT_WORDS,
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} jumped rope ${count} times.`,
+      zh: text`${subject.zh}跳绳跳了${count}下。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} made ${gap} ${word.en} jumps than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}跳${gap}下。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How many ${word.en} jumps did ${subject.en} make than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}跳几下？`,
+    }),
+    askAmount: subject => ({
+      en: text`How many jumps did ${subject.en} make?`,
+      zh: text`${subject.zh}跳了多少下？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('point', '分'),
+    subjects: [
+      { label: { en: 'Tigers', zh: '猛虎队' }, en: 'the Tigers', zh: '猛虎队' },
+      { label: { en: 'Eagles', zh: '雄鹰队' }, en: 'the Eagles', zh: '雄鹰队' },
+    ],
+    words: COUNT_WORDS,
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} scored ${count} points.`,
+      zh: text`${subject.zh}得了${count}分。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} scored ${gap} ${word.en} than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}得${gap}分。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How many ${word.en} did ${subject.en} score than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}得几分？`,
+    }),
+    askAmount: subject => ({
+      en: text`How many points did ${subject.en} score?`,
+      zh: text`${subject.zh}得了多少分？`,
+    }),
+  },
+  {
+    unit: UNITS.centimeter,
+    subjects: [
+      { label: { en: 'Corn', zh: '玉米苗' }, en: 'the corn', zh: '玉米苗' },
+      { label: { en: 'Bean', zh: '豆苗' }, en: 'the bean plant', zh: '豆苗' },
+    ],
+    words: {
+      more: { en: 'taller', zh: '高' },
+      less: { en: 'shorter', zh: '矮' },
+    },
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} is ${toQuantity(count, UNITS.centimeter)} tall.`,
+      zh: text`${subject.zh}高${count}厘米。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} is ${toQuantity(gap, UNITS.centimeter)} ${word.en} than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}${gap}厘米。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How much ${word.en} is ${subject.en} than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}几厘米？`,
+    }),
+    askAmount: subject => ({
+      en: text`How tall is ${subject.en}?`,
+      zh: text`${subject.zh}高多少厘米？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('peach', '个', 'peaches'),
+    subjects: [
+      { label: { en: 'Mom', zh: '妈妈' }, en: 'Mom', zh: '妈妈' },
+      { label: { en: 'Dad', zh: '爸爸' }, en: 'Dad', zh: '爸爸' },
+    ],
+    words: COUNT_WORDS,
+    tellAmount: (subject, count) => ({
+      en: text`${capitalizeText(subject.en)} picked ${count} peaches.`,
+      zh: text`${subject.zh}摘了${count}个桃子。`,
+    }),
+    tellGap: (subject, other, word, gap) => ({
+      en: text`${capitalizeText(subject.en)} picked ${gap} ${word.en} than ${other.en}.`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}摘${gap}个。`,
+    }),
+    askGap: (subject, other, word) => ({
+      en: text`How many ${word.en} did ${subject.en} pick than ${other.en}?`,
+      zh: text`${subject.zh}比${other.zh}${word.zh}摘几个？`,
+    }),
+    askAmount: subject => ({
+      en: text`How many peaches did ${subject.en} pick?`,
+      zh: text`${subject.zh}摘了多少个桃子？`,
+    }),
+  },
+];

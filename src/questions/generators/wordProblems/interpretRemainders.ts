@@ -1,0 +1,232 @@
+import {
+  createNumberAnswer,
+  math,
+  text,
+  toQuantity,
+  toRemainder,
+  type Problem,
+  type Random,
+  type Step,
+  type Unit,
+} from '../../authoring';
+import {
+  createEqualParts,
+  createFirstGroupModel,
+  showAmount,
+} from './barModels';
+import { defineCountUnit, type Story } from './story';
+
+interface Params {
+  maxDivisor: number;
+  maxQuotient: number;
+}
+
+interface DivisionStory extends Story<[total: number, size: number]> {
+  sizeRange: [minimum: number, maximum: number];
+}
+
+interface Interpretation {
+  result: number;
+  step: Step;
+  slips: Problem['slips'];
+}
+
+const ROUND_UP_STORIES: DivisionStory[] = [
+  {
+    unit: defineCountUnit('bus', '辆', 'buses'),
+    sizeRange: [30, 45],
+    tell: (total, size) => ({
+      en: text`${total} people go on a school trip. Each bus seats ${size}. What is the fewest buses they need?`,
+      zh: text`${total}名师生去春游，每辆车限乘${size}人，至少需要几辆车？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('table', '张'),
+    sizeRange: [6, 12],
+    tell: (total, size) => ({
+      en: text`${total} guests come to a party. A table seats ${size}. What is the fewest tables that seat everyone?`,
+      zh: text`${total}位客人来聚餐，每张桌子最多坐${size}人，至少需要几张桌子？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('trip', '次'),
+    sizeRange: [12, 25],
+    tell: (total, size) => ({
+      en: text`A van must move ${total} crates and can carry ${size} at a time. What is the fewest trips it needs?`,
+      zh: text`有${total}箱货物，小货车每次最多运${size}箱，至少几次才能运完？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('page', '页'),
+    sizeRange: [4, 9],
+    tell: (total, size) => ({
+      en: text`I have ${total} photos. An album page holds ${size}. What is the fewest pages that hold them all?`,
+      zh: text`有${total}张照片，相册每页最多放${size}张，全部放完至少要几页？`,
+    }),
+  },
+];
+const ROUND_DOWN_STORIES: DivisionStory[] = [
+  {
+    unit: defineCountUnit('bow', '个'),
+    sizeRange: [25, 45],
+    tell: (total, size) => ({
+      en: text`A ribbon is ${total} centimeters long. One bow takes ${size} centimeters. What is the most bows you can make?`,
+      zh: text`一根彩带长${total}厘米，做一个蝴蝶结要${size}厘米，最多能做几个？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('bouquet', '束'),
+    sizeRange: [6, 12],
+    tell: (total, size) => ({
+      en: text`A florist has ${total} roses. A bouquet needs ${size}. What is the most bouquets she can make?`,
+      zh: text`花店有${total}枝玫瑰，每${size}枝扎一束，最多能扎几束？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('prize', '份'),
+    sizeRange: [12, 30],
+    tell: (total, size) => ({
+      en: text`You have ${total} game tickets. A prize costs ${size}. What is the most prizes you can get?`,
+      zh: text`有${total}张奖券，每${size}张换一份奖品，最多能换几份？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('cake', '个'),
+    sizeRange: [4, 8],
+    tell: (total, size) => ({
+      en: text`A bakery has ${total} eggs. One cake takes ${size}. What is the most cakes it can bake?`,
+      zh: text`蛋糕店有${total}个鸡蛋，做一个蛋糕要用${size}个，最多能做几个蛋糕？`,
+    }),
+  },
+];
+const LEFTOVER_STORIES: DivisionStory[] = [
+  {
+    unit: defineCountUnit('pencil', '支'),
+    sizeRange: [6, 24],
+    tell: (total, size) => ({
+      en: text`A teacher shares ${total} pencils equally among ${size} students, as many as possible. How many are left?`,
+      zh: text`把${total}支铅笔平均分给${size}名同学，每人分得尽量多，还剩几支？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('egg', '个'),
+    sizeRange: [8, 30],
+    tell: (total, size) => ({
+      en: text`A farm packs ${total} eggs in trays of ${size}, filling as many trays as it can. How many eggs are left?`,
+      zh: text`有${total}个鸡蛋，每${size}个装一盒，装满尽量多的盒子后，还剩几个？`,
+    }),
+  },
+];
+
+function roundQuotientUp(
+  quotient: number,
+  remainder: number,
+  unit: Unit,
+): Interpretation {
+  return {
+    result: quotient + 1,
+    step: {
+      en: text`The remainder of ${remainder} needs one more ${unit.one}.`,
+      zh: text`余下的${remainder}也不能丢下，还要再加一${unit.zh}，用“进一法”。`,
+      equation: math`${quotient} + 1 = ${quotient + 1}`,
+    },
+    slips: { droppedNeededRemainder: quotient },
+  };
+}
+
+function roundQuotientDown(
+  quotient: number,
+  remainder: number,
+  unit: Unit,
+): Interpretation {
+  const result = toQuantity(quotient, unit);
+  return {
+    result: quotient,
+    step: {
+      en: text`The remainder of ${remainder} is not enough for another ${unit.one}, so the most is ${result}.`,
+      zh: text`余下的${remainder}不够一${unit.zh}，用“去尾法”，最多是${result}。`,
+    },
+    slips: {
+      countedIncompleteGroup: quotient + 1,
+      confusedLeftoverWithGroups: remainder,
+    },
+  };
+}
+
+function keepRemainder(
+  quotient: number,
+  remainder: number,
+  unit: Unit,
+): Interpretation {
+  const result = toQuantity(remainder, unit);
+  return {
+    result: remainder,
+    step: {
+      en: text`What is left is the remainder: ${result}.`,
+      zh: text`余数就是剩下的数量，还剩${result}。`,
+    },
+    slips: { confusedLeftoverWithGroups: quotient },
+  };
+}
+
+const FORMS = [
+  { form: 'roundUp', stories: ROUND_UP_STORIES, interpret: roundQuotientUp },
+  {
+    form: 'roundDown',
+    stories: ROUND_DOWN_STORIES,
+    interpret: roundQuotientDown,
+  },
+  { form: 'leftover', stories: LEFTOVER_STORIES, interpret: keepRemainder },
+];
+
+export function generateInterpretRemainders(
+  random: Random,
+  { maxDivisor, maxQuotient }: Params,
+): Problem {
+  const { form, stories, interpret } = random.pickOne(FORMS);
+  const { unit, sizeRange, tell } = random.pickOne(
+    stories.filter(story => story.sizeRange[0] <= maxDivisor),
+  );
+  const size = random.pickInteger(
+    sizeRange[0],
+    Math.min(sizeRange[1], maxDivisor),
+  );
+  const [quotient, remainder] = [
+    random.pickInteger(4, maxQuotient),
+    random.pickInteger(Math.ceil(size / 4), size - 1),
+  ];
+  const total = size * quotient + remainder;
+  const { result, step, slips } = interpret(quotient, remainder, unit);
+  return {
+    form,
+    prompt: tell(total, size),
+    diagram: createFirstGroupModel(total / size, size, total),
+    answer: createNumberAnswer(result, { unit }),
+    hint: {
+      en: 'Divide, then think about what the remainder means in this story.',
+      zh: '先除一除，再结合实际想一想：余下的部分该怎么办？',
+    },
+    steps: [
+      {
+        en: 'Divide, and keep the remainder.',
+        zh: '先算出商和余数。',
+        equation: math`${total} ÷ ${size} = ${toRemainder(quotient, remainder)}`,
+        diagram: {
+          type: 'barModel',
+          bars: [
+            {
+              parts: [
+                showAmount(size),
+                ...createEqualParts(quotient - 1, size),
+                { ...showAmount(remainder), color: 'coral' },
+              ],
+              braces: [{ label: total }],
+            },
+          ],
+        },
+      },
+      step,
+    ],
+    slips,
+  };
+}

@@ -1,0 +1,273 @@
+import {
+  createNumberAnswer,
+  createRange,
+  joinSentences,
+  math,
+  text,
+  type Bilingual,
+  type Diagram,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+  type Step,
+  type Value,
+} from '../../authoring';
+import { CHILD } from './story';
+
+interface Params {
+  maxRegionSize: number;
+}
+
+interface Situation {
+  names: [Bilingual, Bilingual];
+  tellGroups: (first: number, second: number) => Sentence;
+  both: Bilingual;
+  neither: Bilingual;
+}
+
+interface Overlap extends Situation {
+  first: number;
+  second: number;
+  bothCount: number;
+  unionCount: number;
+  neitherCount: number;
+}
+
+const SITUATIONS: Situation[] = [
+  {
+    names: [
+      { en: 'Sing', zh: '唱歌' },
+      { en: 'Dance', zh: '跳舞' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children sing and ${second} dance.`,
+      zh: text`唱歌的有${first}人，跳舞的有${second}人。`,
+    }),
+    both: { en: 'do both', zh: '两项都参加' },
+    neither: { en: 'do neither', zh: '两项都不参加' },
+  },
+  {
+    names: [
+      { en: 'Cat', zh: '养猫' },
+      { en: 'Dog', zh: '养狗' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children have a cat and ${second} have a dog.`,
+      zh: text`养猫的同学有${first}人，养狗的有${second}人。`,
+    }),
+    both: { en: 'have both', zh: '两种都养' },
+    neither: { en: 'have neither', zh: '两种都不养' },
+  },
+  {
+    names: [
+      { en: 'Riddle', zh: '谜语' },
+      { en: 'Maze', zh: '迷宫' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children solved a riddle and ${second} solved a maze.`,
+      zh: text`猜出谜语的有${first}人，走出迷宫的有${second}人。`,
+    }),
+    both: { en: 'solved both', zh: '两项都完成' },
+    neither: { en: 'solved neither', zh: '两项都没完成' },
+  },
+  {
+    names: [
+      { en: 'Fruit', zh: '水果' },
+      { en: 'Bread', zh: '面包' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children took fruit on a trip and ${second} took bread.`,
+      zh: text`春游时带水果的有${first}人，带面包的有${second}人。`,
+    }),
+    both: { en: 'took both', zh: '两样都带' },
+    neither: { en: 'took neither', zh: '两样都没带' },
+  },
+  {
+    names: [
+      { en: 'Pandas', zh: '熊猫馆' },
+      { en: 'Lions', zh: '狮子馆' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children saw the pandas and ${second} saw the lions.`,
+      zh: text`参观熊猫馆的有${first}人，参观狮子馆的有${second}人。`,
+    }),
+    both: { en: 'saw both', zh: '两个馆都参观' },
+    neither: { en: 'saw neither', zh: '两个馆都没参观' },
+  },
+  {
+    names: [
+      { en: 'Swim', zh: '游泳' },
+      { en: 'Skate', zh: '滑冰' },
+    ],
+    tellGroups: (first, second) => ({
+      en: text`${first} children can swim and ${second} can skate.`,
+      zh: text`会游泳的有${first}人，会滑冰的有${second}人。`,
+    }),
+    both: { en: 'can do both', zh: '两样都会' },
+    neither: { en: 'can do neither', zh: '两样都不会' },
+  },
+];
+const HINT = {
+  en: 'When you add the two groups, who gets counted twice?',
+  zh: '把两部分的人数相加时，哪些人被算了两次？',
+};
+
+function createRings(
+  { names, first, second }: Overlap,
+  overlapSize: Value,
+  outsideSize?: Value,
+): Diagram {
+  return {
+    type: 'overlappingSets',
+    sets: [
+      { name: names[0], size: first },
+      { name: names[1], size: second },
+    ],
+    overlapSize,
+    outsideSize,
+  };
+}
+
+function tellOverlap(
+  { tellGroups, first, second, both, bothCount }: Overlap,
+  question: Sentence,
+): Sentence {
+  return joinSentences([
+    tellGroups(first, second),
+    {
+      en: text`Of these, ${bothCount} ${both.en}.`,
+      zh: text`其中${both.zh}的有${bothCount}人。`,
+    },
+    question,
+  ]);
+}
+
+function explainDoubleCount({ first, second }: Overlap): Step {
+  return {
+    en: 'Add the two groups. This counts the overlap twice.',
+    zh: '把两部分相加，重叠的人被算了两次。',
+    equation: math`${first} + ${second} = ${first + second}`,
+  };
+}
+
+function explainUnion(overlap: Overlap): Step[] {
+  const { names, first, second, bothCount, unionCount } = overlap;
+  return [
+    explainDoubleCount(overlap),
+    {
+      en: 'Subtract the overlap once.',
+      zh: '减去重复算的一次。',
+      equation: math`${first + second} - ${bothCount} = ${unionCount}`,
+      diagram: {
+        type: 'overlappingSets',
+        sets: [
+          { name: names[0], exclusiveSize: first - bothCount },
+          { name: names[1], exclusiveSize: second - bothCount },
+        ],
+        overlapSize: bothCount,
+      },
+    },
+  ];
+}
+
+function askUnion(overlap: Overlap): Problem {
+  const { bothCount, unionCount } = overlap;
+  return {
+    form: 'union',
+    prompt: tellOverlap(overlap, {
+      en: 'How many children is that in all?',
+      zh: '一共有多少人？',
+    }),
+    diagram: createRings(overlap, bothCount),
+    answer: createNumberAnswer(unionCount, { unit: CHILD }),
+    hint: HINT,
+    steps: explainUnion(overlap),
+    slips: {
+      countedOverlapTwice: unionCount + bothCount,
+      treatedOverlapAsExtraGroup: unionCount + 2 * bothCount,
+    },
+  };
+}
+
+function askOverlap(overlap: Overlap): Problem {
+  const { tellGroups, first, second, both, bothCount, unionCount } = overlap;
+  return {
+    form: 'overlap',
+    prompt: joinSentences([
+      tellGroups(first, second),
+      {
+        en: text`That is ${unionCount} different children. How many ${both.en}?`,
+        zh: text`这些同学一共是${unionCount}人。${both.zh}的有几人？`,
+      },
+    ]),
+    diagram: createRings(overlap, math`?`),
+    answer: createNumberAnswer(bothCount, { unit: CHILD }),
+    hint: HINT,
+    steps: [
+      explainDoubleCount(overlap),
+      {
+        en: 'The amount over the real total is the overlap.',
+        zh: '比实际人数多出来的，就是重叠的人数。',
+        equation: math`${first + second} - ${unionCount} = ${bothCount}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: first + second,
+      leftOutOneGroup: unionCount - first,
+    },
+  };
+}
+
+function askNeither(overlap: Overlap): Problem {
+  const { neither, bothCount, unionCount, neitherCount } = overlap;
+  const total = unionCount + neitherCount;
+  return {
+    form: 'neither',
+    prompt: tellOverlap(overlap, {
+      en: text`How many of the class of ${total} ${neither.en}?`,
+      zh: text`全班${total}人中，${neither.zh}的有几人？`,
+    }),
+    diagram: createRings(overlap, bothCount, math`?`),
+    answer: createNumberAnswer(neitherCount, { unit: CHILD }),
+    hint: {
+      en: 'First find how many children are inside the two rings.',
+      zh: '先求两个圈里一共有多少人。',
+    },
+    steps: [
+      ...explainUnion(overlap),
+      {
+        en: 'The rest of the class is outside both rings.',
+        zh: '从全班人数里去掉圈里的人数。',
+        equation: math`${total} - ${unionCount} = ${neitherCount}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: unionCount,
+      countedOverlapTwice:
+        neitherCount >= bothCount ? neitherCount - bothCount : undefined,
+    },
+  };
+}
+
+export function generateOverlappingGroups(
+  random: Random,
+  { maxRegionSize }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const [firstOnly, secondOnly, bothCount, neitherCount] = random.pickMany(
+    createRange(2, maxRegionSize),
+    4,
+  );
+  const askForm = random.pickOne(
+    level === 'easy' ? [askUnion] : [askUnion, askOverlap, askNeither],
+  );
+  return askForm({
+    ...random.pickOne(SITUATIONS),
+    first: firstOnly + bothCount,
+    second: secondOnly + bothCount,
+    bothCount,
+    unionCount: firstOnly + secondOnly + bothCount,
+    neitherCount,
+  });
+}

@@ -1,0 +1,330 @@
+import {
+  createNumberAnswer,
+  joinSentences,
+  math,
+  text,
+  toQuantity,
+  UNITS,
+  type Bilingual,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+  type Step,
+  type Unit,
+} from '../../authoring';
+import {
+  createEqualGroupsModel,
+  createEqualParts,
+  createFirstGroupModel,
+  hideAmount,
+  showAmount,
+} from './barModels';
+
+interface Params {
+  maxTime: number;
+  speedStep: number;
+}
+
+interface Traveler {
+  subject: Bilingual;
+  /** In the past tense in English. */
+  verb: Bilingual;
+  units: { distance: Unit; time: Unit; speed: Unit };
+  speedRange: [minimum: number, maximum: number];
+}
+
+interface Journey extends Traveler {
+  speed: number;
+  time: number;
+  distance: number;
+}
+
+const PER_HOUR = {
+  distance: UNITS.kilometer,
+  time: UNITS.hour,
+  speed: {
+    one: 'kilometer per hour',
+    other: 'kilometers per hour',
+    zh: '千米每时',
+    symbol: 'km/h',
+  },
+};
+const PER_MINUTE = {
+  distance: UNITS.meter,
+  time: UNITS.minute,
+  speed: {
+    one: 'meter per minute',
+    other: 'meters per minute',
+    zh: '米每分',
+    symbol: 'm/min',
+  },
+};
+const PER_SECOND = {
+  distance: UNITS.meter,
+  time: UNITS.second,
+  speed: {
+    one: 'meter per second',
+    other: 'meters per second',
+    zh: '米每秒',
+    symbol: 'm/s',
+  },
+};
+const TRAVELERS: Traveler[] = [
+  {
+    subject: { en: 'A train', zh: '一列火车' },
+    verb: { en: 'traveled', zh: '行驶' },
+    units: PER_HOUR,
+    speedRange: [80, 160],
+  },
+  {
+    subject: { en: 'A ferry', zh: '一艘轮船' },
+    verb: { en: 'sailed', zh: '航行' },
+    units: PER_HOUR,
+    speedRange: [20, 45],
+  },
+  {
+    subject: { en: 'On the way to school, a girl', zh: '妹妹去上学，' },
+    verb: { en: 'walked', zh: '走' },
+    units: PER_MINUTE,
+    speedRange: [50, 80],
+  },
+  {
+    subject: { en: 'A mail carrier', zh: '邮递员骑车送信，' },
+    verb: { en: 'cycled', zh: '骑' },
+    units: PER_MINUTE,
+    speedRange: [180, 280],
+  },
+  {
+    subject: { en: 'A cheetah', zh: '一只猎豹' },
+    verb: { en: 'ran', zh: '跑' },
+    units: PER_SECOND,
+    speedRange: [20, 30],
+  },
+  {
+    subject: { en: 'A homing pigeon', zh: '一只信鸽' },
+    verb: { en: 'flew', zh: '飞' },
+    units: PER_HOUR,
+    speedRange: [50, 90],
+  },
+  {
+    subject: { en: 'A truck full of fruit', zh: '一辆运水果的货车' },
+    verb: { en: 'went', zh: '行驶' },
+    units: PER_HOUR,
+    speedRange: [40, 90],
+  },
+];
+
+function tellSpeedAndTime({
+  subject,
+  verb,
+  units,
+  speed,
+  time,
+}: Journey): Sentence {
+  const [unitDistance, duration] = [
+    toQuantity(speed, units.distance),
+    toQuantity(time, units.time),
+  ];
+  return {
+    en: text`${subject.en} ${verb.en} ${unitDistance} each ${units.time.one} for ${duration}.`,
+    zh: text`${subject.zh}每${units.time.zh}${verb.zh}${unitDistance}，${verb.zh}了${duration}。`,
+  };
+}
+
+function explainDistance({ speed, time, distance }: Journey): Step {
+  return {
+    en: 'Distance is speed times time.',
+    zh: '速度乘时间等于路程。',
+    equation: math`${speed} × ${time} = ${distance}`,
+  };
+}
+
+function askDistance(journey: Journey): Problem {
+  const { verb, units, speed, time, distance } = journey;
+  const unitDistance = toQuantity(speed, units.distance);
+  return {
+    form: 'distance',
+    prompt: joinSentences([
+      tellSpeedAndTime(journey),
+      {
+        en: 'How far is that?',
+        zh: `一共${verb.zh}了多少${units.distance.zh}？`,
+      },
+    ]),
+    diagram: createEqualGroupsModel(time, unitDistance, math`?`),
+    answer: createNumberAnswer(distance, { unit: units.distance }),
+    hint: {
+      en: `The same distance is covered in every ${units.time.one}.`,
+      zh: `每${units.time.zh}的路程相同，想一想一共有几个这样的路程。`,
+    },
+    steps: [
+      {
+        en: text`The trip is ${time} stretches of ${unitDistance}.`,
+        zh: text`全程是${time}个${unitDistance}。`,
+      },
+      explainDistance(journey),
+    ],
+    slips: { addedInsteadOfGrouping: speed + time },
+  };
+}
+
+function askSpeed({
+  subject,
+  verb,
+  units,
+  speed,
+  time,
+  distance,
+}: Journey): Problem {
+  const [length, duration] = [
+    toQuantity(distance, units.distance),
+    toQuantity(time, units.time),
+  ];
+  return {
+    form: 'speed',
+    prompt: {
+      en: text`${subject.en} ${verb.en} ${length} in ${duration}. What was the average speed?`,
+      zh: text`${subject.zh}${duration}${verb.zh}了${length}。平均速度是多少？`,
+    },
+    diagram: createEqualGroupsModel(time, math`?`, length),
+    answer: createNumberAnswer(speed, { unit: units.speed, form: 'integer' }),
+    hint: {
+      en: `Speed is the distance covered in one ${units.time.one}.`,
+      zh: `速度就是每${units.time.zh}所行的路程。`,
+    },
+    steps: [
+      {
+        en: text`Share ${length} equally over ${duration}.`,
+        zh: text`把${length}平均分成${time}份，每份是一${units.time.zh}的路程。`,
+      },
+      {
+        en: 'Speed is distance divided by time.',
+        zh: '路程除以时间等于速度。',
+        equation: math`${distance} ÷ ${time} = ${speed}`,
+      },
+    ],
+    slips: {
+      multipliedTheWholeAmount: distance * time,
+      subtractedInsteadOfGrouping: distance - time,
+    },
+  };
+}
+
+function askTime({
+  subject,
+  verb,
+  units,
+  speed,
+  time,
+  distance,
+}: Journey): Problem {
+  const [length, unitDistance] = [distance, speed].map(value =>
+    toQuantity(value, units.distance),
+  );
+  return {
+    form: 'time',
+    prompt: {
+      en: text`${subject.en} ${verb.en} ${length}, covering ${unitDistance} each ${units.time.one}. How long did it take?`,
+      zh: text`${subject.zh}每${units.time.zh}${verb.zh}${unitDistance}，${verb.zh}${length}需要多长时间？`,
+    },
+    diagram: createFirstGroupModel(time, unitDistance, length),
+    answer: createNumberAnswer(time, { unit: units.time, form: 'integer' }),
+    hint: {
+      en: `How many times does one ${units.time.one}’s distance fit into the whole trip?`,
+      zh: `全程里面有几个一${units.time.zh}的路程？`,
+    },
+    steps: [
+      {
+        en: text`Each stretch of ${unitDistance} takes one ${units.time.one}.`,
+        zh: text`每${verb.zh}${unitDistance}要用一${units.time.zh}。`,
+      },
+      {
+        en: 'Time is distance divided by speed.',
+        zh: '路程除以速度等于时间。',
+        equation: math`${distance} ÷ ${speed} = ${time}`,
+      },
+    ],
+    slips: {
+      multipliedTheWholeAmount: distance * speed,
+      subtractedInsteadOfGrouping: distance - speed,
+    },
+  };
+}
+
+function askReturnSpeed(random: Random, traveler: Traveler): Problem {
+  const returnTime = random.pickInteger(3, 6);
+  const time = returnTime + 1;
+  const [minSpeed, maxSpeed] = traveler.speedRange;
+  const speedGain = random.pickInteger(
+    Math.ceil(minSpeed / returnTime),
+    Math.floor(maxSpeed / time),
+  );
+  const [speed, returnSpeed] = [speedGain * returnTime, speedGain * time];
+  const journey = { ...traveler, speed, time, distance: speed * time };
+  const duration = toQuantity(returnTime, traveler.units.time);
+  return {
+    form: 'returnSpeed',
+    prompt: joinSentences([
+      tellSpeedAndTime(journey),
+      {
+        en: text`The same way back took ${duration}. What was the speed going back?`,
+        zh: text`原路返回用了${duration}，返回时的平均速度是多少？`,
+      },
+    ]),
+    diagram: {
+      type: 'barModel',
+      bars: [
+        {
+          name: { en: 'Out', zh: '去' },
+          parts: [showAmount(speed), ...createEqualParts(time - 1, speed)],
+        },
+        {
+          name: { en: 'Back', zh: '回' },
+          parts: [
+            hideAmount(returnSpeed),
+            ...createEqualParts(returnTime - 1, returnSpeed),
+          ],
+        },
+      ],
+    },
+    answer: createNumberAnswer(returnSpeed, {
+      unit: traveler.units.speed,
+      form: 'integer',
+    }),
+    hint: {
+      en: 'The distance is the same both ways. Find it first.',
+      zh: '往返的路程相同，先求出路程。',
+    },
+    steps: [
+      explainDistance(journey),
+      {
+        en: 'Divide that distance by the time going back.',
+        zh: '用路程除以返回的时间。',
+        equation: math`${journey.distance} ÷ ${returnTime} = ${returnSpeed}`,
+      },
+    ],
+    slips: { stoppedAfterFirstStep: journey.distance },
+  };
+}
+
+export function generateSpeedTimeDistance(
+  random: Random,
+  { maxTime, speedStep }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const traveler = random.pickOne(TRAVELERS);
+  if (level === 'full' && random.pickBoolean(0.2)) {
+    return askReturnSpeed(random, traveler);
+  }
+  const [speed, time] = [
+    random.pickInteger(...traveler.speedRange, speedStep),
+    random.pickInteger(3, maxTime),
+  ];
+  return random.pickOne([askDistance, askSpeed, askTime])({
+    ...traveler,
+    speed,
+    time,
+    distance: speed * time,
+  });
+}

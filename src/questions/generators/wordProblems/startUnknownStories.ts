@@ -1,0 +1,115 @@
+import {
+  createNumberAnswer,
+  math,
+  omitChineseNoun,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { createPartWholeModel, hideAmount, showAmount } from './barModels';
+import {
+  SMALL_CHANGES,
+  tellUnknownStart,
+  type ChangeSituation,
+} from './changeSituations';
+import { pickParts } from './story';
+
+interface Params {
+  maxTotal: number;
+}
+
+function askStartBeforeLoss(
+  situation: ChangeSituation,
+  change: number,
+  remaining: number,
+): Problem {
+  const start = remaining + change;
+  return {
+    form: 'startBeforeLoss',
+    prompt: tellUnknownStart(
+      situation,
+      [situation.tellLoss(change)],
+      remaining,
+    ),
+    diagram: createPartWholeModel(
+      [{ ...showAmount(change), isDashed: true }, showAmount(remaining)],
+      math`?`,
+    ),
+    answer: createNumberAnswer(start, {
+      unit: omitChineseNoun(situation.noun),
+    }),
+    hint: {
+      en: 'Were there more at first, or fewer? Imagine putting back the ones that are gone.',
+      zh: '原来比现在多还是少？把去掉的放回来想一想。',
+    },
+    steps: [
+      {
+        en: 'Put together the ones that are gone and the ones that are left.',
+        zh: '把去掉的和剩下的合起来，就是原来的。',
+        equation: math`${change} + ${remaining} = ${start}`,
+      },
+      {
+        en: 'Check it with the story.',
+        zh: '放回题里检查一下。',
+        equation: math`${start} - ${change} = ${remaining}`,
+      },
+    ],
+    slips: {
+      choseOppositeStoryOperation: Math.abs(remaining - change),
+      repeatedStoryNumber: remaining,
+    },
+  };
+}
+
+function askStartBeforeGain(
+  situation: ChangeSituation,
+  change: number,
+  start: number,
+): Problem {
+  const total = start + change;
+  return {
+    form: 'startBeforeGain',
+    prompt: tellUnknownStart(situation, [situation.tellGain(change)], total),
+    diagram: createPartWholeModel(
+      [hideAmount(start), showAmount(change)],
+      total,
+    ),
+    answer: createNumberAnswer(start, {
+      unit: omitChineseNoun(situation.noun),
+    }),
+    hint: {
+      en: 'Were there more at first, or fewer? Imagine taking away the new ones.',
+      zh: '原来比现在多还是少？把后来添上的去掉想一想。',
+    },
+    steps: [
+      {
+        en: 'Take the new ones away from the number there are now.',
+        zh: '从现在的数量里去掉后来添上的，就是原来的。',
+        equation: math`${total} - ${change} = ${start}`,
+      },
+      {
+        en: 'Check it with the story.',
+        zh: '放回题里检查一下。',
+        equation: math`${start} + ${change} = ${total}`,
+      },
+    ],
+    slips: {
+      choseOppositeStoryOperation: total + change,
+      repeatedStoryNumber: total,
+    },
+  };
+}
+
+export function generateStartUnknownStories(
+  random: Random,
+  { maxTotal }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const [change, rest] = pickParts(random, maxTotal);
+  const askForm =
+    level === 'easy' || random.pickBoolean()
+      ? askStartBeforeLoss
+      : askStartBeforeGain;
+  const problem = askForm(random.pickOne(SMALL_CHANGES), change, rest);
+  return { ...problem, identity: `${problem.form}:${change}:${rest}` };
+}

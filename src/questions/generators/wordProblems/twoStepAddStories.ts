@@ -1,0 +1,160 @@
+import {
+  createNumberAnswer,
+  createRange,
+  joinSentences,
+  math,
+  omitChineseNoun,
+  toQuantity,
+  type Diagram,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { hideAmount, showAmount, type Amount } from './barModels';
+import {
+  createCurrentCountQuestion,
+  LARGE_CHANGES,
+  tellUnknownStart,
+  type ChangeSituation,
+} from './changeSituations';
+
+interface Params {
+  maxStart: number;
+  maxChange: number;
+}
+
+interface Changes {
+  start: number;
+  gain: number;
+  loss: number;
+  end: number;
+}
+
+/** The start and the gain together are as long as the end and the loss. */
+function createModel(
+  { gain, loss }: Changes,
+  start: Amount,
+  end: Amount,
+): Diagram {
+  return {
+    type: 'barModel',
+    bars: [
+      {
+        name: { en: 'At first', zh: '原来' },
+        parts: [start, { ...showAmount(gain), color: 'mint' }],
+      },
+      {
+        name: { en: 'Now', zh: '现在' },
+        parts: [end, { ...showAmount(loss), isDashed: true }],
+      },
+    ],
+  };
+}
+
+function askEnd(
+  situation: ChangeSituation,
+  changes: Changes,
+  isGainFirst: boolean,
+): Problem {
+  const { noun, tellStart, tellGain, tellLoss } = situation;
+  const { start, gain, loss, end } = changes;
+  const gainEvent = {
+    sentence: tellGain(gain),
+    operator: '+',
+    count: gain,
+    en: 'add the new ones',
+    zh: '加上增加的',
+  };
+  const lossEvent = {
+    sentence: tellLoss(loss),
+    operator: '-',
+    count: loss,
+    en: 'subtract the ones that are gone',
+    zh: '减去减少的',
+  };
+  const [first, second] = isGainFirst
+    ? [gainEvent, lossEvent]
+    : [lossEvent, gainEvent];
+  const middle = isGainFirst ? start + gain : start - loss;
+  return {
+    form: isGainFirst ? 'gainThenLoss' : 'lossThenGain',
+    prompt: joinSentences([
+      tellStart(toQuantity(start, noun)),
+      first.sentence,
+      second.sentence,
+      createCurrentCountQuestion(noun),
+    ]),
+    diagram: createModel(changes, showAmount(start), hideAmount(end)),
+    answer: createNumberAnswer(end, { unit: omitChineseNoun(noun) }),
+    hint: {
+      en: 'Take one change at a time. Does it make more, or fewer?',
+      zh: '一步一步想：每次是变多了，还是变少了？',
+    },
+    steps: [
+      {
+        en: `First ${first.en}.`,
+        zh: `先${first.zh}。`,
+        equation: math`${start} ${first.operator} ${first.count} = ${middle}`,
+      },
+      {
+        en: `Then ${second.en}.`,
+        zh: `再${second.zh}。`,
+        equation: math`${middle} ${second.operator} ${second.count} = ${end}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: middle,
+      choseOppositeStoryOperation: start + gain + loss,
+    },
+  };
+}
+
+function askStart(situation: ChangeSituation, changes: Changes): Problem {
+  const { start, gain, loss, end } = changes;
+  return {
+    form: 'startBeforeGainAndLoss',
+    prompt: tellUnknownStart(
+      situation,
+      [situation.tellGain(gain), situation.tellLoss(loss)],
+      end,
+    ),
+    diagram: createModel(changes, hideAmount(start), showAmount(end)),
+    answer: createNumberAnswer(start, {
+      unit: omitChineseNoun(situation.noun),
+    }),
+    hint: {
+      en: 'Work backward from the end, and undo each change.',
+      zh: '从现在的数量倒着想，把每次变化还原回去。',
+    },
+    steps: [
+      {
+        en: 'First put back the ones that are gone.',
+        zh: '先把减少的加回来。',
+        equation: math`${end} + ${loss} = ${end + loss}`,
+      },
+      {
+        en: 'Then take away the new ones.',
+        zh: '再把增加的去掉。',
+        equation: math`${end + loss} - ${gain} = ${start}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: end + loss,
+      choseOppositeStoryOperation: Math.abs(end + gain - loss),
+    },
+  };
+}
+
+export function generateTwoStepAddStories(
+  random: Random,
+  { maxStart, maxChange }: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const situation = random.pickOne(LARGE_CHANGES);
+  const [gain, loss] = random.pickMany(createRange(5, maxChange), 2);
+  const start = random.pickInteger(loss + 10, maxStart);
+  const changes = { start, gain, loss, end: start + gain - loss };
+  return level === 'full' && random.pickBoolean(0.25)
+    ? askStart(situation, changes)
+    : askEnd(situation, changes, random.pickBoolean());
+}
