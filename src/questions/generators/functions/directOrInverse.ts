@@ -1,0 +1,299 @@
+import {
+  createChoiceAnswer,
+  createNumberAnswer,
+  createRational,
+  math,
+  text,
+  type Bilingual,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Sentence,
+} from '../../authoring';
+import { createValueTable } from './graphs';
+
+interface Params {
+  maxConstant: number;
+}
+
+type Relation = 'direct' | 'inverse' | 'neither';
+
+const NAMES: Record<Relation, Sentence> = {
+  direct: { en: 'Direct proportion', zh: '成正比例' },
+  inverse: { en: 'Inverse proportion', zh: '成反比例' },
+  neither: { en: 'Not proportional', zh: '不成比例' },
+};
+
+const CONCLUSIONS: Record<Relation, Sentence> = {
+  direct: {
+    en: 'The ratio stays the same, so this is direct proportion.',
+    zh: '比值一定，所以成正比例。',
+  },
+  inverse: {
+    en: 'The product stays the same, so this is inverse proportion.',
+    zh: '乘积一定，所以成反比例。',
+  },
+  neither: {
+    en: 'Neither the ratio nor the product stays the same, so they are not proportional.',
+    zh: '比值和乘积都不一定，所以不成比例。',
+  },
+};
+
+const HINT = {
+  en: 'Check what stays the same: the ratio, the product, or neither.',
+  zh: '看一看：是比值一定，乘积一定，还是都不一定？',
+};
+
+const SITUATIONS: {
+  relation: Relation;
+  quantities: Bilingual;
+  reason: Sentence;
+}[] = [
+  {
+    relation: 'direct',
+    quantities: {
+      en: 'distance and time, at a steady speed',
+      zh: '速度一定，路程和时间',
+    },
+    reason: {
+      en: 'Distance divided by time is the speed.',
+      zh: '路程除以时间等于速度。',
+    },
+  },
+  {
+    relation: 'direct',
+    quantities: {
+      en: 'total cost and number of pens, at a fixed price for each pen',
+      zh: '钢笔的单价一定，总价和数量',
+    },
+    reason: {
+      en: 'The cost divided by the number of pens is the price of one.',
+      zh: '总价除以数量等于单价。',
+    },
+  },
+  {
+    relation: 'direct',
+    quantities: {
+      en: 'the perimeter and the side length of a square',
+      zh: '正方形的周长和边长',
+    },
+    reason: {
+      en: 'The perimeter divided by the side length is always four.',
+      zh: '正方形的周长总是边长的四倍。',
+    },
+  },
+  {
+    relation: 'inverse',
+    quantities: {
+      en: 'speed and time, for a trip of fixed length',
+      zh: '路程一定，速度和时间',
+    },
+    reason: {
+      en: 'Speed times time is the length of the trip.',
+      zh: '速度乘时间等于路程。',
+    },
+  },
+  {
+    relation: 'inverse',
+    quantities: {
+      en: 'the length and the width of a rectangle with a fixed area',
+      zh: '长方形的面积一定，它的长和宽',
+    },
+    reason: { en: 'Length times width is the area.', zh: '长乘宽等于面积。' },
+  },
+  {
+    relation: 'inverse',
+    quantities: {
+      en: 'the area of one tile and the number of tiles that cover the same floor',
+      zh: '铺同一间教室，每块地砖的面积和所需块数',
+    },
+    reason: {
+      en: 'The area of one tile times the number of tiles is the area of the floor.',
+      zh: '每块地砖的面积乘块数等于教室的面积。',
+    },
+  },
+  {
+    relation: 'neither',
+    quantities: {
+      en: 'the pages read and the pages left in one book',
+      zh: '读同一本书，已读页数和未读页数',
+    },
+    reason: {
+      en: 'Only their sum stays the same.',
+      zh: '这两个量只是和一定。',
+    },
+  },
+  {
+    relation: 'neither',
+    quantities: {
+      en: 'the ages of a child and a parent',
+      zh: '孩子的年龄和爸爸的年龄',
+    },
+    reason: {
+      en: 'Only their difference stays the same.',
+      zh: '这两个量只是差一定。',
+    },
+  },
+  {
+    relation: 'neither',
+    quantities: {
+      en: 'the area and the side length of a square',
+      zh: '正方形的面积和边长',
+    },
+    reason: {
+      en: 'The area divided by the side length is the side length, which changes.',
+      zh: '面积除以边长等于边长，而边长是变化的。',
+    },
+  },
+];
+
+function pickColumns(random: Random, relation: Relation, maxConstant: number) {
+  const xValues = random
+    .pickMany([1, 2, 3, 4, 6, 12], 4)
+    .sort((left, right) => left - right);
+  const factor = random.pickInteger(2, maxConstant);
+  const constant = {
+    direct: factor,
+    inverse: 12 * factor,
+    neither: 12 + factor,
+  }[relation];
+  const yValues = xValues.map(
+    x =>
+      ({ direct: constant * x, inverse: constant / x, neither: constant - x })[
+        relation
+      ],
+  );
+  return { xValues, yValues, constant };
+}
+
+function createClassification(
+  relation: Relation,
+): Pick<Problem, 'answer' | 'hint' | 'slips'> {
+  return {
+    answer: createChoiceAnswer(NAMES[relation], Object.values(NAMES)),
+    hint: HINT,
+    slips:
+      relation === 'neither'
+        ? { assumedProportion: NAMES.inverse }
+        : {
+            swappedDirectAndInverse:
+              NAMES[relation === 'direct' ? 'inverse' : 'direct'],
+          },
+  };
+}
+
+function askTableRelation(random: Random, { maxConstant }: Params): Problem {
+  const relation = random.pickOne(['direct', 'inverse', 'neither']);
+  const { xValues, yValues } = pickColumns(random, relation, maxConstant);
+  const ratios = xValues.map(
+    (x, index) =>
+      math`${yValues[index]} ÷ ${x} = ${createRational(yValues[index], x)}`,
+  );
+  const products = xValues.map(
+    (x, index) => math`${x} × ${yValues[index]} = ${x * yValues[index]}`,
+  );
+  const evidence = {
+    direct: ratios,
+    inverse: products,
+    neither: [...ratios.slice(0, 2), ...products.slice(0, 2)],
+  };
+  return {
+    form: 'table',
+    prompt: {
+      en: text`How are ${math`x`} and ${math`y`} related?`,
+      zh: text`表中的${math`x`}和${math`y`}是什么关系？`,
+    },
+    diagram: createValueTable(xValues, yValues),
+    ...createClassification(relation),
+    steps: [
+      {
+        en: 'Compare the pairs of values.',
+        zh: '把对应的两个数算一算，比一比。',
+        equation: evidence[relation],
+      },
+      CONCLUSIONS[relation],
+    ],
+  };
+}
+
+function askSituationRelation(random: Random): Problem {
+  const { relation, quantities, reason } = random.pickOne(SITUATIONS);
+  return {
+    form: 'situation',
+    prompt: {
+      en: text`Think about ${quantities.en}. How are they related?`,
+      zh: text`${quantities.zh}是什么关系？`,
+    },
+    ...createClassification(relation),
+    steps: [reason, CONCLUSIONS[relation]],
+  };
+}
+
+function askMissingValue(random: Random, { maxConstant }: Params): Problem {
+  const relation = random.pickOne(['direct', 'inverse']);
+  const { xValues, yValues, constant } = pickColumns(
+    random,
+    relation,
+    maxConstant,
+  );
+  const [, firstX, secondX] = xValues;
+  const [, firstY, secondY] = yValues;
+  const isDirect = relation === 'direct';
+  return {
+    form: `${relation}Value`,
+    prompt: {
+      en: text`${math`x`} and ${math`y`} are in ${relation} proportion. Find the missing number.`,
+      zh: text`表中的${math`x`}和${math`y`}${NAMES[relation].zh}，问号处应该填几？`,
+    },
+    diagram: createValueTable([firstX, secondX], [firstY, math`?`]),
+    answer: createNumberAnswer(secondY),
+    hint: {
+      en: 'Use the complete column to find what stays the same: the ratio or the product.',
+      zh: '先用完整的一列求出不变的量：是比值，还是乘积？',
+    },
+    steps: isDirect
+      ? [
+          {
+            en: 'In direct proportion, the ratio stays the same.',
+            zh: '成正比例的两个量，比值一定。',
+            equation: math`${firstY} ÷ ${firstX} = ${constant}`,
+          },
+          {
+            en: text`Multiply the new ${math`x`} by that ratio.`,
+            zh: text`用新的${math`x`}乘这个比值。`,
+            equation: math`${secondX} × ${constant} = ${secondY}`,
+          },
+        ]
+      : [
+          {
+            en: 'In inverse proportion, the product stays the same.',
+            zh: '成反比例的两个量，乘积一定。',
+            equation: math`${firstX} × ${firstY} = ${constant}`,
+          },
+          {
+            en: text`Divide that product by the new ${math`x`}.`,
+            zh: text`用这个乘积除以新的${math`x`}。`,
+            equation: math`${constant} ÷ ${secondX} = ${secondY}`,
+          },
+        ],
+    slips: {
+      swappedDirectAndInverse: isDirect
+        ? createRational(firstX * firstY, secondX)
+        : createRational(firstY * secondX, firstX),
+      usedDifferenceForRatio: firstY + (isDirect ? 1 : -1) * (secondX - firstX),
+    },
+  };
+}
+
+export function generateDirectOrInverse(
+  random: Random,
+  params: Params,
+  { level }: GeneratorContext,
+): Problem {
+  const easyForms = [askTableRelation];
+  const forms =
+    level === 'easy'
+      ? easyForms
+      : [...easyForms, askSituationRelation, askMissingValue];
+  return random.pickOne(forms)(random, params);
+}
