@@ -1,1 +1,23 @@
-export const SHAPES_RENDERERS = {};
+import { describeCubeStack, drawCubeStack } from './cubeStack';
+import { describePictureBox, drawPictureBox } from './pictureBox';
+import { describePictureGrid, drawPictureGrid } from './pictureGrid';
+import { describePlacement, drawPlacement } from './placement';
+import { describeSlicedSolid, drawSlicedSolid } from './slicedSolid';
+import { describeSquarePatterns, drawSquarePatterns } from './squarePatterns';
+import { describeStraightFigure, drawStraightFigure } from './straightFigure';
+
+export const SHAPES_RENDERERS = {
+  cubeStack: { draw: drawCubeStack, describe: describeCubeStack },
+  pictureBox: { draw: drawPictureBox, describe: describePictureBox },
+  pictureGrid: { draw: drawPictureGrid, describe: describePictureGrid },
+  placement: { draw: drawPlacement, describe: describePlacement },
+  slicedSolid: { draw: drawSlicedSolid, describe: describeSlicedSolid },
+  squarePatterns: {
+    draw: drawSquarePatterns,
+    describe: describeSquarePatterns,
+  },
+  straightFigure: {
+    draw: drawStraightFigure,
+    describe: describeStraightFigure,
+  },
+};

@@ -1,0 +1,133 @@
+import {
+  addArticle,
+  createChoiceAnswer,
+  Random,
+  type Diagram,
+  type GeneratorContext,
+  type Problem,
+  type Step,
+} from '../../../authoring';
+import { pickForm } from '../choosing';
+import {
+  createUnletteredFigure,
+  FIGURE_SIZES,
+  SHAPE_COLORS,
+} from '../unletteredFigure';
+import { createFlatFigure, createSmallOption, LOOKALIKES } from './flatFigures';
+import { FLAT_SHAPES } from './flatShapes';
+import { constructOutline, type FlatKind } from './outlines';
+
+interface Params {
+  kinds: FlatKind[];
+  /** Whether the twin has another color, and a similar shape is among the options. */
+  hasDecoys: boolean;
+}
+
+const OUTLINE_HINT = {
+  en: 'Trace around each shape with your finger. Is it round or pointy?',
+  zh: '用手指沿着每个图形的边画一画，是圆圆的还是尖尖的？',
+};
+
+function explainMatch(kind: FlatKind, diagram: Diagram): Step[] {
+  const { name } = FLAT_SHAPES[kind];
+  return [
+    {
+      en: `It is ${addArticle(name.en)}. This ${name.en} is the same shape.`,
+      zh: `它是${name.zh}，这个${name.zh}和它形状一样。`,
+      diagram,
+    },
+  ];
+}
+
+function askTwin(random: Random, { kinds, hasDecoys }: Params): Problem {
+  const [kind, ...otherKinds] = random.pickMany(kinds, 4);
+  const colors = random.shuffleItems(SHAPE_COLORS);
+  const [sameColor, second, third, twin] = [...otherKinds, kind].map(
+    (optionKind, index) =>
+      createFlatFigure(optionKind, {
+        color: colors[hasDecoys ? index : 0],
+        size: FIGURE_SIZES.smallOption,
+      }),
+  );
+  return {
+    form: 'twin',
+    prompt: {
+      en: 'Tap the one with the same shape.',
+      zh: '点一点和它形状一样的图形。',
+    },
+    diagram: createFlatFigure(kind, { color: colors[0] }),
+    answer: createChoiceAnswer(twin, [sameColor, second, third]),
+    hint: OUTLINE_HINT,
+    steps: explainMatch(kind, twin),
+    slips: { matchedColorNotShape: hasDecoys ? sameColor : undefined },
+    identity: `twin ${kind}`,
+  };
+}
+
+function askHole(random: Random, { kinds, hasDecoys }: Params): Problem {
+  const [kind, ...otherKinds] = random.pickMany(kinds, 4);
+  const lookalike = hasDecoys ? LOOKALIKES[kind] : undefined;
+  return {
+    form: 'hole',
+    prompt: {
+      en: 'Which piece fits the hole?',
+      zh: '哪一块正好能放进这个洞里？',
+    },
+    diagram: createUnletteredFigure({
+      polygons: [{ outline: constructOutline(kind), isDashed: true }],
+      size: FIGURE_SIZES.smallOption,
+      description: FLAT_SHAPES[kind].appearance,
+    }),
+    answer: createChoiceAnswer(
+      createSmallOption(kind),
+      otherKinds.map(createSmallOption),
+    ),
+    hint: OUTLINE_HINT,
+    steps: explainMatch(kind, createSmallOption(kind)),
+    slips: { confusedSimilarShapes: lookalike && createSmallOption(lookalike) },
+    identity: `hole ${kind}`,
+  };
+}
+
+function askOddOneOut(random: Random, { kinds }: Params): Problem {
+  const [oddKind, commonKind] = random.pickMany(kinds, 2);
+  const [oddColor, ...colors] = random.pickMany(SHAPE_COLORS, 4);
+  const oddFigure = createFlatFigure(oddKind, { color: oddColor });
+  const [odd, common] = [
+    FLAT_SHAPES[oddKind].name,
+    FLAT_SHAPES[commonKind].name,
+  ];
+  return {
+    form: 'oddOneOut',
+    prompt: {
+      en: 'One shape is not like the others. Tap it.',
+      zh: '有一个图形的形状和别的不一样，点一点它。',
+    },
+    answer: createChoiceAnswer(
+      oddFigure,
+      colors.map(color => createFlatFigure(commonKind, { color })),
+    ),
+    hint: OUTLINE_HINT,
+    steps: [
+      {
+        en: `Each of the others is ${addArticle(common.en)}. The ${odd.en} is different.`,
+        zh: `别的都是${common.zh}，只有这个是${odd.zh}。`,
+        diagram: oddFigure,
+      },
+    ],
+    identity: `odd ${oddKind} ${commonKind}`,
+  };
+}
+
+export function generateMatchShapes(
+  random: Random,
+  params: Params,
+  { level }: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    level,
+    [askTwin, askHole],
+    [askOddOneOut],
+  )(random, params);
+}

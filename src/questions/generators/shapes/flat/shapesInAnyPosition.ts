@@ -1,0 +1,160 @@
+import {
+  addArticle,
+  createChoiceAnswer,
+  Random,
+  type GeneratorContext,
+  type Problem,
+} from '../../../authoring';
+import { pickForm, pickOthers } from '../choosing';
+import { FIGURE_SIZES } from '../unletteredFigure';
+import {
+  BASIC_KINDS,
+  pickContrastingKinds,
+  stateFeatures,
+  type BasicKind,
+} from './basicShapes';
+import { LOOKALIKES, pickTiltedFigure, pickUprightFigure } from './flatFigures';
+import { FLAT_SHAPES } from './flatShapes';
+import type { FlatKind } from './outlines';
+
+interface Params {
+  kinds: BasicKind[];
+}
+
+const TRIANGLE_KINDS: readonly FlatKind[] = [
+  'triangle',
+  'isoscelesTriangle',
+  'rightTriangle',
+  'scaleneTriangle',
+];
+const NON_TRIANGLE_KINDS: readonly FlatKind[] = [
+  'kite',
+  'trapezoid',
+  'semicircle',
+  'house',
+  'quadrilateral',
+  'rhombus',
+];
+const TURNED_KINDS: readonly FlatKind[] = [
+  'triangle',
+  'square',
+  'rectangle',
+  'hexagon',
+  'oval',
+  'trapezoid',
+  'semicircle',
+  'parallelogram',
+];
+
+function askByName(random: Random, { kinds }: Params): Problem {
+  const kind = random.pickOne(kinds);
+  const { name } = FLAT_SHAPES[kind];
+  const variant = kind === 'triangle' ? random.pickOne(TRIANGLE_KINDS) : kind;
+  const correct = pickTiltedFigure(random, variant);
+  const lookalike = LOOKALIKES[kind];
+  return {
+    form: 'byName',
+    prompt: {
+      en: `The shapes have tumbled over. Tap the ${name.en}.`,
+      zh: `图形们东倒西歪的。点一点${name.zh}。`,
+    },
+    answer: createChoiceAnswer(
+      correct,
+      pickContrastingKinds(random, BASIC_KINDS, kind).map(other =>
+        pickTiltedFigure(random, other),
+      ),
+    ),
+    hint: stateFeatures(kind),
+    steps: [
+      stateFeatures(kind),
+      {
+        en: `This is a ${name.en}, however it is turned.`,
+        zh: `不管怎么转，它都是${name.zh}。`,
+        diagram: correct,
+      },
+    ],
+    slips: {
+      confusedSimilarShapes: lookalike && pickTiltedFigure(random, lookalike),
+    },
+    identity: `name ${variant}`,
+    hidesNumberWords: true,
+  };
+}
+
+function askTurnedTwin(random: Random): Problem {
+  const [kind, ...otherKinds] = random.pickMany(TURNED_KINDS, 4);
+  const { name } = FLAT_SHAPES[kind];
+  const pickOption = (optionKind: FlatKind) =>
+    pickTiltedFigure(random, optionKind, FIGURE_SIZES.smallOption);
+  const correct = pickOption(kind);
+  return {
+    form: 'turnedTwin',
+    prompt: {
+      en: `This is ${addArticle(name.en)}. Tap the other ${name.en}.`,
+      zh: `这是${name.zh}。点一点另一个${name.zh}。`,
+    },
+    diagram: pickUprightFigure(random, kind),
+    answer: createChoiceAnswer(correct, otherKinds.map(pickOption)),
+    hint: {
+      en: 'Tilt your head, and look at the sides and corners.',
+      zh: '歪着头看一看，比一比它们的边和角。',
+    },
+    steps: [
+      {
+        en: `Turning does not change a shape. This is still ${addArticle(name.en)}.`,
+        zh: `转一转，形状不会变。它还是${name.zh}。`,
+        diagram: correct,
+      },
+    ],
+    identity: `twin ${kind}`,
+    hidesNumberWords: true,
+  };
+}
+
+function askNonTriangle(random: Random): Problem {
+  const kind = random.pickOne(NON_TRIANGLE_KINDS);
+  const correct = pickTiltedFigure(random, kind);
+  return {
+    form: 'nonTriangle',
+    prompt: {
+      en: 'Tap the shape that is not a triangle.',
+      zh: '哪一个不是三角形？点一点它。',
+    },
+    answer: createChoiceAnswer(
+      correct,
+      pickOthers(random, TRIANGLE_KINDS, 'scaleneTriangle').map(other =>
+        pickTiltedFigure(random, other),
+      ),
+    ),
+    hint: {
+      en: 'Count the corners of each shape.',
+      zh: '数一数每个图形有几个角。',
+    },
+    steps: [
+      stateFeatures('triangle'),
+      {
+        en: 'This shape does not, so it is not a triangle.',
+        zh: '这个图形不是这样的，所以它不是三角形。',
+        diagram: correct,
+      },
+    ],
+    slips: {
+      rejectedUnusualTriangle: pickTiltedFigure(random, 'scaleneTriangle'),
+    },
+    identity: `not ${kind}`,
+    hidesNumberWords: true,
+  };
+}
+
+export function generateFlatShapes(
+  random: Random,
+  params: Params,
+  { level }: GeneratorContext,
+): Problem {
+  return pickForm(
+    random,
+    level,
+    [askByName, askTurnedTwin],
+    [askNonTriangle],
+  )(random, params);
+}

@@ -1,0 +1,90 @@
+import {
+  createPointAnswer,
+  math,
+  text,
+  toCoordinates,
+  type CoordPlaneDiagram,
+  type Point,
+  type Problem,
+  type Step,
+} from '../../../authoring';
+import { createPairAnswer, describeMove, describeShift } from './gridPoints';
+
+const ORDER_HINT = {
+  en: 'The first number goes across. The second goes up or down.',
+  zh: '第一个数看横向，第二个数看纵向。',
+};
+
+function explainPosition(point: Point, plane: CoordPlaneDiagram): Step[] {
+  const [x, y] = point;
+  const [across, upward] = point.map((distance, axisIndex) => {
+    const move = describeMove(axisIndex, distance);
+    return distance === 0
+      ? { en: 'no move in that direction', zh: '在这个方向上不移动' }
+      : move;
+  });
+  const corner: Point[] = x === 0 || y === 0 ? [] : [[x, 0]];
+  return [
+    {
+      en: text`Start at the origin. The first number, ${x}, means ${across.en}.`,
+      zh: text`从原点出发，第一个数${x}表示${across.zh}。`,
+    },
+    {
+      en: text`The second number, ${y}, means ${upward.en}. That is the point ${toCoordinates(point)}.`,
+      zh: text`第二个数${y}表示${upward.zh}。这个点就是${toCoordinates(point)}。`,
+      diagram: {
+        ...plane,
+        paths: [{ vertices: [[0, 0], ...corner, point], hasArrow: true }],
+        points: [{ at: point, label: toCoordinates(point), color: 'mint' }],
+      },
+    },
+  ];
+}
+
+function createPositionGuidance([x, y]: Point, plane: CoordPlaneDiagram) {
+  return {
+    hint: ORDER_HINT,
+    steps: explainPosition([x, y], plane),
+    slips: {
+      swappedCoordinates: [y, x],
+      ignoredCoordinateSign: [Math.abs(x), Math.abs(y)],
+    },
+  };
+}
+
+export function askPlot(point: Point, plane: CoordPlaneDiagram): Problem {
+  return {
+    form: 'plot',
+    prompt: {
+      en: text`Tap the point ${toCoordinates(point)}.`,
+      zh: text`在图中描出点${toCoordinates(point)}。`,
+    },
+    diagram: plane,
+    answer: createPointAnswer(point),
+    ...createPositionGuidance(point, plane),
+  };
+}
+
+export function askRead(point: Point, plane: CoordPlaneDiagram): Problem {
+  const route = describeShift(point);
+  return {
+    form: 'read',
+    prompt: {
+      en: text`What are the coordinates of ${math`A`}?`,
+      zh:
+        plane.xAxis.minimum < 0
+          ? text`写出点${math`A`}的坐标。`
+          : text`用数对表示点${math`A`}的位置。`,
+    },
+    diagram: {
+      ...plane,
+      points: [{ at: point, label: math`A` }],
+      description: {
+        en: text`Point ${math`A`} is ${route.en} from the origin.`,
+        zh: text`从原点${route.zh}，就到点${math`A`}。`,
+      },
+    },
+    answer: createPairAnswer(point),
+    ...createPositionGuidance(point, plane),
+  };
+}
