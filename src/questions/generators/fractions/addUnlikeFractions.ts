@@ -3,9 +3,7 @@ import {
   createNumberAnswer,
   createRational,
   exact,
-  findLcm,
   math,
-  toFraction,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -14,6 +12,7 @@ import {
 import type { SumOperator } from './calculations';
 import { createFractionModel } from './fractionDiagrams';
 import { explainFractionSum } from './fractionSteps';
+import { listFractionSumSlips } from './fractionSumSlips';
 import {
   pickUnlikeFractions,
   type UnlikeFractionParams,
@@ -29,7 +28,6 @@ function askResult(
   operator: SumOperator,
   right: Rational,
 ): Problem {
-  const numeratorResult = exact`${left.numerator} ${operator} ${right.numerator}`;
   return {
     form: operator === '+' ? 'add' : 'subtract',
     prompt: {
@@ -41,13 +39,7 @@ function askResult(
     answer: createNumberAnswer(exact`${left} ${operator} ${right}`),
     hint: HINT,
     steps: explainFractionSum(left, operator, right),
-    slips: {
-      combinedDenominators: exact`abs(${numeratorResult}/(${left.denominator} ${operator} ${right.denominator}))`,
-      keptNumeratorsWhenRenaming: toFraction(
-        Math.abs(numeratorResult.numerator),
-        findLcm(left.denominator, right.denominator),
-      ),
-    },
+    slips: listFractionSumSlips(left, operator, right),
   };
 }
 

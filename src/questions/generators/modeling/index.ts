@@ -1,1 +1,13 @@
-export {};
+export * from './comparePlans';
+export * from './findTheWhole';
+export * from './fractionMultiplyStories';
+export * from './fractionOfASet';
+export * from './fractionSumStories';
+export * from './inverseProportionStories';
+export * from './meetingAndChasing';
+export * from './percentChange';
+export * from './quadraticEquationStories';
+export * from './shareInARatio';
+export * from './solveRightTriangles';
+export * from './systemStories';
+export * from './workRate';

@@ -26,7 +26,7 @@ const SQUARED_SIDES = {
   45: { opposite: 1, adjacent: 1, hypotenuse: 2 },
   60: { opposite: 3, adjacent: 1, hypotenuse: 4 },
 };
-const RATIOS = {
+export const TRIG_RATIOS = {
   sin: {
     top: 'opposite',
     bottom: 'hypotenuse',
@@ -48,7 +48,7 @@ const RATIOS = {
 } as const;
 export const COMPLEMENTS = { 30: 60, 45: 45, 60: 30 } as const;
 
-type RatioName = keyof typeof RATIOS;
+export type RatioName = keyof typeof TRIG_RATIOS;
 
 export function pickSpecialRatio(random: Random): SpecialRatio {
   return {
@@ -62,7 +62,7 @@ export function writeRatio({ name, angle }: SpecialRatio): Expression {
 }
 
 export function getSquaredValue({ name, angle }: SpecialRatio): Rational {
-  const { top, bottom } = RATIOS[name];
+  const { top, bottom } = TRIG_RATIOS[name];
   return createRational(
     SQUARED_SIDES[angle][top],
     SQUARED_SIDES[angle][bottom],
@@ -94,7 +94,7 @@ export function toComplement({ name, angle }: SpecialRatio): SpecialRatio {
 export function explainRatioValue(ratio: SpecialRatio): Step[] {
   const { opposite, adjacent, hypotenuse } = SQUARED_SIDES[ratio.angle];
   const angle = math`${ratio.angle}°`;
-  const { en, zh } = RATIOS[ratio.name];
+  const { en, zh } = TRIG_RATIOS[ratio.name];
   const diagram: Diagram = {
     type: 'shape',
     points: {

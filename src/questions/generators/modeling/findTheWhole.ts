@@ -1,0 +1,123 @@
+import {
+  createNumberAnswer,
+  exact,
+  findLcm,
+  invertRational,
+  joinSentences,
+  math,
+  text,
+  toExpression,
+  toQuantity,
+  toRational,
+  type Expression,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Rational,
+  type Step,
+  type Value,
+} from '../../authoring';
+import { toPercent } from '../fractions/calculations';
+import { createShareBar } from '../fractions/fractionDiagrams';
+import {
+  pickNonUnitFraction,
+  type DenominatorParams,
+} from '../fractions/pickFractions';
+import { pickMultiple } from './storyUnits';
+import {
+  UNKNOWN_WHOLE_SITUATIONS,
+  type UnknownWholeSituation,
+} from './unknownWholeSituations';
+
+const PERCENTS = [10, 15, 20, 25, 30, 35, 40, 45, 60, 70, 75, 80];
+
+function explainWhole(share: Value, part: Rational): Step[] {
+  return [
+    {
+      en: text`Call the whole ${math`x`}. Then ${share} of ${math`x`} is ${part}.`,
+      zh: text`单位“${1}”未知，设它为${math`x`}，它的${share}是${part}。`,
+      equation: math`x × ${share} = ${part}`,
+    },
+    {
+      en: 'Divide the amount by its share of the whole.',
+      zh: '用已知的量除以它对应的分率。',
+      equation: math`x = ${part} ÷ ${share} = ${part} × ${invertRational(toRational(share))} = ${exact`${part} ÷ ${share}`}`,
+    },
+  ];
+}
+
+function askFromPart(
+  { unit, tellPart, question }: UnknownWholeSituation,
+  share: Expression,
+  whole: number,
+): Problem {
+  const part = exact`${whole} × ${share}`;
+  return {
+    form: share.kind === 'fraction' ? 'fromFraction' : 'fromPercent',
+    prompt: joinSentences([tellPart(share, toQuantity(part, unit)), question]),
+    diagram: createShareBar(toRational(share), math`?`, toQuantity(part, unit)),
+    answer: createNumberAnswer(whole, { unit }),
+    hint: {
+      en: 'You know a part and need the whole, so the answer is larger. Divide the part by its share.',
+      zh: '已知部分求单位“一”，用除法，也可以列方程。',
+    },
+    steps: explainWhole(share, part),
+    slips: {
+      treatedPartAsWhole: exact`${part} × ${share}`,
+      gaveTheOtherPart: exact`${whole} - ${part}`,
+    },
+  };
+}
+
+function askFromRest(
+  { unit, tellRest, question }: UnknownWholeSituation,
+  share: Expression,
+  whole: number,
+): Problem {
+  const restFraction = exact`1 - ${share}`;
+  const restShare =
+    share.kind === 'fraction' ? restFraction : toPercent(restFraction);
+  const rest = exact`${whole} × ${restFraction}`;
+  return {
+    form: 'fromRest',
+    prompt: joinSentences([tellRest(share, toQuantity(rest, unit)), question]),
+    diagram: createShareBar(restFraction, math`?`, toQuantity(rest, unit)),
+    answer: createNumberAnswer(whole, { unit }),
+    hint: {
+      en: 'The amount you know is what remains. What share of the whole is that?',
+      zh: '已知的是剩下的量，先求它占单位“一”的多少。',
+    },
+    steps: [
+      {
+        en: 'Find the share that remains.',
+        zh: '先求剩下的量对应的分率。',
+        equation: math`1 - ${share} = ${restShare}`,
+      },
+      ...explainWhole(restShare, rest),
+    ],
+    slips: {
+      matchedAmountWithWrongShare: exact`${rest} ÷ ${share}`,
+      treatedPartAsWhole: exact`${rest} × (1 + ${share})`,
+    },
+  };
+}
+
+export function generateFindTheWhole(
+  random: Random,
+  { maxDenominator }: DenominatorParams,
+  { level }: GeneratorContext,
+): Problem {
+  const situation = random.pickOne(UNKNOWN_WHOLE_SITUATIONS);
+  const share =
+    level === 'full' && random.pickBoolean(0.35)
+      ? math`${random.pickOne(PERCENTS)}%`
+      : toExpression(pickNonUnitFraction(random, maxDenominator));
+  const whole = pickMultiple(
+    random,
+    situation.range,
+    findLcm(toRational(share).denominator, 10),
+  );
+  return level === 'full' && random.pickBoolean(0.4)
+    ? askFromRest(situation, share, whole)
+    : askFromPart(situation, share, whole);
+}

@@ -1,0 +1,149 @@
+import {
+  countDecimalPlaces,
+  createDecimal,
+  createNumberAnswer,
+  createRational,
+  decimal,
+  exact,
+  joinAsList,
+  joinSentences,
+  math,
+  movePoint,
+  text,
+  toDecimal,
+  toExpression,
+  toQuantity,
+  UNITS,
+  type Diagram,
+  type Expression,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
+import { TRIG_RATIOS, type RatioName } from '../realNumbers/specialRatios';
+import { pickMultiple } from './storyUnits';
+import {
+  TRIG_SITUATIONS,
+  TRIPLES_BY_ANGLE,
+  type SideName,
+  type TrigSituation,
+  type TripleAngle,
+} from './trigSituations';
+
+const SIDE_ENDS = { opposite: 'BC', adjacent: 'AC', hypotenuse: 'AB' };
+const RATIO_NAMES = ['sin', 'cos', 'tan'] as const;
+
+function writeTripleRatio(name: RatioName, angle: TripleAngle): Expression {
+  const { top, bottom } = TRIG_RATIOS[name];
+  const value = createRational(
+    TRIPLES_BY_ANGLE[angle][top],
+    TRIPLES_BY_ANGLE[angle][bottom],
+  );
+  return countDecimalPlaces(value) === null
+    ? toExpression(value)
+    : toDecimal(value);
+}
+
+function doesRatioUse(name: RatioName, side: SideName): boolean {
+  return TRIG_RATIOS[name].top === side || TRIG_RATIOS[name].bottom === side;
+}
+
+function createFigure(
+  { known, asked }: TrigSituation,
+  angle: TripleAngle,
+  length: Expression,
+): Diagram {
+  const top = movePoint([0, 0], angle, 1);
+  return {
+    type: 'shape',
+    points: { A: [0, 0], B: top, C: [top[0], 0] },
+    polygons: [{ vertices: 'ABC' }],
+    segments: [
+      { ends: SIDE_ENDS[known], label: length },
+      { ends: SIDE_ENDS[asked], label: math`?`, color: 'yellow' },
+    ],
+    angles: [
+      { vertices: 'BAC', label: math`${angle}°` },
+      { vertices: 'ACB', isRight: true },
+    ],
+    size: [220, 90],
+    description: {
+      en: text`${math`AC`} is horizontal and ${math`BC`} is vertical.`,
+      zh: text`${math`AC`}是水平的，${math`BC`}是竖直的。`,
+    },
+  };
+}
+
+export function generateSolveRightTriangles(
+  random: Random,
+  _params: object,
+  { level }: GeneratorContext,
+): Problem {
+  const situation = random.pickOne(
+    TRIG_SITUATIONS.filter(
+      ({ asked }) => level === 'full' || asked !== 'hypotenuse',
+    ),
+  );
+  const { known, asked, range, places } = situation;
+  const angle = random.pickOne(situation.angles);
+  const triple = TRIPLES_BY_ANGLE[angle];
+  const length = createDecimal(
+    pickMultiple(
+      random,
+      [range[0] * 10 ** places, range[1] * 10 ** places],
+      triple[known],
+    ),
+    places,
+  );
+  const result = decimal`${length} × ${triple[asked]} ÷ ${triple[known]}`;
+  const candidates = RATIO_NAMES.filter(candidate =>
+    doesRatioUse(candidate, known),
+  );
+  const [name, otherName] = doesRatioUse(candidates[0], asked)
+    ? candidates
+    : [...candidates].reverse();
+  const givens = joinAsList(
+    (level === 'easy' ? [name] : candidates).map(
+      given => math`${given} ${angle}° ≈ ${writeTripleRatio(given, angle)}`,
+    ),
+  );
+  const { top, bottom, en, zh } = TRIG_RATIOS[name];
+  const [operator, inverseOperator] = asked === top ? ['×', '÷'] : ['÷', '×'];
+  const ratio = writeTripleRatio(name, angle);
+  const unknown = math`${SIDE_ENDS[asked]}`;
+  const measure = toQuantity(length, UNITS.meter);
+  return {
+    form: situation.form,
+    prompt: joinSentences([
+      situation.tell(measure, math`${angle}°`),
+      { en: text`Use ${givens.en}.`, zh: text`（取${givens.zh}）` },
+    ]),
+    diagram: createFigure(situation, angle, measure),
+    answer: createNumberAnswer(result, { unit: UNITS.meter }),
+    hint: {
+      en: 'Seen from the marked angle, which side do you know and which do you need? Choose the ratio that links them.',
+      zh: '已知的边和要求的边，分别是这个角的对边、邻边还是斜边？选用联系这两条边的三角函数。',
+    },
+    steps: [
+      {
+        en,
+        zh,
+        equation: math`${name} ${angle}° = ${SIDE_ENDS[top]}/${SIDE_ENDS[bottom]}`,
+      },
+      {
+        en: text`Solve for ${unknown}.`,
+        zh: text`用已知的边表示${unknown}。`,
+        equation: math`${unknown} = ${SIDE_ENDS[known]} ${operator} ${name} ${angle}°`,
+      },
+      {
+        en: 'Substitute the given values.',
+        zh: '代入数据计算。',
+        equation: math`${unknown} ≈ ${length} ${operator} ${ratio} = ${result}`,
+      },
+    ],
+    slips: {
+      choseUnrelatedTrigRatio: exact`${length} ${operator} ${writeTripleRatio(otherName, angle)}`,
+      invertedTrigRatio: exact`${length} ${inverseOperator} ${ratio}`,
+    },
+  };
+}

@@ -1,0 +1,195 @@
+import {
+  createNumberAnswer,
+  createRange,
+  createRational,
+  exact,
+  joinSentences,
+  math,
+  text,
+  toFraction,
+  toQuantity,
+  type Diagram,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+  type Step,
+  type Unit,
+  type Value,
+} from '../../authoring';
+import { equateToValue } from '../fractions/calculations';
+import type { Range } from './storyUnits';
+import { WORK_SITUATIONS, type WorkSituation } from './workSituations';
+
+/** The time that each worker takes alone, the faster first. */
+type SoloTimes = readonly [first: number, second: number];
+
+const MAX_SPEED_RATIO = 4;
+const HINT = {
+  en: 'Call the whole amount one. What fraction of it does each get through in one unit of time?',
+  zh: '把工作总量看作单位“一”，先求各自的工作效率。',
+};
+
+function findJointTime([first, second]: SoloTimes): number {
+  return (first * second) / (first + second);
+}
+
+/** The pairs within `range` whose joint time is an integer. */
+function listSoloTimes([minimum, maximum]: Range): SoloTimes[] {
+  return createRange(minimum, maximum)
+    .flatMap(first =>
+      createRange(
+        first + 1,
+        Math.min(maximum, MAX_SPEED_RATIO * first),
+      ).map<SoloTimes>(second => [first, second]),
+    )
+    .filter(times => Number.isInteger(findJointTime(times)));
+}
+
+function createRateBar(
+  [first, second]: SoloTimes,
+  secondLabel: Value,
+): Diagram {
+  return {
+    type: 'barModel',
+    bars: [
+      {
+        parts: [
+          { size: second },
+          { size: first, color: 'coral' },
+          { size: first * second - first - second, isDashed: true },
+        ],
+        braces: [
+          { label: toFraction(1, first), span: [0, 0] },
+          { label: secondLabel, span: [1, 1], isBelow: true },
+        ],
+      },
+    ],
+    total: 1,
+  };
+}
+
+function explainJointRate(unit: Unit, times: SoloTimes): Step {
+  const [firstRate, secondRate] = times.map(time => toFraction(1, time));
+  return {
+    en: text`Call the whole ${1}. Each ${unit.one} they get through ${firstRate} and ${secondRate} of it. Add the rates.`,
+    zh: text`把总量看作单位“${1}”，效率分别是${firstRate}和${secondRate}，先求效率和。`,
+    equation: equateToValue(math`${firstRate} + ${secondRate}`),
+    diagram: createRateBar(times, secondRate),
+  };
+}
+
+function explainTime(work: Value, rateDenominator: number): Step {
+  return {
+    en: 'Divide the amount to get through by the rate.',
+    zh: '工作量除以工作效率，就是所求的结果。',
+    equation: equateToValue(math`${work} ÷ 1/${rateDenominator}`),
+  };
+}
+
+function askJointTime(situation: WorkSituation, times: SoloTimes): Problem {
+  const { unit } = situation;
+  const [first, second] = times;
+  const joint = findJointTime(times);
+  return {
+    form: 'together',
+    prompt: joinSentences([
+      situation.tellFirst(toQuantity(first, unit)),
+      situation.tellSecond(toQuantity(second, unit)),
+      situation.togetherQuestion,
+    ]),
+    answer: createNumberAnswer(joint, { unit }),
+    hint: HINT,
+    steps: [explainJointRate(unit, times), explainTime(1, joint)],
+    slips: {
+      combinedTimesInsteadOfRates: first + second,
+      averagedWorkTimes: createRational(first + second, 2),
+      gaveRateInsteadOfTime: toFraction(1, joint),
+    },
+  };
+}
+
+function askSoloTime(situation: WorkSituation, times: SoloTimes): Problem {
+  const { unit } = situation;
+  const [first, second] = times;
+  const joint = findJointTime(times);
+  return {
+    form: 'secondAlone',
+    prompt: joinSentences([
+      situation.tellFirst(toQuantity(first, unit)),
+      situation.tellTogether(toQuantity(joint, unit)),
+      situation.secondQuestion,
+    ]),
+    answer: createNumberAnswer(second, { unit }),
+    hint: HINT,
+    steps: [
+      {
+        en: text`Call the whole ${1}. Take the rate you know from the combined rate.`,
+        zh: text`把总量看作单位“${1}”，用效率和减去已知的效率。`,
+        equation: equateToValue(math`1/${joint} - 1/${first}`),
+        diagram: createRateBar(times, math`?`),
+      },
+      explainTime(1, second),
+    ],
+    slips: {
+      combinedTimesInsteadOfRates: first - joint,
+      gaveRateInsteadOfTime: toFraction(1, second),
+    },
+  };
+}
+
+function askRemainingTime(
+  situation: WorkSituation,
+  times: SoloTimes,
+  headStart: number,
+): Problem {
+  const { unit } = situation;
+  const [first, second] = times;
+  const joint = findJointTime(times);
+  const rest = createRational(first - headStart, first);
+  return {
+    form: 'afterHeadStart',
+    prompt: joinSentences([
+      situation.tellFirst(toQuantity(first, unit)),
+      situation.tellSecond(toQuantity(second, unit)),
+      situation.tellHeadStart(toQuantity(headStart, unit)),
+      {
+        en: `How many ${unit.other} together does the rest take?`,
+        zh: `还要多少${unit.measureWord ?? unit.zh}？`,
+      },
+    ]),
+    answer: createNumberAnswer(exact`${rest} × ${joint}`, { unit }),
+    hint: {
+      en: 'Find the fraction that is left after the head start, then use the combined rate.',
+      zh: '先求还剩几分之几，再除以效率和。',
+    },
+    steps: [
+      explainJointRate(unit, times),
+      {
+        en: 'Find what is left after the head start.',
+        zh: '再求剩下的工作量。',
+        equation: math`1 - 1/${first} × ${headStart} = ${rest}`,
+      },
+      explainTime(rest, joint),
+    ],
+    slips: { ignoredHeadStart: joint },
+  };
+}
+
+export function generateWorkRate(
+  random: Random,
+  _params: object,
+  { level }: GeneratorContext,
+): Problem {
+  const situation = random.pickOne(WORK_SITUATIONS);
+  const times = random.pickOne(listSoloTimes(situation.range));
+  if (level === 'easy' || random.pickBoolean(0.35)) {
+    return askJointTime(situation, times);
+  }
+  const [first] = times;
+  const headStarts = createRange(2, first - 2).filter(
+    headStart => (headStart * findJointTime(times)) % first === 0,
+  );
+  return headStarts.length > 0 && random.pickBoolean(0.6)
+    ? askRemainingTime(situation, times, random.pickOne(headStarts))
+    : askSoloTime(situation, times);
+}
