@@ -1,12 +1,16 @@
-import { openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { createFont } from 'fonteditor-core';
 import { FONTS } from '../../../src/config/theme';
 import { splitFontRuns } from '../../../src/wording/fontRuns';
 
 function readCharacters(postScriptName) {
+  // The subset skips parsing the outlines; the character map is still read whole.
+  const { cmap } = createFont(
+    readFileSync(`assets/fonts/${postScriptName}.ttf`),
+    { type: 'ttf', subset: [0x20] },
+  ).get();
   return new Set(
-    openSync(`assets/fonts/${postScriptName}.ttf`).characterSet.map(codePoint =>
-      String.fromCodePoint(codePoint),
-    ),
+    Object.keys(cmap).map(codePoint => String.fromCodePoint(codePoint)),
   );
 }
 

@@ -1,0 +1,41 @@
+import { readdirSync } from 'node:fs';
+import { listFormSamples } from '../../dev/gallery/formSamples';
+import { TOPICS } from '../../src/curriculum/catalog';
+
+const FAMILIES = readdirSync('src/questions/generators').filter(
+  name => !name.includes('.'),
+);
+
+// The registries merge their families by spreading, where a repeated key would win silently.
+test.each([
+  ['generator', family => require(`../../src/questions/generators/${family}`)],
+  ['slip', family => require(`../../src/questions/slips/${family}.json`)],
+])('no two families define the same %s', (_, loadFamily) => {
+  const keys = FAMILIES.flatMap(family => Object.keys(loadFamily(family)));
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+});
+
+test('no two families define the same diagram type', () => {
+  const types = readdirSync('src/figures/diagrams')
+    .filter(name => !name.includes('.'))
+    .flatMap(family =>
+      Object.values(require(`../../src/figures/diagrams/${family}`)).flatMap(
+        Object.keys,
+      ),
+    );
+  expect(types.filter((type, index) => types.indexOf(type) !== index)).toEqual(
+    [],
+  );
+});
+
+test.each([
+  ['numberSense arithmetic money clock'],
+  ['shapes measurement theorems'],
+  ['algebra functions statistics wordProblems'],
+])('at least 80%% of the topics of %s name a slip', modes => {
+  const topics = TOPICS.filter(({ mode }) => modes.includes(mode));
+  const topicsWithSlips = topics.filter(topic =>
+    listFormSamples(topic, 1, 5).some(({ slips }) => slips.length > 0),
+  );
+  expect(topicsWithSlips.length / topics.length).toBeGreaterThanOrEqual(0.8);
+});
