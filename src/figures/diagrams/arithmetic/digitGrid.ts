@@ -21,7 +21,7 @@ interface NumeralStyle {
 
 export const HIDDEN_DIGIT = '?';
 export const ROW_HEIGHT = 27;
-const CELL_WIDTH = 23;
+const CELL_WIDTH = 20;
 const DIGIT_FONT_SIZE = 22;
 
 export function locateColumn(column: number): number {

@@ -94,7 +94,7 @@ export function drawLongDivision(
     ...drawNumeral(dividend, 0, language, { color: 'sky' }),
     ...drawNumeral(divisor, 0, language, {
       color: 'coral',
-      lastColumn: digitCount + 0.6,
+      lastColumn: digitCount + 0.7,
     }),
     drawRule(digitCount - 0.75, -RULE_GAP),
     drawLine(

@@ -111,6 +111,17 @@ export function invertOperator(operator: AdditiveOperator): AdditiveOperator {
   return operator === '+' ? '-' : '+';
 }
 
+/** The calculation that leads from the result back to `left`. */
+export function undoCalculation(
+  calculation: AdditiveCalculation,
+): AdditiveCalculation {
+  return {
+    left: calculateInteger(calculation),
+    operator: invertOperator(calculation.operator),
+    right: calculation.right,
+  };
+}
+
 /** An integer in `range` whose last digit is not 0. */
 export function pickNonRoundNumber(random: Random, range: NumberRange): number {
   return random.pickWhere(

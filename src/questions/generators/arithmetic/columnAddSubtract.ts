@@ -10,10 +10,11 @@ import {
 import {
   calculateInteger,
   combineParts,
-  invertOperator,
   pickAdditiveOperator,
+  pickNonRoundNumber,
   toEquation,
   toOperation,
+  undoCalculation,
   type AdditiveCalculation,
   type AdditiveOperator,
   type NumberRange,
@@ -44,7 +45,10 @@ function pickColumnSum(
   const regroupingCount = random.pickOne(regroupingCounts);
   // A subtraction regroups in the same columns as the addition that undoes it.
   const [part, change] = random.pickWhere(
-    () => [random.pickInteger(...partRange), random.pickInteger(...partRange)],
+    () => [
+      pickNonRoundNumber(random, partRange),
+      pickNonRoundNumber(random, partRange),
+    ],
     ([left, right]) =>
       left + right <= maxTotal &&
       countRegroupings({ left, operator: '+', right }) === regroupingCount,
@@ -55,7 +59,7 @@ function pickColumnSum(
 function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
   const { left, operator, right } = calculation;
   const result = calculateInteger(calculation);
-  const check = { left: result, operator: invertOperator(operator), right };
+  const check = undoCalculation(calculation);
   const [{ name }] = pickPeople(random, 1);
   const [firstPart, secondPart] =
     operator === '+' ? [left, right] : [result, right];
@@ -66,7 +70,7 @@ function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
       zh: text`${name}想验算下面这道题，可以用哪个算式？`,
     },
     display: toEquation(calculation),
-    hidesNumberWords: true,
+
     answer: createChoiceAnswer(toOperation(check), [
       math`${result} + ${left}`,
       math`${Math.max(firstPart, secondPart)} - ${Math.min(firstPart, secondPart)}`,

@@ -136,9 +136,9 @@ function askDivisionEquation({
         equation: math`${total} ÷ ${groupCount} = ${size}`,
       },
       {
-        en: text`You can also say that groups of ${size} fit into it ${groupCount} times.`,
-        zh: text`也可以说，每${size}个一份，分成了${groupCount}份。`,
-        equation: math`${total} ÷ ${size} = ${groupCount}`,
+        en: 'Check by putting the groups back together.',
+        zh: '把各份合起来，用乘法验算。',
+        equation: math`${groupCount} × ${size} = ${total}`,
       },
     ],
   };

@@ -8,14 +8,16 @@ import {
 import {
   pickCalculationWithin,
   toEquation,
+  undoCalculation,
   type AdditiveCalculation,
   type AdditiveOperator,
   type WorkedCalculation,
 } from './calculation';
 import {
   askMatchingCalculation,
+  askMissingOperand,
   askResult,
-  listStandardForms,
+  askStory,
   pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
@@ -75,6 +77,17 @@ function solveByNumberBond(
   };
 }
 
+function solveFact(fact: AdditiveCalculation): WorkedCalculation {
+  return fact.operator === '+'
+    ? solveByCountingOn(fact)
+    : solveByNumberBond(fact);
+}
+
+/** Shows `fact` with its first number missing. */
+function askMissingStart(fact: AdditiveCalculation): Problem {
+  return askMissingOperand(solveFact(undoCalculation(fact)));
+}
+
 /** Adds or takes away 0, or takes away everything. */
 function askZeroFact(
   random: Random,
@@ -103,17 +116,19 @@ function askZeroFact(
 export function generateFactsWithinTen(
   random: Random,
   { operator, maxTotal }: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
   const pickFact = () => pickCalculationWithin(random, operator, maxTotal);
   const fact = pickFact();
-  const worked =
-    operator === '+' ? solveByCountingOn(fact) : solveByNumberBond(fact);
+
   if (random.pickBoolean(ZERO_FACT_PROBABILITY)) {
     return askZeroFact(random, fact);
   }
   return pickForm(random, [
-    ...listStandardForms(random, worked, SMALL_NUMBER_STORIES, context),
+    () => askResult(solveFact(fact)),
+    () => askResult(solveFact(fact)),
+    () => askStory(random, solveFact(fact), SMALL_NUMBER_STORIES),
     () => askMatchingCalculation(random, pickFact),
+    ...(level === 'full' ? [() => askMissingStart(fact)] : []),
   ]);
 }

@@ -62,14 +62,14 @@ function toLabeledJump(jump: AdditiveCalculation): OpenJump {
 
 function describeJump(index: number, jumpCount: number): Sentence {
   if (index === 0) {
-    return { en: 'Jump the tens first.', zh: '先跳整十数。' };
+    return { en: 'Jump the tens first.', zh: '先跳几个十。' };
   }
   return index < jumpCount - 1
     ? {
         en: 'Use some of the ones to reach a whole ten.',
-        zh: '再跳到整十数上。',
+        zh: '再跳到最近的整十数上。',
       }
-    : { en: 'Jump the ones that are left.', zh: '最后跳剩下的几。' };
+    : { en: 'Jump the ones that are left.', zh: '最后把剩下的跳完。' };
 }
 
 function askLanding(calculation: AdditiveCalculation): Problem {

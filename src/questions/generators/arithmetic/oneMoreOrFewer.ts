@@ -1,6 +1,8 @@
 import {
   ANIMALS,
+  clampNumber,
   createChoiceAnswer,
+  createRange,
   text,
   toQuantity,
   type CountableNoun,
@@ -20,9 +22,33 @@ interface Params {
   maxCount: number;
 }
 
+interface Change extends AdditiveCalculation {
+  optionCounts: number[];
+}
+
 /** Larger groups are too small to count inside an option. */
 const MAX_PICTURE_OPTION_START = 4;
 const MAX_NUMBER = 10;
+const OPTION_SPAN = 3;
+
+/** The options are consecutive counts that include the start and the result, at a random offset. */
+function pickChange(random: Random, { operator, maxCount }: Params): Change {
+  const calculation = {
+    left: random.pickInteger(1, maxCount),
+    operator,
+    right: 1,
+  };
+  const lowerCount = Math.min(calculation.left, calculateInteger(calculation));
+  const firstOption = clampNumber(
+    lowerCount - random.pickInteger(0, OPTION_SPAN - 1),
+    0,
+    MAX_NUMBER - OPTION_SPAN,
+  );
+  return {
+    ...calculation,
+    optionCounts: createRange(firstOption, firstOption + OPTION_SPAN),
+  };
+}
 
 function createGroupPicture(
   noun: CountableNoun,
@@ -37,19 +63,16 @@ function createGroupPicture(
 
 /** The parts that every form shares. `toOption` shows a count as a numeral or as a picture. */
 function createChangeProblem(
-  calculation: AdditiveCalculation,
+  calculation: Change,
   noun: CountableNoun,
   toOption: (count: number) => number | Diagram = count => count,
 ): Omit<Problem, 'form' | 'prompt'> {
-  const { left: count, operator } = calculation;
+  const { left: count, operator, optionCounts } = calculation;
   const result = calculateInteger(calculation);
   const oppositeResult = 2 * count - result;
-  const neighbors = [1, -1, 2, -2, 3, -3]
-    .map(offset => result + offset)
-    .filter(value => value >= 0 && value <= MAX_NUMBER);
   return {
     identity: count,
-    answer: createChoiceAnswer(toOption(result), neighbors.map(toOption)),
+    answer: createChoiceAnswer(toOption(result), optionCounts.map(toOption)),
     hint:
       operator === '+'
         ? {
@@ -77,16 +100,14 @@ function createChangeProblem(
     ],
     slips: {
       keptStartingCount: toOption(count),
-      confusedMoreAndFewer:
-        oppositeResult <= MAX_NUMBER ? toOption(oppositeResult) : undefined,
+      confusedMoreAndFewer: optionCounts.includes(oppositeResult)
+        ? toOption(oppositeResult)
+        : undefined,
     },
   };
 }
 
-function askShownChange(
-  calculation: AdditiveCalculation,
-  noun: CountableNoun,
-): Problem {
+function askShownChange(calculation: Change, noun: CountableNoun): Problem {
   const animals = toQuantity(calculation.left, noun);
   const { measureWord } = noun;
   const isJoining = calculation.operator === '+';
@@ -106,10 +127,7 @@ function askShownChange(
   };
 }
 
-function askImaginedChange(
-  calculation: AdditiveCalculation,
-  noun: CountableNoun,
-): Problem {
+function askImaginedChange(calculation: Change, noun: CountableNoun): Problem {
   const { measureWord, one, zh } = noun;
   const isJoining = calculation.operator === '+';
   return {
@@ -128,10 +146,7 @@ function askImaginedChange(
   };
 }
 
-function askChangedPicture(
-  calculation: AdditiveCalculation,
-  noun: CountableNoun,
-): Problem {
+function askChangedPicture(calculation: Change, noun: CountableNoun): Problem {
   const isJoining = calculation.operator === '+';
   return {
     ...createChangeProblem(calculation, noun, count =>
@@ -148,13 +163,9 @@ function askChangedPicture(
 
 export function generateOneMoreOrFewer(
   random: Random,
-  { operator, maxCount }: Params,
+  params: Params,
 ): Problem {
-  const calculation = {
-    left: random.pickInteger(1, maxCount),
-    operator,
-    right: 1,
-  };
+  const calculation = pickChange(random, params);
   const noun = random.pickOne(Object.values(ANIMALS));
   const fitsOptions = calculation.left <= MAX_PICTURE_OPTION_START;
   return random.pickOne([

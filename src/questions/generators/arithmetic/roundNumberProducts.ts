@@ -1,4 +1,5 @@
 import {
+  createRange,
   exact,
   text,
   toQuantity,
@@ -9,15 +10,17 @@ import {
 } from '../../authoring';
 import {
   calculateInteger,
+  pickNonRoundNumber,
   toEquation,
   type Calculation,
   type NumberRange,
   type WorkedCalculation,
-  pickNonRoundNumber,
 } from './calculation';
 import {
   askFromKnownFact,
-  listStandardForms,
+  askMissingOperand,
+  askResult,
+  askStory,
   pickForm,
 } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
@@ -31,10 +34,16 @@ interface Params {
   zeroCounts: ZeroCounts[];
 }
 
+interface BasicFact extends Calculation {
+  left: number;
+  right: number;
+}
+
 type ZeroCounts = [left: number, right: number];
 
 /** Keeps a fact outside the times tables, such as 12 × 4, easy to do mentally. */
 const MAX_PARTNER_OF_TWO_DIGITS = 4;
+const MAX_PICTURED_TENS = 16;
 
 function listZeroSlips(calculation: Calculation): Problem['slips'] {
   const result = calculateInteger(calculation);
@@ -83,8 +92,23 @@ function explainAppendedZeros(
   ];
 }
 
+/** The equal groups of tens to multiply, or the tens to share, if few enough to count. */
+function createTensPicture({
+  left,
+  operator,
+  right,
+}: BasicFact): Problem['diagram'] {
+  const groupCount = operator === '×' ? right : 1;
+  return left * groupCount <= MAX_PICTURED_TENS
+    ? {
+        type: 'baseTen',
+        numbers: createRange(1, groupCount).map(() => ({ tens: left })),
+      }
+    : undefined;
+}
+
 function solveFromBasicFact(
-  fact: Calculation,
+  fact: BasicFact,
   [leftZeroCount, rightZeroCount]: ZeroCounts,
 ): WorkedCalculation {
   const calculation = {
@@ -96,6 +120,10 @@ function solveFromBasicFact(
   return {
     ...calculation,
     instruction: { en: 'Work it out in your head.', zh: '口算。' },
+    diagram:
+      leftZeroCount + rightZeroCount === 1
+        ? createTensPicture(fact)
+        : undefined,
     hint: {
       en: text`Think of ${calculation.left} as a number of ${unit.other}, and use an easier fact.`,
       zh: text`把${calculation.left}看成几个${unit.zh}，再来算。`,
@@ -115,7 +143,7 @@ function solveFromBasicFact(
 export function generateRoundNumberProducts(
   random: Random,
   { operator, factorRange, zeroCounts }: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
   const factor = pickNonRoundNumber(random, factorRange);
   const right = random.pickInteger(
@@ -129,7 +157,12 @@ export function generateRoundNumberProducts(
   };
   const worked = solveFromBasicFact(fact, random.pickOne(zeroCounts));
   return pickForm(random, [
-    ...listStandardForms(random, worked, LARGE_NUMBER_STORIES, context),
+    () => askResult(worked),
+    () => askResult(worked),
+    () => askStory(random, worked, LARGE_NUMBER_STORIES),
     () => askFromKnownFact(worked, fact),
+    ...(operator === '÷' && level === 'full'
+      ? [() => askMissingOperand(worked)]
+      : []),
   ]);
 }

@@ -1,7 +1,5 @@
 import {
-  BOX,
   createNumberAnswer,
-  math,
   text,
   toQuantity,
   type GeneratorContext,
@@ -41,8 +39,9 @@ function solveInUnits(
   const unit = getCountingUnit(exponent);
   const count = calculateInteger(unitFact);
   const calculation = { left: left * scale, operator, right: right * scale };
+  // Ten tens would be drawn as one hundred, from which no tens can be taken.
   const hasBlocks =
-    exponent === 1 || Math.max(left, count) <= MAX_LARGE_BLOCK_COUNT;
+    exponent === 1 ? left < 10 : Math.max(left, count) <= MAX_LARGE_BLOCK_COUNT;
   return {
     ...calculation,
     diagram: hasBlocks ? createOperandBlocks(calculation) : undefined,
@@ -81,8 +80,8 @@ function askUnitCount(
       en: `How many ${unit.other} is this?`,
       zh: `得数是几个${unit.zh}？`,
     },
-    display: math`${toColoredOperation(worked)} = ${toQuantity(BOX, unit)}`,
-    answer: createNumberAnswer(calculateInteger(unitFact)),
+    display: toColoredOperation(worked),
+    answer: createNumberAnswer(calculateInteger(unitFact), { unit }),
     hint: worked.hint,
     steps: worked.steps,
     slips: { gaveValueForUnitCount: calculateInteger(worked) },

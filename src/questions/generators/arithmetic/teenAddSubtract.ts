@@ -49,8 +49,15 @@ function solveTenAndOnes(calculation: AdditiveCalculation): WorkedCalculation {
     },
     steps: [
       {
-        en: text`A ten and ${ones} more make ${10 + ones}.`,
-        zh: text`${1}个十和${ones}个一合起来是${10 + ones}。`,
+        ...(calculation.operator === '+'
+          ? {
+              en: text`A ten and ${ones} more make ${10 + ones}.`,
+              zh: text`${1}个十和${ones}个一合起来是${10 + ones}。`,
+            }
+          : {
+              en: text`${10 + ones} is a ten and ${ones} more. Take away the ${ones}, and the ten is left.`,
+              zh: text`${10 + ones}里有${1}个十和${ones}个一，去掉${ones}个一，还剩${1}个十。`,
+            }),
         equation: toEquation(calculation),
       },
     ],

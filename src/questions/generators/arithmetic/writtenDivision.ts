@@ -42,11 +42,11 @@ function explainTrialDivisor(divisor: number): Step[] {
   return [
     rounded < divisor
       ? {
-          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If the product is too big, try one less.`,
+          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If the product is too big, try a smaller digit.`,
           zh: text`把${divisor}看作${rounded}来试商。如果商大了，就调小。`,
         }
       : {
-          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If ${divisor} or more is left over, try one more.`,
+          en: text`Think of ${divisor} as ${rounded} to estimate each digit. If ${divisor} or more is left over, try a larger digit.`,
           zh: text`把${divisor}看作${rounded}来试商。如果余数不比除数小，就把商调大。`,
         },
   ];

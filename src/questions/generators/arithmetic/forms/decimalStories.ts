@@ -52,8 +52,8 @@ export const DECIMAL_STORIES: StorySet = {
         zh: '用每米的质量乘米数，就是总质量。',
       },
       createPrompt: (left, right) => ({
-        en: text`One meter of pipe weighs ${toQuantity(left, kilogram)}. How much does a piece ${toQuantity(right, meter)} long weigh?`,
-        zh: text`一种管子每米重${toQuantity(left, kilogram)}，${toQuantity(right, meter)}长的这种管子重多少千克？`,
+        en: text`One meter of metal pipe weighs ${toQuantity(left, kilogram)}. How much does a piece ${toQuantity(right, meter)} long weigh?`,
+        zh: text`一种金属管每米重${toQuantity(left, kilogram)}，${toQuantity(right, meter)}长的这种金属管重多少千克？`,
       }),
     },
   ],
@@ -65,8 +65,8 @@ export const DECIMAL_STORIES: StorySet = {
         zh: '用总质量除以米数，就是每米的质量。',
       },
       createPrompt: (left, right) => ({
-        en: text`A pipe weighs ${toQuantity(left, kilogram)} and is ${toQuantity(right, meter)} long. How much does this kind of pipe weigh per meter?`,
-        zh: text`一根管子重${toQuantity(left, kilogram)}，长${toQuantity(right, meter)}。这种管子每米重多少千克？`,
+        en: text`A metal pipe weighs ${toQuantity(left, kilogram)} and is ${toQuantity(right, meter)} long. How much does this kind of pipe weigh per meter?`,
+        zh: text`一根金属管重${toQuantity(left, kilogram)}，长${toQuantity(right, meter)}。这种金属管每米重多少千克？`,
       }),
     },
     {

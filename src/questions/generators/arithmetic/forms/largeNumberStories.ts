@@ -48,8 +48,8 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       unit: omitChineseNoun(TREE),
       reason: REASONS.compare,
       createPrompt: (left, right) => ({
-        en: text`A forest has ${left} pine trees and ${right} birch trees. How many more pines than birches are there?`,
-        zh: text`林场有${left}棵松树、${right}棵白桦树。松树比白桦树多多少棵？`,
+        en: text`A forest has ${left} pine trees and ${right} poplar trees. How many more pines than poplars are there?`,
+        zh: text`林场有${left}棵松树、${right}棵杨树。松树比杨树多多少棵？`,
       }),
     },
   ],

@@ -9,8 +9,8 @@ import {
 } from '../../../authoring';
 import {
   calculateInteger,
-  invertOperator,
   toEquation,
+  undoCalculation,
   type AdditiveCalculation,
 } from '../calculation';
 import { createFinishedColumns } from '../methods/columnSums';
@@ -32,10 +32,10 @@ function invertCalculation(
   calculation: AdditiveCalculation,
   row: Row,
 ): AdditiveCalculation {
-  const { left, operator, right } = calculation;
+  const { left, operator } = calculation;
   const result = calculateInteger(calculation);
   if (row === 'top') {
-    return { left: result, operator: invertOperator(operator), right };
+    return undoCalculation(calculation);
   }
   return operator === '+'
     ? { left: result, operator: '-', right: left }

@@ -182,13 +182,14 @@ export function explainProductPoint(left: Value, right: Value): Step {
   const places = countPlaces(left) + countPlaces(right);
   const product = calculateResult({ left, operator: '×', right });
   const paddedProduct = toDecimal(product, places);
+  const needsLeadingZeros = formatNumeral(product).startsWith('0.0');
   const partialProducts = listPartialProducts(
     removeDecimalPoint(left),
     removeDecimalPoint(right),
   );
   return {
-    en: text`The factors have ${toQuantity(places, DECIMAL_PLACE)} in all. Count that many from the right of the product and put in the point.`,
-    zh: text`因数中一共有${toQuantity(places, DECIMAL_PLACE)}，就从积的右边起数出${places}位，点上小数点。`,
+    en: text`The factors have ${toQuantity(places, DECIMAL_PLACE)} in all. Count that many from the right of the product and put in the point${needsLeadingZeros ? ', writing zeros in front where digits run out' : ''}.`,
+    zh: text`因数中一共有${toQuantity(places, DECIMAL_PLACE)}，就从积的右边起数出${places}位，点上小数点。${needsLeadingZeros ? '位数不够，在前面用零补足。' : ''}`,
     equation:
       countPlaces(product) < places
         ? math`${left} × ${right} = ${paddedProduct} = ${product}`

@@ -75,7 +75,7 @@ function describeBringingDown(
   const hasRemainder = partialDividend >= 10;
   return {
     en: text`Bring down the ${partialDividend % 10}${hasRemainder ? text` to make ${partialDividend}` : ''}.`,
-    zh: text`把${partialDividend % 10}落下来${hasRemainder ? text`，和余数合成${partialDividend}` : ''}。`,
+    zh: text`把${partialDividend % 10}落下来，继续除。`,
   };
 }
 
@@ -92,7 +92,7 @@ function explainQuotientDigit(
     };
   }
   return {
-    en: text`${divisor} goes into it ${quotientDigit === 1 ? 'once' : text`${quotientDigit} times`}, so write ${quotientDigit} in the ${en} place.`,
+    en: text`Since ${divisor} goes into it ${quotientDigit === 1 ? 'once' : text`${quotientDigit} times`}, write ${quotientDigit} in the ${en} place.`,
     zh: text`${partialDividend}除以${divisor}，在${zh}上商${quotientDigit}。`,
     equation: [
       math`${divisor} × ${quotientDigit} = ${product}`,
@@ -114,7 +114,7 @@ export function explainLongDivision(
       exponent === -1
         ? [
             {
-              en: 'Put the decimal point above the one in the dividend.',
+              en: 'Line up the decimal point of the quotient with that of the dividend.',
               zh: '点上商的小数点，和被除数的小数点对齐。',
             },
           ]
@@ -123,7 +123,7 @@ export function explainLongDivision(
       index === 0
         ? {
             en: text`Start with ${stage.partialDividend}.`,
-            zh: text`先看${stage.partialDividend}。`,
+            zh: '从被除数的高位除起。',
           }
         : describeBringingDown(stage, -exponent > countPlaces(dividend));
     const digitStep = explainQuotientDigit(stage, divisor, exponent);

@@ -10,6 +10,11 @@ import {
 } from '../../../authoring';
 import { calculateInteger, type AdditiveCalculation } from '../calculation';
 
+/** At most two rows, so that two groups fit side by side above the keypad. */
+function countGroupColumns(count: number): number {
+  return count <= 3 ? count : Math.ceil(count / 2);
+}
+
 /** Two groups for a sum, and one group with some crossed out for a difference. */
 export function createSumPicture(
   { left, operator, right }: AdditiveCalculation,
@@ -20,8 +25,18 @@ export function createSumPicture(
     groups:
       operator === '+'
         ? [
-            { noun, count: left, color: 'sky' },
-            { noun, count: right, color: 'coral' },
+            {
+              noun,
+              count: left,
+              color: 'sky',
+              columnCount: countGroupColumns(left),
+            },
+            {
+              noun,
+              count: right,
+              color: 'coral',
+              columnCount: countGroupColumns(right),
+            },
           ]
         : [{ noun, count: left, color: 'sky', crossedOutCount: right }],
   };
