@@ -4,6 +4,8 @@ import { createFont } from 'fonteditor-core';
 import subsetFont from 'subset-font';
 
 const GOOGLE_FONTS = 'node_modules/@expo-google-fonts';
+const LATIN_ASCENT = 1.17;
+const LATIN_DESCENT = 0.34;
 const LATIN_SYMBOLS = '–—‘’“”…−≠≤≥≈π′″';
 const CHINESE_SYMBOLS =
   '，。、；：？！（）《》【】“”‘’…—～·∠△⊥∥⊙□○≌≅∽∴∵√Δ①②③④⑤⑥→←↑↓′″';
@@ -46,9 +48,25 @@ function createSubset(sourcePath, characters) {
   );
 }
 
-/** The OFL forbids a modified font from using its reserved names. */
-function renameFont(buffer, postScriptName) {
+/** Equal line metrics keep mixed fonts on one baseline. `glyphScale` evens out their x-heights. */
+function matchLatinMetrics({ head, hhea, 'OS/2': os2 }, glyphScale) {
+  head.unitsPerEm = Math.round(head.unitsPerEm / glyphScale);
+  const ascent = Math.round(LATIN_ASCENT * head.unitsPerEm);
+  const descent = Math.round(LATIN_DESCENT * head.unitsPerEm);
+  Object.assign(hhea, { ascent, descent: -descent, lineGap: 0 });
+  Object.assign(os2, {
+    sTypoAscender: ascent,
+    sTypoDescender: -descent,
+    sTypoLineGap: 0,
+    usWinAscent: ascent,
+    usWinDescent: descent,
+  });
+}
+
+/** The font is renamed, because the OFL forbids a modified font from using its reserved names. */
+function deriveFont(buffer, postScriptName, glyphScale = 1) {
   const font = createFont(buffer, { type: 'ttf', hinting: false });
+  matchLatinMetrics(font.get(), glyphScale);
   const { name } = font.get();
   font.get().name = {
     copyright: name.copyright,
@@ -85,14 +103,15 @@ const fonts = {
     `${GOOGLE_FONTS}/playpen-sans/600SemiBold/PlaypenSans_600SemiBold.ttf`,
     latinCharacters,
   ),
-  'ChalktrailMath-Italic': renameFont(
+  'ChalktrailMath-Italic': deriveFont(
     await createSubset(
       `${GOOGLE_FONTS}/stix-two-text/500Medium_Italic/STIXTwoText_500Medium_Italic.ttf`,
       getCharacterRange(0x61, 0x7a) + 'αβθ',
     ),
     'ChalktrailMath-Italic',
+    1.2,
   ),
-  'ChalktrailKai-Bold': renameFont(
+  'ChalktrailKai-Bold': deriveFont(
     await createSubset(chineseFontPath, chineseCharacters),
     'ChalktrailKai-Bold',
   ),

@@ -54,8 +54,11 @@ export function createStepChallenge(step: Step): StepChallenge | undefined {
   }
   const leadingItems = equation.items.slice(0, -1);
   const result = hideResult(equation.items[leadingItems.length]);
+  // With 1/2 = □, nothing says which form is meant.
+  const isRenaming = leadingItems.every(isNumeral);
   if (
     !result ||
+    isRenaming ||
     includesValue([...listParts(step.en), ...listParts(step.zh)], result.value)
   ) {
     return undefined;

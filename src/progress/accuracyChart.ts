@@ -45,10 +45,17 @@ export function drawAccuracyChart(
       }),
     ]),
     ...bars,
-    drawLabel(firstLabel, [0, 14], 'en', { ...LABEL_STYLE, align: 'left' }),
-    drawLabel(lastLabel, [PLOT_WIDTH, 14], 'en', {
-      ...LABEL_STYLE,
-      align: 'right',
-    }),
+    ...(firstLabel === lastLabel
+      ? [drawLabel(firstLabel, [PLOT_WIDTH / 2, 14], 'en', LABEL_STYLE)]
+      : [
+          drawLabel(firstLabel, [0, 14], 'en', {
+            ...LABEL_STYLE,
+            align: 'left',
+          }),
+          drawLabel(lastLabel, [PLOT_WIDTH, 14], 'en', {
+            ...LABEL_STYLE,
+            align: 'right',
+          }),
+        ]),
   ]);
 }

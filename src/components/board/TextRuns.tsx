@@ -19,9 +19,6 @@ interface TextRunsProps {
   style?: StyleProp<TextStyle>;
 }
 
-/** The italic font has a smaller x-height than the chalk font. */
-const VARIABLE_SCALE = 1.2;
-
 export function TextRuns({
   runs,
   font: { size, color, isFixedSize },
@@ -48,10 +45,7 @@ export function TextRuns({
             role={termId ? 'button' : undefined}
             onPress={termId ? () => onTermPress?.(termId) : undefined}
             style={[
-              isVariable && [
-                styles.variable,
-                { fontSize: size * VARIABLE_SCALE },
-              ],
+              isVariable && styles.variable,
               runColor && { color: COLORS[runColor] },
               termId !== undefined && styles.term,
             ]}

@@ -40,6 +40,7 @@ export function HomeSuggestions({ progress }: HomeSuggestionsProps) {
         )}
         <TopicTile
           isHighlighted
+          isAlone={!lastTopic}
           heading={translate('home.recommended')}
           topic={recommended}
           note={translate(

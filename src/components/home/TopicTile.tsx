@@ -16,6 +16,8 @@ interface TopicTileProps {
   topic: Topic;
   note: string;
   isHighlighted?: boolean;
+  /** The only tile on Home, which stacks its icon over its title to fill the space. */
+  isAlone?: boolean;
 }
 
 export function TopicTile({
@@ -23,6 +25,7 @@ export function TopicTile({
   topic,
   note,
   isHighlighted,
+  isAlone,
 }: TopicTileProps) {
   const {
     language,
@@ -35,7 +38,10 @@ export function TopicTile({
   } = useDisplay();
   const startPractice = useStartPractice();
   const title = getTitle(topic, language);
-  const isCompact = isShort || (isLandscape && !isTablet);
+  const isPhoneOnSide = isLandscape && !isTablet;
+  const isStacked = isAlone && !isPhoneOnSide;
+  const isCompact = !isStacked && (isShort || isPhoneOnSide);
+  const roomyIconSize = isStacked ? 104 : 76;
   return (
     <PressableCard
       isHighlighted={isHighlighted}
@@ -58,10 +64,13 @@ export function TopicTile({
         <ChalkText size={15} color={isHighlighted ? 'yellow' : 'dim'} isBold>
           {heading}
         </ChalkText>
-        <View style={styles.row}>
-          <RingedIcon {...MODE_STYLES[topic.mode]} size={isCompact ? 48 : 76} />
-          <View style={styles.text}>
-            <ChalkText size={isCompact ? 17 : 21} isBold>
+        <View style={isStacked ? styles.column : styles.row}>
+          <RingedIcon
+            {...MODE_STYLES[topic.mode]}
+            size={isCompact ? 48 : roomyIconSize}
+          />
+          <View style={isStacked ? styles.column : styles.text}>
+            <ChalkText size={isCompact ? 17 : 21} isBold isCentered={isStacked}>
               {title}
             </ChalkText>
             <DifficultyDots difficulty={topic.difficulty} />
@@ -92,6 +101,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  column: { alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 6 },
   listen: { position: 'absolute', top: 0, right: 0 },
 });
