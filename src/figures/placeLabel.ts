@@ -12,6 +12,8 @@ import {
 const CLEARANCE = 1.5;
 const GAPS = [4, 10, 18];
 const TURNS = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
+/** Directions between `TURNS` are tried next, because a narrow angle may contain none of `TURNS`. */
+const FINE_TURN = 15;
 const SEGMENT_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74];
 
 function doRectsOverlap(first: Rect, second: Rect): boolean {
@@ -83,7 +85,9 @@ export function listPositionsAround(
   size: Size,
 ): Point[] {
   return GAPS.flatMap(gap =>
-    TURNS.map(turn => offsetLabel(anchor, direction + turn, size, gap + 2)),
+    [...TURNS, ...TURNS.map(turn => turn + FINE_TURN)].map(turn =>
+      offsetLabel(anchor, direction + turn, size, gap + 2),
+    ),
   );
 }
 

@@ -100,6 +100,25 @@ function isPlainPolygonSide(
   return isSide && !color && !weight;
 }
 
+/** The point that labels face away from: the center of their own polygon where polygons stand apart. */
+function findLabelOrigin(
+  diagram: ShapeDiagram,
+  names: string,
+  project: Projection,
+): Point {
+  const groups = (diagram.polygons ?? []).map(({ vertices }) =>
+    splitPointNames(vertices),
+  );
+  const areSeparate =
+    groups.length > 1 && new Set(groups.flat()).size === groups.flat().length;
+  const ownGroup = groups.find(group =>
+    splitPointNames(names).every(name => group.includes(name)),
+  );
+  const pointNames =
+    areSeparate && ownGroup ? ownGroup : Object.keys(diagram.points);
+  return findCentroid(pointNames.map(name => project(diagram.points[name])));
+}
+
 function drawOutlines(
   diagram: ShapeDiagram,
   project: Projection,
@@ -161,7 +180,6 @@ function drawMeasureLabel(value: Value, language: Language): Label {
 export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
   const { points, segments = [], angles = [], notes = [] } = diagram;
   const project = createProjection(diagram);
-  const center = findCentroid(Object.values(points).map(project));
   const markedAngles = angles.map(angle => ({
     angle,
     wedge: createWedge(locatePoints(diagram, angle.vertices, project)),
@@ -179,6 +197,7 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
 
   function listPositionsNear(name: string, label: Label): Point[] {
     const point = project(points[name]);
+    const center = findLabelOrigin(diagram, name, project);
     const outward =
       measureDistance(center, point) < 1 ? 90 : measureDirection(center, point);
     return [point, ...listPositionsAround(point, outward, label)];
@@ -204,7 +223,7 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
           ends,
           segment,
           drawMeasureLabel(segment.label, language),
-          center,
+          findLabelOrigin(diagram, segment.ends, project),
           elements,
         ),
       );
