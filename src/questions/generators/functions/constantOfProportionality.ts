@@ -16,7 +16,7 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createValueTable } from './graphs';
+import { createValueTable, requestExactValue } from './graphs';
 
 interface Params {
   maxNumerator: number;
@@ -110,10 +110,10 @@ function askFromTable(random: Random, params: Params): Problem {
     .sort((left, right) => left - right);
   return {
     form: 'table',
-    prompt: {
+    prompt: requestExactValue({
       en: text`${math`y`} is proportional to ${math`x`}. Find ${math`k`} in ${math`y = kx`}.`,
       zh: text`${math`y`}与${math`x`}成正比例，求${math`y = kx`}中的比例系数${math`k`}。`,
-    },
+    }),
     diagram: createValueTable(
       scales.map(scale => scale * denominator),
       scales.map(scale => scale * numerator),
@@ -128,10 +128,10 @@ function askFromGraph(random: Random, params: Params): Problem {
   const point: Point = [scale * denominator, scale * numerator];
   return {
     form: 'graph',
-    prompt: {
-      en: text`The line ${math`y = kx`} passes through the marked point. Find ${math`k`}.`,
-      zh: text`如图，直线${math`y = kx`}经过标出的点，求比例系数${math`k`}。`,
-    },
+    prompt: requestExactValue({
+      en: text`This line is ${math`y = kx`}. Find ${math`k`}.`,
+      zh: text`直线${math`y = kx`}如图，求${math`k`}。`,
+    }),
     diagram: {
       ...createPlane(0, PLANE_LIMIT),
       curves: [{ kind: 'line', slope: numerator / denominator, intercept: 0 }],
@@ -150,10 +150,10 @@ function askFromRate(random: Random): Problem {
   const constant = exact`${amount} ÷ ${time}`;
   return {
     form: 'rate',
-    prompt: {
+    prompt: requestExactValue({
       en: text`${subject.en} ${toQuantity(amount, unit)} every ${toQuantity(time, UNITS.hour)}. That is ${math`y`} ${unit.other} in ${math`x`} hours. Find ${math`k`} in ${math`y = kx`}.`,
       zh: text`${subject.zh}${toQuantity(time, UNITS.hour)}${verbZh}${toQuantity(amount, unit)}。照这样计算，${math`x`}小时${verbZh}${math`y`}${unit.zh}。求${math`y = kx`}中的${math`k`}。`,
-    },
+    }),
     answer: createNumberAnswer(constant, { layout: math`k = □` }),
     hint: {
       en: 'The constant is the amount for one whole hour.',

@@ -35,7 +35,7 @@ function pickLinear(random: Random, maxCoefficient: number): LinearFunction {
 }
 
 function requestValue(
-  definition: Expression,
+  rule: Expression,
   coefficients: number[],
   input: number,
 ): Omit<Problem, 'form'> {
@@ -52,7 +52,7 @@ function requestValue(
       en: text`Find ${math`f(${input})`} for this function.`,
       zh: text`已知下面的函数，求${math`f(${input})`}的值。`,
     },
-    display: definition,
+    display: math`f(x) = ${rule}`,
     answer: createNumberAnswer(value, { layout: math`f(${input}) = □` }),
     hint: {
       en: text`Replace every ${math`x`} with the input. Put a negative input in parentheses.`,
@@ -82,7 +82,7 @@ function askLinearValue(
   return {
     form: 'linearValue',
     ...requestValue(
-      algebra`f(x) = ${slope}x + ${intercept}`,
+      algebra`${slope}x + ${intercept}`,
       [slope, intercept],
       input,
     ),
@@ -105,7 +105,7 @@ function askQuadraticValue(
   const input = pickInput(random, minInput);
   return {
     form: 'quadraticValue',
-    ...requestValue(algebra`f(x) = ${a}x^2 + ${b}x + ${c}`, [a, b, c], input),
+    ...requestValue(algebra`${a}x^2 + ${b}x + ${c}`, [a, b, c], input),
     slips: {
       keptSquaredInputNegative: a * input * Math.abs(input) + b * input + c,
       droppedSignOfInput: a * input ** 2 + b * Math.abs(input) + c,
@@ -120,13 +120,14 @@ function askInput(
   const { slope, intercept } = pickLinear(random, maxCoefficient);
   const input = pickInput(random, minInput);
   const output = slope * input + intercept;
+  const rule = algebra`${slope}x + ${intercept}`;
   return {
     form: 'input',
     prompt: {
       en: text`For what value of ${math`x`} is ${math`f(x) = ${output}`}?`,
       zh: text`已知下面的函数，当${math`f(x) = ${output}`}时，求${math`x`}的值。`,
     },
-    display: algebra`f(x) = ${slope}x + ${intercept}`,
+    display: math`f(x) = ${rule}`,
     answer: createNumberAnswer(input, { layout: math`x = □` }),
     hint: {
       en: 'You know the output. Write an equation to find the input.',
@@ -136,7 +137,7 @@ function askInput(
       {
         en: 'Set the rule equal to the output.',
         zh: text`令函数值等于${output}。`,
-        equation: algebra`${slope}x + ${intercept} = ${output}`,
+        equation: math`${rule} = ${output}`,
       },
       explainLinearSolution(slope, input),
       {

@@ -71,8 +71,8 @@ function askSolution(
   return {
     form: 'readSolution',
     prompt: {
-      en: 'These lines are the graphs of two equations. What is the solution of the system?',
-      zh: '方程组中两个方程的图象如图，求方程组的解。',
+      en: 'Solve the system graphed here.',
+      zh: '根据图象写出方程组的解。',
     },
     diagram: plotLines(...system.lines),
     answer: createBoxesAnswer([x, y], { layout: math`x = □, y = □` }),
@@ -151,8 +151,8 @@ function askInequality(
   return {
     form: 'inequality',
     prompt: {
-      en: text`The solid line is ${math`y_1`} and the dashed line is ${math`y_2`}. When is ${math`y_1 > y_2`}?`,
-      zh: text`实线是${math`y_1`}的图象，虚线是${math`y_2`}的图象。何时${math`y_1 > y_2`}？`,
+      en: text`The solid line is ${math`y_1`} and the dashed line is ${math`y_2`}. Solve ${math`y_1 > y_2`}.`,
+      zh: text`实线是${math`y_1`}的图象，虚线是${math`y_2`}的图象。求${math`y_1 > y_2`}的解集。`,
     },
     diagram: graph,
     answer: createChoiceAnswer(math`x ${sign} ${x}`, [

@@ -1,6 +1,7 @@
 import {
   algebra,
   createPlane,
+  joinSentences,
   math,
   toWord,
   type CoordPlaneDiagram,
@@ -8,6 +9,7 @@ import {
   type Expression,
   type Point,
   type Random,
+  type Sentence,
   type Value,
 } from '../../authoring';
 
@@ -51,6 +53,14 @@ export function markSolution(
       ...solutions.map(at => ({ at, color: 'yellow' as const })),
     ],
   };
+}
+
+/** Rules out a rounded decimal, which would be graded wrong. */
+export function requestExactValue(question: Sentence): Sentence {
+  return joinSentences([
+    question,
+    { en: 'Use a fraction if needed.', zh: '结果可用分数表示。' },
+  ]);
 }
 
 export function createValueTable(xValues: Value[], yValues: Value[]): Diagram {

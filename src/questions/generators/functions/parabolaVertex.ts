@@ -43,10 +43,8 @@ function requestVertex(
   { h, k }: Parabola,
 ): Pick<Problem, 'prompt' | 'diagram' | 'answer'> {
   return {
-    prompt: {
-      en: text`Tap the vertex of ${equation}.`,
-      zh: text`点出抛物线${equation}的顶点。`,
-    },
+    prompt: { en: 'Tap the vertex.', zh: '点出抛物线的顶点。' },
+    display: equation,
     diagram: createGrid(),
     answer: createPointAnswer([h, k]),
   };

@@ -116,11 +116,11 @@ function explainNewVertex(translation: Translation): Step[] {
   ];
 }
 
-function describeTranslation({ original, dx, dy }: Translation): Sentence {
+function describeTranslation({ dx, dy }: Translation): Sentence {
   const shift = describeShift(dx, dy);
   return {
-    en: text`Move ${formatVertexForm(original)} ${shift.en}.`,
-    zh: text`把抛物线${formatVertexForm(original)}${shift.zh}。`,
+    en: text`Move this parabola ${shift.en}.`,
+    zh: text`把这条抛物线${shift.zh}。`,
   };
 }
 
@@ -135,6 +135,7 @@ function askEquation(random: Random, params: Params): Problem {
       describeTranslation(translation),
       { en: 'What is the new equation?', zh: '所得抛物线的解析式是什么？' },
     ]),
+    display: formatVertexForm(original),
     answer: createChoiceAnswer(formatVertexForm(image), [
       formatShifted(dx, -dy),
       formatShifted(-dx, -dy),

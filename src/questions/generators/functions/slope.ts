@@ -14,7 +14,13 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createValueTable, isOnGrid, pickGridPoint, plotLines } from './graphs';
+import {
+  createValueTable,
+  isOnGrid,
+  pickGridPoint,
+  plotLines,
+  requestExactValue,
+} from './graphs';
 
 interface Params {
   minRise: number;
@@ -88,10 +94,10 @@ function askFromGraph(random: Random, params: Params): Problem {
   };
   return {
     form: 'graph',
-    prompt: {
+    prompt: requestExactValue({
       en: 'What is the slope of this line?',
       zh: '图中直线的斜率是多少？',
-    },
+    }),
     diagram: graph,
     ...solveSlope([start, end], {
       ...graph,
@@ -111,10 +117,10 @@ function askFromPoints(random: Random, params: Params): Problem {
   const [start, end] = points.map(toCoordinates);
   return {
     form: 'twoPoints',
-    prompt: {
+    prompt: requestExactValue({
       en: text`What is the slope of the line through ${start} and ${end}?`,
       zh: text`一条直线经过点${start}和${end}，它的斜率是多少？`,
-    },
+    }),
     ...solveSlope(points),
   };
 }
@@ -128,10 +134,10 @@ function askFromTable(random: Random, params: Params): Problem {
   );
   return {
     form: 'table',
-    prompt: {
+    prompt: requestExactValue({
       en: 'These points lie on one line. What is its slope?',
       zh: '表中各点在同一条直线上，这条直线的斜率是多少？',
-    },
+    }),
     diagram: createValueTable(xValues, yValues),
     ...solveSlope([start, end]),
   };

@@ -54,7 +54,7 @@ function listStories(random: Random, constant: number): Story[] {
     },
     {
       situation: {
-        en: text`A faucet pours ${toQuantity(constant, UNITS.liter)} a minute. It pours ${math`y`} liters in ${math`x`} minutes.`,
+        en: text`A faucet pours ${constant} liters a minute. It pours ${math`y`} liters in ${math`x`} minutes.`,
         zh: text`水龙头每分钟出水${toQuantity(constant, UNITS.liter)}，${math`x`}分钟出水${math`y`}升。`,
       },
       relation: {
@@ -78,7 +78,7 @@ function listStories(random: Random, constant: number): Story[] {
     },
     {
       situation: {
-        en: text`A rope is ${math`x`} meters long. After ${toQuantity(constant, UNITS.meter)} are cut off, ${math`y`} meters are left.`,
+        en: text`A rope is ${math`x`} meters long. Cutting off ${constant} meters leaves ${math`y`} meters.`,
         zh: text`一根绳子长${math`x`}米，剪去${toQuantity(constant, UNITS.meter)}后还剩${math`y`}米。`,
       },
       relation: {
@@ -102,7 +102,7 @@ function listStories(random: Random, constant: number): Story[] {
     },
     {
       situation: {
-        en: text`An empty crate weighs ${toQuantity(constant, UNITS.kilogram)}. With ${math`x`} kilograms of pears inside, it weighs ${math`y`} kilograms.`,
+        en: text`An empty crate weighs ${constant} kilograms. With ${math`x`} kilograms of pears inside, it weighs ${math`y`} kilograms.`,
         zh: text`空木箱重${toQuantity(constant, UNITS.kilogram)}，装入${math`x`}千克梨后共重${math`y`}千克。`,
       },
       relation: {

@@ -172,18 +172,24 @@ function askPartOfFullTurn(
 ): Problem {
   const first = random.pickInteger(100, 150, angleStep);
   const second = random.pickInteger(100, 150, angleStep);
+  // Three labels surround the vertex and leave no room for a letter, so no point is lettered.
+  const { O: o, ...ends } = constructRays({
+    a: 0,
+    b: first,
+    c: first + second,
+  });
   const figure = createFigure(random, {
-    points: constructRays({ A: 0, B: first, C: first + second }),
-    segments: listSegments('OA', 'OB', 'OC'),
-    angles: [markAngle('AOB', first), markAngle('BOC', second)],
+    points: { o, ...ends },
+    segments: listSegments('oa', 'ob', 'oc'),
+    angles: [markAngle('aob', first), markAngle('boc', second)],
     description: {
-      en: 'Three angles make a full turn.',
-      zh: '三个角拼成一个周角。',
+      en: text`Three angles make a full turn. Two are ${math`${first}°`} and ${math`${second}°`}.`,
+      zh: text`三个角拼成一个周角，其中两个是${math`${first}°`}和${math`${second}°`}。`,
     },
   });
   return {
     form: 'partOfFullTurn',
-    ...requestMarkedAngle(figure, 'AOC', 360 - first - second),
+    ...requestMarkedAngle(figure, 'aoc', 360 - first - second),
     hint: SUBTRACTION_HINT,
     steps: [
       {

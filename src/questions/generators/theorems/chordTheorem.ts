@@ -59,7 +59,7 @@ function createChordFigure(
     circles: [{ center: 'O', radius, color: 'dim' }],
     dots: 'O',
     segments: listSegments('AB', 'OM'),
-    angles: [markRightAngle('OMB')],
+    angles: [markRightAngle('OMA')],
     size: [230, 165],
     description,
   });
@@ -86,11 +86,11 @@ function askChord(random: Random, { maxLength }: LengthParams): Problem {
       en: text`A circle has center ${math`O`} and radius ${radius}. ${math`OM`} is perpendicular to chord ${math`AB`}.`,
       zh: text`${math`⊙O`}的半径为${radius}，${math`OM`}垂直于弦${math`AB`}，垂足为${math`M`}。`,
     }),
-    { segments: [markLength('OM', distance), { ends: 'AB', color: 'yellow' }] },
+    { segments: [markLength('OM', distance)] },
   );
   return {
     form: 'chord',
-    ...requestLength(figure, 'AB', 2 * half, { isMarked: false }),
+    ...requestLength(figure, 'AB', 2 * half, { hasQuestionMark: false }),
     hint: HINT,
     steps: [
       explainRadius(figure, radius),

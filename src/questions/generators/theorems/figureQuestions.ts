@@ -8,7 +8,7 @@ import {
   type ShapeDiagram,
   type Value,
 } from '../../authoring';
-import { extendFigure, markLength } from './figureMarks';
+import { extendFigure } from './figureMarks';
 
 type FigureQuestion = Pick<Problem, 'prompt' | 'diagram' | 'answer'>;
 
@@ -59,14 +59,14 @@ export function requestLength(
   figure: ShapeDiagram,
   ends: string,
   length: Value,
-  { isMarked = true } = {},
+  { hasQuestionMark = true } = {},
 ): FigureQuestion {
-  const segments = isMarked ? [markLength(ends, math`?`)] : [];
+  const label = hasQuestionMark ? math`?` : undefined;
   return {
-    ...presentFigure(extendFigure(figure, { segments }), {
-      en: text`Find ${math`${ends}`}.`,
-      zh: text`求${math`${ends}`}的长。`,
-    }),
+    ...presentFigure(
+      extendFigure(figure, { segments: [{ ends, label, color: 'yellow' }] }),
+      { en: text`Find ${math`${ends}`}.`, zh: text`求${math`${ends}`}的长。` },
+    ),
     answer: createNumberAnswer(length, { layout: math`${ends} = □` }),
   };
 }

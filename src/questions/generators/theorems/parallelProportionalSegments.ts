@@ -206,6 +206,8 @@ function askCrossing(random: Random, { maxTerm }: RatioParams): Problem {
       markLength('OD', od),
       markLength('AB', ab),
     ],
+    rotation: random.pickOne([90, -90]),
+    size: [250, 160],
     description: {
       en: text`${math`AB ∥ CD`}, and ${math`AD`} crosses ${math`BC`} at ${math`O`}.`,
       zh: text`${math`AB ∥ CD`}，${math`AD`}与${math`BC`}相交于点${math`O`}。`,

@@ -1,6 +1,5 @@
 import {
   addArticle,
-  constructRegularPolygon,
   createNumberAnswer,
   createRange,
   createRational,
@@ -8,17 +7,13 @@ import {
   joinValues,
   listFactors,
   math,
-  movePoint,
   namePoints,
   sumNumbers,
   text,
   toQuantity,
-  toRadians,
   type GeneratorContext,
-  type Point,
   type Problem,
   type Random,
-  type ShapeDiagram,
   type Step,
 } from '../../authoring';
 import {
@@ -29,47 +24,14 @@ import {
 } from './figureMarks';
 import { requestAngle } from './figureQuestions';
 import type { AngleParams } from './params';
+import {
+  constructPolygonFromAngles,
+  createRegularFigure,
+  POLYGONS,
+} from './polygonFigures';
 
 interface Params extends AngleParams {
   maxSideCount: number;
-}
-
-const POLYGONS = [
-  { sideCount: 5, en: 'pentagon', zh: '五边形' },
-  { sideCount: 6, en: 'hexagon', zh: '六边形' },
-  { sideCount: 7, en: 'heptagon', zh: '七边形' },
-  { sideCount: 8, en: 'octagon', zh: '八边形' },
-  { sideCount: 9, en: 'nonagon', zh: '九边形' },
-  { sideCount: 10, en: 'decagon', zh: '十边形' },
-  { sideCount: 12, en: 'dodecagon', zh: '十二边形' },
-];
-
-function createRegularFigure(sideCount: number): ShapeDiagram {
-  const vertices = createRange(1, sideCount)
-    .map(index => `v${index}`)
-    .join('');
-  return {
-    type: 'shape',
-    points: namePoints(vertices, constructRegularPolygon(sideCount)),
-    polygons: [{ vertices }],
-    dots: vertices,
-    description: {
-      en: text`A polygon with ${sideCount} sides.`,
-      zh: text`一个有${sideCount}条边的多边形。`,
-    },
-  };
-}
-
-/** Every side touches the unit circle, so the polygon closes for any `angles` with the right sum. */
-function constructPolygonFromAngles(angles: number[]): Point[] {
-  const turns = angles.map(angle => 180 - angle);
-  return turns.map((turn, index) =>
-    movePoint(
-      [0, 0],
-      -90 + sumNumbers(turns.slice(0, index)) + turn / 2,
-      1 / Math.cos(toRadians(turn / 2)),
-    ),
-  );
 }
 
 function explainAngleSum(sideCount: number): Step[] {

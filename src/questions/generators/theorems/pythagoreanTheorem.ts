@@ -110,7 +110,7 @@ function askLadder(random: Random): Problem {
   return {
     form: 'ladder',
     prompt: {
-      en: text`A ladder ${ladderLength} long leans on a wall. Its foot is ${footDistance} from the wall. How high does it reach?`,
+      en: text`A ladder ${ladderLength} long leans against a wall. Its foot is ${footDistance} from the wall. How high does it reach?`,
       zh: text`一架长${ladderLength}的梯子斜靠在竖直的墙上，底端离墙${footDistance}。梯子顶端离地面多高？`,
     },
     diagram: createFigure(random, {

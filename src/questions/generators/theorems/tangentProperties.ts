@@ -14,6 +14,7 @@ import { constructCircle } from './circleFigures';
 import {
   createFigure,
   extendFigure,
+  listSegments,
   markAngle,
   markLength,
 } from './figureMarks';
@@ -45,7 +46,13 @@ function createTangentFigure(
   tangent: number,
 ): ShapeDiagram {
   return createFigure(random, {
-    points: { O: [0, 0], A: [0, -radius], P: [tangent, -radius] },
+    points: {
+      O: [0, 0],
+      A: [0, -radius],
+      P: [tangent, -radius],
+      t: [-0.6 * radius, -radius],
+    },
+    segments: listSegments('At'),
     circles: [{ center: 'O', radius, color: 'dim' }],
     dots: 'O',
     polygons: [{ vertices: 'OAP' }],
@@ -85,7 +92,7 @@ function askTangentLength(random: Random, { maxLength }: Params): Problem {
 }
 
 function askTangentAngle(random: Random, { angleStep }: Params): Problem {
-  const central = random.pickInteger(50, 66, angleStep);
+  const central = random.pickInteger(55, 68, angleStep);
   const figure = extendFigure(
     createTangentFigure(random, 1, Math.tan(toRadians(central))),
     { angles: [markAngle('AOP', central)] },

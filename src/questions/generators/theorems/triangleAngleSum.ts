@@ -89,7 +89,7 @@ function askEqualAngles(random: Random, { angleStep }: AngleParams): Problem {
     segments: markEqualSegments(['AB', 'AC']),
     angles: [markAngle('BAC', apex)],
     description: {
-      en: 'The other two angles of this isosceles triangle are equal.',
+      en: 'The two base angles of an isosceles triangle are equal.',
       zh: '等腰三角形的两个底角相等。',
     },
   });

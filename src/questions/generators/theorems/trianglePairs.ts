@@ -57,7 +57,7 @@ export function constructTrianglePair(
       ),
     },
     polygons: [{ vertices: 'ABC' }, { vertices: imageNames }],
-    size: [265, 130],
+    size: [270, 130],
     rotation: 0,
     isMirrored: false,
   };

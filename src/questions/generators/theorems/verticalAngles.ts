@@ -1,5 +1,6 @@
 import {
   createNumberAnswer,
+  createRange,
   joinSentences,
   math,
   text,
@@ -45,8 +46,10 @@ function createCrossing(random: Random, angleAOC: number): ShapeDiagram {
 }
 
 function askFromOneAngle(random: Random, { angleStep }: AngleParams): Problem {
-  const known =
-    90 + random.pickOne([-1, -1, 1]) * random.pickInteger(10, 45, angleStep);
+  const known = random.pickOne([
+    ...createRange(40, 80, angleStep),
+    ...createRange(100, 120, angleStep),
+  ]);
   const figure = extendFigure(createCrossing(random, known), {
     angles: [markAngle('AOC', known)],
   });
