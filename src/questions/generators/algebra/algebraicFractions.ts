@@ -38,8 +38,11 @@ function writeExpanded(...constants: number[]): Expression {
   );
 }
 
-/** The product of (x + constant) over `constants`, with a lone x first. */
+/** The product of (x + constant) over `constants`, as a square or with a lone x first. */
 function writeFactored(...constants: number[]): Expression {
+  if (constants[0] === constants[1]) {
+    return math`${writeExpanded(constants[0])}^2`;
+  }
   const ordered = [
     ...constants.filter(constant => constant === 0),
     ...constants.filter(constant => constant !== 0),
@@ -105,8 +108,8 @@ function askMonomialQuotient(random: Random): Problem {
       en: 'Write the fraction in lowest terms.',
       zh: '约分，化成最简分式。',
     },
-    display: math`${posed} = (□x^□)/(□y^□)`,
-    answer: createBoxesAnswer([a, x, b, y]),
+    display: posed,
+    answer: createBoxesAnswer([a, x, b, y], { layout: math`(□x^□)/(□y^□)` }),
     hint: {
       en: 'Reduce the numbers, then cancel the powers of each variable.',
       zh: '系数约去最大公因数，相同的字母约去最低次幂。',

@@ -13,6 +13,7 @@ import { pickForLevel } from './pickers';
 import { writePolynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {
+  explainRootCheck,
   explainSquareRoots,
   isSquareFree,
   writeQuadraticEquation,
@@ -160,6 +161,10 @@ function askRoots(square: Square): Problem {
         ...describeOperation(p > 0 ? '-' : '+', Math.abs(p)),
         equation: math`x = ${-p} ± sqrt(${q})`,
       },
+      explainRootCheck(
+        writeQuadraticEquation([1, 2 * p, c]),
+        ['+', '-'].map(sign => math`${-p} ${sign} sqrt(${q})`),
+      ),
     ],
     slips: {
       reversedSignsOfRoots: [p, q],

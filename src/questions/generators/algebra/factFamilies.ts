@@ -142,10 +142,10 @@ function askOutsider(random: Random, family: Family): Problem {
   const numbers = joinAsList([first, second, whole]);
   const [larger, smaller] = [Math.max(first, second), Math.min(first, second)];
   const difference = larger - smaller;
-  const outsider = random.pickOne([
-    math`${larger} - ${smaller} = ${difference}`,
-    math`${difference} + ${smaller} = ${larger}`,
-  ]);
+  const [foreignNumber, outsider] =
+    difference !== smaller && (whole + smaller > 20 || random.pickBoolean())
+      ? [difference, math`${larger} - ${smaller} = ${difference}`]
+      : [whole + smaller, math`${whole} + ${smaller} = ${whole + smaller}`];
   return {
     form: 'notInFamily',
     prompt: {
@@ -160,8 +160,8 @@ function askOutsider(random: Random, family: Family): Problem {
     steps: [
       ...explainFamily(family),
       {
-        en: text`This fact does not use ${whole}.`,
-        zh: text`这道算式没有用到${whole}。`,
+        en: text`This fact uses ${foreignNumber}, which is not in the family.`,
+        zh: text`这道算式里的${foreignNumber}不在这三个数中。`,
         equation: outsider,
       },
     ],

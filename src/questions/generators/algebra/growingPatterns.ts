@@ -1,6 +1,7 @@
 import { BLOCK } from '../../../figures/diagrams/algebra/patternTowers';
 import {
   algebra,
+  clampNumber,
   createChoiceAnswer,
   createRange,
   text,
@@ -79,7 +80,11 @@ export function generateGrowingPatterns(
       : TOWER_COUNT - 1;
   const height = heights[gapIndex];
   const previousHeight = heights[gapIndex - 1];
-  const lowestOption = Math.max(1, height - random.pickInteger(0, 3));
+  const lowestOption = clampNumber(
+    height - random.pickInteger(0, 3),
+    1,
+    params.maxHeight - 2,
+  );
   const options = createRange(lowestOption, lowestOption + 3);
   const frameHeight = Math.max(...options, previousHeight);
   const toOption = (count: number): ChoiceContent =>

@@ -1,8 +1,11 @@
+import { mapChildren } from '../../../math/expression';
 import { substituteVariables } from '../../../math/substituteVariables';
 import {
   createChoiceAnswer,
   createNumberAnswer,
   text,
+  toExpression,
+  toRational,
   type ChoiceContent,
   type GeneratorContext,
   type Problem,
@@ -32,12 +35,18 @@ import { pickForLevel } from './pickers';
 
 function explainSolving(inequality: LinearEquation, ray: Ray): Step[] {
   const x = ray.boundary + getDirection(ray);
+  const substituted = substituteVariables(writeLinearEquation(inequality), {
+    x,
+  });
   return [
     ...explainIsolating(inequality),
     {
       en: text`Check with one of the solutions, such as ${x}.`,
       zh: text`检验：从解集中取一个数${x}代入，不等式成立。`,
-      equation: substituteVariables(writeLinearEquation(inequality), { x }),
+      equation: [
+        substituted,
+        mapChildren(substituted, side => toExpression(toRational(side))),
+      ],
     },
   ];
 }

@@ -21,16 +21,16 @@ function createPercentStory(random: Random): Story {
   const isIncrease = random.pickBoolean();
   const change = isIncrease ? percent : -percent;
   const writeScaled = (hundredths: number) =>
-    math`${createDecimal(hundredths, 2)}a`;
+    math`${createDecimal(hundredths, 2)}x`;
   return {
     form: 'percentChange',
     situation: {
-      en: text`An orchard grew ${math`a`} tonnes of pears last year. This year it grew ${math`${percent}%`} ${isIncrease ? 'more' : 'less'}.`,
-      zh: text`某果园去年产梨${math`a`}吨，今年比去年${isIncrease ? '增产' : '减产'}${math`${percent}%`}。`,
+      en: text`An orchard grew ${math`x`} tonnes of pears last year. This year it grew ${math`${percent}%`} ${isIncrease ? 'more' : 'less'}.`,
+      zh: text`某果园去年产梨${math`x`}吨，今年比去年${isIncrease ? '增产' : '减产'}${math`${percent}%`}。`,
     },
     quantity: { en: 'this year’s crop in tonnes', zh: '今年产梨的吨数' },
     expression: writeScaled(100 + change),
-    distractors: [algebra`a + ${createDecimal(change, 2)}`],
+    distractors: [algebra`x + ${createDecimal(change, 2)}`],
     slips: {
       modeledOnlyTheChange: writeScaled(percent),
       modeledOppositeOperation: writeScaled(100 - change),
@@ -151,18 +151,18 @@ function createDigitStory(random: Random): Story {
   return {
     form: 'twoDigitNumber',
     situation: {
-      en: text`A two-digit number has ${math`a`} in the tens place and ${digit} in the ones place.`,
-      zh: text`一个两位数，十位上的数字是${math`a`}，个位上的数字是${digit}。`,
+      en: text`A two-digit number has ${math`x`} in the tens place and ${digit} in the ones place.`,
+      zh: text`一个两位数，十位上的数字是${math`x`}，个位上的数字是${digit}。`,
     },
     quantity: { en: 'the number', zh: '这个两位数' },
-    expression: math`10a + ${digit}`,
-    distractors: [math`a + ${digit}`, math`${digit}a`, math`${10 * digit} + a`],
+    expression: math`10x + ${digit}`,
+    distractors: [math`x + ${digit}`, math`${digit}x`, math`${10 * digit} + x`],
     slips: {},
     reasoning: [
       {
         en: 'The tens digit counts tens.',
         zh: '十位上的数字表示有几个十。',
-        equation: math`a × 10 = 10a`,
+        equation: math`x × 10 = 10x`,
       },
       { en: 'Add the ones.', zh: '再加上个位上的数。' },
     ],

@@ -16,10 +16,8 @@ import {
   describeOperation,
   explainCheck,
   explainLinearEquation,
-  solveLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-  type LinearSide,
 } from './equationSteps';
 import { pickForLevel } from './pickers';
 import { SOLVE_PROMPT } from './prompts';
@@ -28,6 +26,13 @@ interface Params {
   maxValue: number;
   decimalPlaces: number[];
 }
+
+const OPERATIONS = {
+  '+': { form: 'add', inverse: '-' },
+  '-': { form: 'subtract', inverse: '+' },
+  '×': { form: 'multiply', inverse: '÷' },
+  '÷': { form: 'divide', inverse: '×' },
+} as const;
 
 const HINT = {
   en: 'Undo what was done to the letter, and do the same to both sides.',
@@ -44,84 +49,79 @@ function pickNumbers(
     .map(digits => createDecimal(digits, places));
 }
 
-function askSolution(
-  form: string,
-  left: LinearSide,
-  result: Value,
-  slips: Problem['slips'],
-): Problem {
-  const equation: LinearEquation = {
-    left,
-    right: [0, result],
-    isDecimal: true,
-    avoidsNegatives: true,
+function poseEquation(
+  display: Expression,
+  x: Value,
+): Pick<Problem, 'prompt' | 'display' | 'answer' | 'hint'> {
+  return {
+    prompt: SOLVE_PROMPT,
+    display,
+    answer: createNumberAnswer(x, { layout: math`x = □`, form: 'decimal' }),
+    hint: HINT,
   };
+}
+
+/** Asks for x in x `operator` `operand` = `result`. */
+function askInverse(
+  operator: keyof typeof OPERATIONS,
+  operand: Value,
+  result: Expression,
+): Problem {
+  const { form, inverse } = OPERATIONS[operator];
+  const left =
+    operator === '×' ? math`${operand}x` : math`x ${operator} ${operand}`;
+  const display = math`${left} = ${result}`;
+  const x = decimal`${result} ${inverse} ${operand}`;
   return {
     form,
-    prompt: SOLVE_PROMPT,
-    display: writeLinearEquation(equation),
-    answer: createNumberAnswer(solveLinearEquation(equation), {
-      layout: math`x = □`,
-      form: 'decimal',
-    }),
-    hint: HINT,
-    steps: explainLinearEquation(equation),
-    slips,
+    ...poseEquation(display, x),
+    steps: [
+      {
+        ...describeOperation(inverse, operand),
+        equation: [
+          math`${left} ${inverse} ${operand} = ${result} ${inverse} ${operand}`,
+          math`x = ${x}`,
+        ],
+      },
+      explainCheck(display, { x }, true),
+    ],
+    slips: {
+      appliedShownOperation: exact`abs(${result} ${operator} ${operand})`,
+      subtractedToFindFactor:
+        operator === '×' ? exact`${result} - ${operand}` : undefined,
+    },
   };
 }
 
-function askAddition(random: Random, params: Params): Problem {
-  const [x, addend] = pickNumbers(random, params);
-  const sum = exact`${x} + ${addend}`;
-  return askSolution('add', [1, addend], sum, {
-    appliedShownOperation: exact`${sum} + ${addend}`,
-  });
+function askAdditive(random: Random, params: Params): Problem {
+  const [part, operand] = pickNumbers(random, params);
+  return random.pickBoolean()
+    ? askInverse('+', operand, decimal`${part} + ${operand}`)
+    : askInverse('-', operand, part);
 }
 
-function askSubtraction(random: Random, params: Params): Problem {
-  const [difference, subtrahend] = pickNumbers(random, params);
-  return askSolution('subtract', [1, exact`-${subtrahend}`], difference, {
-    appliedShownOperation: exact`abs(${difference} - ${subtrahend})`,
-  });
+function askMultiplicative(random: Random, params: Params): Problem {
+  const [factor] = pickNumbers(random, params);
+  const operand = random.pickInteger(2, 9);
+  return random.pickBoolean()
+    ? askInverse('×', operand, decimal`${factor} × ${operand}`)
+    : askInverse('÷', operand, factor);
 }
 
 function askSubtrahend(random: Random, params: Params): Problem {
   const [x, difference] = pickNumbers(random, params);
   const minuend = exact`${x} + ${difference}`;
-  return askSolution('subtractFrom', [-1, minuend], difference, {
-    invertedWrongOperation: exact`${minuend} + ${difference}`,
-  });
-}
-
-function askMultiplication(random: Random, params: Params): Problem {
-  const [x] = pickNumbers(random, params);
-  const factor = random.pickInteger(2, 9);
-  const product = exact`${factor} × ${x}`;
-  return askSolution('multiply', [factor, 0], product, {
-    appliedShownOperation: exact`${product} × ${factor}`,
-    subtractedToFindFactor: exact`${product} - ${factor}`,
-  });
-}
-
-function askDivision(random: Random, params: Params): Problem {
-  const [quotient] = pickNumbers(random, params);
-  const divisor = random.pickInteger(2, 9);
-  const x = decimal`${quotient} × ${divisor}`;
-  const display = math`x ÷ ${divisor} = ${quotient}`;
+  const equation: LinearEquation = {
+    left: [-1, minuend],
+    right: [0, difference],
+    isDecimal: true,
+    avoidsNegatives: true,
+  };
   return {
-    form: 'divide',
-    prompt: SOLVE_PROMPT,
-    display,
-    answer: createNumberAnswer(x, { layout: math`x = □` }),
-    hint: HINT,
-    steps: [
-      {
-        ...describeOperation('×', divisor),
-        equation: math`x = ${quotient} × ${divisor} = ${x}`,
-      },
-      explainCheck(display, { x }, true),
-    ],
-    slips: { appliedShownOperation: exact`${quotient} ÷ ${divisor}` },
+    form: 'subtractFrom',
+    ...poseEquation(writeLinearEquation(equation), x),
+    steps: explainLinearEquation(equation),
+    slips: { invertedWrongOperation: exact`${minuend} + ${difference}` },
   };
 }
 
@@ -141,8 +141,8 @@ export function generateOneStepEquations(
   const askForm = pickForLevel(
     random,
     level,
-    [askOneStepBalance, askAddition, askSubtraction, askMultiplication],
-    [askDivision, askSubtrahend],
+    [askOneStepBalance, askAdditive, askMultiplicative],
+    [askSubtrahend],
   );
   return askForm(random, params);
 }

@@ -2,6 +2,7 @@ import {
   algebra,
   COUNTABLE_NOUNS,
   createChoiceAnswer,
+  OBJECTS,
   text,
   toQuantity,
   type CountableNoun,
@@ -19,6 +20,8 @@ interface Params {
 
 /** `change` things join a group of `start`, or leave it when `change` is negative. */
 type Action = readonly [start: number, change: number];
+
+const MAX_OPTION_COUNTER_COUNT = 6;
 
 function pickAction(random: Random, { maxTotal }: Params): Action {
   const total = random.pickInteger(3, maxTotal);
@@ -160,10 +163,19 @@ export function generatePictureToEquation(
   { level }: GeneratorContext,
 ): Problem {
   const action = pickAction(random, params);
+  const [start, change] = action;
+  const fitsOption =
+    Math.max(start, start + change) <= MAX_OPTION_COUNTER_COUNT;
   const askForm =
-    level === 'full' && random.pickBoolean(0.35) ? askPicture : askSentence;
+    level === 'full' && fitsOption && random.pickBoolean(0.6)
+      ? askPicture
+      : askSentence;
+  // The stroke that crosses out a counter would run along a pencil and be lost.
+  const noun = random.pickOne(
+    COUNTABLE_NOUNS.filter(candidate => candidate !== OBJECTS.pencil),
+  );
   return {
-    ...askForm(random, action, random.pickOne(COUNTABLE_NOUNS)),
+    ...askForm(random, action, noun),
     identity: action.join(),
   };
 }

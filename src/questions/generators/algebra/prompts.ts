@@ -11,7 +11,7 @@ export const FACTOR_PROMPT = { en: 'Factor completely.', zh: '分解因式。' }
 
 export const EXPAND_PROMPT = {
   en: 'Expand and simplify.',
-  zh: '计算，把结果填在方框里。',
+  zh: '计算并化简。',
 };
 
 export const NO_SOLUTION = { en: 'No solution', zh: '无解' };

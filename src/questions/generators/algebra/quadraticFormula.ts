@@ -19,6 +19,7 @@ import { multiplyPolynomials, type Polynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {
   explainDiscriminant,
+  explainRootCheck,
   findDiscriminant,
   isSquareFree,
   pickQuadratic,
@@ -126,7 +127,15 @@ function askRadicalRoots(
       equivalents: 'accept',
     }),
     hint: createHint(),
-    steps: explainFormula(quadratic),
+    steps: [
+      ...explainFormula(quadratic),
+      explainRootCheck(
+        writeQuadraticEquation(quadratic),
+        ['+', '-'].map(
+          sign => math`(${-b} ${sign} sqrt(${discriminant}))/${2 * a}`,
+        ),
+      ),
+    ],
     slips: {
       reversedSignsOfRoots: [b, discriminant, 2 * a],
       mistookSignInDiscriminant: [-b, findDiscriminant([a, b, -c]), 2 * a],

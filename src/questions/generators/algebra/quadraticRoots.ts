@@ -69,6 +69,17 @@ export function explainDiscriminant(quadratic: Polynomial): Step[] {
   ];
 }
 
+export function explainRootCheck(
+  equation: Expression,
+  roots: readonly Value[],
+): Step {
+  return {
+    en: 'Check: each root makes the original equation true.',
+    zh: '检验：把两个根分别代入，原方程都成立。',
+    equation: roots.map(x => substituteVariables(equation, { x })),
+  };
+}
+
 /** Asks for both `roots` of `equation` in either order, and follows `steps` with a check of each. */
 export function poseRoots(
   instruction: Sentence,
@@ -86,14 +97,7 @@ export function poseRoots(
       layout: math`x_1 = □, x_2 = □`,
       isAnyOrder: true,
     }),
-    steps: [
-      ...steps,
-      {
-        en: 'Check: each root makes the original equation true.',
-        zh: '检验：把两个根分别代入，原方程都成立。',
-        equation: roots.map(x => substituteVariables(equation, { x })),
-      },
-    ],
+    steps: [...steps, explainRootCheck(equation, roots)],
   };
 }
 

@@ -23,7 +23,7 @@ import {
 } from './equationSteps';
 import { explainExpanding } from './expansionSteps';
 import { pickDistinctMagnitudes } from './pickers';
-import { writeProduct } from './polynomials';
+import { hasSmallCoefficients, writeProduct } from './polynomials';
 import { NO_SOLUTION, SOLVE_PROMPT } from './prompts';
 
 const HINT = {
@@ -48,17 +48,25 @@ function explainClearing(denominator: Expression, cleared: Expression): Step {
   };
 }
 
-function askEqualFractions(random: Random): Problem {
-  const { x, p, q } = random.pickWhere(
+/** a/(x + p) = b/(x + q), with its solution x. */
+function pickEqualFractions(random: Random) {
+  return random.pickWhere(
     () => {
-      const shifts = random.pickMany([0, 0, ...createRange(-5, 5)], 2);
-      return { x: random.pickNonZero(9), p: shifts[0], q: shifts[1] };
+      const x = random.pickNonZero(9);
+      const [p, q] = random.pickMany(
+        createRange(-5, 5).filter(shift => shift !== -x),
+        2,
+      );
+      const { numerator: a, denominator: b } = createRational(x + p, x + q);
+      return { a, b, p, q, x };
     },
-    picked =>
-      picked.p !== picked.q &&
-      (picked.x + picked.p) * (picked.x + picked.q) > 0,
+    ({ a, b, p, q }) =>
+      a > 0 && hasSmallCoefficients([a * q, b * p, b * p - a * q]),
   );
-  const { numerator: a, denominator: b } = createRational(x + p, x + q);
+}
+
+function askEqualFractions(random: Random): Problem {
+  const { a, b, p, q, x } = pickEqualFractions(random);
   const display = algebra`${a}/(x + ${p}) = ${b}/(x + ${q})`;
   const equation: LinearEquation = { left: [a, a * q], right: [b, b * p] };
   const cleared = algebra`${a}(x + ${q}) = ${b}(x + ${p})`;
@@ -111,8 +119,15 @@ function pickSharedDenominator(
         x,
       };
     },
-    ({ numerator, shift, pole }) =>
-      numerator > 0 && numerator < 13 && shift !== -pole,
+    ({ numerator, addend, shift, pole, x }) =>
+      numerator > 0 &&
+      shift !== -pole &&
+      hasSmallCoefficients([
+        numerator,
+        addend * pole,
+        numerator - addend * pole,
+        (addend - 1) * x,
+      ]),
   );
 }
 
@@ -216,7 +231,7 @@ function askParameter(random: Random): Problem {
         en: 'Substitute that value.',
         zh: '把它代入整式方程。',
         equation: [
-          math`m + ${addend} × 0 = ${substituteVariables(algebra`x + ${shift}`, { x: pole })}`,
+          math`m ${addend > 0 ? '+' : '-'} ${Math.abs(addend)} × 0 = ${substituteVariables(algebra`x + ${shift}`, { x: pole })}`,
           math`m = ${numerator}`,
         ],
       },

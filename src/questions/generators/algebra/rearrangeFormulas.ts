@@ -18,6 +18,8 @@ interface Rearrangement {
   formula: Expression;
   subject: string;
   result: Expression;
+  /** Set where both sides are divided by an expression that could be zero. */
+  divisor?: Expression;
   /** The first operation with the equation it gives, and the operation that gives `result`. */
   operations: [Step, Sentence];
   distractors: Expression[];
@@ -78,13 +80,12 @@ function pickQuotientFormula(random: Random): Rearrangement {
   };
 }
 
-/** The area of a triangle, rhombus or sector, or the volume of a pyramid. */
+/** The area of a triangle or rhombus, or the volume of a pyramid. */
 function pickMeasureFormula(random: Random): Rearrangement {
   const [output, divisor, ...factors] = random.pickOne([
-    ['S', 2, 'a', 'h'],
-    ['S', 2, 'm', 'n'],
-    ['S', 2, 'l', 'r'],
-    ['V', 3, 'S', 'h'],
+    ['A', 2, 'b', 'h'],
+    ['A', 2, 'm', 'n'],
+    ['V', 3, 'B', 'h'],
   ]);
   const [subject, other] = random.shuffleItems<string>(factors);
   const product = math`${factors.join(' ')}`;
@@ -93,6 +94,7 @@ function pickMeasureFormula(random: Random): Rearrangement {
     formula: math`${output} = 1/${divisor} ${product}`,
     subject,
     result: math`${divisor}${output}/${other}`,
+    divisor: math`${other}`,
     operations: [
       {
         ...describeOperation('×', divisor),
@@ -117,6 +119,7 @@ function pickRepeatedSubject(random: Random): Rearrangement {
     formula: algebra`${output} = ${coefficient}${subject} + ${constant}${subject}`,
     subject,
     result: math`${output}/${factor}`,
+    divisor: factor,
     operations: [
       {
         en: text`Factor out ${math`${subject}`}, so that it appears only once.`,
@@ -144,14 +147,23 @@ export function generateRearrangeFormulas(
     [pickLinearFormula, pickQuotientFormula],
     [pickMeasureFormula, pickRepeatedSubject],
   );
-  const { form, formula, subject, result, operations, distractors, slips } =
-    pickRearrangement(random);
+  const {
+    form,
+    formula,
+    subject,
+    result,
+    divisor,
+    operations,
+    distractors,
+    slips,
+  } = pickRearrangement(random);
   const letter = math`${subject}`;
+  const condition = divisor && math`${divisor} ≠ 0`;
   return {
     form,
     prompt: {
-      en: text`Rearrange the formula. Which expression equals ${letter}? Assume no denominator is zero.`,
-      zh: text`把公式变形，${letter}等于哪个式子？（分母都不为零）`,
+      en: text`Rearrange the formula${condition ? text`, given ${condition}` : ''}. Which expression equals ${letter}?`,
+      zh: text`${condition ? text`已知${condition}，` : ''}把公式变形，${letter}等于哪个式子？`,
     },
     display: formula,
     answer: createChoiceAnswer(result, distractors),

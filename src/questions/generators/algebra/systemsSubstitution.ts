@@ -3,6 +3,7 @@ import {
   algebra,
   createRational,
   exact,
+  findGcd,
   math,
   text,
   type Expression,
@@ -70,6 +71,7 @@ function pickSystem(
     },
     ({ slope, intercept, keptCoefficient, isolatedCoefficient }) =>
       intercept !== 0 &&
+      findGcd(keptCoefficient, isolatedCoefficient) === 1 &&
       Math.abs(intercept) < 10 &&
       keptCoefficient + isolatedCoefficient * slope !== 0,
   );

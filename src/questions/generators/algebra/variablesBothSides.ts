@@ -7,6 +7,7 @@ import {
   createRational,
   math,
   text,
+  toList,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -117,13 +118,13 @@ function askCollectedForm(random: Random, params: Params): Problem {
 function askEqualValues(random: Random, params: Params): Problem {
   const { a, b, c, d, x } = pickTerms(random, params);
   const equation: LinearEquation = { left: [a, b], right: [c, d] };
-  const [left, right] = listChildren(writeLinearEquation(equation));
   return {
     form: 'equalValues',
     prompt: {
-      en: text`For what ${math`x`} do ${left} and ${right} have the same value?`,
-      zh: text`当${math`x`}取何值时，${left}与${right}的值相等？`,
+      en: text`For what ${math`x`} do these two expressions have the same value?`,
+      zh: text`当${math`x`}取何值时，下面两个式子的值相等？`,
     },
+    display: toList(listChildren(writeLinearEquation(equation))),
     answer: createNumberAnswer(x, { layout: math`x = □` }),
     hint: {
       en: 'Set the two expressions equal, then collect the variable terms on one side.',
