@@ -10,10 +10,7 @@ import { toExpression } from './values';
 /** Values by variable name. */
 export type Bindings = Readonly<Record<string, Value>>;
 
-export function hasBoundVariable(
-  node: Expression,
-  bindings: Bindings,
-): boolean {
+function hasBoundVariable(node: Expression, bindings: Bindings): boolean {
   return listNodes(node).some(
     child => child.kind === 'variable' && child.name in bindings,
   );

@@ -87,7 +87,7 @@ function askSameDenominator(random: Random): Problem {
 function askMonomialDenominators(random: Random): Problem {
   const operator = random.pickOne(['+', '-']);
   const pickFraction = () =>
-    createRational(random.pickInteger(1, 5), random.pickInteger(1, 5));
+    createRational(random.pickInteger(1, 4), random.pickInteger(1, 5));
   const [left, right] = random.pickWhere(
     () => [pickFraction(), pickFraction()],
     ([first, second]) => {
@@ -150,7 +150,7 @@ function askBinomialDenominators(random: Random): Problem {
     left * q + right * p,
   ];
   const [a, b] = random.pickWhere(
-    () => [random.pickInteger(1, 4), random.pickNonZero(3)],
+    () => [random.pickInteger(1, 3), random.pickNonZero(3)],
     pair => !combineNumerators(pair).includes(0),
   );
   const result = combineNumerators([a, b]);

@@ -20,7 +20,7 @@ export interface Story {
   reasoning: [Step, Sentence];
 }
 
-export const STORY_HINT = {
+const STORY_HINT = {
   en: 'Pretend the letter is a number you know. What calculation would you do?',
   zh: '把字母当成一个具体的数，想一想应该怎样列式。',
 };

@@ -93,7 +93,7 @@ function askRelatedSubtraction(random: Random, family: Family): Problem {
     steps: explainFamily(family),
     slips: {
       usedNumberOutsideFamily: whole + removed,
-      repeatedKnownPart: removed,
+      repeatedPartOfFactFamily: removed,
     },
   };
 }
@@ -108,7 +108,10 @@ function askRelatedAddition(random: Random, family: Family): Problem {
     answer: createNumberAnswer(second),
     hint: HINT,
     steps: explainFamily(family),
-    slips: { usedNumberOutsideFamily: whole + first, repeatedKnownPart: first },
+    slips: {
+      usedNumberOutsideFamily: whole + first,
+      repeatedPartOfFactFamily: first,
+    },
   };
 }
 

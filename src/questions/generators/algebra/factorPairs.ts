@@ -30,7 +30,11 @@ export function pickFactorPair(
         left[0] === leadingCoefficient &&
         left.join() !== right.join() &&
         product[1] !== 0 &&
-        hasSmallCoefficients(product)
+        hasSmallCoefficients([
+          ...product,
+          left[0] * right[1],
+          left[1] * right[0],
+        ])
       );
     },
   );

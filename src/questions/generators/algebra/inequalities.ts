@@ -12,7 +12,7 @@ import { pickMultiplier } from './pickers';
 
 export const INEQUALITY_SIGNS = ['<', '≤', '>', '≥'] as const;
 
-export type InequalitySign = (typeof INEQUALITY_SIGNS)[number];
+type InequalitySign = (typeof INEQUALITY_SIGNS)[number];
 
 /** The solution set x `sign` `boundary`. */
 export interface Ray {

@@ -86,7 +86,7 @@ function askInverse(
       explainCheck(display, { x }, true),
     ],
     slips: {
-      appliedShownOperation: exact`abs(${result} ${operator} ${operand})`,
+      repeatedOperationWhenSolving: exact`abs(${result} ${operator} ${operand})`,
       subtractedToFindFactor:
         operator === '×' ? exact`${result} - ${operand}` : undefined,
     },

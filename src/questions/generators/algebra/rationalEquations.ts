@@ -121,9 +121,9 @@ function pickSharedDenominator(
     },
     ({ numerator, addend, shift, pole, x }) =>
       numerator > 0 &&
+      numerator < 10 &&
       shift !== -pole &&
       hasSmallCoefficients([
-        numerator,
         addend * pole,
         numerator - addend * pole,
         (addend - 1) * x,

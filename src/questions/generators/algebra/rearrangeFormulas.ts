@@ -51,7 +51,7 @@ function pickLinearFormula(random: Random): Rearrangement {
     slips: {
       movedTermKeepingSign: math`(${output} ${operator} ${constant})/${factor}`,
       dividedFirstTermOnly: math`${output}/${factor} ${inverse} ${constant}`,
-      appliedShownOperation: math`${factor}(${output} ${inverse} ${constant})`,
+      repeatedOperationWhenSolving: math`${factor}(${output} ${inverse} ${constant})`,
     },
   };
 }
@@ -75,7 +75,7 @@ function pickQuotientFormula(random: Random): Rearrangement {
     distractors: [math`${divisor}(${output} ${inverse} ${constant})`],
     slips: {
       movedTermKeepingSign: math`${divisor}${output} ${operator} ${constant}`,
-      appliedShownOperation: math`${output}/${divisor} ${inverse} ${constant}`,
+      repeatedOperationWhenSolving: math`${output}/${divisor} ${inverse} ${constant}`,
     },
   };
 }
@@ -104,7 +104,7 @@ function pickMeasureFormula(random: Random): Rearrangement {
     ],
     distractors: [math`${other}/(${divisor}${output})`],
     slips: {
-      appliedShownOperation: math`${output}/(${divisor}${other})`,
+      repeatedOperationWhenSolving: math`${output}/(${divisor}${other})`,
       subtractedToFindFactor: math`${divisor}${output} - ${other}`,
     },
   };
@@ -132,7 +132,7 @@ function pickRepeatedSubject(random: Random): Rearrangement {
       algebra`${output}/(${coefficient} - ${constant})`,
       algebra`(${output} - ${constant})/${coefficient}`,
     ],
-    slips: { appliedShownOperation: math`${output}(${factor})` },
+    slips: { repeatedOperationWhenSolving: math`${output}(${factor})` },
   };
 }
 

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   math,
   text,
+  toFloat,
   toRational,
   type ChoiceContent,
   type Expression,
@@ -128,24 +129,34 @@ function explainOrder(calculation: Calculation): Step[] {
   ];
 }
 
-function createOptions(
-  calculation: Calculation,
-  toOption: (variant: Calculation) => ChoiceContent,
-): Pick<Problem, 'answer' | 'slips'> {
-  const toggleGrouping = (variant: Calculation) => ({
-    ...variant,
-    isGrouped: !variant.isGrouped,
-  });
+/** The calculation, the same with its grouping changed, and those two with the other of × and ÷. */
+function listVariants(calculation: Calculation): Calculation[] {
   const otherOperation: Calculation = {
     ...calculation,
     multiplicative: calculation.multiplicative === '×' ? '÷' : '×',
   };
+  return [calculation, otherOperation].flatMap(variant => [
+    variant,
+    { ...variant, isGrouped: !variant.isGrouped },
+  ]);
+}
+
+function hasDistinctVariants(calculation: Calculation): boolean {
+  const values = listVariants(calculation).map(variant =>
+    toFloat(toRational(writeCalculation(variant))),
+  );
+  return new Set(values).size === values.length;
+}
+
+function createOptions(
+  calculation: Calculation,
+  toOption: (variant: Calculation) => ChoiceContent,
+): Pick<Problem, 'answer' | 'slips'> {
+  const [correct, regrouped, ...others] =
+    listVariants(calculation).map(toOption);
   return {
-    answer: createChoiceAnswer(
-      toOption(calculation),
-      [otherOperation, toggleGrouping(otherOperation)].map(toOption),
-    ),
-    slips: { groupedWrongOperation: toOption(toggleGrouping(calculation)) },
+    answer: createChoiceAnswer(correct, others),
+    slips: { groupedWrongOperation: regrouped },
   };
 }
 
@@ -202,5 +213,10 @@ export function generateWriteNumericalExpressions(
     [askFromWords, askCombined],
     [askMeaning],
   );
-  return askForm(pickCalculation(random, params));
+  return askForm(
+    random.pickWhere(
+      () => pickCalculation(random, params),
+      hasDistinctVariants,
+    ),
+  );
 }
