@@ -9,12 +9,11 @@ const isSample = query.has('sample');
 const fileSystem = await openIndexedDbFileSystem(
   isSample ? 'chalktrail-sample' : 'chalktrail',
 );
-const services = createBrowserServices(fileSystem, query);
 
-if (isSample && (await services.repository.listLearners()).length === 0) {
-  await addSampleFamily(services.repository);
+if (isSample && (await fileSystem.list('')).length === 0) {
+  await addSampleFamily(fileSystem);
 }
 
 createRoot(document.getElementById('root')!).render(
-  <App services={services} />,
+  <App services={createBrowserServices(fileSystem, query)} />,
 );

@@ -15,10 +15,13 @@ import {
   type LearnerDetails,
 } from '../../src/progress/learners';
 import { createUuid } from '../../src/services/randomValues';
+import { FileRepository } from '../../src/storage/FileRepository';
+import type { FileSystem } from '../../src/storage/FileSystem';
 import type { Repository } from '../../src/storage/Repository';
 import type { Topic } from '../../src/types/curriculum';
 import type { Learner } from '../../src/types/records';
 import { createCorrectResponse, createWrongResponse } from './responses';
+import { StagingFileSystem } from './StagingFileSystem';
 
 const FAMILY: LearnerDetails[] = [
   { name: 'Mia', grade: 'G3', language: 'en' },
@@ -68,7 +71,9 @@ async function playSession(
 }
 
 /** Three learners with a month of practice, ending today. */
-export async function addSampleFamily(repository: Repository): Promise<void> {
+export async function addSampleFamily(fileSystem: FileSystem): Promise<void> {
+  const staging = new StagingFileSystem();
+  const repository = new FileRepository(staging);
   const random = new Random(7);
   for (const details of FAMILY) {
     const learner = createLearner(
@@ -93,4 +98,5 @@ export async function addSampleFamily(repository: Repository): Promise<void> {
       );
     }
   }
+  await staging.copyTo(fileSystem);
 }
