@@ -16,7 +16,6 @@ import { listRectCorners, type Point } from '../../vectors';
 import {
   AXIS_FONT_SIZE,
   drawCategoryAxis,
-  drawHorizontalLine,
   drawVerticalAxis,
   PLOT_WIDTH,
   toCategoryX,
@@ -54,8 +53,6 @@ export interface BarChartDiagram {
   series: readonly BarSeries[];
   /** Writes each value above its bar, so `yAxis` must reach past the tallest bar. */
   showsValues?: boolean;
-  /** A dashed line across the chart at this value. */
-  referenceValue?: number;
 }
 
 const MAX_BAR_WIDTH = 30;
@@ -122,21 +119,13 @@ export function drawBarChart(
   diagram: BarChartDiagram,
   language: Language,
 ): Scene {
-  const { xAxis, yAxis, series, referenceValue } = diagram;
+  const { xAxis, yAxis, series } = diagram;
   const categories =
     'binEdges' in xAxis ? xAxis.binEdges.map(toChartValue) : xAxis.categories;
   return createScene([
     ...drawVerticalAxis(yAxis, language),
     ...series.flatMap((_, index) => drawSeries(diagram, index, language)),
     ...drawCategoryAxis({ categories, title: xAxis.title }, language),
-    ...(referenceValue === undefined
-      ? []
-      : [
-          drawHorizontalLine(toPlotY(yAxis, referenceValue), 0, PLOT_WIDTH, {
-            color: 'yellow',
-            isDashed: true,
-          }),
-        ]),
     ...drawChartHeader(diagram, language, ([x, y], index) =>
       drawBar(listRectCorners(x - 6, y - 6, 14, 12), index),
     ),

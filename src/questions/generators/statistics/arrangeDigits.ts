@@ -8,12 +8,12 @@ import {
 } from '../../authoring';
 import {
   askNumberCount,
-  createCardPrompt,
+  createDigitPrompt,
   explainListing,
   LISTING_HINT,
   listNumbersByTens,
   pickDigits,
-} from './digitCards';
+} from './twoDigitNumbers';
 
 function askExtremeNumber(random: Random, digits: number[]): Problem {
   const isGreatest = random.pickBoolean();
@@ -25,7 +25,7 @@ function askExtremeNumber(random: Random, digits: number[]): Problem {
   const reversed = (extreme % 10) * 10 + Math.floor(extreme / 10);
   return {
     form: `${word.en}Number`,
-    prompt: createCardPrompt(random.shuffleItems(digits), {
+    prompt: createDigitPrompt(random.shuffleItems(digits), {
       en: `What is the ${word.en} two-digit number you can make?`,
       zh: `${word.zh}的两位数是多少？`,
     }),
@@ -55,8 +55,8 @@ function askCountAbove(random: Random, digits: number[]): Problem {
   const matches = numbers.filter(number => number > threshold);
   return {
     form: 'countAbove',
-    prompt: createCardPrompt(digits, {
-      en: text`How many numbers greater than ${threshold} can you make?`,
+    prompt: createDigitPrompt(digits, {
+      en: text`How many two-digit numbers greater than ${threshold} can you make?`,
       zh: text`比${threshold}大的有几个？`,
     }),
     answer: createNumberAnswer(matches.length),

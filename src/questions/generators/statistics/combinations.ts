@@ -14,7 +14,7 @@ import {
   type Sentence,
 } from '../../authoring';
 import { createSumEquation } from './dataSets';
-import { askNumberCount, pickDigits } from './digitCards';
+import { askNumberCount, pickDigits } from './twoDigitNumbers';
 
 interface Params {
   maxGroupSize: number;

@@ -70,14 +70,15 @@ function solveByListing(
   favorableCount: number,
   outcomeCount: number,
   diagram: Diagram,
+  legend: Sentence,
 ): Pick<Problem, 'answer' | 'hint' | 'steps'> {
   return {
     answer: createNumberAnswer(createRational(favorableCount, outcomeCount)),
     hint: HINT,
     steps: [
       {
-        en: text`List all ${outcomeCount} equally likely outcomes.`,
-        zh: text`列出所有等可能的结果，共${outcomeCount}种。`,
+        en: text`List all ${outcomeCount} equally likely outcomes. ${legend.en}`,
+        zh: text`列出所有等可能的结果，共${outcomeCount}种。${legend.zh}`,
         diagram,
       },
       {
@@ -124,6 +125,10 @@ function askDiceSum(random: Random): Problem {
       countMatches(sums.flat()),
       sums.flat().length,
       createOutcomeTable(DIE_FACES, cells),
+      {
+        en: 'The totals that fit are in parentheses.',
+        zh: '符合条件的和加了括号。',
+      },
     ),
     slips: {
       assumedEquallyLikely: createRational(
@@ -152,10 +157,18 @@ function askCoins(random: Random): Problem {
       en: text`${coinCount} fair coins are tossed. What is the probability of heads on ${isExact ? 'exactly' : 'at least'} ${target} of them? Give a fraction.`,
       zh: text`抛掷${coinCount}枚质地均匀的硬币，${isExact ? '恰好' : '至少'}有${target}枚正面朝上的概率是多少？用分数表示。`,
     },
-    ...solveByListing(countMatches(headCounts), headCounts.length, {
-      type: 'outcomeTree',
-      stages,
-    }),
+    ...solveByListing(
+      countMatches(headCounts),
+      headCounts.length,
+      {
+        type: 'outcomeTree',
+        stages,
+      },
+      {
+        en: 'Each path down the tree is one way for the coins to land.',
+        zh: '从上到下的每条路径是一种结果。',
+      },
+    ),
     slips: {
       assumedEquallyLikely: createRational(
         countMatches(createRange(0, coinCount)),
@@ -209,6 +222,10 @@ function askTwoDraws(random: Random, isReplaced: boolean): Problem {
     ...solveByListing(
       ...countDrawResults(results),
       createOutcomeTable(balls, cells),
+      {
+        en: 'Rows are the first ball and columns the second. Mark the pairs that fit.',
+        zh: '每行表示第一个球，每列表示第二个球，标出是否符合条件。',
+      },
     ),
     slips: {
       misreadReplacement: createRational(

@@ -17,8 +17,13 @@ export function pickSummary(random: Random): number[] {
 }
 
 export function createBoxPlot(
-  { axisTitle }: Measurement,
+  { title, axisTitle }: Measurement,
   series: { name?: Sentence; summary: number[] }[],
 ): Diagram {
-  return { type: 'boxPlot', axis: { ...AXIS, title: axisTitle }, series };
+  return {
+    type: 'boxPlot',
+    title,
+    axis: { ...AXIS, title: axisTitle },
+    series,
+  };
 }

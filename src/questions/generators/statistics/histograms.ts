@@ -28,6 +28,7 @@ interface Params {
 }
 
 interface HistogramContext {
+  title: Bilingual;
   axisTitle: Bilingual;
   unit: Unit;
   firstEdge: number;
@@ -42,30 +43,35 @@ interface HistogramData extends HistogramContext {
 const BIN_COUNT = 5;
 const CONTEXTS: HistogramContext[] = [
   {
+    title: { en: 'Heights in our class', zh: '全班同学的身高' },
     axisTitle: { en: 'Height (cm)', zh: '身高（厘米）' },
     unit: UNITS.centimeter,
     firstEdge: 145,
     binWidth: 5,
   },
   {
+    title: { en: 'Science quiz results', zh: '科学测验成绩' },
     axisTitle: { en: 'Quiz score (points)', zh: '测验成绩（分）' },
     unit: { one: 'point', other: 'points', zh: '分' },
     firstEdge: 50,
     binWidth: 10,
   },
   {
+    title: { en: 'How long we exercise', zh: '同学们的锻炼情况' },
     axisTitle: { en: 'Daily exercise (minutes)', zh: '每天锻炼时间（分钟）' },
     unit: UNITS.minute,
     firstEdge: 10,
     binWidth: 10,
   },
   {
+    title: { en: 'How heavy our backpacks are', zh: '同学们的书包有多重' },
     axisTitle: { en: 'Backpack mass (kg)', zh: '书包质量（千克）' },
     unit: UNITS.kilogram,
     firstEdge: 2,
     binWidth: 1,
   },
   {
+    title: { en: 'Field day results', zh: '运动会成绩' },
     axisTitle: { en: 'Softball throw (m)', zh: '掷垒球成绩（米）' },
     unit: UNITS.meter,
     firstEdge: 12,
@@ -74,12 +80,13 @@ const CONTEXTS: HistogramContext[] = [
 ];
 
 function createHistogram(
-  { axisTitle, edges, counts }: HistogramData,
+  { title, axisTitle, edges, counts }: HistogramData,
   missingIndex?: number,
 ): Diagram {
   const step = Math.max(...counts) > 10 ? 5 : 2;
   return {
     type: 'barChart',
+    title,
     xAxis: { binEdges: edges, title: axisTitle },
     yAxis: {
       maximum: (Math.ceil(Math.max(...counts) / step) + 1) * step,
@@ -106,7 +113,7 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
   return {
     form: isAtLeast ? 'countAtLeast' : 'countBelow',
     prompt: {
-      en: text`Each bar includes only its left edge. How many results are ${isAtLeast ? 'at least' : 'under'} ${edge}?`,
+      en: text`Intervals include their left ends. How many values are ${isAtLeast ? 'at least' : 'under'} ${edge}?`,
       zh: text`每组含最小值，不含最大值。${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
     },
     diagram: createHistogram(data),

@@ -12,6 +12,7 @@ import {
 
 /** Something measured repeatedly, for which values from 5 to 60 are believable. */
 export interface Measurement {
+  title: Bilingual;
   /** A plural noun phrase with its unit, which introduces a list of values. */
   heading: Bilingual;
   axisTitle: Bilingual;
@@ -20,6 +21,7 @@ export interface Measurement {
 
 export const MEASUREMENTS: Measurement[] = [
   {
+    title: { en: 'Seedlings in the school garden', zh: '校园菜地里的幼苗' },
     heading: {
       en: 'Heights of seedlings, in centimeters',
       zh: '几棵幼苗的高度（单位：厘米）',
@@ -28,6 +30,7 @@ export const MEASUREMENTS: Measurement[] = [
     unit: UNITS.centimeter,
   },
   {
+    title: { en: 'Getting to school', zh: '同学们上学要多久' },
     heading: {
       en: 'Travel times to school, in minutes',
       zh: '几名同学上学所用的时间（单位：分钟）',
@@ -36,6 +39,7 @@ export const MEASUREMENTS: Measurement[] = [
     unit: UNITS.minute,
   },
   {
+    title: { en: 'This basketball season', zh: '本赛季篮球比赛' },
     heading: {
       en: 'Points a team scored in its games',
       zh: '篮球队几场比赛的得分（单位：分）',
@@ -44,6 +48,7 @@ export const MEASUREMENTS: Measurement[] = [
     unit: { one: 'point', other: 'points', zh: '分' },
   },
   {
+    title: { en: 'Fitness test results', zh: '体能测试成绩' },
     heading: {
       en: 'Sit-ups that students did in a minute',
       zh: '几名同学一分钟仰卧起坐的成绩（单位：个）',
@@ -52,6 +57,7 @@ export const MEASUREMENTS: Measurement[] = [
     unit: defineNoun('sit-up', '个', ''),
   },
   {
+    title: { en: 'This year’s harvest', zh: '果园今年的收成' },
     heading: {
       en: 'Fruit picked from each tree, in kilograms',
       zh: '几棵果树的产量（单位：千克）',
@@ -60,6 +66,7 @@ export const MEASUREMENTS: Measurement[] = [
     unit: UNITS.kilogram,
   },
   {
+    title: { en: 'Daily practice log', zh: '每日练琴记录' },
     heading: {
       en: 'Daily piano practice, in minutes',
       zh: '每天练琴的时间（单位：分钟）',
@@ -90,7 +97,7 @@ export function createDotKey({ one, measureWord = '', zh }: Unit): Sentence {
 
 /** A dot plot of integer data, with an empty tick at each end. */
 export function createDotPlot(
-  { axisTitle }: Measurement,
+  { title, axisTitle }: Measurement,
   dataSets: readonly { name?: Sentence; values: readonly number[] }[],
 ): Diagram {
   const allValues = dataSets.flatMap(({ values }) => values);
@@ -100,6 +107,7 @@ export function createDotPlot(
   );
   return {
     type: 'dotPlot',
+    title,
     axisTitle,
     ticks,
     series: dataSets.map(({ name, values }) => ({

@@ -94,7 +94,7 @@ function pickHeights(random: Random, association: Association): number[] {
 }
 
 function createPlot(
-  { x, y }: ScatterContext,
+  { title, x, y }: ScatterContext,
   heights: number[],
 ): ScatterPlotDiagram {
   const [xAxis, yAxis] = [x, y].map(variable => ({
@@ -105,7 +105,7 @@ function createPlot(
     x.minimum + ((index + 1) * x.step) / 2,
     y.minimum + (height * y.step) / 10,
   ]);
-  return { type: 'scatterPlot', xAxis, yAxis, points };
+  return { type: 'scatterPlot', title, xAxis, yAxis, points };
 }
 
 function pickTrendContext(random: Random): ScatterContext {
@@ -143,7 +143,7 @@ function askAssociation(random: Random): Problem {
                 .name,
             expectedPerfectLine: ASSOCIATIONS.none.name,
           },
-    identity: `${context.x.title.en}:${context.y.title.en}`,
+    identity: context.title.en,
   };
 }
 

@@ -28,7 +28,7 @@ export interface SortedGroup extends CollectionItem {
 export const ITEM_COLORS: ChalkColor[] = ['sky', 'coral', 'mint', 'lilac'];
 
 export const SYMBOLS: CountableNoun[] = [
-  { ...defineNoun('circle', '个', '圆'), icon: 'circle' },
+  { ...defineNoun('circle', '个', '圆形'), icon: 'circle' },
   { ...defineNoun('square', '个', '正方形'), icon: 'square' },
   { ...defineNoun('triangle', '个', '三角形'), icon: 'triangle' },
   { ...defineNoun('heart', '颗', '爱心'), icon: 'heart' },

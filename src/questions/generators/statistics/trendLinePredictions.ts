@@ -8,8 +8,6 @@ import {
   math,
   text,
   toQuantity,
-  UNITS,
-  type Bilingual,
   type Diagram,
   type Expression,
   type GeneratorContext,
@@ -17,20 +15,8 @@ import {
   type Problem,
   type Random,
   type Sentence,
-  type Unit,
 } from '../../authoring';
-
-interface Variable extends Bilingual {
-  unit: Unit;
-}
-
-interface TrendContext {
-  x: Variable;
-  y: Variable;
-  /** In tenths. */
-  slopes: number[];
-  intercepts: [minimum: number, maximum: number];
-}
+import { CONTEXTS, type TrendContext, type Variable } from './trendContexts';
 
 interface Trend extends Pick<TrendContext, 'x' | 'y'> {
   slopeTenths: number;
@@ -39,38 +25,6 @@ interface Trend extends Pick<TrendContext, 'x' | 'y'> {
 }
 
 const MAX_PLOTTED_X = 10;
-const CONTEXTS: TrendContext[] = [
-  {
-    x: { en: 'growing time', zh: '生长时间', unit: UNITS.week },
-    y: { en: 'plant height', zh: '株高', unit: UNITS.centimeter },
-    slopes: [15, 20, 25, 30],
-    intercepts: [3, 9],
-  },
-  {
-    x: { en: 'burning time', zh: '燃烧时间', unit: UNITS.hour },
-    y: { en: 'candle height', zh: '蜡烛高度', unit: UNITS.centimeter },
-    slopes: [-15, -20],
-    intercepts: [34, 39],
-  },
-  {
-    x: { en: 'distance', zh: '配送距离', unit: UNITS.kilometer },
-    y: { en: 'delivery time', zh: '配送时间', unit: UNITS.minute },
-    slopes: [20, 25, 30, 35, 40],
-    intercepts: [6, 15],
-  },
-  {
-    x: { en: 'dry spell', zh: '连续晴天数', unit: UNITS.day },
-    y: { en: 'pond depth', zh: '池塘水深', unit: UNITS.centimeter },
-    slopes: [-15, -20, -25],
-    intercepts: [45, 58],
-  },
-  {
-    x: { en: 'age', zh: '月龄', unit: UNITS.month },
-    y: { en: 'puppy’s mass', zh: '小狗体重', unit: UNITS.kilogram },
-    slopes: [15, 20, 25],
-    intercepts: [2, 3],
-  },
-];
 
 function predictValue({ slopeTenths, intercept }: Trend, x: number): number {
   return intercept + (slopeTenths * x) / 10;

@@ -26,6 +26,11 @@ function defineTrait(labelEn: string, predicateEn: string, zh: string): Trait {
   return { label: { en: labelEn, zh }, predicate: { en: predicateEn, zh } };
 }
 
+const BASE_NAMES: Record<Base, Bilingual> = {
+  row: { en: 'that one row', zh: '这一行' },
+  column: { en: 'that one column', zh: '这一列' },
+  table: { en: 'the entire table', zh: '全部学生' },
+};
 const CONTEXTS = [
   {
     rows: [
@@ -95,7 +100,7 @@ function createPrompt(
   const [given, asked] = base === 'row' ? [row, column] : [column, row];
   return {
     en: `Of the students who ${given.en}, what percent ${asked.en}?`,
-    zh: `在${given.zh}的学生中，${asked.zh}的占百分之几？`,
+    zh: `${given.zh}的学生中，${asked.zh}的占百分之几？`,
   };
 }
 
@@ -151,8 +156,8 @@ export function generateTwoWayFrequency(
     },
     steps: [
       {
-        en: `The group in the question fills a whole ${base}. Find its total.`,
-        zh: `把${{ row: '这一行', column: '这一列', table: '全部学生' }[base]}看作整体，求出总人数。`,
+        en: `The whole is ${BASE_NAMES[base].en}. Find its total.`,
+        zh: `把${BASE_NAMES[base].zh}看作整体，求出总人数。`,
         equation: createSumEquation(cellsByBase[base]),
       },
       {

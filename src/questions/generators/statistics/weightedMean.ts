@@ -169,7 +169,7 @@ function askPercentWeights(random: Random, params: Params): Problem {
     form: 'percentWeights',
     prompt: {
       en: 'Find the weighted mean of the scores. Do not round.',
-      zh: '按表中的权重计算，总成绩是多少分？结果不取近似值。',
+      zh: '按表中的权重计算，加权平均分是多少？结果不取近似值。',
     },
     diagram: {
       type: 'table',
@@ -204,7 +204,7 @@ function askRatioWeights(random: Random, params: Params): Problem {
     form: 'ratioWeights',
     prompt: {
       en: text`The scores are weighted ${ratio}, in order. Find the weighted mean. Do not round.`,
-      zh: text`各项成绩依次按${ratio}的比计算，总成绩是多少分？结果不取近似值。`,
+      zh: text`各项成绩依次按${ratio}的比计算，加权平均分是多少？结果不取近似值。`,
     },
     diagram: { type: 'table', title, headers: 'both', rows },
     ...solveWeightedMean(scores, terms),

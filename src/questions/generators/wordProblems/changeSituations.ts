@@ -92,14 +92,14 @@ export const SMALL_CHANGES: ChangeSituation<CountableNoun>[] = [
       zh: text`它又拔了${count}根。`,
     }),
     tellLoss: count => ({
-      en: text`It gave ${count} to a friend.`,
-      zh: text`它送给朋友${count}根。`,
+      en: text`Its family ate ${count}.`,
+      zh: text`它和家人吃了${count}根。`,
     }),
   },
   {
     noun: ANIMALS.bird,
     tellStart: amount => ({
-      en: text`In a tree sat ${amount}.`,
+      en: text`There were ${amount} in a tree.`,
       zh: text`树上有${amount}。`,
     }),
     tellGain: count => ({
@@ -129,7 +129,7 @@ export const SMALL_CHANGES: ChangeSituation<CountableNoun>[] = [
   {
     noun: OBJECTS.boat,
     tellStart: amount => ({
-      en: text`At the dock were ${amount}.`,
+      en: text`There were ${amount} at the dock.`,
       zh: text`码头边停着${amount}。`,
     }),
     tellGain: count => ({
@@ -153,11 +153,11 @@ export const LARGE_CHANGES: ChangeSituation[] = [
     }),
     tellGain: count => ({
       en: text`Then ${count} got on.`,
-      zh: text`上车${count}名。`,
+      zh: text`有${count}名上车。`,
     }),
     tellLoss: count => ({
       en: text`Then ${count} got off.`,
-      zh: text`下车${count}名。`,
+      zh: text`有${count}名下车。`,
     }),
   },
   {
@@ -193,22 +193,22 @@ export const LARGE_CHANGES: ChangeSituation[] = [
   {
     noun: defineNoun('sticker', '张', '贴纸'),
     tellStart: amount => ({
-      en: text`My sister had ${amount}.`,
-      zh: text`姐姐有${amount}。`,
+      en: text`An album held ${amount}.`,
+      zh: text`贴纸册里有${amount}。`,
     }),
     tellGain: count => ({
-      en: text`She won ${count} more.`,
-      zh: text`她又得到${count}张。`,
+      en: text`My sister put in ${count} more.`,
+      zh: text`姐姐又贴上${count}张。`,
     }),
     tellLoss: count => ({
-      en: text`She gave away ${count}.`,
-      zh: text`她送出${count}张。`,
+      en: text`I took out ${count}.`,
+      zh: text`我取走${count}张。`,
     }),
   },
   {
     noun: defineNoun('sheep', '只', '羊', 'sheep'),
     tellStart: amount => ({
-      en: text`On a hill grazed ${amount}.`,
+      en: text`There were ${amount} on a hill.`,
       zh: text`山坡上有${amount}。`,
     }),
     tellGain: count => ({

@@ -56,7 +56,7 @@ const SITUATIONS: Situation[] = [
     greater: { noun: defineNoun('big boat', '条', '大船'), rate: 6 },
     unit: PERSON,
     tell: (lowRate, highRate, count, total) => ({
-      en: text`A small boat seats ${lowRate} and a big boat seats ${highRate}. ${count} full boats carry ${total} people.`,
+      en: text`A small boat seats ${lowRate} and a big boat seats ${highRate}. In all, ${count} full boats carry ${total} people.`,
       zh: text`小船坐${lowRate}人，大船坐${highRate}人。一共租了${count}条船，${total}人正好坐满。`,
     }),
   },
@@ -89,7 +89,7 @@ const SITUATIONS: Situation[] = [
     },
     unit: defineCountUnit('pear', '个梨'),
     tell: (lowRate, highRate, count, total) => ({
-      en: text`A small box holds ${lowRate} pears and a big box holds ${highRate}. ${count} full boxes hold ${total} pears.`,
+      en: text`A small box holds ${lowRate} pears and a big box holds ${highRate}. In all, ${count} full boxes hold ${total} pears.`,
       zh: text`小盒装${lowRate}个梨，大盒装${highRate}个梨。${count}个盒子正好装满${total}个梨。`,
     }),
   },

@@ -104,8 +104,8 @@ const LEFTOVER_STORIES: DivisionStory[] = [
     unit: defineCountUnit('pencil', '支'),
     sizeRange: [6, 24],
     tell: (total, size) => ({
-      en: text`A teacher shares ${total} pencils equally among ${size} students, as many as possible. How many are left?`,
-      zh: text`把${total}支铅笔平均分给${size}名同学，每人分得尽量多，还剩几支？`,
+      en: text`A teacher ties ${total} pencils into as many bundles of ${size} as she can. How many pencils are left?`,
+      zh: text`有${total}支铅笔，每${size}支扎一捆，扎成尽量多的捆后，还剩几支？`,
     }),
   },
   {

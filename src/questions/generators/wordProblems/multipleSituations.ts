@@ -96,20 +96,20 @@ export const MULTIPLE_SITUATIONS: MultipleSituation[] = [
   {
     unit: UNITS.kilogram,
     names: [
-      { en: 'Cat', zh: '小猫' },
-      { en: 'Goat', zh: '山羊' },
+      { en: 'Cat', zh: '猫' },
+      { en: 'Dog', zh: '狗' },
     ],
     tellMultiple: (smaller, larger) => ({
-      en: text`A cat weighs ${smaller} kilograms and a goat weighs ${larger}. The goat is how many times as heavy?`,
-      zh: text`小猫重${smaller}千克，山羊重${larger}千克。山羊的体重是小猫的几倍？`,
+      en: text`A cat weighs ${smaller} kilograms and a dog weighs ${larger}. The dog is how many times as heavy?`,
+      zh: text`猫重${smaller}千克，狗重${larger}千克。狗的体重是猫的几倍？`,
     }),
     tellLarger: (smaller, multiple) => ({
-      en: text`A cat weighs ${smaller} kilograms. A goat is ${multiple} times as heavy. How much does the goat weigh?`,
-      zh: text`小猫重${smaller}千克，山羊的体重是小猫的${multiple}倍。山羊重多少千克？`,
+      en: text`A cat weighs ${smaller} kilograms. A dog is ${multiple} times as heavy. How much does the dog weigh?`,
+      zh: text`猫重${smaller}千克，狗的体重是猫的${multiple}倍。狗重多少千克？`,
     }),
     tellSmaller: (larger, multiple) => ({
-      en: text`A goat weighs ${larger} kilograms, ${multiple} times as much as a cat. How much does the cat weigh?`,
-      zh: text`山羊重${larger}千克，是小猫体重的${multiple}倍。小猫重多少千克？`,
+      en: text`A dog weighs ${larger} kilograms, ${multiple} times as much as a cat. How much does the cat weigh?`,
+      zh: text`狗重${larger}千克，是猫体重的${multiple}倍。猫重多少千克？`,
     }),
   },
   {

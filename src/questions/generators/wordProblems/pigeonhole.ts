@@ -40,10 +40,10 @@ const SHARING_STORIES: Story<[itemCount: number, holeCount: number]>[] = [
     }),
   },
   {
-    unit: defineCountUnit('point', '环'),
+    unit: defineCountUnit('goal', '个'),
     tell: (items, holes) => ({
-      en: text`An archer scores ${items} points with ${holes} arrows, in whole points. What is the lowest that her best arrow can score?`,
-      zh: text`一名选手射了${holes}箭，共得${items}环，每箭都是整数环。成绩最好的一箭至少是几环？`,
+      en: text`A team’s ${items} goals were scored by ${holes} players. What is the fewest that the top scorer can have?`,
+      zh: text`${holes}名队员一共踢进${items}个球。进球最多的队员至少踢进几个？`,
     }),
   },
 ];

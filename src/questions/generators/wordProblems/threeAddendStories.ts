@@ -33,10 +33,10 @@ const STORIES: Story<Addends>[] = [
     }),
   },
   {
-    unit: defineCountUnit('point', '分'),
+    unit: defineCountUnit('ring', '个'),
     tell: (first, second, third) => ({
-      en: text`In a ring toss, my throws scored ${first}, ${second} and ${third} points. What is my total?`,
-      zh: text`玩套圈游戏，我三次分别得了${first}分、${second}分和${third}分。一共得了多少分？`,
+      en: text`In a ring toss, I landed ${first} rings, then ${second}, then ${third}. How many did I land in all?`,
+      zh: text`玩套圈游戏，我三轮分别套中${first}个、${second}个和${third}个。一共套中多少个？`,
     }),
   },
   {

@@ -2,7 +2,6 @@ import type { PostLayout } from '../../../figures/diagrams/wordProblems/spacedPo
 import {
   capitalizeText,
   createNumberAnswer,
-  defineNoun,
   joinSentences,
   math,
   omitChineseNoun,
@@ -10,7 +9,6 @@ import {
   toQuantity,
   UNITS,
   type Bilingual,
-  type CountableNoun,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -18,19 +16,11 @@ import {
   type Step,
 } from '../../authoring';
 import { createEqualGroupsModel } from './barModels';
-import type { Story } from './story';
+import { INTERVAL_STORIES, SETTINGS, type Setting } from './spacingSituations';
 
 interface Params {
   maxGapCount: number;
   layouts: PostLayout[];
-}
-
-interface Setting {
-  noun: CountableNoun;
-  verbZh: string;
-  line: Bilingual;
-  loop: Bilingual;
-  spacings: number[];
 }
 
 interface Arrangement extends Setting {
@@ -39,43 +29,6 @@ interface Arrangement extends Setting {
   gapCount: number;
 }
 
-const SETTINGS: Setting[] = [
-  {
-    noun: { ...defineNoun('tree', '棵', '树'), icon: 'pine-tree' },
-    verbZh: '栽',
-    line: { en: 'path', zh: '小路' },
-    loop: { en: 'pond', zh: '池塘' },
-    spacings: [4, 5, 6, 8],
-  },
-  {
-    noun: { ...defineNoun('flag', '面', '彩旗'), icon: 'flag-variant' },
-    verbZh: '插',
-    line: { en: 'straight track', zh: '直跑道' },
-    loop: { en: 'rink', zh: '溜冰场' },
-    spacings: [3, 4, 5, 10],
-  },
-  {
-    noun: { ...defineNoun('lamp', '盏', '路灯'), icon: 'post-lamp' },
-    verbZh: '装',
-    line: { en: 'street', zh: '街道' },
-    loop: { en: 'lake', zh: '人工湖' },
-    spacings: [20, 30, 40, 50],
-  },
-  {
-    noun: { ...defineNoun('cone', '个', '路锥'), icon: 'traffic-cone' },
-    verbZh: '放',
-    line: { en: 'bike lane', zh: '自行车道' },
-    loop: { en: 'work site', zh: '工地' },
-    spacings: [3, 4, 5],
-  },
-  {
-    noun: { ...defineNoun('flowerpot', '盆', '花'), icon: 'flower' },
-    verbZh: '摆',
-    line: { en: 'hallway', zh: '走廊' },
-    loop: { en: 'fountain', zh: '喷水池' },
-    spacings: [2, 3],
-  },
-];
 const LAYOUTS: Record<
   PostLayout,
   { extraPostCount: number; ends: Bilingual; rule: Bilingual }
@@ -113,35 +66,6 @@ const LAYOUTS: Record<
     },
   },
 };
-const INTERVAL_STORIES: (Story<[duration: number, count: number]> & {
-  rule: Bilingual;
-  durations: number[];
-})[] = [
-  {
-    unit: UNITS.minute,
-    durations: [2, 3, 4, 5, 6],
-    rule: {
-      en: 'There is one cut fewer than there are pieces.',
-      zh: '锯的次数比段数少一。',
-    },
-    tell: (duration, count) => ({
-      en: text`One cut through a log takes ${duration} minutes. How long does it take to saw a log into ${count} pieces, one cut at a time?`,
-      zh: text`锯一根木头，每锯一次要${duration}分钟。锯成${count}段一共要多少分钟？`,
-    }),
-  },
-  {
-    unit: UNITS.second,
-    durations: [12, 15, 18, 20],
-    rule: {
-      en: 'You start on the first floor, so there is one climb fewer than the floor number.',
-      zh: '从一楼出发，要爬的层数比楼层数少一。',
-    },
-    tell: (duration, count) => ({
-      en: text`Climbing from one floor to the next takes ${duration} seconds. How long does it take from the first floor to floor ${count}?`,
-      zh: text`每上一层楼要${duration}秒。照这样计算，从一楼走到${count}楼要多少秒？`,
-    }),
-  },
-];
 
 function explainRule(layout: PostLayout, known: number, result: number): Step {
   return {
@@ -174,7 +98,8 @@ function tellArrangement({
 }
 
 function askPostCount(arrangement: Arrangement): Problem {
-  const { noun, layout, spacing, gapCount } = arrangement;
+  const { noun, line, loop, layout, spacing, gapCount } = arrangement;
+  const site = layout === 'loop' ? loop : line;
   const length = toQuantity(spacing * gapCount, UNITS.meter);
   const postCount = gapCount + LAYOUTS[layout].extraPostCount;
   const extent =
@@ -186,7 +111,7 @@ function askPostCount(arrangement: Arrangement): Problem {
     prompt: joinSentences([
       tellArrangement(arrangement),
       {
-        en: text`It is ${length} ${extent.en}. How many ${noun.other} are there?`,
+        en: text`The ${site.en} is ${length} ${extent.en}. How many ${noun.other} are there?`,
         zh: text`${extent.zh}是${length}，一共有多少${noun.measureWord}${noun.zh}？`,
       },
     ]),

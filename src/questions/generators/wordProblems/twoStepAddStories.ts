@@ -40,11 +40,13 @@ function createModel(
     type: 'barModel',
     bars: [
       {
-        name: { en: 'At first', zh: '原来' },
+        braces: [{ label: { en: 'at first', zh: '原来' }, span: [0, 0] }],
         parts: [start, { ...showAmount(gain), color: 'mint' }],
       },
       {
-        name: { en: 'Now', zh: '现在' },
+        braces: [
+          { label: { en: 'now', zh: '现在' }, span: [0, 0], isBelow: true },
+        ],
         parts: [end, { ...showAmount(loss), isDashed: true }],
       },
     ],
@@ -63,14 +65,14 @@ function askEnd(
     operator: '+',
     count: gain,
     en: 'add the new ones',
-    zh: '加上增加的',
+    zh: '算增加以后有多少',
   };
   const lossEvent = {
     sentence: tellLoss(loss),
     operator: '-',
     count: loss,
     en: 'subtract the ones that are gone',
-    zh: '减去减少的',
+    zh: '算减少以后有多少',
   };
   const [first, second] = isGainFirst
     ? [gainEvent, lossEvent]

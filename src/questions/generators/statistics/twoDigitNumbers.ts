@@ -12,7 +12,7 @@ import {
 import { createSumEquation, sortAscending } from './dataSets';
 
 export const LISTING_HINT = {
-  en: 'Choose a tens digit and try each other card in the ones place. Then change the tens digit.',
+  en: 'Choose a tens digit and try each other digit in the ones place. Then change the tens digit.',
   zh: '先固定十位上的数，再换个位上的数，按顺序写，才能不重复、不遗漏。',
 };
 
@@ -36,13 +36,13 @@ export function listNumbersByTens(digits: number[]): number[][] {
     );
 }
 
-export function createCardPrompt(
+export function createDigitPrompt(
   digits: number[],
   question: Sentence,
 ): Sentence {
   const { en, zh } = joinAsList(digits);
   return {
-    en: text`You have one card for each digit: ${en}. Put two cards side by side. ${question.en}`,
+    en: text`Use two different digits from this list: ${en}. ${question.en}`,
     zh: text`用${zh}组成两位数，十位上和个位上的数不能一样。${question.zh}`,
   };
 }
@@ -67,7 +67,7 @@ export function askNumberCount(digits: number[]): Problem {
   const orderedPairCount = digits.length * (digits.length - 1);
   return {
     form: 'numberCount',
-    prompt: createCardPrompt(digits, {
+    prompt: createDigitPrompt(digits, {
       en: 'How many different two-digit numbers can you make?',
       zh: '能组成几个两位数？',
     }),
