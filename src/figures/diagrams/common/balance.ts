@@ -42,7 +42,7 @@ interface DrawnItem {
 
 const PAN_WIDTH = 136;
 const ARM_LENGTH = 80;
-const POST_HEIGHT = 16;
+const POST_HEIGHT = 22;
 const TILT_HEIGHT = 15;
 const OBJECT_SIZE = 42;
 const ITEM_GAP = 3;

@@ -2,7 +2,12 @@ import type { ChalkColor } from '../../../types/chalk';
 import type { Sentence } from '../../../wording/text';
 import { drawLine, fillPolygon } from '../../draw';
 import { createScene, type Scene } from '../../scene';
-import { interpolatePoints, listArcPoints, type Point } from '../../vectors';
+import {
+  findBounds,
+  interpolatePoints,
+  listArcPoints,
+  type Point,
+} from '../../vectors';
 import { SIZE_NAMES, type SizeRank } from './sizedPicture';
 
 export const VESSELS = {
@@ -85,12 +90,18 @@ export function drawContainer({
     color,
     'solid',
   );
-  return createScene([
-    ...(filledQuarters > 0 ? [liquid] : []),
-    ...[listWallPoints(1), ...listHandles(vessel)].map(points =>
-      drawLine(points.map(scalePoint), { weight: 'bold' }),
-    ),
-  ]);
+  const walls = listWallPoints(1);
+  const outlines = [walls, ...listHandles(vessel)];
+  return createScene(
+    [
+      ...(filledQuarters > 0 ? [liquid] : []),
+      drawLine([walls[0], walls[3]].map(scalePoint), { weight: 'thin' }),
+      ...outlines.map(points =>
+        drawLine(points.map(scalePoint), { weight: 'bold' }),
+      ),
+    ],
+    findBounds(outlines.flat()),
+  );
 }
 
 export function describeContainer({

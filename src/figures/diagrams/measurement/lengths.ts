@@ -1,7 +1,9 @@
 import { createRange } from '../../../math/integers';
+import type { Language } from '../../../types/language';
 import { joinAsList, text, type Sentence } from '../../../wording/text';
-import { drawLine } from '../../draw';
+import { drawLabel, drawLine } from '../../draw';
 import { createScene, type Scene } from '../../scene';
+import { COLOR_NAMES } from '../wholeNumbers/colorNames';
 import { drawLongObject, getObjectName, type LongObject } from './longThings';
 
 /** Objects one under another, for comparing lengths. */
@@ -12,10 +14,13 @@ export interface LengthsDiagram {
 }
 
 export const LENGTHS_COLUMN_COUNT = 10;
-const COLUMN_WIDTH = 27;
+const COLUMN_WIDTH = 24;
 const ROW_HEIGHT = 34;
 
-export function drawLengths({ objects, hasGrid }: LengthsDiagram): Scene {
+export function drawLengths(
+  { objects, hasGrid }: LengthsDiagram,
+  language: Language,
+): Scene {
   const bottom = objects.length * ROW_HEIGHT;
   const right = LENGTHS_COLUMN_COUNT * COLUMN_WIDTH;
   const gridLines = createRange(0, right, COLUMN_WIDTH).map(x =>
@@ -27,8 +32,16 @@ export function drawLengths({ objects, hasGrid }: LengthsDiagram): Scene {
       { weight: 'grid' },
     ),
   );
+  // Questions refer to several objects by color, so a color-blind learner needs the names.
+  const colorLabels = objects.map(({ color }, index) =>
+    drawLabel(COLOR_NAMES[color], [-8, (index + 0.5) * ROW_HEIGHT], language, {
+      color,
+      align: 'right',
+    }),
+  );
   return createScene(
     [
+      ...(objects.length > 1 ? colorLabels : []),
       ...(hasGrid ? gridLines : []),
       ...objects.flatMap((object, index) =>
         drawLongObject(object, COLUMN_WIDTH, (index + 0.5) * ROW_HEIGHT),

@@ -29,12 +29,19 @@ export interface AngleDiagram {
 
 const CENTER: Point = [0, 0];
 const RADIUS = 138;
+const STRIP_HEIGHT = 22;
 const ARM_LENGTH = 150;
 const OUTER_SCALE_RADIUS = 108;
 const INNER_SCALE_RADIUS = 78;
 
 function locatePoint(direction: number, distance: number): Point {
   return movePoint(CENTER, -direction, distance);
+}
+
+/** The numerals at both ends sit in the strip under the baseline, clear of a ray along it. */
+function locateNumeral(direction: number, distance: number): Point {
+  const [x, y] = locatePoint(direction, distance);
+  return [x, direction % 180 === 0 ? STRIP_HEIGHT / 2 : y];
 }
 
 function drawTick(direction: number): Stroke {
@@ -53,14 +60,19 @@ function drawScaleLabels(language: Language): Label[] {
   return createRange(0, 180, 30).flatMap(direction => [
     drawLabel(
       180 - direction,
-      locatePoint(direction, OUTER_SCALE_RADIUS),
+      locateNumeral(direction, OUTER_SCALE_RADIUS),
       language,
       { fontSize: 14 },
     ),
-    drawLabel(direction, locatePoint(direction, INNER_SCALE_RADIUS), language, {
-      fontSize: 14,
-      color: 'sky',
-    }),
+    drawLabel(
+      direction,
+      locateNumeral(direction, INNER_SCALE_RADIUS),
+      language,
+      {
+        fontSize: 14,
+        color: 'sky',
+      },
+    ),
   ]);
 }
 
@@ -92,8 +104,8 @@ export function drawProtractor(
 ): Scene {
   const body: Point[] = [
     ...listArcPoints(CENTER, RADIUS, 180, 360),
-    [RADIUS, 13],
-    [-RADIUS, 13],
+    [RADIUS, STRIP_HEIGHT],
+    [-RADIUS, STRIP_HEIGHT],
   ];
   const labels = [
     ...drawScaleLabels(language),
@@ -107,6 +119,9 @@ export function drawProtractor(
   return createScene([
     fillPolygon(body, 'dim', 'tint'),
     drawPolygon(body, { weight: 'thin' }),
+    drawLine([locatePoint(0, RADIUS), locatePoint(180, RADIUS)], {
+      weight: 'grid',
+    }),
     ...createRange(0, 180, 5).map(drawTick),
     ...labels,
     ...armDirections.flatMap(direction => drawArm(direction, labels)),

@@ -15,6 +15,9 @@ export interface SizedPictureDiagram {
 
 const GLYPH_SIZES = { 1: 28, 2: 48, 3: 76, 4: 116 };
 
+/** Every size shares the frame of the largest, so that option tiles are equal. */
+const FRAME = { left: -58, top: -58, right: 58, bottom: 58 };
+
 export const SIZE_NAMES = {
   1: { en: 'very small', zh: '很小的' },
   2: { en: 'small', zh: '较小的' },
@@ -27,9 +30,10 @@ export function drawSizedPicture({
   size,
   color,
 }: SizedPictureDiagram): Scene {
-  return createScene([
-    drawGlyph(noun.icon, [0, 0], GLYPH_SIZES[size], { color }),
-  ]);
+  return createScene(
+    [drawGlyph(noun.icon, [0, 0], GLYPH_SIZES[size], { color })],
+    FRAME,
+  );
 }
 
 export function describeSizedPicture({

@@ -35,15 +35,29 @@ export interface TallObjectDiagram {
 const UNIT_HEIGHT = 15;
 const FRAME = { left: -26, top: -10 * UNIT_HEIGHT, right: 26, bottom: 0 };
 
+/** One side of a fir tree's crown, as ratios of its half width and its height. */
+const CROWN_PROFILE = [
+  [1, 0.18],
+  [0.4, 0.44],
+  [0.8, 0.44],
+  [0.25, 0.7],
+  [0.55, 0.7],
+];
+
 function drawBody(outline: Point[], color: ChalkColor): SceneElement[] {
   return [fillPolygon(outline, color, 'tint'), drawPolygon(outline, { color })];
 }
 
 function drawTree(height: number): SceneElement[] {
-  const radius = 10 + height / 10;
+  const halfWidth = 12 + height / 11;
+  const rightSide = CROWN_PROFILE.map<Point>(([x, y]) => [
+    x * halfWidth,
+    -y * height,
+  ]);
+  const leftSide = rightSide.map<Point>(([x, y]) => [-x, y]).reverse();
   return [
-    ...drawBody(listRectCorners(-3, 0, 6, 2 * radius - height), 'coral'),
-    ...drawBody(listArcPoints([0, radius - height], radius), 'mint'),
+    ...drawBody(listRectCorners(-4, 0, 8, rightSide[0][1]), 'coral'),
+    ...drawBody([...rightSide, [0, -height], ...leftSide], 'mint'),
   ];
 }
 

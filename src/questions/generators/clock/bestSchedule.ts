@@ -75,7 +75,7 @@ function askOverlappingJobs(random: Random, { sideJobCount }: Params): Problem {
   return {
     form: 'overlappingJobs',
     prompt: {
-      en: `The first three jobs go in order. You are free while ${waiting.en}. What is the least time for all?`,
+      en: `Do the first three jobs in order. You are free only while ${waiting.en}. How soon can you finish every job?`,
       zh: `前三件事要按顺序做，只有${waiting.zh}时能同时做别的事。全部做完至少要多久？`,
     },
     diagram: {
@@ -156,7 +156,7 @@ function askQueueOrder(random: Random): Problem {
   return {
     form: 'queueOrder',
     prompt: {
-      en: text`Three people reach one tap together. They need ${first}, ${second} and ${third}. Add up each person's waiting and filling time. What is the least possible total?`,
+      en: text`Three people take turns at one faucet. They need ${first}, ${second} and ${third}. Add up each person's waiting and filling time. What is the least possible total?`,
       zh: text`三人同时到一个水龙头前接水，分别要${first}、${second}和${third}。三人等候和接水的时间总和最少是多少？`,
     },
     answer: createMeasureAnswer(total, UNITS.minute),

@@ -120,7 +120,7 @@ function askNextDayPart(random: Random): Problem {
     form: 'nextDayPart',
     prompt: {
       en: `${capitalizeText(current.name.en)} is over. Which of these comes next?`,
-      zh: `${current.name.zh}过去了，接下来先到哪幅图？`,
+      zh: `${current.name.zh}过去了，紧接着是什么时候？`,
     },
     answer: createSkyAnswer(next.sky),
     hint: {

@@ -130,7 +130,7 @@ function askToTwentyFourHour(random: Random, time: ClockTime): Problem {
   return {
     form: 'toTwentyFourHour',
     prompt: {
-      en: text`What is ${words.en} in ${24}-hour time?`,
+      en: text`In ${24}-hour time, what is ${words.en}?`,
       zh: text`${words.zh}用${24}时计时法怎样表示？`,
     },
     answer: createChoiceAnswer(toDigitalValue(time), [

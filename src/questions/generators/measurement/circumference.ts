@@ -93,7 +93,7 @@ function askFromCircumference(random: Random, params: RadiusParams): Problem {
 
 function askWheelDistance(random: Random): Problem {
   const [diameter, turnCount] = [
-    random.pickInteger(40, 80, 10),
+    random.pickInteger(40, 70, 10),
     random.pickOne([10, 20, 50, 100]),
   ];
   const oneTurn = math`3.14 × ${diameter}`;

@@ -2,7 +2,9 @@ import {
   listRectCorners,
   math,
   namePoints,
+  text,
   toDecimal,
+  toQuantity,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -24,7 +26,6 @@ import {
 import { appendResult, createMeasureAnswer, pickUnits } from './measures';
 import { explainRectangleArea, type SideParams } from './rectangles';
 
-const PROMPT = { en: 'Find the shaded area.', zh: '求阴影部分的面积。' };
 const SUBTRACTION_HINT = {
   en: 'Find the area of the whole rectangle, then take away the missing piece.',
   zh: '先算完整的长方形的面积，再减去缺少的部分。',
@@ -58,7 +59,7 @@ function askCutCorner(
   };
   return {
     form: cut === 'rectangle' ? 'lShape' : 'cutCorner',
-    prompt: PROMPT,
+    prompt: { en: 'Find the shaded area.', zh: '求阴影部分的面积。' },
     diagram,
     answer: createMeasureAnswer(area, units.area),
     hint: SUBTRACTION_HINT,
@@ -111,7 +112,10 @@ function askHouse(random: Random, { maxSide }: SideParams): Problem {
   const area = math`${length * width} + ${toDecimal(roof)}`;
   return {
     form: 'house',
-    prompt: PROMPT,
+    prompt: {
+      en: 'Find the area of the whole figure.',
+      zh: '求这个组合图形的面积。',
+    },
     diagram: createMeasuredFigure({
       name: {
         en: 'rectangle with a triangle along its length',
@@ -123,7 +127,7 @@ function askHouse(random: Random, { maxSide }: SideParams): Problem {
         e: [length / 2, width + roofHeight],
         h: [length / 2, width],
       },
-      polygons: [{ vertices: 'abced', fill: 'lilac' }],
+      polygons: [{ vertices: 'abced' }],
       segments: [{ ends: 'dc', isDashed: true, weight: 'thin' }],
       angles: markRightAngles('dab', 'abc', 'ehd'),
       measures: [
@@ -175,8 +179,8 @@ function askSquareHole(random: Random, params: SideParams): Problem {
   return {
     form: 'squareHole',
     prompt: {
-      en: 'The rectangle has a square hole. Find the shaded area.',
-      zh: '长方形中间挖去了一个正方形，求阴影部分的面积。',
+      en: text`The square hole has sides of ${toQuantity(side, units.length)}. Find the shaded area.`,
+      zh: text`长方形中间挖去了一个边长${toQuantity(side, units.length)}的正方形，求阴影部分的面积。`,
     },
     diagram: createMeasuredFigure({
       name: {
@@ -190,7 +194,6 @@ function askSquareHole(random: Random, params: SideParams): Problem {
       measures: [
         { ends: 'ab', name: 'length', amount: length },
         { ends: 'bc', name: 'width', amount: width },
-        { ends: 'gh', name: 'holeSide', amount: side },
       ],
     }),
     answer: createMeasureAnswer(area, units.area),

@@ -98,7 +98,7 @@ export function generateMeasureWithUnits(
   return pickForm(
     random,
     context,
-    [askMatchingRow],
-    [askLongerRow, askDifference],
+    [askMatchingRow, askLongerRow],
+    [askDifference],
   )(random, params);
 }

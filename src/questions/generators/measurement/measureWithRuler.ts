@@ -94,7 +94,7 @@ export function generateMeasureWithRuler(
   return pickForm(
     random,
     context,
-    [askFromZero],
-    [askFromOtherMark, askDifference],
+    [askFromZero, askDifference],
+    [askFromOtherMark],
   )(random, params);
 }

@@ -2,6 +2,7 @@ import type { ShapeSegment } from '../../../figures/diagrams/common/shape/shapeD
 import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
 import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
 import {
+  applyColor,
   math,
   toQuantity,
   type Bilingual,
@@ -16,13 +17,9 @@ const MEASURE_NAMES = {
   side: { en: 'side', zh: '边长' },
   slantSide: { en: 'slanted side', zh: '斜边' },
   bottomBase: { en: 'bottom base', zh: '下底' },
-  slantSideHeight: { en: 'height to the slanted side', zh: '斜边上的高' },
-  innerRadius: { en: 'inner radius', zh: '内圆半径' },
-  outerRadius: { en: 'outer radius', zh: '外圆半径' },
   roofHeight: { en: 'height of the triangle', zh: '三角形的高' },
   top: { en: 'side opposite the length', zh: '与长相对的边' },
   shortSide: { en: 'side opposite the width', zh: '与宽相对的边' },
-  holeSide: { en: 'side of the hole', zh: '洞的边长' },
 };
 
 export interface Measure extends Omit<ShapeSegment, 'label'> {
@@ -65,6 +62,14 @@ export function toMeasureLabel(amount: number | null, unit: Unit): Expression {
   return amount === null ? math`?` : toQuantity(amount, unit);
 }
 
+/** A bare length beside a diameter could be taken for the radius, so the label names it. */
+function toDiameterLabel(amount: number | null, unit: Unit): Expression {
+  return applyColor(
+    math`d = ${toMeasureLabel(amount, unit)}`,
+    amount === null ? 'yellow' : 'sky',
+  );
+}
+
 /** A shape whose `measures` are both labeled in the picture and listed in its description. */
 export function createMeasuredFigure({
   name,
@@ -75,7 +80,10 @@ export function createMeasuredFigure({
 }: MeasuredFigure): ShapeDiagram {
   const labeled = measures.map(({ name: measureName, amount, ...segment }) => ({
     name: MEASURE_NAMES[measureName],
-    value: toMeasureLabel(amount, unit),
+    value:
+      measureName === 'diameter'
+        ? toDiameterLabel(amount, unit)
+        : toMeasureLabel(amount, unit),
     segment,
   }));
   return {

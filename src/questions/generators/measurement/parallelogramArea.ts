@@ -32,7 +32,7 @@ const FORMULA = {
 function pickParallelogram(random: Random, params: SideParams): SlantedShape {
   const side = pickLeftSide(random, params);
   const base =
-    Math.max(side.run, side.height) + random.pickInteger(1, side.height);
+    Math.max(side.run, side.height) + random.pickInteger(2, side.height + 1);
   return { ...side, base, topBase: base, units: pickUnits(random) };
 }
 

@@ -55,6 +55,7 @@ export function constructSlantedFigure(
       ends: 'ab',
       name: isTrapezoid ? 'bottomBase' : 'base',
       amount: unknown === 'base' ? null : base,
+      hasBrace: run !== 0,
     },
     {
       ...(run === 0 ? { ends: 'ad' } : { ends: 'dh', ...HEIGHT_STYLE }),

@@ -1,5 +1,6 @@
 import type { Language } from '../../../../types/language';
 import {
+  drawArrow,
   drawArrowhead,
   drawDot,
   drawLine,
@@ -11,6 +12,7 @@ import {
   addPoints,
   findBounds,
   interpolatePoints,
+  measureDirection,
   type Point,
 } from '../../../vectors';
 import { createWedge, drawAngleMark } from '../../common/shape/angleMarks';
@@ -78,9 +80,8 @@ function drawDimensionBar(
     ...ends.map((end, index) =>
       drawLine([end, barEnds[index]], { weight: 'grid' }),
     ),
-    drawLine(barEnds, style),
-    drawArrowhead(barEnds[0], 180, style),
-    drawArrowhead(barEnds[1], 0, style),
+    ...drawArrow(barEnds, style),
+    drawArrowhead(barEnds[0], measureDirection(barEnds[1], barEnds[0]), style),
   ];
 }
 
@@ -103,7 +104,7 @@ export function drawSolidElements(
       return [];
     }
     const labelEnds = line.ends.map(end =>
-      project(addPoints(end, [0, line.barOffset ?? 0])),
+      project(addPoints(end, line.barOffset ?? [0, 0])),
     );
     return [
       { ...line, ends: line.ends.map(project), labelEnds, dimension, value },

@@ -142,7 +142,11 @@ function projectRegularSolid({
     [[...bottom].reverse(), ...listEdges(bottom).map(side => [...side, apex])],
     {
       edge: baseEdge,
-      height: { ends: [[0, 0], apex], isAuxiliary: true },
+      height: {
+        ends: [[0, 0], apex],
+        isAuxiliary: true,
+        barOffset: [-radius - edge / 8, 0],
+      },
     },
   );
 }

@@ -3,7 +3,9 @@ import type { RoundSolid, Wireframe } from './solidDiagram';
 
 const ORIGIN: Point = [0, 0];
 const ELLIPSE_RATIO = 0.32;
-const BAR_OFFSET_RATIO = 0.45;
+/** Distances, in radii, at which a dimension bar clears a rim or the whole outline. */
+const RIM_BAR_RATIO = 0.48;
+const OUTLINE_BAR_RATIO = 1.15;
 const SPHERE_RADIUS_DIRECTION = 55;
 
 /** An arc of a horizontal circle at `elevation`. Directions from 180 to 360 face the viewer. */
@@ -22,9 +24,10 @@ function listRimPoints(
 function createRimDimensions(
   radius: number,
   elevation: number,
+  barOffsetRatio: number,
 ): Wireframe['dimensionLines'] {
   const rightEnd: Point = [radius, elevation];
-  const barOffset = (elevation > 0 ? 1 : -1) * radius * BAR_OFFSET_RATIO;
+  const barOffset: Point = [0, barOffsetRatio * radius];
   return {
     radius: { ends: [[0, elevation], rightEnd], isAuxiliary: true, barOffset },
     diameter: {
@@ -35,14 +38,23 @@ function createRimDimensions(
   };
 }
 
-/** A solid on a circular base. `profile` runs from the right end of the base to its left end. */
-function createProfileWireframe(radius: number, profile: Point[]): Wireframe {
-  const frontRim = listRimPoints(radius, 0, 180, 360);
+/** A solid on a circular base. `profile` runs from right to left, and leaves the rim at `tangentAngle`. */
+function createProfileWireframe(
+  radius: number,
+  profile: Point[],
+  tangentAngle = 0,
+): Wireframe {
+  const frontRim = listRimPoints(
+    radius,
+    0,
+    180 - tangentAngle,
+    360 + tangentAngle,
+  );
   return {
     visibleEdges: [frontRim, profile],
-    hiddenEdges: [listRimPoints(radius, 0, 0, 180)],
+    hiddenEdges: [listRimPoints(radius, 0, tangentAngle, 180 - tangentAngle)],
     visibleFaces: [[...frontRim, ...profile]],
-    dimensionLines: createRimDimensions(radius, 0),
+    dimensionLines: createRimDimensions(radius, 0, -RIM_BAR_RATIO),
   };
 }
 
@@ -59,7 +71,7 @@ function projectCylinder(radius: number, height: number): Wireframe {
       listRimPoints(radius, height, 180, 360),
     ],
     dimensionLines: {
-      ...createRimDimensions(radius, height),
+      ...createRimDimensions(radius, height, RIM_BAR_RATIO),
       height: {
         ends: [
           [radius, 0],
@@ -72,16 +84,23 @@ function projectCylinder(radius: number, height: number): Wireframe {
 
 function projectCone(radius: number, height: number): Wireframe {
   const apex: Point = [0, height];
-  const wireframe = createProfileWireframe(radius, [
-    [radius, 0],
-    apex,
-    [-radius, 0],
-  ]);
+  const tangentAngle =
+    (Math.asin(Math.min(1, (radius * ELLIPSE_RATIO) / height)) * 180) / Math.PI;
+  const [[x, y]] = listRimPoints(radius, 0, tangentAngle, 90);
+  const wireframe = createProfileWireframe(
+    radius,
+    [[x, y], apex, [-x, y]],
+    tangentAngle,
+  );
   return {
     ...wireframe,
     dimensionLines: {
       ...wireframe.dimensionLines,
-      height: { ends: [ORIGIN, apex], isAuxiliary: true },
+      height: {
+        ends: [ORIGIN, apex],
+        isAuxiliary: true,
+        barOffset: [-radius * OUTLINE_BAR_RATIO, 0],
+      },
       slantHeight: { ends: [[radius, 0], apex] },
     },
   };
@@ -93,15 +112,13 @@ function projectHemisphere(radius: number): Wireframe {
 
 function projectSphere(radius: number): Wireframe {
   const outline = listArcPoints(ORIGIN, radius);
-  const [upperEnd, lowerEnd] = [radius, -radius].map(distance =>
-    movePoint(ORIGIN, SPHERE_RADIUS_DIRECTION, distance),
-  );
+  const upperEnd = movePoint(ORIGIN, SPHERE_RADIUS_DIRECTION, radius);
   return {
     ...createProfileWireframe(radius, outline),
     visibleFaces: [outline],
     dimensionLines: {
+      ...createRimDimensions(radius, 0, OUTLINE_BAR_RATIO),
       radius: { ends: [ORIGIN, upperEnd], isAuxiliary: true },
-      diameter: { ends: [upperEnd, lowerEnd], isAuxiliary: true },
     },
   };
 }

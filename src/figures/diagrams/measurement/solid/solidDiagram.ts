@@ -59,8 +59,8 @@ export interface DimensionLine {
   ends: readonly [start: Point, end: Point];
   /** Not an edge of the solid, so it is drawn only when it has a label. */
   isAuxiliary?: boolean;
-  /** The vertical distance to a dimension bar that carries the label, where the solid has no room for it. */
-  barOffset?: number;
+  /** The offset of a dimension bar that carries the label, where the solid has no room for it. */
+  barOffset?: Point;
 }
 
 /** A projected solid, in the solid's own units with y pointing up. */

@@ -1,0 +1,45 @@
+import type { HorizontalPrism } from '../../../figures/diagrams/measurement/solid/solidDiagram';
+import { math, type Expression, type Random, type Step } from '../../authoring';
+import { appendResult, type UnitSystem } from './measures';
+import type { SideParams } from './rectangles';
+
+export function pickPrismLength(random: Random, base: number): number {
+  return random.pickInteger(base, base + 6);
+}
+
+export function pickTriangularPrism(
+  random: Random,
+  { maxSide }: SideParams,
+): HorizontalPrism {
+  const base = random.pickInteger(4, maxSide, 2);
+  return {
+    shape: 'horizontalPrism',
+    base,
+    topBase: 0,
+    topOffset: 0,
+    height: random.pickInteger(base / 2 + 1, base + 1),
+    length: pickPrismLength(random, base),
+  };
+}
+
+export function calculateEndArea({
+  base,
+  topBase,
+  height,
+}: HorizontalPrism): Expression {
+  return topBase === 0
+    ? math`${base} × ${height} ÷ 2`
+    : math`(${topBase} + ${base}) × ${height} ÷ 2`;
+}
+
+export function explainEndArea(
+  prism: HorizontalPrism,
+  units: UnitSystem,
+): Step {
+  const isTriangle = prism.topBase === 0;
+  return {
+    en: `The base of the prism is the ${isTriangle ? 'triangle' : 'trapezoid'} at the front. Find its area.`,
+    zh: `棱柱的底面是正面的${isTriangle ? '三角形' : '梯形'}，先求它的面积。`,
+    equation: appendResult(calculateEndArea(prism), units.area),
+  };
+}
