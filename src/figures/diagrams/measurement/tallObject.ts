@@ -9,12 +9,7 @@ import {
   fillPolygon,
 } from '../../draw';
 import { createScene, type Scene, type SceneElement } from '../../scene';
-import {
-  listArcPoints,
-  listRectCorners,
-  movePoint,
-  type Point,
-} from '../../vectors';
+import { listRectCorners, movePoint, type Point } from '../../vectors';
 
 export const TALL_THING_NAMES = {
   tree: { en: 'tree', zh: '树' },

@@ -2,6 +2,7 @@ import { MONTH_NAMES } from '../../../figures/diagrams/clock/calendar';
 import {
   createChoiceAnswer,
   createRange,
+  defineNoun,
   joinValues,
   math,
   text,
@@ -31,7 +32,12 @@ import {
 
 const FEBRUARY = 2;
 const PAIRS: UnitPair[] = [
-  { large: UNITS.year, small: UNITS.month, rate: 12, mistakenRate: 10 },
+  {
+    large: UNITS.year,
+    small: defineNoun('month', '个', '月'),
+    rate: 12,
+    mistakenRate: 10,
+  },
   { large: UNITS.week, small: UNITS.day, rate: 7, mistakenRate: 5 },
 ];
 

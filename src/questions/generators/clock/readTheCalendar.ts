@@ -96,8 +96,8 @@ export function askWeekdayNextMonth(random: Random): Problem {
   return {
     form: 'weekdayNextMonth',
     prompt: {
-      en: text`Next month, what day of the week is ${date.en}?`,
-      zh: text`推算一下：下个月，${date.zh}是星期几？`,
+      en: text`What day of the week will ${date.en} be?`,
+      zh: text`根据这张月历推算，${date.zh}是星期几？`,
     },
     diagram: calendar,
     answer: createChoiceAnswer(weekday, random.shuffleItems(WEEKDAY_NAMES)),

@@ -163,7 +163,7 @@ function askMinutesPast(random: Random, params: ClockParams): Problem {
   return {
     form: 'minutesPast',
     prompt: {
-      en: text`How many minutes past ${hour} is it?`,
+      en: text`How many minutes past ${toTime(hour, 0)} is it?`,
       zh: text`钟面上的时间是${toTime(hour, 0)}过了多少分钟？`,
     },
     diagram: createClock(time),

@@ -116,7 +116,7 @@ function askSetLater(random: Random, params: ClockParams): Problem {
     form: 'setLater',
     prompt: {
       en: text`It is ${toTimeValue(now)}. Show the time ${offset.en} later.`,
-      zh: text`现在是${toTimeValue(now)}，拨出再过${offset.zh}的时间。`,
+      zh: text`现在是${toTimeValue(now)}，请拨出${offset.zh}后的时间。`,
     },
     answer: createTimeAnswer(later.hour, later.minute, minuteStep),
     hint: {

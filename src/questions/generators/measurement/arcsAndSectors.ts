@@ -5,12 +5,10 @@ import {
   text,
   toQuantity,
   UNITS,
-  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
   type Rational,
-  type Step,
 } from '../../authoring';
 import { appendKeepPi, createPiAnswer } from './circles';
 import { pickForm } from './forms';
@@ -18,6 +16,10 @@ import { createMeasureAnswer } from './measures';
 import {
   calculateArcCoefficient,
   createSectorFigure,
+  explainArcLength,
+  explainCancelingPi,
+  explainTurnFraction,
+  toArcLength,
   type Sector,
 } from './sectors';
 
@@ -52,21 +54,8 @@ function calculateAreaCoefficient({ radius, angle }: Sector): Rational {
   return createRational(angle * radius ** 2, 360);
 }
 
-function toArcLength(sector: Sector): Expression {
-  return math`${calculateArcCoefficient(sector)}π`;
-}
-
-function explainTurnFraction(angle: number): Step {
-  return {
-    en: 'Find what fraction of a full turn the angle is.',
-    zh: '先求圆心角占周角的几分之几。',
-    equation: math`${angle}/360 = ${createRational(angle, 360)}`,
-  };
-}
-
 function askArcLength(random: Random, params: Params): Problem {
   const sector = pickSector(random, params);
-  const { radius, angle } = sector;
   const coefficient = calculateArcCoefficient(sector);
   return {
     form: 'arcLength',
@@ -77,16 +66,9 @@ function askArcLength(random: Random, params: Params): Problem {
     diagram: createSectorFigure(random, sector),
     answer: createPiAnswer(coefficient, UNITS.centimeter),
     hint: HINT,
-    steps: [
-      explainTurnFraction(angle),
-      {
-        en: 'Take that fraction of the circumference.',
-        zh: '用它乘圆的周长，就是弧长。',
-        equation: math`${createRational(angle, 360)} × 2π × ${radius} = ${toArcLength(sector)}`,
-      },
-    ],
+    steps: explainArcLength(sector),
     slips: {
-      usedWholeCircleForSector: 2 * radius,
+      usedWholeCircleForSector: 2 * sector.radius,
       confusedArcAndSectorFormulas: calculateAreaCoefficient(sector),
       confusedRadiusAndDiameter: math`${coefficient} ÷ 2`,
     },
@@ -140,11 +122,9 @@ function askAngle(random: Random, params: Params): Problem {
         zh: text`设圆心角为${math`n°`}，根据弧长公式列方程。`,
         equation: math`(nπ × ${radius})/180 = ${toArcLength(sector)}`,
       },
-      {
-        en: 'Cancel pi and solve.',
-        zh: '两边约去圆周率，解方程。',
-        equation: math`n = ${calculateArcCoefficient(sector)} × 180 ÷ ${radius} = ${angle}`,
-      },
+      explainCancelingPi(
+        math`n = ${calculateArcCoefficient(sector)} × 180 ÷ ${radius} = ${angle}`,
+      ),
     ],
     slips: { confusedRadiusAndDiameter: 2 * angle },
   };
@@ -169,11 +149,9 @@ function askRadius(random: Random, params: Params): Problem {
         zh: text`设半径为${math`r`}，根据弧长公式列方程。`,
         equation: math`(${angle}πr)/180 = ${toArcLength(sector)}`,
       },
-      {
-        en: 'Cancel pi and solve.',
-        zh: '两边约去圆周率，解方程。',
-        equation: math`r = ${calculateArcCoefficient(sector)} × 180 ÷ ${angle} = ${radius}`,
-      },
+      explainCancelingPi(
+        math`r = ${calculateArcCoefficient(sector)} × 180 ÷ ${angle} = ${radius}`,
+      ),
     ],
     slips: { confusedRadiusAndDiameter: 2 * radius },
   };

@@ -18,7 +18,11 @@ import {
   pickRightTriangle,
 } from './measures';
 import { createCircularSolidFigure } from './roundSolids';
-import { createSectorFigure, explainArcLength } from './sectors';
+import {
+  createSectorFigure,
+  explainArcLength,
+  explainCancelingPi,
+} from './sectors';
 import { createSolidFigure } from './solids';
 
 interface Cone {
@@ -164,11 +168,7 @@ function askNetAngle(random: Random, params: RadiusParams): Problem {
         zh: text`设圆心角为${math`n°`}，扇形的弧长等于底面圆的周长。`,
         equation: math`(nπ × ${slant})/180 = 2π × ${radius}`,
       },
-      {
-        en: 'Cancel pi and solve.',
-        zh: '两边约去圆周率，解方程。',
-        equation: math`n = 360 × ${radius} ÷ ${slant} = ${angle}`,
-      },
+      explainCancelingPi(math`n = 360 × ${radius} ÷ ${slant} = ${angle}`),
     ],
     slips: { confusedRadiusAndDiameter: math`${angle} ÷ 2` },
   };
@@ -196,9 +196,9 @@ function askRolledSector(random: Random): Problem {
       zh: '扇形的弧长就是圆锥底面圆的周长。',
     },
     steps: [
-      explainArcLength(sector),
+      ...explainArcLength(sector),
       {
-        en: 'That arc is the circumference of the base.',
+        en: 'That arc goes once around the base of the cone.',
         zh: '这段弧长等于底面圆的周长。',
         equation: [math`2πr = ${2 * baseRadius}π`, math`r = ${baseRadius}`],
       },

@@ -1,3 +1,4 @@
+import { getChineseUnitName } from '../../../wording/units';
 import {
   BOX,
   createRange,
@@ -31,7 +32,7 @@ export const CONVERSION_PROMPT = {
 export function createRateHint({ large, small }: UnitPair): Sentence {
   return {
     en: `Start with how many ${small.other} make one ${large.one}.`,
-    zh: `先想一想：一${large.zh}等于多少${small.zh}？`,
+    zh: `先想一想：一${large.zh}等于多少${getChineseUnitName(small)}？`,
   };
 }
 

@@ -4,7 +4,7 @@ import { pickUnits } from './measures';
 import type { Rectangle, SideParams } from './rectangles';
 
 /** A rectangle with one corner removed, which leaves `top` of its length and `shortSide` of its width. */
-export interface CutRectangle extends Rectangle {
+interface CutRectangle extends Rectangle {
   top: number;
   shortSide: number;
 }

@@ -45,7 +45,7 @@ const PYTHAGOREAN_TRIPLES = [
   [12, 16, 20],
 ];
 
-export interface RightTriangle {
+interface RightTriangle {
   run: number;
   height: number;
   slant: number;
@@ -110,8 +110,8 @@ export function explainFormula(
   return [
     formula,
     {
-      en: 'Put in the measures and calculate.',
-      zh: '代入数据计算。',
+      en: 'Work it out with the numbers given.',
+      zh: '列式计算。',
       equation: appendResult(calculation, unit),
     },
   ];

@@ -41,7 +41,7 @@ export function explainRenaming(pair: UnitPair, largeAmount: Value): Step {
   ];
   return {
     en: text`Change to ${small.other}. ${oneLarge} is ${rateInSmall}.`,
-    zh: text`${oneLarge}是${rateInSmall}，先统一单位。`,
+    zh: text`${oneLarge}是${rateInSmall}，把单位换算成${small.zh}。`,
     equation: math`${toQuantity(largeAmount, large)} = ${toQuantity(decimal`${largeAmount} × ${rate}`, small)}`,
   };
 }

@@ -112,7 +112,7 @@ function askSecondHeight(random: Random): Problem {
     form: 'secondHeight',
     prompt: {
       en: text`The height to the ${first} side of this parallelogram is ${firstHeight}. What is the height to the ${second} side?`,
-      zh: text`这个平行四边形中，${first}的边上的高是${firstHeight}。${second}的边上的高是多少？`,
+      zh: text`这个平行四边形以${first}的边为底，高是${firstHeight}。以${second}的边为底，高是多少？`,
     },
     diagram: createSlantedFigure(random, {
       base,

@@ -46,7 +46,7 @@ function explainScale({ en, zh }: Scale, angle: number): Step[] {
       en: text`One ray lies on ${0} of the ${en} scale, so read the ${en} scale.`,
       zh: text`一条边对着${zh}的${0}刻度线，所以读${zh}刻度。`,
     },
-    extra === 0
+    extra === 0 || numbered === 0
       ? {
           en: text`The other ray goes through ${angle} on that scale.`,
           zh: text`另一条边对着${zh}刻度${angle}。`,

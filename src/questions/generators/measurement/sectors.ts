@@ -5,6 +5,7 @@ import {
   movePoint,
   text,
   UNITS,
+  type Expression,
   type Random,
   type Rational,
   type ShapeDiagram,
@@ -22,12 +23,35 @@ export function calculateArcCoefficient({ radius, angle }: Sector): Rational {
   return createRational(angle * radius, 180);
 }
 
-export function explainArcLength(sector: Sector): Step {
-  const { radius, angle } = sector;
+export function toArcLength(sector: Sector): Expression {
+  return algebra`${calculateArcCoefficient(sector)}π`;
+}
+
+export function explainTurnFraction(angle: number): Step {
   return {
-    en: 'The arc is the same fraction of the circumference as its angle is of a full turn.',
-    zh: '圆心角占周角的几分之几，弧长就占圆周长的几分之几。',
-    equation: math`${angle}/360 × 2π × ${radius} = ${algebra`${calculateArcCoefficient(sector)}π`}`,
+    en: 'Find what fraction of a full turn the angle is.',
+    zh: '先求圆心角占周角的几分之几。',
+    equation: math`${angle}/360 = ${createRational(angle, 360)}`,
+  };
+}
+
+export function explainArcLength(sector: Sector): Step[] {
+  const { radius, angle } = sector;
+  return [
+    explainTurnFraction(angle),
+    {
+      en: 'The arc is that fraction of the circumference.',
+      zh: '用它乘圆的周长，就是弧长。',
+      equation: math`${createRational(angle, 360)} × 2π × ${radius} = ${toArcLength(sector)}`,
+    },
+  ];
+}
+
+export function explainCancelingPi(solution: Expression): Step {
+  return {
+    en: text`Divide both sides by ${math`π`} and solve.`,
+    zh: text`两边同时除以${math`π`}，解方程。`,
+    equation: solution,
   };
 }
 

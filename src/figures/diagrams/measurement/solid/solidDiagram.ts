@@ -55,7 +55,7 @@ export type SolidDiagram = Solid & {
   isSmall?: boolean;
 };
 
-export interface DimensionLine {
+interface DimensionLine {
   ends: readonly [start: Point, end: Point];
   /** Not an edge of the solid, so it is drawn only when it has a label. */
   isAuxiliary?: boolean;
