@@ -25,7 +25,7 @@ const PIECE_STYLES: Record<
     1: { color: 'coral', radius: 23 },
     5: { color: 'dim', radius: 25 },
     10: { color: 'chalk', radius: 22 },
-    25: { color: 'chalk', radius: 28 },
+    25: { color: 'chalk', radius: 27 },
     100: { color: 'mint' },
     500: { color: 'lilac' },
     1000: { color: 'yellow' },
@@ -39,7 +39,7 @@ const PIECE_STYLES: Record<
     5: { color: 'dim', radius: 26 },
     10: { color: 'chalk', radius: 23 },
     50: { color: 'yellow', radius: 25 },
-    100: { color: 'chalk', radius: 28 },
+    100: { color: 'chalk', radius: 27 },
     500: { color: 'lilac' },
     1000: { color: 'sky' },
     2000: { color: 'yellow' },
@@ -49,7 +49,7 @@ const PIECE_STYLES: Record<
 };
 const NOTE_WIDTH = 68;
 const NOTE_HEIGHT = 40;
-const COIN_CELL_SIZE = 58;
+const COIN_CELL_SIZE = 59;
 
 export function isNote(cents: number, currency: Currency): boolean {
   return !PIECE_STYLES[currency][cents].radius;

@@ -11,6 +11,8 @@ export interface DiceDiagram {
   faces: readonly number[];
 }
 
+export const MAX_FACE = 6;
+
 export const DOT = {
   icon: 'circle',
   one: 'dot',
@@ -30,7 +32,7 @@ const DOT_CELLS: Record<number, number[]> = {
 };
 const DIE_COLORS: ChalkColor[] = ['sky', 'coral'];
 const DIE_SIZE = 112;
-const DIE_GAP = 18;
+const DIE_GAP = 8;
 const DOT_PITCH = 32;
 const DOT_SIZE = 29;
 

@@ -6,8 +6,6 @@ import {
   joinSentences,
   math,
   text,
-  type Bilingual,
-  type Currency,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -16,79 +14,10 @@ import {
   type Step,
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
+import { pickYearlyChange, type YearlyChange } from './growthStories';
 import { createPercentAnswer, toPercent } from './percents';
 
-interface Story {
-  /** Completes "… is $500" and "……是500元". */
-  subject: Bilingual;
-  /** A negative percent is a yearly fall. */
-  percents: number[];
-  /** In hundreds of dollars or yuan. */
-  startRanges: Record<
-    Currency,
-    [minimum: number, maximum: number, step: number]
-  >;
-}
-
-/** Two years of change at one rate. */
-interface Change {
-  subject: Bilingual;
-  start: number;
-  end: Expression;
-  percent: number;
-  operator: '+' | '-';
-  factor: Expression;
-  verb: Bilingual;
-  currency: Currency;
-}
-
-const STORIES: Story[] = [
-  {
-    subject: { en: 'The balance of a savings plan', zh: '一个理财账户的余额' },
-    percents: [2, 3, 4, 5, 10],
-    startRanges: { USD: [10, 90, 10], CNY: [50, 400, 50] },
-  },
-  {
-    subject: {
-      en: 'The yearly profit of a market stall',
-      zh: '一家小店的年利润',
-    },
-    percents: [10, 20, 30, 40, 50],
-    startRanges: { USD: [50, 300, 50], CNY: [200, 900, 100] },
-  },
-  {
-    subject: { en: 'The value of a laptop', zh: '一台电脑的价值' },
-    percents: [-10, -20, -25, -30, -40],
-    startRanges: { USD: [8, 20, 2], CNY: [40, 100, 10] },
-  },
-  {
-    subject: { en: 'The price of a phone model', zh: '某款手机的售价' },
-    percents: [-5, -10, -20, -30],
-    startRanges: { USD: [4, 10, 1], CNY: [20, 60, 5] },
-  },
-];
-
-function pickChange(random: Random, currency: Currency): Change {
-  const { subject, percents, startRanges } = random.pickOne(STORIES);
-  const start = random.pickInteger(...startRanges[currency]) * 100;
-  const signedPercent = random.pickOne(percents);
-  const factor = createDecimal(100 + signedPercent, 2);
-  return {
-    subject,
-    start,
-    end: decimal`${start} × ${factor}^2`,
-    percent: Math.abs(signedPercent),
-    operator: signedPercent > 0 ? '+' : '-',
-    factor,
-    verb:
-      signedPercent > 0
-        ? { en: 'grows', zh: '增长' }
-        : { en: 'falls', zh: '下降' },
-    currency,
-  };
-}
-
-function explainFactor({ percent, operator, factor }: Change): Step {
+function explainFactor({ percent, operator, factor }: YearlyChange): Step {
   return {
     en: 'Each year multiplies the amount by the same factor.',
     zh: '每过一年，都是在上一年的基础上乘同一个数。',
@@ -102,7 +31,7 @@ function describeEndpoints({
   end,
   verb,
   currency,
-}: Change): Sentence {
+}: YearlyChange): Sentence {
   const [before, after] = [toAmount(start, currency), toAmount(end, currency)];
   return {
     en: text`${subject.en} ${verb.en} from ${before} to ${after} in two years, by the same percent each year.`,
@@ -110,7 +39,7 @@ function describeEndpoints({
   };
 }
 
-function askEndValue(change: Change): Problem {
+function askEndValue(change: YearlyChange): Problem {
   const { subject, start, end, percent, operator, factor, verb, currency } =
     change;
   const [before, rate] = [toAmount(start, currency), toPercent(percent)];
@@ -140,7 +69,7 @@ function askEndValue(change: Change): Problem {
   };
 }
 
-function askStartValue(change: Change): Problem {
+function askStartValue(change: YearlyChange): Problem {
   const { subject, start, end, percent, factor, verb, currency } = change;
   const [after, rate] = [toAmount(end, currency), toPercent(percent)];
   return {
@@ -166,11 +95,15 @@ function askStartValue(change: Change): Problem {
   };
 }
 
-function createRateEquation({ start, end, operator }: Change): Expression {
+function createRateEquation({
+  start,
+  end,
+  operator,
+}: YearlyChange): Expression {
   return math`${start}(1 ${operator} x)^2 = ${end}`;
 }
 
-function askRate(change: Change): Problem {
+function askRate(change: YearlyChange): Problem {
   const { percent, operator, factor, verb } = change;
   const totalPercent = exact`abs(${factor}^2 - 1) × 100`;
   return {
@@ -213,7 +146,7 @@ function askRate(change: Change): Problem {
   };
 }
 
-function askEquation(change: Change): Problem {
+function askEquation(change: YearlyChange): Problem {
   const { start, end, operator, verb } = change;
   return {
     form: 'findEquation',
@@ -260,11 +193,12 @@ export function generateCompoundGrowth(
       ? [askEndValue, askEndValue, askEquation]
       : [askEndValue, askStartValue, askRate, askRate, askEquation],
   );
-  // Finding the rate takes a square root, which is only fair for a factor with one decimal place.
+  // Working backward by hand is only fair for a factor with one decimal place.
+  const worksBackward = ask === askRate || ask === askStartValue;
   return ask(
     random.pickWhere(
-      () => pickChange(random, currency),
-      ({ percent }) => ask !== askRate || percent % 10 === 0,
+      () => pickYearlyChange(random, currency),
+      ({ percent }) => !worksBackward || percent % 10 === 0,
     ),
   );
 }

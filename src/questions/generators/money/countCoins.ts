@@ -19,7 +19,6 @@ import {
 } from './amounts';
 import {
   createCoinsPicture,
-  createMoneyEquation,
   createPilePicture,
   explainTotal,
   PURSE_PIECES,
@@ -145,17 +144,14 @@ function askRichestPile(
       zh: '先数出每一堆是多少钱，再比一比。',
     },
     steps: [
-      {
-        en: 'Add up each group.',
-        zh: '算出每一堆的钱数。',
-        equation: piles.map(pile =>
-          createMoneyEquation(pile, '+', sumNumbers(pile), currency),
-        ),
-      },
+      { en: 'Count each group in turn.', zh: '一堆一堆地数。' },
+      ...piles.map(pile => ({
+        ...explainTotal(pile, currency),
+        diagram: createCoinsPicture(pile, currency),
+      })),
       {
         en: text`${total} is the most.`,
         zh: text`最多的是${total}。`,
-        diagram: createCoinsPicture(richest, currency),
       },
     ],
     slips: {

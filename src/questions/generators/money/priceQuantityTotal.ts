@@ -104,7 +104,7 @@ function askTotal(offer: Offer, quantity: number): Problem {
       },
       explainTotalPrice(offer, quantity),
     ],
-    slips: { addedPriceAndQuantity: price + quantity },
+    slips: { addedInsteadOfMultiplying: price + quantity },
   };
 }
 

@@ -66,7 +66,7 @@ export function explainComparison(left: number, right: number): Step {
     rightPlaces[index].digit,
   ];
   return {
-    en: text`From the left, the first place that differs is the ${place.en}: ${leftDigit} is ${left > right ? 'greater' : 'less'} than ${rightDigit}.`,
+    en: text`${index === 0 ? 'Compare' : 'The higher places match, so compare'} the ${place.en}: ${leftDigit} is ${left > right ? 'greater' : 'less'} than ${rightDigit}.`,
     zh: text`${index === 0 ? '先比' : '前面的数位相同，再比'}${place.zh}，${leftDigit}比${rightDigit}${left > right ? '大' : '小'}。`,
     equation,
   };

@@ -79,12 +79,11 @@ export function pickNearbyCounts(
   random: Random,
   count: number,
   maxCount: number,
-  optionCount = OPTION_COUNT,
 ): number[] {
-  const lastStart = Math.min(count, Math.max(1, maxCount - optionCount + 1));
-  const firstStart = Math.min(lastStart, Math.max(1, count - optionCount + 1));
+  const lastStart = Math.min(count, Math.max(1, maxCount - OPTION_COUNT + 1));
+  const firstStart = Math.min(lastStart, Math.max(1, count - OPTION_COUNT + 1));
   const start = random.pickInteger(firstStart, lastStart);
-  return createRange(start, start + optionCount - 1);
+  return createRange(start, start + OPTION_COUNT - 1);
 }
 
 /** Numeral options for "how many?", with the counting slips that fall among them. */

@@ -61,7 +61,7 @@ function askFactorCount(random: Random, { maxValue }: Params): Problem {
     form: 'countFactors',
     prompt: {
       en: text`How many factors does ${value} have?`,
-      zh: text`${value}一共有多少个因数？`,
+      zh: text`${value}的因数一共有多少个？`,
     },
     answer: createNumberAnswer(factors.length),
     hint: PAIR_HINT,

@@ -57,6 +57,7 @@ function askDigitInPlace(random: Random, digitCount: number): Problem {
       zh: `这个数${name.zh}上的数字是几？`,
     },
     display: toExpression(value),
+    hidesNumberWords: true,
     answer: createNumberAnswer(place.digit),
     hint: PLACE_HINT,
     steps: explainLocating(value, place),
@@ -79,6 +80,7 @@ function askPlaceName(random: Random, digitCount: number): Problem {
       zh: text`这个数中的${place.digit}在什么数位上？`,
     },
     display: toExpression(value),
+    hidesNumberWords: true,
     answer: createChoiceAnswer(
       getPlaceName(place.exponent),
       exponents.map(getPlaceName),

@@ -30,10 +30,11 @@ function askExtremeGroup(
   const noun = random.pickOne(COUNTABLE_NOUNS);
   const color = random.pickOne(COUNTER_COLORS);
   const counts = sortAscending(
-    random.pickMany(createRange(minCount, maxCount), 3),
+    random.pickMany(createRange(minCount, maxCount), 4),
   );
   const pictures = counts.map(count => createGroupPicture(noun, count, color));
-  const [targetIndex, oppositeIndex] = isMore ? [2, 0] : [0, 2];
+  const lastIndex = counts.length - 1;
+  const [targetIndex, oppositeIndex] = isMore ? [lastIndex, 0] : [0, lastIndex];
   const word = isMore
     ? { en: 'most', zh: '最多' }
     : { en: 'fewest', zh: '最少' };
@@ -59,7 +60,6 @@ function askExtremeGroup(
       {
         en: text`The group with ${target} has the ${word.en}.`,
         zh: text`有${target}的这一组${word.zh}。`,
-        diagram: pictures[targetIndex],
       },
     ],
     slips: { confusedMostAndFewest: pictures[oppositeIndex] },

@@ -1,4 +1,4 @@
-import { DOT } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT, MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
 import {
   createChoiceAnswer,
   createNumberAnswer,
@@ -15,8 +15,6 @@ import { explainCountingOn, listCountingSlips } from './counting';
 interface Params {
   maxWhole: number;
 }
-
-const MAX_FACE = 6;
 
 function explainBond(left: number, right: number): Step {
   return {

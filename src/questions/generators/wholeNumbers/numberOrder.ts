@@ -112,7 +112,7 @@ function askStepsBack(start: number, stepCount: number): Problem {
       { en: text`The last jump lands on ${end}.`, zh: text`最后跳到${end}。` },
     ],
     slips: {
-      countedStartAsAJump: end + 1,
+      countedStartingNumber: end + 1,
       countedInWrongDirection: start + stepCount,
     },
   };

@@ -117,6 +117,7 @@ export function askDigitValue(random: Random, digitCount: number): Problem {
   const units = toCountingUnits(digit, exponent);
   return {
     form: 'digitValue',
+    hidesNumberWords: true,
     prompt: {
       en: text`What is the value of the ${digit} in ${value}?`,
       zh: text`${value}中的${digit}表示的数是多少？`,

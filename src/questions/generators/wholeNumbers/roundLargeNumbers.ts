@@ -45,7 +45,7 @@ function askRoundedUnitCount(random: Random, digitCount: number): Problem {
     form: 'roundToUnitCount',
     prompt: {
       en: text`Round ${value} to the nearest ${en}. How many ${unit.other} is that?`,
-      zh: text`把${value}四舍五入到${zh}位，约是多少${zh}？`,
+      zh: text`把${value}这个数四舍五入到${zh}位，约是多少${zh}？`,
     },
     answer: createNumberAnswer(count, { unit }),
     hint: describeRoundingMethod(exponent),

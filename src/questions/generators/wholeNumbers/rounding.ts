@@ -93,7 +93,7 @@ export function askRoundedNumber(value: number, exponent: number): Problem {
     form: 'roundToPlace',
     prompt: {
       en: `Round to the nearest ${COUNTING_UNIT_NAMES[exponent].en}.`,
-      zh: `把这个数四舍五入到${getPlaceName(exponent).zh}。`,
+      zh: `把这个数四舍五入到${getPlaceName(exponent).zh}，写出完整的近似数。`,
     },
     display: math`${value} ≈ □`,
     answer: createNumberAnswer(roundToPlace(value, exponent)),

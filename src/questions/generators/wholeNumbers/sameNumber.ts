@@ -25,19 +25,15 @@ import {
   ROW_COLORS,
 } from './matching';
 
-const OPTION_COUNT = 3;
+/** One more than a die can show, so that the largest group is not always the answer. */
+const MAX_GROUP_SIZE = 7;
 
 function pickGroupOptions(
   random: Random,
   noun: CountableNoun,
   count: number,
 ): Pick<Problem, 'answer' | 'slips'> {
-  const counts = pickNearbyCounts(
-    random,
-    count,
-    count + OPTION_COUNT,
-    OPTION_COUNT,
-  );
+  const counts = pickNearbyCounts(random, count, MAX_GROUP_SIZE);
   return createPictureOptions(count, counts, option =>
     createGroupPicture(noun, option, ROW_COLORS[1]),
   );

@@ -1,4 +1,4 @@
-import { DOT } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT, MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
 import {
   text,
   toQuantity,
@@ -17,7 +17,6 @@ import {
   type CountRange,
 } from './counting';
 
-const MAX_FACE = 6;
 const DOT_PATTERNS: Record<number, Bilingual> = {
   1: { en: 'One dot sits alone in the middle.', zh: '只有中间一个圆点。' },
   2: {
@@ -105,7 +104,7 @@ function askTotal(random: Random, total: number): Problem {
         zh: text`一共有${toQuantity(total, DOT)}。`,
       },
     ],
-    slips: { countedOnlyOneGroup: larger, ...slips },
+    slips: { countedOneGroupOnly: larger, ...slips },
   };
 }
 

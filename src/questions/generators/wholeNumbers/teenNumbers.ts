@@ -46,7 +46,7 @@ function askPicturedNumber(value: number): Problem {
     },
     steps: explainTeen(value),
     slips: {
-      countedOnlyOneGroup: value - 10,
+      countedOneGroupOnly: value - 10,
       reversedDigits: reverseDigits(value),
     },
   };
