@@ -13,7 +13,10 @@ function removeBrackets(node: Expression): Expression {
 /** The operand of a negative term, or null when the term is not negative. */
 function readNegatedTerm(node: Expression): Expression | null {
   const term = removeBrackets(node);
-  return term.kind === 'signed' && term.sign === '−' ? term.operand : null;
+  if (term.kind !== 'signed' || term.sign !== '−') {
+    return null;
+  }
+  return term.color ? { ...term.operand, color: term.color } : term.operand;
 }
 
 function normalizeSum({
