@@ -17,7 +17,7 @@ import {
   writeLinearEquation,
   type LinearEquation,
 } from './equationSteps';
-import { reverseRay, toggleEndpoint, writeRay, type Ray } from './inequalities';
+import { createRayOptions, writeRay, type Ray } from './inequalities';
 import { multiplyPolynomials, pickBinomial } from './polynomials';
 import {
   explainDiscriminant,
@@ -169,20 +169,14 @@ function askParameter(
     };
   }
   const ray: Ray = { sign: REVERSED_SIGNS[sign], boundary };
-  const toOption = (variant: Ray) => writeRay(variant, 'k');
+
   return {
     form: 'parameterRange',
     ...poseCondition(a, 2 * a * p, sign, {
       en: text`Which gives exactly the possible values of ${math`k`}?`,
       zh: text`求${math`k`}的取值范围。`,
     }),
-    answer: createChoiceAnswer(toOption(ray), [
-      toOption(toggleEndpoint(reverseRay(ray))),
-    ]),
-    slips: {
-      reversedInequalityDirection: toOption(reverseRay(ray)),
-      misjudgedInequalityEndpoint: toOption(toggleEndpoint(ray)),
-    },
+    ...createRayOptions(ray, variant => writeRay(variant, 'k')),
   };
 }
 

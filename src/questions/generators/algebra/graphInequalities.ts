@@ -4,21 +4,19 @@ import {
   math,
   text,
   toSymbol,
-  type ChoiceContent,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
 import {
+  createRayOptions,
   explainEndpoint,
   findNearestSolution,
   getDirection,
   graphRays,
   INEQUALITY_SIGNS,
   isStrict,
-  reverseRay,
-  toggleEndpoint,
   writeRay,
   type Ray,
 } from './inequalities';
@@ -56,21 +54,6 @@ function explainGraph(ray: Ray): Step[] {
   ];
 }
 
-function createOptions(
-  ray: Ray,
-  toOption: (variant: Ray) => ChoiceContent,
-): Pick<Problem, 'answer' | 'slips'> {
-  return {
-    answer: createChoiceAnswer(toOption(ray), [
-      toOption(toggleEndpoint(reverseRay(ray))),
-    ]),
-    slips: {
-      reversedInequalityDirection: toOption(reverseRay(ray)),
-      misjudgedInequalityEndpoint: toOption(toggleEndpoint(ray)),
-    },
-  };
-}
-
 function askInequality(ray: Ray): Problem {
   return {
     form: 'readGraph',
@@ -79,7 +62,7 @@ function askInequality(ray: Ray): Problem {
       zh: '数轴上表示的是哪个不等式的解集？',
     },
     diagram: graphRays([ray]),
-    ...createOptions(ray, writeRay),
+    ...createRayOptions(ray, writeRay),
     hint: GRAPH_HINT,
     steps: explainGraph(ray),
   };
@@ -93,7 +76,7 @@ function askGraph(ray: Ray): Problem {
       zh: '这个不等式的解集在数轴上怎样表示？',
     },
     display: writeRay(ray),
-    ...createOptions(ray, variant => graphRays([variant], 2)),
+    ...createRayOptions(ray, variant => graphRays([variant], 2)),
     hint: GRAPH_HINT,
     steps: explainGraph(ray),
   };
@@ -107,7 +90,7 @@ function askFromWords(ray: Ray): Problem {
       en: text`The temperature is ${math`x`} degrees Celsius. It is ${phrase.en} ${ray.boundary}. Which inequality says this?`,
       zh: text`现在的气温是${math`x`}摄氏度，${phrase.zh}${ray.boundary}摄氏度。用不等式怎样表示？`,
     },
-    ...createOptions(ray, writeRay),
+    ...createRayOptions(ray, writeRay),
     hint: {
       en: 'Could it be warmer than that number, or colder? Could it be exactly that number?',
       zh: '气温可以比这个数高，还是比它低？能不能正好等于它？',

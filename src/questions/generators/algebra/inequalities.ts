@@ -1,9 +1,12 @@
 import {
+  createChoiceAnswer,
   exact,
   math,
   text,
+  type ChoiceContent,
   type Diagram,
   type Expression,
+  type Problem,
   type Random,
   type Step,
 } from '../../authoring';
@@ -99,4 +102,20 @@ export function pickInequality(
 /** Whether solving `inequality` ends with a division by a negative number. */
 export function needsReversal({ left, right }: LinearEquation): boolean {
   return exact`${left[0]} - ${right[0]}`.numerator < 0;
+}
+
+/** The four inequality signs at the boundary of `ray`, which is the correct option. */
+export function createRayOptions(
+  ray: Ray,
+  toOption: (variant: Ray) => ChoiceContent,
+): Pick<Problem, 'answer' | 'slips'> {
+  return {
+    answer: createChoiceAnswer(toOption(ray), [
+      toOption(toggleEndpoint(reverseRay(ray))),
+    ]),
+    slips: {
+      reversedInequalityDirection: toOption(reverseRay(ray)),
+      misjudgedInequalityEndpoint: toOption(toggleEndpoint(ray)),
+    },
+  };
 }
