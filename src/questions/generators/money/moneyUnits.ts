@@ -161,7 +161,10 @@ function askMixedUnits(random: Random, currency: Currency): Problem {
       zh: text`把${amount}尽量换成整${main.zh}，是几${main.zh}几${coin.zh}？`,
     },
     answer: { ...createTwoUnitAnswer(cents, currency), alternatives: [] },
-    hint: describeRate(currency),
+    hint: {
+      en: text`Every ${toCoinUnits(100, currency)} make one ${main.one}. See what is left over.`,
+      zh: text`每${toCoinUnits(100, currency)}可以换一${main.zh}，再看看还剩多少。`,
+    },
     steps: explainConversion(cents, currency),
   };
 }
