@@ -1,6 +1,7 @@
 import {
   algebra,
   createChoiceAnswer,
+  joinSentences,
   math,
   text,
   type Expression,
@@ -47,6 +48,7 @@ function pickExpression(random: Random, maxCoefficient: number) {
   return boundary > 0 && random.pickBoolean()
     ? {
         boundary,
+        coefficient: -coefficient,
         expression: algebra`${constant} - ${coefficient}x`,
         positive: '<',
         nonNegative: '≤',
@@ -54,6 +56,7 @@ function pickExpression(random: Random, maxCoefficient: number) {
       }
     : {
         boundary,
+        coefficient,
         expression: algebra`${coefficient}x - ${constant}`,
         positive: '>',
         nonNegative: '≥',
@@ -61,10 +64,22 @@ function pickExpression(random: Random, maxCoefficient: number) {
       };
 }
 
-function explainDomain(domain: Expression): Step {
+function explainDomain(coefficient: number, domain: Expression): Step {
+  const isReversed =
+    coefficient < 0 && domain.kind === 'relation' && domain.signs[0] !== '≠';
+  const method =
+    coefficient === 1
+      ? { en: 'Move the constant to the other side.', zh: '把常数项移到右边。' }
+      : {
+          en: text`Move the constant to the other side, then divide both sides by ${coefficient}.`,
+          zh: text`移项后，两边同时除以${coefficient}。`,
+        };
+  const reversal = {
+    en: 'Dividing by a negative number reverses the inequality.',
+    zh: '除以负数，不等号的方向要改变。',
+  };
   return {
-    en: text`Solve for ${math`x`}.`,
-    zh: text`解出${math`x`}的取值范围。`,
+    ...joinSentences(isReversed ? [method, reversal] : [method]),
     equation: domain,
   };
 }
@@ -73,8 +88,14 @@ function askRootDomain(
   random: Random,
   { maxCoefficient }: CoefficientParams,
 ): Problem {
-  const { boundary, expression, positive, nonNegative, nonPositive } =
-    pickExpression(random, maxCoefficient);
+  const {
+    boundary,
+    coefficient,
+    expression,
+    positive,
+    nonNegative,
+    nonPositive,
+  } = pickExpression(random, maxCoefficient);
   const domain = math`x ${nonNegative} ${boundary}`;
   return {
     form: 'root',
@@ -82,7 +103,7 @@ function askRootDomain(
     answer: createChoiceAnswer(domain, [math`x ${nonNegative} ${-boundary}`]),
     steps: [
       { ...ROOT_RULE, equation: math`${expression} ≥ 0` },
-      explainDomain(domain),
+      explainDomain(coefficient, domain),
     ],
     slips: {
       misjudgedDomainBoundary: math`x ${positive} ${boundary}`,
@@ -95,7 +116,7 @@ function askFractionDomain(
   random: Random,
   { maxCoefficient }: CoefficientParams,
 ): Problem {
-  const { boundary, expression, positive } = pickExpression(
+  const { boundary, coefficient, expression, positive } = pickExpression(
     random,
     maxCoefficient,
   );
@@ -109,7 +130,7 @@ function askFractionDomain(
     ]),
     steps: [
       { ...DENOMINATOR_RULE, equation: math`${expression} ≠ 0` },
-      explainDomain(domain),
+      explainDomain(coefficient, domain),
     ],
     slips: { reversedRootSign: math`x ≠ ${-boundary}` },
   };
@@ -119,10 +140,8 @@ function askRootDenominatorDomain(
   random: Random,
   { maxCoefficient }: CoefficientParams,
 ): Problem {
-  const { boundary, expression, positive, nonNegative } = pickExpression(
-    random,
-    maxCoefficient,
-  );
+  const { boundary, coefficient, expression, positive, nonNegative } =
+    pickExpression(random, maxCoefficient);
   const domain = math`x ${positive} ${boundary}`;
   return {
     form: 'rootInDenominator',
@@ -134,7 +153,7 @@ function askRootDenominatorDomain(
         zh: '二次根式在分母上，被开方数既不能是负数，也不能为零。',
         equation: math`${expression} > 0`,
       },
-      explainDomain(domain),
+      explainDomain(coefficient, domain),
     ],
     slips: {
       misjudgedDomainBoundary: math`x ${nonNegative} ${boundary}`,

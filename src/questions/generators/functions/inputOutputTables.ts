@@ -111,7 +111,7 @@ function askOutput(random: Random, params: Params): Problem {
     form: 'output',
     prompt: MISSING_NUMBER_PROMPT,
     diagram: createTable(inputs, hideLast(outputs)),
-    answer: createNumberAnswer(output),
+    answer: createNumberAnswer(output, { form: 'integer' }),
     hint: HINT,
     steps: [
       explainRule(table),
@@ -133,7 +133,7 @@ function askInput(random: Random, params: Params): Problem {
     form: 'input',
     prompt: MISSING_NUMBER_PROMPT,
     diagram: createTable(hideLast(inputs), outputs),
-    answer: createNumberAnswer(input),
+    answer: createNumberAnswer(input, { form: 'integer' }),
     hint: {
       en: 'Find the rule from top to bottom. Then undo it to go from bottom to top.',
       zh: '先找出从上到下的规律，再倒着从下往上算。',

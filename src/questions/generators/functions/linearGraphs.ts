@@ -22,10 +22,10 @@ import {
 } from './graphs';
 
 const QUADRANTS = [
-  { en: 'First quadrant', zh: '第一象限' },
-  { en: 'Second quadrant', zh: '第二象限' },
-  { en: 'Third quadrant', zh: '第三象限' },
-  { en: 'Fourth quadrant', zh: '第四象限' },
+  { en: 'the first', zh: '第一象限' },
+  { en: 'the second', zh: '第二象限' },
+  { en: 'the third', zh: '第三象限' },
+  { en: 'the fourth', zh: '第四象限' },
 ];
 
 const SIGN_HINT = {
@@ -203,7 +203,7 @@ function askMissedQuadrant(
     steps: [
       ...explainSigns(line),
       {
-        en: text`Count the quadrants counterclockwise from the top right. The one it misses: ${quadrant.en}.`,
+        en: text`Count the quadrants counterclockwise from the top right. The line misses ${quadrant.en}.`,
         zh: text`从右上方起按逆时针方向数，直线不经过${quadrant.zh}。`,
       },
     ],

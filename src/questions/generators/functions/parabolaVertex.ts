@@ -41,7 +41,7 @@ function explainVertex(parabola: Parabola): Step {
 function requestVertex(
   equation: Expression,
   { h, k }: Parabola,
-): Pick<Problem, 'prompt' | 'diagram' | 'answer'> {
+): Pick<Problem, 'prompt' | 'display' | 'diagram' | 'answer'> {
   return {
     prompt: { en: 'Tap the vertex.', zh: '点出抛物线的顶点。' },
     display: equation,

@@ -48,7 +48,7 @@ function explainTerm(
 ): Step[] {
   return [
     {
-      en: 'Count the increases after the first one in the pattern.',
+      en: 'Count how many times the pattern grows to get there.',
       zh: '从第一个起，算一算增加了几次。',
       equation: math`${position} - 1 = ${position - 1}`,
     },

@@ -62,8 +62,8 @@ function solveSlope(
     hint: HINT,
     steps: [
       {
-        en: text`Find the rise, which is the change in ${math`y`}.`,
-        zh: text`求${math`y`}的变化量。`,
+        en: text`From ${math`(${x1}, ${y1})`} to ${math`(${x2}, ${y2})`}, find the rise, which is the change in ${math`y`}.`,
+        zh: text`从点${math`(${x1}, ${y1})`}到点${math`(${x2}, ${y2})`}，先求${math`y`}的变化量。`,
         equation: math`${y2} - ${y1} = ${rise}`,
         diagram: workedGraph,
       },

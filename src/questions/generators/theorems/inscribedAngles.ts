@@ -43,8 +43,8 @@ function createArcFigure(random: Random, inscribed: number): ShapeDiagram {
 
 function explainSharedArc(): Step {
   return {
-    en: text`Central angle ${math`∠AOB`} and inscribed angle ${math`∠ACB`} both intercept ${math`arc AB`}.`,
-    zh: text`圆心角${math`∠AOB`}和圆周角${math`∠ACB`}所对的都是${math`arc AB`}。`,
+    en: text`${math`∠AOB`} is a central angle and ${math`∠ACB`} is an inscribed angle. Both intercept ${math`arc AB`}.`,
+    zh: text`${math`∠AOB`}是圆心角，${math`∠ACB`}是圆周角，它们所对的都是${math`arc AB`}。`,
   };
 }
 

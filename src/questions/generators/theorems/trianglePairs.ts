@@ -43,7 +43,7 @@ export function constructTrianglePair(
   ]);
   const originalBounds = findBounds(original);
   const imageBounds = findBounds(image);
-  const gap = 0.2 * (1 + scale) * (originalBounds.right - originalBounds.left);
+  const gap = 0.25 * (1 + scale) * (originalBounds.right - originalBounds.left);
   const offset: Point = [
     originalBounds.right + gap - imageBounds.left,
     originalBounds.top - imageBounds.top,
