@@ -1,0 +1,40 @@
+import { collectNumbers } from '../evaluate';
+import { findUnique, listIntegers } from '../search';
+
+const PLACE_NAMES = ['Ones', 'Tens', 'Hundreds', 'Thousands'];
+
+function divideBySubtraction(dividend, divisor) {
+  let [quotient, remainder] = [0, dividend];
+  while (remainder >= divisor) {
+    remainder -= divisor;
+    quotient += 1;
+  }
+  return [quotient, remainder];
+}
+
+export function solveQuotientAndRemainder({ display }) {
+  const [dividend, divisor] = collectNumbers(display);
+  return divideBySubtraction(dividend, divisor);
+}
+
+export function solveRemainderStory({ numbers: [total, groupSize] }) {
+  return divideBySubtraction(total, groupSize);
+}
+
+export function solveDividend({ display }) {
+  const [divisor, ...expected] = collectNumbers(display);
+  return findUnique(listIntegers(0, 100), dividend =>
+    divideBySubtraction(dividend, divisor).every(
+      (value, index) => value === expected[index],
+    ),
+  );
+}
+
+export function solveLargestRemainder({ numbers: [divisor] }) {
+  return Math.max(...listIntegers(0, 100).map(dividend => dividend % divisor));
+}
+
+export function solveFirstQuotientPlace(view) {
+  const [quotient] = solveQuotientAndRemainder(view);
+  return PLACE_NAMES[String(quotient).length - 1];
+}
