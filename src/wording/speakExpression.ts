@@ -97,6 +97,21 @@ function speakPower(
     : `${baseWords} to the power of ${exponentWords}`;
 }
 
+/** "Negative seven squared" would be heard as (−7)², so −7² and −|7| are spoken as opposites. */
+function speakSigned(
+  { sign, operand }: ExpressionOf<'signed'>,
+  language: Language,
+): string {
+  const words = speakExpression(operand, language);
+  const isAmbiguous =
+    (operand.kind === 'power' && operand.base.kind === 'number') ||
+    (operand.kind === 'group' && operand.bracket === '|');
+  if (sign === '−' && isAmbiguous) {
+    return language === 'zh' ? `${words} 的相反数` : `the opposite of ${words}`;
+  }
+  return `${SPOKEN_SIGNS[sign][language]} ${words}`;
+}
+
 function speakRoot(
   { degree, operand }: ExpressionOf<'root'>,
   language: Language,
@@ -214,7 +229,7 @@ export function speakExpression(node: Expression, language: Language): string {
     case 'geometry':
       return `${SPOKEN_GEOMETRY[node.symbol][language]} ${speakName(node.name, node.subscript, language)}`;
     case 'signed':
-      return `${SPOKEN_SIGNS[node.sign][language]} ${speakChild(node.operand)}`;
+      return speakSigned(node, language);
     case 'operation':
       return speakOperation(node, language);
     case 'power':

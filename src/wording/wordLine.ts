@@ -14,8 +14,13 @@ const MAX_LINE_LENGTH = 84;
 const SEPARATOR = ' · ';
 
 function findNumerals(node: Expression): Expression[] {
+  const isPercent =
+    node.kind === 'suffix' && node.symbol === '%' && isNumeral(node.operand);
   const isReadAsOneNumber =
-    isNumeral(node) || node.kind === 'money' || node.kind === 'time';
+    isNumeral(node) ||
+    isPercent ||
+    node.kind === 'money' ||
+    node.kind === 'time';
   return isReadAsOneNumber ? [node] : listChildren(node).flatMap(findNumerals);
 }
 
