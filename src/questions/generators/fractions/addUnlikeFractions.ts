@@ -17,6 +17,7 @@ import {
   pickUnlikeFractions,
   type UnlikeFractionParams,
 } from './pickFractions';
+import { addImproperFractionNote } from './prompts';
 
 const HINT = {
   en: 'The parts are different sizes. Rename the fractions with a common denominator first.',
@@ -30,10 +31,13 @@ function askResult(
 ): Problem {
   return {
     form: operator === '+' ? 'add' : 'subtract',
-    prompt: {
-      en: `${operator === '+' ? 'Add' : 'Subtract'} the fractions.`,
-      zh: '算一算。',
-    },
+    prompt: addImproperFractionNote(
+      {
+        en: `${operator === '+' ? 'Add' : 'Subtract'} the fractions.`,
+        zh: '算一算。',
+      },
+      exact`${left} ${operator} ${right}`,
+    ),
     display: math`${applyColor(left, 'sky')} ${operator} ${applyColor(right, 'coral')} = □`,
     diagram: createFractionModel('bar', [left, right]),
     answer: createNumberAnswer(exact`${left} ${operator} ${right}`),

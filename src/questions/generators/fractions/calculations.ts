@@ -11,7 +11,7 @@ import {
   type Value,
 } from '../../authoring';
 import type { FractionTerms } from './pickFractions';
-import { CALCULATE_PROMPT } from './prompts';
+import { addImproperFractionNote, CALCULATE_PROMPT } from './prompts';
 
 export type SumOperator = '+' | '-';
 
@@ -28,7 +28,7 @@ export function createCalculation(
 ): Pick<Problem, 'form' | 'prompt' | 'display' | 'answer'> {
   return {
     form,
-    prompt: CALCULATE_PROMPT,
+    prompt: addImproperFractionNote(CALCULATE_PROMPT, toRational(expression)),
     display: math`${expression} = □`,
     answer: createNumberAnswer(toRational(expression), { form: numberForm }),
   };

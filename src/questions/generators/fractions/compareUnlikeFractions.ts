@@ -101,7 +101,7 @@ function askCommonDenominator([left, right]: Rational[]): Problem {
       },
       explainRenaming([left, right]),
     ],
-    slips: { usedLargerCommonDenominator: larger * smaller },
+    slips: { commonMultipleNotLeast: larger * smaller },
   };
 }
 
@@ -131,7 +131,10 @@ export function generateCompareUnlikeFractions(
       ([larger, smaller]) => toFloat(exact`${larger} - ${smaller}`) < 0.2,
     ),
   );
-  if (random.pickBoolean(0.2)) {
+  const needsNewDenominator = closePair.every(
+    ({ denominator }) => denominator < findCommonDenominator(closePair),
+  );
+  if (needsNewDenominator && random.pickBoolean(0.3)) {
     return askCommonDenominator(closePair);
   }
   return askSign(

@@ -19,17 +19,20 @@ import {
   pickNonUnitFraction,
   type DenominatorParams,
 } from './pickFractions';
-import { MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
 
 function askQuotient(dividend: Rational, divisor: Rational): Problem {
   return {
     form: dividend.denominator === 1 ? 'wholeByFraction' : 'fractionByFraction',
-    prompt: { en: 'Divide.', zh: '算一算。' },
+    prompt: addImproperFractionNote(
+      { en: 'Divide.', zh: '算一算。' },
+      exact`${dividend} ÷ ${divisor}`,
+    ),
     display: math`${applyColor(dividend, 'sky')} ÷ ${applyColor(divisor, 'coral')} = □`,
     answer: createNumberAnswer(exact`${dividend} ÷ ${divisor}`),
     hint: {
-      en: 'To divide by a fraction, multiply by its reciprocal. An improper fraction is fine as an answer.',
-      zh: '除以一个分数，等于乘这个分数的倒数。结果可以写成假分数。',
+      en: 'To divide by a fraction, multiply by its reciprocal.',
+      zh: '除以一个分数，等于乘这个分数的倒数。',
     },
     steps: explainFractionQuotient(dividend, divisor),
     slips: {
@@ -44,7 +47,10 @@ function askMissingFactor(product: Rational, factor: Rational): Problem {
   return {
     ...division,
     form: 'missingFactor',
-    prompt: MISSING_NUMBER_PROMPT,
+    prompt: addImproperFractionNote(
+      MISSING_NUMBER_PROMPT,
+      exact`${product} ÷ ${factor}`,
+    ),
     display: math`${factor} × □ = ${product}`,
     hint: {
       en: 'Divide the product by the factor you know.',

@@ -20,6 +20,7 @@ interface Params extends DenominatorParams {
 }
 
 const MAX_PICTURED_WHOLE = 4;
+const MAX_STORY_DENOMINATOR = 5;
 
 function askSharedUnitFraction(unit: Rational, whole: number): Problem {
   const partCount = unit.denominator * whole;
@@ -128,13 +129,14 @@ export function generateDivideUnitFractions(
   random: Random,
   { maxDenominator, maxWhole }: Params,
 ): Problem {
+  const unit = createRational(1, random.pickInteger(2, maxDenominator));
+  const whole = random.pickInteger(2, maxWhole);
+  const isStory =
+    unit.denominator <= MAX_STORY_DENOMINATOR && random.pickBoolean();
   const askForm = random.pickOne(
-    random.pickBoolean(0.3)
+    isStory
       ? [askSharingStory, askPackingStory]
       : [askSharedUnitFraction, askUnitFractionCount],
   );
-  return askForm(
-    createRational(1, random.pickInteger(2, maxDenominator)),
-    random.pickInteger(2, maxWhole),
-  );
+  return askForm(unit, whole);
 }

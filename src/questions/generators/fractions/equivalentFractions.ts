@@ -25,7 +25,7 @@ const MAX_PICTURED_PART_COUNT = 24;
 const TERM_NAMES = { numerator: '分子', denominator: '分母' };
 const HINT = {
   en: 'A fraction keeps its value when its numerator and denominator are multiplied or divided by the same number.',
-  zh: '分子和分母同时乘或除以相同的数（零除外），分数的大小不变。',
+  zh: text`分子和分母同时乘或除以相同的数（${0}除外），分数的大小不变。`,
 };
 
 function createComparisonModel(

@@ -16,7 +16,7 @@ import {
 import { createRepeatedPies } from './fractionDiagrams';
 import { explainFractionProduct } from './fractionSteps';
 import { pickProperFraction, type DenominatorParams } from './pickFractions';
-import { MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
 
 interface Params extends DenominatorParams {
   maxWhole: number;
@@ -33,13 +33,16 @@ function askProduct(
   const factors = [applyColor(fraction, 'sky'), applyColor(whole, 'coral')];
   return {
     form: 'product',
-    prompt: { en: 'Multiply.', zh: '算一算。' },
+    prompt: addImproperFractionNote(
+      { en: 'Multiply.', zh: '算一算。' },
+      exact`${whole} × ${fraction}`,
+    ),
     display: math`${joinValues(isWholeFirst ? factors.reverse() : factors, '×')} = □`,
     diagram: createRepeatedPies(fraction, whole),
     answer: createNumberAnswer(exact`${whole} × ${fraction}`),
     hint: {
-      en: 'The parts stay the same size. How many parts are there in all? An improper fraction is fine.',
-      zh: '每一份的大小不变，想一想一共有几份。结果可以写成假分数。',
+      en: 'The parts stay the same size. How many parts are there in all?',
+      zh: '每一份的大小不变，想一想一共有几份。',
     },
     steps: [
       {
@@ -59,15 +62,19 @@ function askRepeatedSum(fraction: Rational, whole: number): Problem {
   return {
     ...askProduct(fraction, whole, false),
     form: 'repeatedSum',
-    prompt: {
-      en: 'Use multiplication to find the sum.',
-      zh: '用乘法求出下面的和。',
-    },
+    prompt: addImproperFractionNote(
+      {
+        en: 'Use multiplication to find the sum.',
+        zh: '用乘法求出下面的和。',
+      },
+      exact`${whole} × ${fraction}`,
+    ),
     display: math`${joinValues(
       createRange(1, whole).map(() => fraction),
       '+',
     )} = □`,
     diagram: undefined,
+    slips: { addedLikeDenominators: fraction },
   };
 }
 

@@ -20,7 +20,7 @@ import type { DenominatorParams, FractionTerms } from './pickFractions';
 const POINT_NAMES = ['A', 'B', 'C', 'D'];
 const HINT = {
   en: 'Count the equal steps in one whole. Then count the steps from zero, not the tick marks.',
-  zh: '先看从零到一平均分成了几格，再从零开始数格子，不要数刻度线。',
+  zh: text`先看从${0}到${1}平均分成了几格，再从${0}开始数格子，不要数刻度线。`,
 };
 
 function createLine(
@@ -81,7 +81,7 @@ function askPointValue(fraction: FractionTerms): Problem {
     hint: HINT,
     steps: explainPosition(fraction, maximum, math`A`),
     slips: {
-      countedTicksForFraction: toFraction(numerator + 1, denominator + 1),
+      countedMarksNotSpaces: toFraction(numerator + 1, denominator + 1),
       countedPartsOfAllWholes: toFraction(numerator, denominator * maximum),
       swappedFractionTerms: toFraction(denominator, numerator),
     },
@@ -113,7 +113,7 @@ function askMatchingPoint(random: Random, denominator: number): Problem {
     hint: HINT,
     steps: explainPosition({ numerator, denominator }, 1, name),
     slips: {
-      countedTicksForFraction: names.find(
+      countedMarksNotSpaces: names.find(
         (_, index) => numerators[index] === numerator - 1,
       ),
     },

@@ -105,7 +105,7 @@ function askBracketsFirst(
       },
     ],
     slips: {
-      brokeOperationOrder: exact`abs(${first} ${sumOperator} ${second} ${productOperator} ${third})`,
+      ignoredBrackets: exact`abs(${first} ${sumOperator} ${second} ${productOperator} ${third})`,
     },
   };
 }
@@ -151,7 +151,7 @@ function askProductFirst(
       },
     ],
     slips: {
-      brokeOperationOrder: exact`(${first} ${sumOperator} ${second}) ${productOperator} ${third}`,
+      calculatedLeftToRight: exact`(${first} ${sumOperator} ${second}) ${productOperator} ${third}`,
     },
   };
 }
@@ -192,7 +192,7 @@ function askDistribution(
       },
     ],
     slips: {
-      brokeOperationOrder:
+      ignoredBrackets:
         sumOperator === '+' ? exact`${first} + ${secondProduct}` : undefined,
     },
   };
@@ -229,7 +229,7 @@ function askCommonFactor(
       },
     ],
     slips: {
-      brokeOperationOrder: exact`(${first} × ${factor} + ${second}) × ${factor}`,
+      calculatedLeftToRight: exact`(${first} × ${factor} + ${second}) × ${factor}`,
     },
   };
 }

@@ -29,7 +29,7 @@ const EFFECTS = {
 };
 const HINT = {
   en: 'You do not need to multiply. Is the factor less than one, equal to one or greater than one?',
-  zh: '不用算出积，只要看乘的那个数比一大、比一小，还是等于一。',
+  zh: text`不用算出积，只要看乘的那个数比${1}大、比${1}小，还是等于${1}。`,
 };
 
 function pickFactor(

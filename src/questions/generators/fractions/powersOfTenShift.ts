@@ -74,7 +74,7 @@ function askResult(shift: Shift): Problem {
     answer: createNumberAnswer(result, { form: 'decimal' }),
     hint: {
       en: 'Will the number get larger or smaller? Move the decimal point one place for each zero.',
-      zh: '先想得数变大还是变小；有几个零，小数点就移动几位。',
+      zh: text`先想得数变大还是变小；有几个${0}，小数点就移动几位。`,
     },
     steps: [
       {

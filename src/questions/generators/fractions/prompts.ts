@@ -1,4 +1,9 @@
-import type { Unit } from '../../authoring';
+import {
+  joinSentences,
+  type Rational,
+  type Sentence,
+  type Unit,
+} from '../../authoring';
 
 export const CALCULATE_PROMPT = { en: 'Calculate.', zh: '计算。' };
 
@@ -16,3 +21,16 @@ export const DECIMAL_PLACE_NAMES = [
 ];
 
 export const PLACE: Unit = { one: 'place', other: 'places', zh: '位' };
+
+/** One box cannot hold a mixed number, so the prompt rules it out when the result could be one. */
+export function addImproperFractionNote(
+  prompt: Sentence,
+  { numerator, denominator }: Rational,
+): Sentence {
+  return denominator > 1 && Math.abs(numerator) > denominator
+    ? joinSentences([
+        prompt,
+        { en: 'Use an improper fraction.', zh: '结果写成假分数。' },
+      ])
+    : prompt;
+}

@@ -15,11 +15,11 @@ import {
 } from '../../authoring';
 import { writeFraction } from './calculations';
 import { pickFractionUpTo, type DenominatorParams } from './pickFractions';
-import { MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
 
 const HINT = {
   en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',
-  zh: '乘积是一的两个数互为倒数。先把这个数写成真分数或假分数。',
+  zh: text`乘积是${1}的两个数互为倒数。先把这个数写成真分数或假分数。`,
 };
 
 function askReciprocal(
@@ -30,11 +30,17 @@ function askReciprocal(
   const reciprocal = invertRational(toRational(value));
   return {
     form,
-    prompt: {
-      en: text`What is the reciprocal of ${value}? Give a fraction or a whole number.`,
-      zh: text`${value}的倒数是多少？（用分数或整数表示）`,
-    },
-    answer: createNumberAnswer(reciprocal, { form: 'fraction' }),
+    prompt: addImproperFractionNote(
+      {
+        en: text`What is the reciprocal of ${value}?`,
+        zh: text`${value}的倒数是多少？`,
+      },
+      reciprocal,
+    ),
+    // The form stops 1/0.4 from passing as the reciprocal of 0.4.
+    answer: createNumberAnswer(reciprocal, {
+      form: form === 'ofDecimal' ? 'fraction' : undefined,
+    }),
     hint: HINT,
     steps: [
       ...conversion,
@@ -109,7 +115,10 @@ function askMissingFactor(random: Random, maxDenominator: number): Problem {
   const fraction = pickFractionUpTo(random, maxDenominator);
   return {
     ...askReciprocal('missingFactor', fraction),
-    prompt: MISSING_NUMBER_PROMPT,
+    prompt: addImproperFractionNote(
+      MISSING_NUMBER_PROMPT,
+      invertRational(fraction),
+    ),
     display: math`${fraction} × □ = 1`,
     answer: createNumberAnswer(invertRational(fraction)),
   };

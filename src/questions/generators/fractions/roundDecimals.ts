@@ -92,7 +92,7 @@ function askRoundedValue(
     steps: explainRounding(digits, givenPlaces, places),
     slips: {
       truncatedDecimal: createDecimal(keptDigits, places),
-      keptWrongDecimalPlaces: toDecimal(value, places === 0 ? 1 : places - 1),
+      roundedToAnotherPlace: toDecimal(value, places === 0 ? 1 : places - 1),
     },
   };
 }

@@ -52,7 +52,7 @@ function createRatioSolution(
     }),
     hint: {
       en: 'Multiply or divide both terms by the same number until they are whole numbers with no common factor but one.',
-      zh: '比的前项和后项同时乘或除以相同的数（零除外），比值不变。',
+      zh: text`比的前项和后项同时乘或除以相同的数（${0}除外），比值不变。`,
     },
     steps: [
       ...preparation,

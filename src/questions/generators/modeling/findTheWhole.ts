@@ -59,7 +59,7 @@ function askFromPart(
     answer: createNumberAnswer(whole, { unit }),
     hint: {
       en: 'You know a part and need the whole, so the answer is larger. Divide the part by its share.',
-      zh: '已知部分求单位“一”，用除法，也可以列方程。',
+      zh: text`已知部分求单位“${1}”，用除法，也可以列方程。`,
     },
     steps: explainWhole(share, part),
     slips: {
@@ -85,7 +85,7 @@ function askFromRest(
     answer: createNumberAnswer(whole, { unit }),
     hint: {
       en: 'The amount you know is what remains. What share of the whole is that?',
-      zh: '已知的是剩下的量，先求它占单位“一”的多少。',
+      zh: text`已知的是剩下的量，先求它占单位“${1}”的多少。`,
     },
     steps: [
       {

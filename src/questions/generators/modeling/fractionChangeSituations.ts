@@ -6,11 +6,11 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { COUNT_UNITS, type Range } from './storyUnits';
+import { COUNT_UNITS, type AmountRange } from './storyUnits';
 
 export interface FractionChangeSituation {
   unit: Unit;
-  range: Range;
+  range: AmountRange;
   isIncrease: boolean;
   /** The amount compared against, then the other amount. */
   names: [Sentence, Sentence];

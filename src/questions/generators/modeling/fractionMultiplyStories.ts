@@ -99,7 +99,7 @@ function askResult(
     }),
     hint: {
       en: 'First find the difference: it is a fraction of the amount you know.',
-      zh: '先找准单位“一”，求出相差的部分。',
+      zh: text`先找准单位“${1}”，求出相差的部分。`,
     },
     steps: [
       ...explainChange(unit, base, change),

@@ -24,6 +24,8 @@ interface Params extends DenominatorParams {
   maxGroupSize: number;
 }
 
+const MAX_ROW_LENGTH = 10;
+
 function createGroups(
   noun: CountableNoun,
   groupCount: number,
@@ -66,7 +68,13 @@ function askCount(
     ]),
     diagram: {
       type: 'counters',
-      groups: [{ noun, count: total, columnCount: Math.min(total, 10) }],
+      groups: [
+        {
+          noun,
+          count: total,
+          columnCount: Math.ceil(total / Math.ceil(total / MAX_ROW_LENGTH)),
+        },
+      ],
     },
     answer: createNumberAnswer(count, {
       unit: omitChineseNoun(noun),

@@ -147,7 +147,7 @@ function askRest(situation: SumSituation, fractions: Rational[]): Problem {
     answer: createNumberAnswer(rest),
     hint: {
       en: 'The whole thing counts as one. Add the two parts, then take them away from the whole.',
-      zh: '把整体看作单位“一”，从里面减去已知的两部分。',
+      zh: text`把整体看作单位“${1}”，从里面减去已知的两部分。`,
     },
     steps: [
       ...askTotal(situation, fractions).steps,

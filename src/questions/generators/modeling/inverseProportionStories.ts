@@ -120,7 +120,7 @@ function askOutputValue(variation: Variation): Problem {
       },
     ],
     slips: {
-      scaledInverseQuantityDirectly: createRational(known[1] * input, known[0]),
+      swappedDirectAndInverse: createRational(known[1] * input, known[0]),
       answeredForOtherUnknown: product,
     },
   };
@@ -145,7 +145,7 @@ function askFormula(variation: Variation): Problem {
     hint: HINT,
     steps: explainFormula(variation),
     slips: {
-      scaledInverseQuantityDirectly: createRational(known[1], known[0]),
+      swappedDirectAndInverse: createRational(known[1], known[0]),
     },
   };
 }
@@ -182,10 +182,7 @@ function askInputLimit(variation: Variation): Problem {
       },
     ],
     slips: {
-      scaledInverseQuantityDirectly: createRational(
-        known[0] * output,
-        known[1],
-      ),
+      swappedDirectAndInverse: createRational(known[0] * output, known[1]),
       answeredForOtherUnknown: product,
     },
   };

@@ -35,7 +35,7 @@ export function askMeetingTime(random: Random): Problem {
   return {
     form: 'meetingTime',
     prompt: {
-      en: text`${first} and ${second} are ${gap} apart. They set off toward each other together, at ${firstSpeed} and ${secondSpeed}. After how many minutes do they meet?`,
+      en: text`${first} and ${second} are ${gap} apart. They start at the same time and walk toward each other, at ${firstSpeed} and ${secondSpeed}. After how many minutes do they meet?`,
       zh: text`${first}和${second}从相距${gap}的两地同时出发，相向而行，每分钟分别走${speeds[0]}米和${speeds[1]}米。多少分钟后相遇？`,
     },
     answer: createNumberAnswer(time, { unit: UNITS.minute }),

@@ -72,7 +72,7 @@ function askPercentOfChange(
     answer: createNumberAnswer(percent, { layout: math`□%` }),
     hint: {
       en: 'Find the amount of change, then compare it with the original amount.',
-      zh: '先求相差的量，再看它占原来的量（单位“一”）的百分之几。',
+      zh: text`先求相差的量，再看它占原来的量（单位“${1}”）的百分之几。`,
     },
     steps: [
       {

@@ -6,11 +6,11 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { COUNT_UNITS, getMainMoneyUnit, type Range } from './storyUnits';
+import { COUNT_UNITS, getMainMoneyUnit, type AmountRange } from './storyUnits';
 
 export interface PercentChangeSituation {
   unit: Unit;
-  range: Range;
+  range: AmountRange;
   isIncrease: boolean;
   askPercent: (before: Expression, after: Expression) => Sentence;
   askOriginal: (change: Expression, after: Expression) => Sentence;

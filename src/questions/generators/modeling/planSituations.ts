@@ -7,12 +7,12 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import type { Range } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 /** Amounts are in dollars. Yuan amounts are `yuanScale` times as large. */
 export interface PlanSituation {
   unit: Unit;
-  rates: Range;
+  rates: AmountRange;
   breakEvenCounts: number[];
   yuanScale: number;
   /** The plan with a fixed fee, then the plan without. */

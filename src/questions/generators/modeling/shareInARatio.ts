@@ -120,7 +120,14 @@ function askFromOtherShare(sharing: Sharing, knownIndex: number): Problem {
         },
       ],
     ),
-    diagram: { type: 'barModel', bars: createBars(sharing) },
+    diagram: {
+      type: 'barModel',
+      bars: createBars(sharing).map((bar, index) =>
+        index === knownIndex
+          ? { ...bar, braces: [{ label: knownQuantity, isBelow: index > 0 }] }
+          : bar,
+      ),
+    },
     hint: {
       en: 'The amount you know is one share, not the total. How many parts is it?',
       zh: '已知的不是总数。先看它对应几份，求出每份是多少。',

@@ -21,11 +21,11 @@ export const COUNT_UNITS = {
 };
 
 /** The amounts that are believable in a story. */
-export type Range = readonly [minimum: number, maximum: number];
+export type AmountRange = readonly [minimum: number, maximum: number];
 
 export function pickMultiple(
   random: Random,
-  [minimum, maximum]: Range,
+  [minimum, maximum]: AmountRange,
   factor: number,
 ): number {
   return (

@@ -133,6 +133,6 @@ export function generateSystemStories(
       zh: '题中有两个等量关系，各列一个方程，再用代入法消元。',
     },
     steps: explainSystem(situation),
-    slips: { swappedStoryUnknowns: [y, x] },
+    slips: { swappedSystemUnknowns: [y, x] },
   };
 }

@@ -1,5 +1,5 @@
 import { text, type Expression, type Sentence } from '../../authoring';
-import type { Range } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 export type SideName = 'opposite' | 'adjacent' | 'hypotenuse';
 
@@ -8,13 +8,9 @@ export type SideName = 'opposite' | 'adjacent' | 'hypotenuse';
  * one triple agree with each other, so every valid method gives the same answer.
  */
 export const TRIPLES_BY_ANGLE = {
-  16: { opposite: 7, adjacent: 24, hypotenuse: 25 },
   23: { opposite: 5, adjacent: 12, hypotenuse: 13 },
   28: { opposite: 8, adjacent: 15, hypotenuse: 17 },
   37: { opposite: 3, adjacent: 4, hypotenuse: 5 },
-  53: { opposite: 4, adjacent: 3, hypotenuse: 5 },
-  62: { opposite: 15, adjacent: 8, hypotenuse: 17 },
-  67: { opposite: 12, adjacent: 5, hypotenuse: 13 },
 };
 
 export type TripleAngle = keyof typeof TRIPLES_BY_ANGLE;
@@ -25,7 +21,7 @@ export interface TrigSituation {
   known: SideName;
   asked: SideName;
   /** The believable lengths of the known side, in meters. */
-  range: Range;
+  range: AmountRange;
   /** Lengths are multiples of the triple to this many decimal places. */
   places: number;
   tell: (length: Expression, angle: Expression) => Sentence;
@@ -34,7 +30,7 @@ export interface TrigSituation {
 export const TRIG_SITUATIONS: TrigSituation[] = [
   {
     form: 'towerHeight',
-    angles: [28, 37, 53],
+    angles: [23, 28, 37],
     known: 'adjacent',
     asked: 'opposite',
     range: [24, 90],
@@ -46,7 +42,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
   },
   {
     form: 'kiteHeight',
-    angles: [28, 37, 53],
+    angles: [23, 28, 37],
     known: 'hypotenuse',
     asked: 'opposite',
     range: [30, 120],
@@ -57,20 +53,20 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     }),
   },
   {
-    form: 'ladderFoot',
-    angles: [62, 67],
+    form: 'slideReach',
+    angles: [28, 37],
     known: 'hypotenuse',
     asked: 'adjacent',
     range: [2, 8],
     places: 1,
     tell: (length, angle) => ({
-      en: text`A ladder ${length} long leans on a wall, at ${angle} to the ground. How far is its foot from the wall?`,
-      zh: text`长${length}的梯子斜靠在墙上，与地面成${angle}角。梯子底端离墙多远？`,
+      en: text`A straight slide ${length} long meets the ground at ${angle}. What horizontal distance does it cover?`,
+      zh: text`一架直滑梯的滑道长${length}，与地面成${angle}角。求滑道两端的水平距离。`,
     }),
   },
   {
     form: 'boatDistance',
-    angles: [16, 23, 28, 37],
+    angles: [23, 28, 37],
     known: 'opposite',
     asked: 'adjacent',
     range: [20, 70],
@@ -82,7 +78,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
   },
   {
     form: 'cableLength',
-    angles: [16, 23, 28],
+    angles: [23, 28],
     known: 'opposite',
     asked: 'hypotenuse',
     range: [100, 280],
@@ -94,7 +90,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
   },
   {
     form: 'flightPath',
-    angles: [16, 23, 28, 37],
+    angles: [23, 28, 37],
     known: 'adjacent',
     asked: 'hypotenuse',
     range: [48, 150],

@@ -6,11 +6,11 @@ import {
   type Unit,
   type Value,
 } from '../../authoring';
-import { COUNT_UNITS, type Range } from './storyUnits';
+import { COUNT_UNITS, type AmountRange } from './storyUnits';
 
 export interface UnknownWholeSituation {
   unit: Unit;
-  range: Range;
+  range: AmountRange;
   tellPart: (share: Value, part: Expression) => Sentence;
   tellRest: (share: Value, rest: Expression) => Sentence;
   question: Sentence;

@@ -17,7 +17,7 @@ import {
   type Value,
 } from '../../authoring';
 import { equateToValue } from '../fractions/calculations';
-import type { Range } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 import { WORK_SITUATIONS, type WorkSituation } from './workSituations';
 
 /** The time that each worker takes alone, the faster first. */
@@ -25,8 +25,8 @@ type SoloTimes = readonly [first: number, second: number];
 
 const MAX_SPEED_RATIO = 4;
 const HINT = {
-  en: 'Call the whole amount one. What fraction of it does each get through in one unit of time?',
-  zh: '把工作总量看作单位“一”，先求各自的工作效率。',
+  en: 'Think of the whole amount as one. Write each rate as a fraction of that whole.',
+  zh: text`把工作总量看作单位“${1}”，先求各自的工作效率。`,
 };
 
 function findJointTime([first, second]: SoloTimes): number {
@@ -34,7 +34,7 @@ function findJointTime([first, second]: SoloTimes): number {
 }
 
 /** The pairs within `range` whose joint time is an integer. */
-function listSoloTimes([minimum, maximum]: Range): SoloTimes[] {
+function listSoloTimes([minimum, maximum]: AmountRange): SoloTimes[] {
   return createRange(minimum, maximum)
     .flatMap(first =>
       createRange(
@@ -71,7 +71,7 @@ function createRateBar(
 function explainJointRate(unit: Unit, times: SoloTimes): Step {
   const [firstRate, secondRate] = times.map(time => toFraction(1, time));
   return {
-    en: text`Call the whole ${1}. Each ${unit.one} they get through ${firstRate} and ${secondRate} of it. Add the rates.`,
+    en: text`Call the whole ${1}. The two rates are ${firstRate} and ${secondRate} of it per ${unit.one}. Add the rates.`,
     zh: text`把总量看作单位“${1}”，效率分别是${firstRate}和${secondRate}，先求效率和。`,
     equation: equateToValue(math`${firstRate} + ${secondRate}`),
     diagram: createRateBar(times, secondRate),
@@ -80,8 +80,8 @@ function explainJointRate(unit: Unit, times: SoloTimes): Step {
 
 function explainTime(work: Value, rateDenominator: number): Step {
   return {
-    en: 'Divide the amount to get through by the rate.',
-    zh: '工作量除以工作效率，就是所求的结果。',
+    en: 'Divide the amount by the rate.',
+    zh: '再用工作量除以效率。',
     equation: equateToValue(math`${work} ÷ 1/${rateDenominator}`),
   };
 }
@@ -153,7 +153,7 @@ function askRemainingTime(
       situation.tellSecond(toQuantity(second, unit)),
       situation.tellHeadStart(toQuantity(headStart, unit)),
       {
-        en: `How many ${unit.other} together does the rest take?`,
+        en: `How many more ${unit.other} until it is finished?`,
         zh: `还要多少${unit.measureWord ?? unit.zh}？`,
       },
     ]),
@@ -186,9 +186,10 @@ export function generateWorkRate(
     return askJointTime(situation, times);
   }
   const [first] = times;
-  const headStarts = createRange(2, first - 2).filter(
-    headStart => (headStart * findJointTime(times)) % first === 0,
-  );
+  const headStarts = createRange(2, first - 2).filter(headStart => {
+    const remainingTime = ((first - headStart) * findJointTime(times)) / first;
+    return Number.isInteger(remainingTime) && remainingTime > 1;
+  });
   return headStarts.length > 0 && random.pickBoolean(0.6)
     ? askRemainingTime(situation, times, random.pickOne(headStarts))
     : askSoloTime(situation, times);

@@ -6,12 +6,12 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import type { Range } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 export interface WorkSituation {
   unit: Unit;
   /** The believable times for one worker alone. */
-  range: Range;
+  range: AmountRange;
   tellFirst: (time: Expression) => Sentence;
   tellSecond: (time: Expression) => Sentence;
   tellTogether: (time: Expression) => Sentence;

@@ -12,7 +12,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { DEGREE_CELSIUS } from './signedNumbers';
+import { createOriginMark, DEGREE_CELSIUS } from './signedNumbers';
 
 interface Params {
   limit: number;
@@ -141,12 +141,12 @@ function askPointValue(random: Random, limit: number): Problem {
       maximum: 3 * step,
       step,
       labels: [0, step, 2 * step].map(at => ({ at, label: at })),
-      marks: [{ at: value, label: math`A` }],
+      marks: [{ at: value, label: math`A` }, createOriginMark()],
     },
     answer: createNumberAnswer(value),
     hint: {
       en: 'Start at zero. Which way is the point, and how much is each step worth?',
-      zh: '从零看起：这个点在哪一边？每一格表示多少？',
+      zh: text`从${0}看起：这个点在哪一边？每一格表示多少？`,
     },
     steps: [
       {

@@ -54,7 +54,7 @@ function askOpposite(random: Random, magnitude: Expression): Problem {
     answer: createNumberAnswer(opposite),
     hint: {
       en: 'A number and its opposite add up to zero.',
-      zh: '互为相反数的两个数，和是零。',
+      zh: text`互为相反数的两个数，和是${0}。`,
     },
     steps: [
       {

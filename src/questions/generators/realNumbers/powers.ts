@@ -19,14 +19,15 @@ export const MISSING_EXPONENT_PROMPT = {
   zh: '在方框里填上合适的指数。',
 };
 
-/** A power with a base and an exponent of at least 2, and a value of at most `maxValue`. */
+/** A power of at most `maxValue`. Never 2², which multiplying the base by the exponent also gives. */
 export function pickPower(random: Random, maxValue: number): Power {
   return random.pickWhere(
     () => ({
       base: random.pickInteger(2, 12),
       exponent: random.pickInteger(2, 5),
     }),
-    ({ base, exponent }) => base ** exponent <= maxValue,
+    ({ base, exponent }) =>
+      base ** exponent <= maxValue && base ** exponent !== base * exponent,
   );
 }
 

@@ -27,6 +27,7 @@ interface Example {
   reason: Step;
 }
 
+const LIST_LENGTH = 4;
 const HINT = {
   en: 'Simplify the roots first. An irrational number has a decimal that never ends and never repeats.',
   zh: '先看带根号的数能不能开得尽方。无限不循环小数才是无理数。',
@@ -131,8 +132,10 @@ function pickIrrationals(random: Random, maxRadicand: number): Example[] {
 function createOddOneOut(
   target: Example,
   others: Example[],
-): Pick<Problem, 'answer' | 'hint' | 'steps'> {
+): Omit<Problem, 'form' | 'prompt'> {
   return {
+    // Only rational options have number words.
+    hidesNumberWords: true,
     answer: createChoiceAnswer(
       target.value,
       others.map(({ value }) => value),
@@ -164,10 +167,10 @@ function askIrrationalCount(
   rationals: Example[],
   irrationals: Example[],
 ): Problem {
-  const count = random.pickInteger(1, 4);
+  const count = random.pickInteger(1, LIST_LENGTH - 1);
   const examples = random.shuffleItems([
     ...irrationals.slice(0, count),
-    ...rationals.slice(0, 5 - count),
+    ...rationals.slice(0, LIST_LENGTH - count),
   ]);
   return {
     form: 'countIrrationals',

@@ -37,7 +37,7 @@ interface Expansion {
 
 const TERMINATION_RULE = {
   en: 'A fraction in lowest terms terminates only if its denominator has no prime factor other than two or five.',
-  zh: '最简分数的分母只含质因数二或五，才能化成有限小数。',
+  zh: text`最简分数的分母只含质因数${2}或${5}，才能化成有限小数。`,
 };
 
 /** Long division of a proper fraction that does not terminate, until a remainder recurs. */
@@ -92,7 +92,7 @@ function askKindOfDecimal(
     answer: createChoiceAnswer(target, fractions),
     hint: {
       en: 'Look at the prime factors of each denominator. Which could be scaled up to a power of ten?',
-      zh: '把分母分解质因数，看看哪些分母能化成十、一百、一千这样的数。',
+      zh: text`把分母分解质因数，看看哪些分母能化成${10}、${100}、${1000}这样的数。`,
     },
     steps: [
       {
@@ -135,6 +135,7 @@ function askRepeatingNotation(random: Random): Problem {
   const cycleDigits = toDigitString(cycle);
   return {
     form: 'toRepeatingDecimal',
+    hidesNumberWords: true,
     prompt: {
       en: text`Which decimal is exactly equal to ${fraction}?`,
       zh: text`下面哪个小数正好等于${fraction}？`,

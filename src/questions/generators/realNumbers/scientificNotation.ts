@@ -77,7 +77,7 @@ function askScientificForm(number: Scientific): Problem {
     answer: createScientificAnswer(number),
     hint: {
       en: 'Put the decimal point after the first nonzero digit, and count the places it moved.',
-      zh: '把小数点移到第一个不是零的数字后面，数一数移动了几位。',
+      zh: text`把小数点移到第一个不是${0}的数字后面，数一数移动了几位。`,
     },
     steps: [
       {
@@ -153,7 +153,7 @@ function askProduct(random: Random): Problem {
     answer: createScientificAnswer(result),
     hint: {
       en: 'Multiply the front numbers and add the exponents. Then check that the front number is less than ten.',
-      zh: '前面的数相乘，指数相加，再看前面的数是不是小于十。',
+      zh: text`前面的数相乘，指数相加，再看前面的数是不是小于${10}。`,
     },
     steps: [
       {

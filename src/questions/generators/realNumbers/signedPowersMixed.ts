@@ -105,7 +105,7 @@ function askPowerAndProduct(random: Random): Problem {
     ],
     slips: {
       misreadSignedBase: exact`${-power} ${operator} ${first * second}`,
-      brokeOperationOrder: exact`(${power} ${operator} ${first}) × ${second}`,
+      calculatedLeftToRight: exact`(${power} ${operator} ${first}) × ${second}`,
       misappliedProductSignRule: exact`${power} ${operator} ${-first * second}`,
     },
   };
@@ -146,7 +146,7 @@ function askBracketedPower(random: Random): Problem {
     ],
     slips: {
       misreadSignedBase: square + quotient,
-      brokeOperationOrder: exact`(${gap ** 2} - ${square}) ÷ ${divisor}`,
+      calculatedLeftToRight: exact`(${gap ** 2} - ${square}) ÷ ${divisor}`,
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   math,
   multiplyRationals,
   text,
+  toList,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -40,6 +41,7 @@ function askValue(random: Random): Problem {
   ]);
   return {
     form: 'value',
+    hidesNumberWords: true,
     prompt: {
       en: text`What is the value of ${writeRatio(ratio)}?`,
       zh: text`${writeRatio(ratio)}的值是多少？`,
@@ -59,9 +61,10 @@ function askAngle(random: Random): Problem {
   const given = math`${ratio.name} A = ${writeRatioValue(ratio)}`;
   return {
     form: 'angle',
+    display: given,
     prompt: {
-      en: text`${math`∠A`} is acute and ${given}. Find ${math`∠A`}.`,
-      zh: text`已知${math`∠A`}是锐角，${given}，求${math`∠A`}的度数。`,
+      en: text`Find the acute angle ${math`A`}.`,
+      zh: text`根据下面的条件，求锐角${math`A`}的度数。`,
     },
     answer: createNumberAnswer(ratio.angle, { layout: math`∠A = □°` }),
     hint: HINT,
@@ -135,9 +138,10 @@ function askThirdAngle(random: Random): Problem {
   const third = 180 - first.angle - second.angle;
   return {
     form: 'thirdAngle',
+    display: toList(givens),
     prompt: {
-      en: text`In ${math`△ABC`}, ${math`∠A`} and ${math`∠B`} are acute, ${givens[0]} and ${givens[1]}. Find ${math`∠C`}.`,
-      zh: text`在${math`△ABC`}中，${math`∠A`}、${math`∠B`}都是锐角，${givens[0]}，${givens[1]}，求${math`∠C`}的度数。`,
+      en: text`In ${math`△ABC`}, ${math`∠A`} and ${math`∠B`} are acute. Find ${math`∠C`}.`,
+      zh: text`在${math`△ABC`}中，${math`∠A`}、${math`∠B`}都是锐角，且满足下面的条件，求${math`∠C`}的度数。`,
     },
     answer: createNumberAnswer(third, { layout: math`∠C = □°` }),
     hint: {

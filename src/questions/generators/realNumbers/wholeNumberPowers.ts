@@ -107,7 +107,12 @@ function askExponent({ base, exponent }: Power): Problem {
   };
 }
 
-function askCombination(first: Power, second: Power): Problem {
+function askCombination(random: Random): Problem {
+  const first = pickPower(random, 125);
+  const second = random.pickWhere(
+    () => pickPower(random, 125),
+    ({ base }) => base !== first.base,
+  );
   const [firstValue, secondValue] = [first, second].map(
     ({ base, exponent }) => base ** exponent,
   );
@@ -146,7 +151,7 @@ export function generateWholeNumberPowers(
   if (level === 'full' && random.pickBoolean()) {
     return random.pickBoolean(0.35)
       ? askExponent(power)
-      : askCombination(pickPower(random, 125), pickPower(random, 125));
+      : askCombination(random);
   }
   return random.pickBoolean(0.65)
     ? askValue(power)
