@@ -1,7 +1,7 @@
 import { addArticle, type Sentence } from '../../../wording/text';
 import { drawGlyph, drawPolygon, fillPolygon } from '../../draw';
 import { createScene, type Scene } from '../../scene';
-import { findCentroid } from '../../vectors';
+import { findCentroid, type Point } from '../../vectors';
 import type { PicturedNoun } from '../common/counters';
 import { projectPolyhedron } from '../measurement/solid/polyhedra';
 
@@ -27,8 +27,11 @@ export function drawPictureBox({
 }: PictureBoxDiagram): Scene {
   // The projection lists the visible faces in this order.
   const nouns = [front, right, top];
+  const faces = projectPolyhedron(BOX_SOLID).visibleFaces.map(face =>
+    face.map<Point>(([x, y]) => [x, -y]),
+  );
   return createScene(
-    projectPolyhedron(BOX_SOLID).visibleFaces.flatMap((face, index) => [
+    faces.flatMap((face, index) => [
       fillPolygon(face, 'sky', 'tint'),
       drawPolygon(face),
       drawGlyph(nouns[index].icon, findCentroid(face), index === 0 ? 44 : 32),

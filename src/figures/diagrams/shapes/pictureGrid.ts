@@ -18,14 +18,14 @@ export interface PictureGridDiagram {
   isMap?: boolean;
 }
 
-const GLYPH_COLORS: readonly ChalkColor[] = [
+const MAP_COLORS: readonly ChalkColor[] = [
   'yellow',
   'sky',
   'coral',
   'mint',
   'lilac',
 ];
-const MAP_CELL = { width: 84, height: 58, glyphSize: 30 };
+const MAP_CELL = { width: 72, height: 66, glyphSize: 30 };
 const PLAIN_CELL = { width: 58, height: 50, glyphSize: 44 };
 
 function drawNorthArrow(x: number, language: Language): SceneElement[] {
@@ -52,7 +52,7 @@ export function drawPictureGrid(
   );
   const glyphs = cells.map(({ noun, x, y }, index) =>
     drawGlyph(noun.icon, [x, y], glyphSize, {
-      color: GLYPH_COLORS[index % GLYPH_COLORS.length],
+      color: isMap ? MAP_COLORS[index % MAP_COLORS.length] : undefined,
     }),
   );
   if (!isMap) {
@@ -65,7 +65,7 @@ export function drawPictureGrid(
         fontSize: 13,
       }),
     ),
-    ...drawNorthArrow((rows[0].length - 0.35) * width, language),
+    ...drawNorthArrow((rows[0].length - 0.25) * width, language),
   ]);
 }
 

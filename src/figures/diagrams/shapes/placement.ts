@@ -57,7 +57,7 @@ function drawLandmark(landmark: Landmark): SceneElement[] {
         ),
       ];
     case 'cloud':
-      return [drawGlyph('cloud', [0, 0], 42, { color: 'sky' })];
+      return [drawGlyph('cloud', [0, 0], 40, { color: 'sky' })];
     case 'box':
       return [
         drawLine(

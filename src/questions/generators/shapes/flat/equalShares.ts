@@ -78,7 +78,7 @@ function askUnequalPartition(random: Random, partCount: number): Problem {
   return {
     form: 'unequalPartition',
     prompt: {
-      en: text`${partCount} friends share a cake. Which cake is not cut into equal shares?`,
+      en: text`Which cake is not cut into equal shares for ${partCount} friends?`,
       zh: text`${partCount}个小朋友分蛋糕。哪个蛋糕不是平均分的？`,
     },
     answer: createChoiceAnswer(correct, styles.map(createEqualOption)),

@@ -1,9 +1,11 @@
 import {
+  createRange,
   interpolatePoints,
-  listArcPoints,
   measureDirection,
   measureDistance,
+  movePoint,
   Random,
+  rotatePoint,
   text,
   type ChalkColor,
   type Point,
@@ -33,7 +35,7 @@ export interface FlatStyle {
 }
 
 /** The shape that a young child most often takes for each shape. It is never a special case of it. */
-export const LOOKALIKES: Partial<Record<FlatKind, FlatKind>> = {
+export const SIMILAR_KINDS: Partial<Record<FlatKind, FlatKind>> = {
   circle: 'oval',
   oval: 'circle',
   square: 'rectangle',
@@ -155,15 +157,13 @@ export function createBulgingFigure(
   color: ChalkColor,
 ): ShapeDiagram {
   const [start, end] = [outline[outline.length - 1], outline[0]];
-  const direction = Math.round(measureDirection(end, start));
-  const bulge = listArcPoints(
-    interpolatePoints(start, end),
-    measureDistance(start, end) / 2,
-    direction,
-    direction + 180,
+  const radius = measureDistance(start, end) / Math.SQRT2;
+  const center = movePoint(start, measureDirection(start, end) + 45, radius);
+  const bulge = createRange(10, 80, 10).map(degrees =>
+    rotatePoint(start, degrees, center),
   );
   return createUnletteredFigure({
-    polygons: [{ outline: [...outline, ...bulge.slice(1, -1)], color }],
+    polygons: [{ outline: [...outline, ...bulge], color }],
     size: FIGURE_SIZES.option,
     description: {
       en: 'a closed shape with a curved side',

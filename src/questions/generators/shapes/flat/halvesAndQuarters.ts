@@ -36,7 +36,7 @@ const THREE_QUARTERS = {
   shadedCount: 3,
 };
 const WHOLE = {
-  name: { en: 'the whole shape', zh: '整个图形' },
+  name: { en: 'all of it', zh: '全部' },
   partCount: 4,
   shadedCount: 4,
 };

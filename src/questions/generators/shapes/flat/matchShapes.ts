@@ -13,14 +13,18 @@ import {
   FIGURE_SIZES,
   SHAPE_COLORS,
 } from '../unletteredFigure';
-import { createFlatFigure, createSmallOption, LOOKALIKES } from './flatFigures';
+import {
+  createFlatFigure,
+  createSmallOption,
+  SIMILAR_KINDS,
+} from './flatFigures';
 import { FLAT_SHAPES } from './flatShapes';
 import { constructOutline, type FlatKind } from './outlines';
 
 interface Params {
   kinds: FlatKind[];
-  /** Whether the twin has another color, and a similar shape is among the options. */
-  hasDecoys: boolean;
+  /** Whether the match has another color, and a similar shape is among the options. */
+  hasSimilarDistractors: boolean;
 }
 
 const OUTLINE_HINT = {
@@ -39,34 +43,42 @@ function explainMatch(kind: FlatKind, diagram: Diagram): Step[] {
   ];
 }
 
-function askTwin(random: Random, { kinds, hasDecoys }: Params): Problem {
+function askMatch(
+  random: Random,
+  { kinds, hasSimilarDistractors }: Params,
+): Problem {
   const [kind, ...otherKinds] = random.pickMany(kinds, 4);
   const colors = random.shuffleItems(SHAPE_COLORS);
-  const [sameColor, second, third, twin] = [...otherKinds, kind].map(
+  const [sameColor, second, third, match] = [...otherKinds, kind].map(
     (optionKind, index) =>
       createFlatFigure(optionKind, {
-        color: colors[hasDecoys ? index : 0],
+        color: colors[hasSimilarDistractors ? index : 0],
         size: FIGURE_SIZES.smallOption,
       }),
   );
   return {
-    form: 'twin',
+    form: 'match',
     prompt: {
       en: 'Tap the one with the same shape.',
       zh: '点一点和它形状一样的图形。',
     },
     diagram: createFlatFigure(kind, { color: colors[0] }),
-    answer: createChoiceAnswer(twin, [sameColor, second, third]),
+    answer: createChoiceAnswer(match, [sameColor, second, third]),
     hint: OUTLINE_HINT,
-    steps: explainMatch(kind, twin),
-    slips: { matchedColorNotShape: hasDecoys ? sameColor : undefined },
-    identity: `twin ${kind}`,
+    steps: explainMatch(kind, match),
+    slips: {
+      matchedColorNotShape: hasSimilarDistractors ? sameColor : undefined,
+    },
+    identity: `match ${kind}`,
   };
 }
 
-function askHole(random: Random, { kinds, hasDecoys }: Params): Problem {
+function askHole(
+  random: Random,
+  { kinds, hasSimilarDistractors }: Params,
+): Problem {
   const [kind, ...otherKinds] = random.pickMany(kinds, 4);
-  const lookalike = hasDecoys ? LOOKALIKES[kind] : undefined;
+  const similarKind = hasSimilarDistractors ? SIMILAR_KINDS[kind] : undefined;
   return {
     form: 'hole',
     prompt: {
@@ -84,7 +96,9 @@ function askHole(random: Random, { kinds, hasDecoys }: Params): Problem {
     ),
     hint: OUTLINE_HINT,
     steps: explainMatch(kind, createSmallOption(kind)),
-    slips: { confusedSimilarShapes: lookalike && createSmallOption(lookalike) },
+    slips: {
+      confusedSimilarShapes: similarKind && createSmallOption(similarKind),
+    },
     identity: `hole ${kind}`,
   };
 }
@@ -127,7 +141,7 @@ export function generateMatchShapes(
   return pickForm(
     random,
     level,
-    [askTwin, askHole],
+    [askMatch, askHole],
     [askOddOneOut],
   )(random, params);
 }

@@ -13,8 +13,8 @@ import { stateFeatures } from './basicShapes';
 import {
   createFlatFigure,
   createSmallOption,
-  LOOKALIKES,
   pickUprightFigure,
+  SIMILAR_KINDS,
 } from './flatFigures';
 import { FLAT_SHAPES } from './flatShapes';
 
@@ -67,10 +67,10 @@ function explainObjectShape(noun: PicturedNoun, kind: FirstKind): Step[] {
 function askByName(random: Random, kind: FirstKind): Problem {
   const { name } = FLAT_SHAPES[kind];
   const correct = pickUprightFigure(random, kind);
-  const lookalike = LOOKALIKES[kind];
+  const similarKind = SIMILAR_KINDS[kind];
   return {
     form: 'byName',
-    prompt: { en: `Tap the ${name.en}.`, zh: `点一点${name.zh}。` },
+    prompt: { en: `Tap the ${name.en}.`, zh: `哪一个是${name.zh}？点一点它。` },
     answer: createChoiceAnswer(
       correct,
       pickOthers(random, KINDS, kind).map(other =>
@@ -87,7 +87,8 @@ function askByName(random: Random, kind: FirstKind): Problem {
       },
     ],
     slips: {
-      confusedSimilarShapes: lookalike && pickUprightFigure(random, lookalike),
+      confusedSimilarShapes:
+        similarKind && pickUprightFigure(random, similarKind),
     },
     identity: `name ${kind}`,
   };

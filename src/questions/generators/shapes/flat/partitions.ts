@@ -99,6 +99,7 @@ export function createPartitionFigure(
   return createUnletteredFigure({
     polygons: listPartOutlines(partition).map((outline, index) => ({
       outline,
+      weight: 'thin',
       fill: index < shadedCount ? 'sky' : undefined,
     })),
     size,

@@ -13,7 +13,11 @@ import {
   stateFeatures,
   type BasicKind,
 } from './basicShapes';
-import { LOOKALIKES, pickTiltedFigure, pickUprightFigure } from './flatFigures';
+import {
+  pickTiltedFigure,
+  pickUprightFigure,
+  SIMILAR_KINDS,
+} from './flatFigures';
 import { FLAT_SHAPES } from './flatShapes';
 import type { FlatKind } from './outlines';
 
@@ -35,7 +39,7 @@ const NON_TRIANGLE_KINDS: readonly FlatKind[] = [
   'quadrilateral',
   'rhombus',
 ];
-const TURNED_KINDS: readonly FlatKind[] = [
+const ROTATED_KINDS: readonly FlatKind[] = [
   'triangle',
   'square',
   'rectangle',
@@ -51,12 +55,12 @@ function askByName(random: Random, { kinds }: Params): Problem {
   const { name } = FLAT_SHAPES[kind];
   const variant = kind === 'triangle' ? random.pickOne(TRIANGLE_KINDS) : kind;
   const correct = pickTiltedFigure(random, variant);
-  const lookalike = LOOKALIKES[kind];
+  const similarKind = SIMILAR_KINDS[kind];
   return {
     form: 'byName',
     prompt: {
       en: `The shapes have tumbled over. Tap the ${name.en}.`,
-      zh: `图形们东倒西歪的。点一点${name.zh}。`,
+      zh: `这些图形放歪了。哪一个是${name.zh}？`,
     },
     answer: createChoiceAnswer(
       correct,
@@ -74,24 +78,25 @@ function askByName(random: Random, { kinds }: Params): Problem {
       },
     ],
     slips: {
-      confusedSimilarShapes: lookalike && pickTiltedFigure(random, lookalike),
+      confusedSimilarShapes:
+        similarKind && pickTiltedFigure(random, similarKind),
     },
     identity: `name ${variant}`,
     hidesNumberWords: true,
   };
 }
 
-function askTurnedTwin(random: Random): Problem {
-  const [kind, ...otherKinds] = random.pickMany(TURNED_KINDS, 4);
+function askRotatedMatch(random: Random): Problem {
+  const [kind, ...otherKinds] = random.pickMany(ROTATED_KINDS, 4);
   const { name } = FLAT_SHAPES[kind];
   const pickOption = (optionKind: FlatKind) =>
     pickTiltedFigure(random, optionKind, FIGURE_SIZES.smallOption);
   const correct = pickOption(kind);
   return {
-    form: 'turnedTwin',
+    form: 'rotatedMatch',
     prompt: {
-      en: `This is ${addArticle(name.en)}. Tap the other ${name.en}.`,
-      zh: `这是${name.zh}。点一点另一个${name.zh}。`,
+      en: 'Turn this shape a little. Which one could it become?',
+      zh: '把这个图形转一转，会变成下面哪一个？',
     },
     diagram: pickUprightFigure(random, kind),
     answer: createChoiceAnswer(correct, otherKinds.map(pickOption)),
@@ -106,7 +111,7 @@ function askTurnedTwin(random: Random): Problem {
         diagram: correct,
       },
     ],
-    identity: `twin ${kind}`,
+    identity: `match ${kind}`,
     hidesNumberWords: true,
   };
 }
@@ -154,7 +159,7 @@ export function generateFlatShapes(
   return pickForm(
     random,
     level,
-    [askByName, askTurnedTwin],
+    [askByName, askRotatedMatch],
     [askNonTriangle],
   )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   math,
   Random,
   text,
+  toQuantity,
   wrapNumber,
   type GeneratorContext,
   type Point,
@@ -12,6 +13,7 @@ import {
 import { pickForm } from '../choosing';
 import {
   createMarkedPlane,
+  GRID_CELL,
   pickGeneralPoint,
   toNamedPoint,
   type GridParams,
@@ -108,7 +110,7 @@ function askFromDistances(random: Random, { limit }: GridParams): Problem {
   return {
     form: 'fromDistances',
     prompt: {
-      en: text`A point in the ${name.en} is ${height} from the ${x}-axis and ${width} from the ${y}-axis. Tap it.`,
+      en: text`A point in the ${name.en} is ${toQuantity(height, GRID_CELL)} from the ${x}-axis and ${toQuantity(width, GRID_CELL)} from the ${y}-axis. Tap it.`,
       zh: text`${name.zh}内的一个点到${x}轴的距离是${height}，到${y}轴的距离是${width}。描出这个点。`,
     },
     diagram: createMarkedPlane({}),
@@ -119,7 +121,7 @@ function askFromDistances(random: Random, { limit }: GridParams): Problem {
     },
     steps: [
       {
-        en: text`The distance from each axis gives the size of the other coordinate.`,
+        en: 'The distance from each axis gives the size of the other coordinate.',
         zh: text`到${x}轴的距离是纵坐标的绝对值，到${y}轴的距离是横坐标的绝对值。`,
         equation: [math`abs(y) = ${height}`, math`abs(x) = ${width}`],
       },

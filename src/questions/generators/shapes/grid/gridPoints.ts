@@ -11,10 +11,11 @@ import {
   toQuantity,
   type CoordPlaneDiagram,
   type Diagram,
-  type Line,
+  type Expression,
   type Point,
   type Sentence,
   type Step,
+  type Unit,
 } from '../../../authoring';
 
 export interface GridParams {
@@ -30,6 +31,9 @@ const GRID_UNIT = {
   measureWord: '个',
   zh: '单位长度',
 };
+
+/** The elementary word for one step on a grid. */
+export const GRID_CELL = { one: 'unit', other: 'units', zh: '格' };
 
 const AXIS_DIRECTIONS = [
   { positive: { en: 'right', zh: '右' }, negative: { en: 'left', zh: '左' } },
@@ -56,8 +60,8 @@ export function subtractPoints(end: Point, start: Point): Point {
 }
 
 /** "A(2, −3)". */
-export function toNamedPoint(name: string, point: Point): Line {
-  return text`${math`${name}`}${toCoordinates(point)}`;
+export function toNamedPoint(name: string, point: Point): Expression {
+  return math`${name}(${point[0]}, ${point[1]})`;
 }
 
 /** The four-quadrant plane with lettered points. An image, whose name has a prime, is mint. */
@@ -81,10 +85,14 @@ export function createPairAnswer(point: Point) {
 }
 
 /** "3 units left" for a `distance` of −3 along axis 0. Axis 1 is vertical. */
-export function describeMove(axisIndex: number, distance: number): Sentence {
+export function describeMove(
+  axisIndex: number,
+  distance: number,
+  unit: Unit = GRID_UNIT,
+): Sentence {
   const direction =
     AXIS_DIRECTIONS[axisIndex][distance < 0 ? 'negative' : 'positive'];
-  const units = toQuantity(Math.abs(distance), GRID_UNIT);
+  const units = toQuantity(Math.abs(distance), unit);
   return {
     en: text`${units} ${direction.en}`,
     zh: text`向${direction.zh}平移${units}`,

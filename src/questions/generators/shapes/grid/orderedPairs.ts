@@ -13,7 +13,12 @@ import {
   type Problem,
 } from '../../../authoring';
 import { pickForm, pickOthers } from '../choosing';
-import { createPairAnswer, describeMove, type GridParams } from './gridPoints';
+import {
+  createPairAnswer,
+  describeMove,
+  GRID_CELL,
+  type GridParams,
+} from './gridPoints';
 import { askPlot, askRead } from './plotPoints';
 
 function pickPair(random: Random, limit: number): Point {
@@ -42,7 +47,7 @@ function askAfterMove(random: Random, { limit }: GridParams): Problem {
     [0, distance],
   ];
   const end = addPoints(start, shifts[axisIndex]);
-  const move = describeMove(axisIndex, distance);
+  const move = describeMove(axisIndex, distance, GRID_CELL);
   const plane = createPlane(0, limit);
   return {
     form: 'afterMove',

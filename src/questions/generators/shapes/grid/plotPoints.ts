@@ -8,7 +8,12 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { createPairAnswer, describeMove, describeShift } from './gridPoints';
+import {
+  createPairAnswer,
+  describeMove,
+  describeShift,
+  GRID_CELL,
+} from './gridPoints';
 
 const ORDER_HINT = {
   en: 'The first number goes across. The second goes up or down.',
@@ -18,7 +23,7 @@ const ORDER_HINT = {
 function explainPosition(point: Point, plane: CoordPlaneDiagram): Step[] {
   const [x, y] = point;
   const [across, upward] = point.map((distance, axisIndex) => {
-    const move = describeMove(axisIndex, distance);
+    const move = describeMove(axisIndex, distance, GRID_CELL);
     return distance === 0
       ? { en: 'no move in that direction', zh: '在这个方向上不移动' }
       : move;

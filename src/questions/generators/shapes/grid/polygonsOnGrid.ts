@@ -78,10 +78,7 @@ function explainLength(name: string, start: Point, end: Point): Step {
 
 function listVertices(points: Record<string, Point>): Sentence {
   return joinAsList(
-    Object.entries(points).map(([name, point]) => ({
-      en: toNamedPoint(name, point),
-      zh: toNamedPoint(name, point),
-    })),
+    Object.entries(points).map(([name, point]) => toNamedPoint(name, point)),
   );
 }
 

@@ -12,10 +12,16 @@ import {
   type GeneratorContext,
   type Problem,
   type Sentence,
-  type ShapeDiagram,
-  type Step,
 } from '../../../authoring';
 import { pickForm, pickOthers } from '../choosing';
+import {
+  CIRCLE_POSITIONS,
+  createDistanceFigure,
+  describeCircle,
+  explainComparison,
+  findPosition,
+  type CircleSetting,
+} from './circleDistance';
 
 interface Params {
   maxRadius: number;
@@ -23,48 +29,15 @@ interface Params {
   diameterProbability: number;
 }
 
-interface Setting {
-  radius: number;
-  /** From the center to the point or the line. */
-  distance: number;
-  isDiameterGiven: boolean;
-}
-
-/** For a distance less than, equal to and greater than the radius. */
-const POSITIONS = [
-  {
-    sign: '<',
-    commonPointCount: 2,
-    point: { en: 'inside the circle', zh: '在圆内' },
-    line: { en: 'cuts through the circle', zh: '相交' },
-  },
-  {
-    sign: '=',
-    commonPointCount: 1,
-    point: { en: 'on the circle', zh: '在圆上' },
-    line: { en: 'is tangent to the circle', zh: '相切' },
-  },
-  {
-    sign: '>',
-    commonPointCount: 0,
-    point: { en: 'outside the circle', zh: '在圆外' },
-    line: { en: 'misses the circle', zh: '相离' },
-  },
-];
-
 const COMPARISON_HINT = {
   en: 'Compare the distance from the center with the radius.',
   zh: '比较到圆心的距离与半径的大小。',
 };
 
-function findPosition(distance: number, radius: number) {
-  return POSITIONS[Math.sign(distance - radius) + 1];
-}
-
 function pickSetting(
   random: Random,
   { maxRadius, diameterProbability }: Params,
-): Setting {
+): CircleSetting {
   const radius = random.pickInteger(4, maxRadius);
   const gap = random.pickInteger(1, Math.floor(radius / 2));
   return {
@@ -74,81 +47,16 @@ function pickSetting(
   };
 }
 
-function describeCircle({ radius, isDiameterGiven }: Setting): Sentence {
-  return isDiameterGiven
-    ? {
-        en: text`A circle with center ${math`O`} has diameter ${2 * radius}.`,
-        zh: text`${math`⊙O`}的直径是${2 * radius}，`,
-      }
-    : {
-        en: text`A circle with center ${math`O`} has radius ${radius}.`,
-        zh: text`${math`⊙O`}的半径是${radius}，`,
-      };
-}
-
-function createFigure(
-  { radius, distance }: Setting,
-  hasLine: boolean,
-): ShapeDiagram {
-  const figure: ShapeDiagram = {
-    type: 'shape',
-    points: { O: [0, 0], P: [distance, 0] },
-    circles: [{ center: 'O', radius }],
-    segments: [{ ends: 'OP', label: distance, color: 'sky', isDashed: true }],
-    dots: 'OP',
-    description: {
-      en: text`A circle with center ${math`O`} and radius ${radius}.`,
-      zh: text`半径是${radius}的${math`⊙O`}。`,
-    },
-  };
-  if (!hasLine) {
-    return figure;
-  }
-  return {
-    ...figure,
-    points: {
-      ...figure.points,
-      s: [distance, -1.1 * radius],
-      e: [distance, 1.1 * radius],
-    },
-    segments: [...(figure.segments ?? []), { ends: 'se', color: 'yellow' }],
-    angles: [{ vertices: 'OPs', isRight: true }],
-    notes: [{ at: 'e', label: math`l`, color: 'yellow' }],
-  };
-}
-
-function explainComparison({
-  radius,
-  distance,
-  isDiameterGiven,
-}: Setting): Step[] {
-  const comparison = {
-    en: text`Compare the distance ${math`d = ${distance}`} with the radius ${math`r = ${radius}`}.`,
-    zh: text`比较距离${math`d = ${distance}`}与半径${math`r = ${radius}`}。`,
-    equation: math`d ${findPosition(distance, radius).sign} r`,
-  };
-  return isDiameterGiven
-    ? [
-        {
-          en: 'The radius is half the diameter.',
-          zh: '半径是直径的一半。',
-          equation: math`r = ${2 * radius} ÷ 2 = ${radius}`,
-        },
-        comparison,
-      ]
-    : [comparison];
-}
-
 /** The position that results from comparing the distance with whichever length the prompt gives. */
 function findUnconvertedPosition({
   radius,
   distance,
   isDiameterGiven,
-}: Setting) {
+}: CircleSetting) {
   return findPosition(distance, isDiameterGiven ? 2 * radius : radius);
 }
 
-function createLineGuidance(setting: Setting, question: Sentence) {
+function createLineGuidance(setting: CircleSetting, question: Sentence) {
   const { radius, distance } = setting;
   const { line, commonPointCount } = findPosition(distance, radius);
   const commonPoints = toQuantity(
@@ -170,20 +78,20 @@ function createLineGuidance(setting: Setting, question: Sentence) {
       {
         en: text`So the line ${line.en}. They have ${commonPoints} in common.`,
         zh: text`所以直线和圆${line.zh}，${commonPointCount === 0 ? '没有公共点' : text`有${commonPoints}`}。`,
-        diagram: createFigure(setting, true),
+        diagram: createDistanceFigure(setting, true),
       },
     ],
   };
 }
 
-function createLineAnswer({ distance, radius }: Setting) {
+function createLineAnswer({ distance, radius }: CircleSetting) {
   return createChoiceAnswer(
     findPosition(distance, radius).line,
-    POSITIONS.map(({ line }) => line),
+    CIRCLE_POSITIONS.map(({ line }) => line),
   );
 }
 
-function askPointPosition(_random: Random, setting: Setting): Problem {
+function askPointPosition(_random: Random, setting: CircleSetting): Problem {
   const { point } = findPosition(setting.distance, setting.radius);
   const given = math`OP = ${setting.distance}`;
   return {
@@ -197,7 +105,7 @@ function askPointPosition(_random: Random, setting: Setting): Problem {
     ]),
     answer: createChoiceAnswer(
       point,
-      POSITIONS.map(position => position.point),
+      CIRCLE_POSITIONS.map(position => position.point),
     ),
     hint: COMPARISON_HINT,
     steps: [
@@ -205,7 +113,7 @@ function askPointPosition(_random: Random, setting: Setting): Problem {
       {
         en: text`So ${math`P`} is ${point.en}.`,
         zh: text`所以点${math`P`}${point.zh}。`,
-        diagram: createFigure(setting, false),
+        diagram: createDistanceFigure(setting, false),
       },
     ],
     slips: {
@@ -214,11 +122,11 @@ function askPointPosition(_random: Random, setting: Setting): Problem {
   };
 }
 
-function askLinePosition(_random: Random, setting: Setting): Problem {
+function askLinePosition(_random: Random, setting: CircleSetting): Problem {
   return {
     form: 'linePosition',
     ...createLineGuidance(setting, {
-      en: 'Which describes the line?',
+      en: 'What is true of the line?',
       zh: '直线和圆有怎样的位置关系？',
     }),
     answer: createLineAnswer(setting),
@@ -229,7 +137,7 @@ function askLinePosition(_random: Random, setting: Setting): Problem {
   };
 }
 
-function askCommonPoints(_random: Random, setting: Setting): Problem {
+function askCommonPoints(_random: Random, setting: CircleSetting): Problem {
   return {
     form: 'commonPoints',
     ...createLineGuidance(setting, {
@@ -250,7 +158,7 @@ function askCommonPoints(_random: Random, setting: Setting): Problem {
 
 function askAxisPosition(
   random: Random,
-  { radius, distance }: Setting,
+  { radius, distance }: CircleSetting,
 ): Problem {
   const setting = { radius, distance, isDiameterGiven: false };
   const [otherDistance] = pickOthers(
@@ -280,7 +188,7 @@ function askAxisPosition(
   return {
     form: 'axisPosition',
     prompt: {
-      en: text`A circle has center ${center} and radius ${radius}. Which describes the ${axis}-axis?`,
+      en: text`A circle has center ${center} and radius ${radius}. What is true of the ${axis}-axis?`,
       zh: text`以点${center}为圆心、${radius}为半径的圆，与${axis}轴有怎样的位置关系？`,
     },
     answer: createLineAnswer(setting),

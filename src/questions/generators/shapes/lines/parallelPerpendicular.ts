@@ -1,7 +1,6 @@
 import type { ShapeSegment } from '../../../../figures/diagrams/common/shape/shapeDiagram';
 import {
   createChoiceAnswer,
-  joinSentences,
   math,
   namePoints,
   Random,
@@ -13,30 +12,16 @@ import {
 import { pickForm } from '../choosing';
 import { toPoints } from '../flat/outlines';
 import { createUnletteredFigure, FIGURE_SIZES } from '../unletteredFigure';
+import {
+  RELATION_DEFINITIONS,
+  RELATION_NAMES,
+  RELATIONS,
+} from './lineRelations';
+import { askThirdLine } from './threeLines';
 
 interface Params {
   rotations: number[];
 }
-
-type Relation = 'parallel' | 'perpendicular';
-
-const RELATIONS: readonly Relation[] = ['parallel', 'perpendicular'];
-
-const RELATION_NAMES = {
-  parallel: { en: 'parallel', zh: '互相平行' },
-  perpendicular: { en: 'perpendicular', zh: '互相垂直' },
-};
-
-const DEFINITIONS = {
-  parallel: {
-    en: 'Parallel lines stay the same distance apart and never meet.',
-    zh: '在同一平面内，不相交的两条直线互相平行。',
-  },
-  perpendicular: {
-    en: 'Perpendicular lines meet at a right angle.',
-    zh: '两条直线相交成直角，就说它们互相垂直。',
-  },
-};
 
 const RELATION_HINT = {
   en: 'Imagine making the lines longer. Would they meet? At what kind of angle?',
@@ -109,7 +94,7 @@ function askPair(random: Random, { rotations }: Params): Problem {
     answer: createChoiceAnswer(correct, [oblique, converging]),
     hint: RELATION_HINT,
     steps: [
-      DEFINITIONS[relation],
+      RELATION_DEFINITIONS[relation],
       {
         en: 'Only this pair does that.',
         zh: '只有这一组符合。',
@@ -167,7 +152,7 @@ function askSide(random: Random, { rotations }: Params): Problem {
     answer: createChoiceAnswer(math`${correct}`, [math`${slanted}`]),
     hint: RELATION_HINT,
     steps: [
-      DEFINITIONS[relation],
+      RELATION_DEFINITIONS[relation],
       {
         en: 'The two yellow sides do that.',
         zh: '两条黄色的边正是这样。',
@@ -244,70 +229,6 @@ function askShortestPath(random: Random): Problem {
         en: text`${shortest} meets the road at a right angle, so it is the shortest.`,
         zh: text`${shortest}和公路互相垂直，所以它最短。`,
       },
-    ],
-  };
-}
-
-function askThirdLine(random: Random): Problem {
-  const [first, second] = [
-    random.pickOne(RELATIONS),
-    random.pickOne(RELATIONS),
-  ];
-  const [relation, otherRelation] =
-    first === second ? RELATIONS : [...RELATIONS].reverse();
-  const [a, b, c] = [math`a`, math`b`, math`c`];
-  const constructLine = (toMiddle: Relation, offset: number) =>
-    toPoints(
-      toMiddle === 'parallel'
-        ? [-3, offset, 3, offset]
-        : [offset, -2, offset, 2],
-    );
-  const lines = [
-    constructLine(first, 1.2),
-    constructLine('parallel', 0),
-    constructLine(second, -1.2),
-  ];
-  return {
-    form: 'thirdLine',
-    prompt: {
-      en: text`Three lines are drawn on a page. Line ${a} is ${first} to line ${b}, and line ${c} is ${second} to line ${b}. How are lines ${a} and ${c} related?`,
-      zh: text`同一平面内有三条直线，${a}和${b}${RELATION_NAMES[first].zh}，${c}和${b}${RELATION_NAMES[second].zh}。${a}和${c}是什么关系？`,
-    },
-    answer: createChoiceAnswer(RELATION_NAMES[relation], [
-      RELATION_NAMES[otherRelation],
-      { en: 'crossing on a slant', zh: '相交但不垂直' },
-    ]),
-    hint: {
-      en: text`Sketch line ${b} first, then add the other two.`,
-      zh: text`先画直线${b}，再按要求画另外两条。`,
-    },
-    steps: [
-      {
-        en: 'Sketch the three lines.',
-        zh: '按题意画出三条直线。',
-        diagram: createUnletteredFigure({
-          segments: lines.map((ends, index) => ({
-            ends,
-            color: index === 1 ? 'chalk' : 'yellow',
-          })),
-          notes: [a, b, c].map((label, index) => ({
-            at: lines[index][1],
-            label,
-          })),
-          size: FIGURE_SIZES.question,
-          description: {
-            en: 'The three lines of the question.',
-            zh: '题目中的三条直线。',
-          },
-        }),
-      },
-      joinSentences([
-        DEFINITIONS[relation],
-        {
-          en: text`So lines ${a} and ${c} are ${relation}.`,
-          zh: text`所以${a}和${c}${RELATION_NAMES[relation].zh}。`,
-        },
-      ]),
     ],
   };
 }

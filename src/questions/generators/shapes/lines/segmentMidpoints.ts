@@ -34,8 +34,8 @@ function explainHalf(
 ): Step {
   const { en, zh } = describeMidpoint(point, segment);
   return {
-    en: text`${en}, so it cuts it in half.`,
-    zh: text`因为${zh}，所以它把这条线段平分。`,
+    en: text`${en}, so take half of ${math`${segment}`}.`,
+    zh: text`因为${zh}，所以取${math`${segment}`}的一半。`,
     equation: math`${half} = ${length} ÷ 2 = ${length / 2}`,
   };
 }
@@ -61,7 +61,7 @@ function createLengthQuestion(
     diagram: createCollinearFigure(positions, { [unknown]: math`?` }),
     answer: createNumberAnswer(positions[unknown[1]] - positions[unknown[0]], {
       layout: math`${unknown} = □`,
-      form: 'decimal',
+      form: 'integer',
     }),
   };
 }

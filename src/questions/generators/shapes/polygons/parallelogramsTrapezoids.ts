@@ -144,7 +144,7 @@ function askHeight(random: Random): Problem {
   const { name } = FLAT_SHAPES[kind];
   const names = pickVertexNames(random);
   const [apex, lowerLeft, lowerRight, upperRight] = names;
-  const [foot, decoy] = random.shuffleItems(['E', 'F']);
+  const [foot, obliqueFoot] = random.shuffleItems(['E', 'F']);
   const figure = createFigure(random, names, kind === 'trapezoid');
   const [height, base] = [
     math`${apex + foot}`,
@@ -158,8 +158,8 @@ function askHeight(random: Random): Problem {
     },
     diagram: {
       ...figure,
-      points: { ...figure.points, [foot]: [2.5, 0], [decoy]: [6, 0] },
-      segments: [foot, decoy].map(end => ({
+      points: { ...figure.points, [foot]: [2.5, 0], [obliqueFoot]: [6, 0] },
+      segments: [foot, obliqueFoot].map(end => ({
         ends: apex + end,
         color: 'sky',
         isDashed: true,
@@ -167,7 +167,7 @@ function askHeight(random: Random): Problem {
       angles: [{ vertices: apex + foot + lowerRight, isRight: true }],
     },
     answer: createChoiceAnswer(height, [
-      math`${apex + decoy}`,
+      math`${apex + obliqueFoot}`,
       math`${apex + upperRight}`,
     ]),
     hint: {

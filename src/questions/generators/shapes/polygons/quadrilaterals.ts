@@ -114,7 +114,7 @@ function askPictureFromClue(random: Random): Problem {
     color: random.pickOne(SHAPE_COLORS),
     rotation: random.pickOne([0, 15, -20]),
   };
-  const [nearMiss] = PARALLELOGRAM_KINDS.filter(
+  const [similarKind] = PARALLELOGRAM_KINDS.filter(
     other => other !== kind && hasEqualSides(other) === hasEqualSides(kind),
   );
   return {
@@ -132,7 +132,7 @@ function askPictureFromClue(random: Random): Problem {
       zh: '先看边，再看角，两样都要符合。',
     },
     steps: explainKind(kind, createMarkedFigure(kind)),
-    slips: { checkedOnlySidesOrAngles: createFlatFigure(nearMiss, style) },
+    slips: { checkedOnlySidesOrAngles: createFlatFigure(similarKind, style) },
     identity: `clue ${kind}`,
   };
 }

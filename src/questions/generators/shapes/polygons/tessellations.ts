@@ -4,38 +4,19 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
-  joinAsList,
   joinValues,
   math,
-  movePoint,
   Random,
   rotatePoint,
   sumNumbers,
   text,
-  type Bilingual,
   type GeneratorContext,
   type Problem,
-  type ShapeDiagram,
   type Step,
 } from '../../../authoring';
 import { pickForm } from '../choosing';
-import { constructUnitPolygon } from '../flat/outlines';
-import {
-  createUnletteredFigure,
-  listCorners,
-  type FigureAngle,
-  type FigureSize,
-} from '../unletteredFigure';
-
-/** By side count. */
-const TILE_NAMES: Record<number, Bilingual> = {
-  3: { en: 'equilateral triangle', zh: '等边三角形' },
-  4: { en: 'square', zh: '正方形' },
-  5: { en: 'regular pentagon', zh: '正五边形' },
-  6: { en: 'regular hexagon', zh: '正六边形' },
-  8: { en: 'regular octagon', zh: '正八边形' },
-  10: { en: 'regular decagon', zh: '正十边形' },
-};
+import { createUnletteredFigure } from '../unletteredFigure';
+import { createTilesFigure, getCornerAngle, TILE_NAMES } from './regularTiles';
 
 const TILING_SIDE_COUNTS = [3, 4, 6];
 const NON_TILING_SIDE_COUNTS = [5, 8, 10];
@@ -58,50 +39,11 @@ const FULL_TURN_HINT = {
   zh: '既无空隙又不重叠时，拼在同一点的几个角正好组成一个周角。',
 };
 
-function getCornerAngle(sideCount: number): number {
-  return 180 - 360 / sideCount;
-}
-
 function explainFullTurn(): Step {
   return {
     en: text`The corners that meet at a point must add up to ${math`360°`}.`,
     zh: text`密铺时，拼在同一点的各个角的和是${math`360°`}。`,
   };
-}
-
-function createTilesFigure(
-  sideCounts: number[],
-  size: FigureSize,
-  hasGapMark = false,
-): ShapeDiagram {
-  const degrees = sideCounts.map(getCornerAngle);
-  const outlines = sideCounts.map((sideCount, index) =>
-    constructUnitPolygon(sideCount, sumNumbers(degrees.slice(0, index))),
-  );
-  const gap: FigureAngle = {
-    vertices: [[1, 0], [0, 0], movePoint([0, 0], sumNumbers(degrees), 1)],
-    label: math`?`,
-  };
-  const tiles = joinAsList(
-    sideCounts.map((sideCount, index) => ({
-      en: text`${addArticle(TILE_NAMES[sideCount].en)} with ${math`${degrees[index]}°`} corners`,
-      zh: text`每个角是${math`${degrees[index]}°`}的${TILE_NAMES[sideCount].zh}`,
-    })),
-  );
-  return createUnletteredFigure({
-    polygons: outlines.map(outline => ({ outline })),
-    angles: [
-      ...outlines.map((outline, index) => ({
-        vertices: listCorners(outline)[0],
-        label: math`${degrees[index]}°`,
-      })),
-      ...(hasGapMark ? [gap] : []),
-    ],
-    // Several tiles are turned so that the gap faces down, which makes the figure wide rather than tall.
-    rotation: sideCounts.length > 1 ? 90 - sumNumbers(degrees) / 2 : 0,
-    size,
-    description: tiles,
-  });
 }
 
 function explainGap(sideCounts: number[]) {
@@ -243,8 +185,8 @@ function askFillerCount(random: Random): Problem {
   return {
     form: 'fillerCount',
     prompt: {
-      en: text`How many ${name.en}s, with ${math`${degrees}°`} corners, fill the rest of the space around the marked point?`,
-      zh: text`${name.zh}的每个角是${math`${degrees}°`}。在标出角的顶点处再拼几个${name.zh}，正好铺满一周？`,
+      en: text`Each corner of ${addArticle(name.en)} is ${math`${degrees}°`}. How many of them fill the space left around the dot?`,
+      zh: text`${name.zh}的每个角是${math`${degrees}°`}。在圆点处再拼几个${name.zh}，正好铺满一周？`,
     },
     diagram: createTilesFigure(laid, [240, 108]),
     answer: createNumberAnswer(gap / degrees, { form: 'integer' }),

@@ -1,38 +1,28 @@
 import {
   createChoiceAnswer,
   createNumberAnswer,
-  createRange,
-  interpolatePoints,
   math,
-  movePoint,
-  namePoints,
   Random,
-  splitPointNames,
   text,
   toQuantity,
+  toWord,
   UNITS,
   wrapNumber,
   type GeneratorContext,
   type Problem,
   type Sentence,
-  type ShapeDiagram,
 } from '../../../authoring';
 import { pickForm } from '../choosing';
-import { getCompassPoint, getHeadingName } from './compass';
+import {
+  createBearingFigure,
+  MAIN_HEADINGS,
+  type Bearing,
+} from './bearingFigure';
+import { abbreviateHeading, getHeadingName } from './compass';
 
 interface Params {
   angleStep: number;
 }
-
-/** A direction `degrees` away from the main heading `base`, toward the main heading `toward`. */
-interface Bearing {
-  base: number;
-  toward: number;
-  degrees: number;
-}
-
-const MAIN_HEADINGS = [0, 2, 4, 6];
-const ROUTE_LENGTH = 1.45;
 
 function pickBearing(random: Random, { angleStep }: Params): Bearing {
   const base = random.pickOne(MAIN_HEADINGS);
@@ -54,6 +44,17 @@ function describeBearing({ base, toward, degrees }: Bearing): Sentence {
   };
 }
 
+/** Short enough for two options a row: "30° E of N" is spoken in full. */
+function abbreviateBearing({ base, toward, degrees }: Bearing): Sentence {
+  const [start, end] = [base, toward].map(heading =>
+    toWord(abbreviateHeading(heading), getHeadingName(heading)),
+  );
+  return {
+    ...describeBearing({ base, toward, degrees }),
+    en: text`${math`${degrees}°`} ${end} of ${start}`,
+  };
+}
+
 function reverseBearing({ base, toward, degrees }: Bearing): Bearing {
   return {
     base: wrapNumber(base + 4, 8),
@@ -62,85 +63,21 @@ function reverseBearing({ base, toward, degrees }: Bearing): Bearing {
   };
 }
 
-/** `route` names the observer, then the target. Dots divide it into `partCount` equal parts. */
-function createBearingFigure(
-  { base, toward, degrees }: Bearing,
-  route = 'AB',
-  partCount = 1,
-): ShapeDiagram {
-  const [observer, target] = splitPointNames(route);
-  const isClockwise = wrapNumber(toward - base, 8) === 2;
-  const end = movePoint(
-    [0, 0],
-    90 - 45 * base + (isClockwise ? -degrees : degrees),
-    ROUTE_LENGTH,
-  );
-  const dividers = createRange(1, partCount - 1);
-  const dividerNames = dividers.map(index => `d${index}`).join('');
-  const [start, side] = [getHeadingName(base), getHeadingName(toward)];
-  const parts =
-    partCount > 1
-      ? {
-          en: text` It has ${partCount} equal parts.`,
-          zh: text`它被平均分成${partCount}段。`,
-        }
-      : { en: '', zh: '' };
-  return {
-    type: 'shape',
-    points: {
-      ...namePoints(route, [[0, 0], end]),
-      ...namePoints(
-        'h0h2h4h6',
-        MAIN_HEADINGS.map(heading => getCompassPoint(heading).offset),
-      ),
-      ...namePoints(
-        dividerNames,
-        dividers.map(index =>
-          interpolatePoints([0, 0], end, index / partCount),
-        ),
-      ),
-    },
-    segments: [
-      { ends: 'h0h4', color: 'dim', weight: 'thin' },
-      { ends: 'h2h6', color: 'dim', weight: 'thin' },
-      { ends: route, color: 'coral' },
-    ],
-    angles:
-      partCount > 1
-        ? []
-        : [{ vertices: `h${base}${route}`, label: math`${degrees}°` }],
-    dots: route + dividerNames,
-    notes: MAIN_HEADINGS.map(heading => {
-      const { en, zh } = getHeadingName(heading);
-      return {
-        at: `h${heading}`,
-        label: { en: en[0].toUpperCase(), zh },
-        color: 'dim',
-      };
-    }),
-    size: [230, partCount > 1 ? 96 : 150],
-    description: {
-      en: text`The path from ${math`${observer}`} to ${math`${target}`} runs between ${start.en} and ${side.en}, at ${math`${degrees}°`} to the ${start.en} line.${parts.en}`,
-      zh: text`从${math`${observer}`}到${math`${target}`}的路线在正${start.zh}和正${side.zh}之间，与正${start.zh}方向成${math`${degrees}°`}角。${parts.zh}`,
-    },
-  };
-}
-
 function createBearingChoices(bearing: Bearing) {
   const { base, toward } = bearing;
   return {
-    answer: createChoiceAnswer(describeBearing(bearing), [
-      describeBearing(
+    answer: createChoiceAnswer(abbreviateBearing(bearing), [
+      abbreviateBearing(
         reverseBearing({ ...bearing, base: toward, toward: base }),
       ),
     ]),
     slips: {
-      measuredFromWrongDirection: describeBearing({
+      measuredFromWrongDirection: abbreviateBearing({
         ...bearing,
         base: toward,
         toward: base,
       }),
-      reversedViewpoint: describeBearing(reverseBearing(bearing)),
+      reversedViewpoint: abbreviateBearing(reverseBearing(bearing)),
     },
   };
 }

@@ -56,3 +56,8 @@ export function getCompassPoint(heading: number) {
 export function getHeadingName(heading: number): Bilingual {
   return getCompassPoint(heading).name;
 }
+
+export function abbreviateHeading(heading: number): Bilingual {
+  const { en, zh } = getHeadingName(heading);
+  return { en: en[0].toUpperCase(), zh };
+}

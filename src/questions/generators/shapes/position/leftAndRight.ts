@@ -28,7 +28,7 @@ const SIDES = [
 type Side = (typeof SIDES)[number];
 
 /** Things with no left or right of their own, so the learner's view is the only reading. */
-const FACELESS_NOUNS = [
+const UNORIENTED_NOUNS = [
   OBJECTS.apple,
   OBJECTS.pear,
   OBJECTS.carrot,
@@ -101,7 +101,7 @@ function createRowProblem(
 
 function askEnd(random: Random, { itemCount }: Params): Problem {
   const side = random.pickOne(SIDES);
-  const row = random.pickMany(FACELESS_NOUNS, itemCount);
+  const row = random.pickMany(UNORIENTED_NOUNS, itemCount);
   const index = side.step < 0 ? 0 : itemCount - 1;
   const target = row[index];
   return {
@@ -123,7 +123,7 @@ function askEnd(random: Random, { itemCount }: Params): Problem {
 
 function askNeighbor(random: Random, { itemCount }: Params): Problem {
   const side = random.pickOne(SIDES);
-  const row = random.pickMany(FACELESS_NOUNS, itemCount);
+  const row = random.pickMany(UNORIENTED_NOUNS, itemCount);
   const index = random.pickInteger(1, itemCount - 2);
   const [reference, target] = [row[index], row[index + side.step]];
   return {

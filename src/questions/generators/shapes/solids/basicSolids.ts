@@ -7,9 +7,9 @@ interface BasicSolid {
   /** Completes "It …" and "它……", and is true of no other basic solid. */
   trait: Bilingual;
   /** The flat shape that a child is most likely to call it. */
-  flatLookalike: FlatKind;
+  similarFlatKind: FlatKind;
   /** The solid that it is most often taken for. It is never a special case of this one. */
-  solidLookalike?: BasicSolidKind;
+  similarSolidKind?: BasicSolidKind;
   objects: Bilingual[];
 }
 
@@ -27,8 +27,8 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
       en: 'has flat faces that are all squares',
       zh: '方方正正，每个面都是正方形',
     },
-    flatLookalike: 'square',
-    solidLookalike: 'cuboid',
+    similarFlatKind: 'square',
+    similarSolidKind: 'cuboid',
     objects: [
       { en: 'a game die', zh: '骰子' },
       { en: 'an alphabet block', zh: '字母方块' },
@@ -39,7 +39,7 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
       en: 'is long and has only flat faces',
       zh: '长长方方，每个面都是平的',
     },
-    flatLookalike: 'rectangle',
+    similarFlatKind: 'rectangle',
     objects: [
       { en: 'a brick', zh: '砖头' },
       { en: 'a shoebox', zh: '鞋盒' },
@@ -51,8 +51,8 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
       en: 'can roll and has two flat ends',
       zh: '能滚动，两头是平平的圆',
     },
-    flatLookalike: 'circle',
-    solidLookalike: 'cone',
+    similarFlatKind: 'circle',
+    similarSolidKind: 'cone',
     objects: [
       { en: 'a can of soup', zh: '罐头' },
       { en: 'a drum', zh: '小鼓' },
@@ -64,8 +64,8 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
       en: 'has a round bottom and a pointy top',
       zh: '底下圆圆的，顶上尖尖的',
     },
-    flatLookalike: 'triangle',
-    solidLookalike: 'cylinder',
+    similarFlatKind: 'triangle',
+    similarSolidKind: 'cylinder',
     objects: [
       { en: 'a party hat', zh: '尖尖的生日帽' },
       { en: 'the tip of a sharp pencil', zh: '削好的铅笔尖' },
@@ -76,8 +76,8 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
       en: 'is round all over and rolls every way',
       zh: '圆滚滚的，往哪边都能滚',
     },
-    flatLookalike: 'circle',
-    solidLookalike: 'cylinder',
+    similarFlatKind: 'circle',
+    similarSolidKind: 'cylinder',
     objects: [
       { en: 'a marble', zh: '玻璃弹珠' },
       { en: 'an orange', zh: '橙子' },

@@ -14,9 +14,10 @@ import {
 import { pickForm } from '../choosing';
 import {
   createHeightPlan,
-  listSkyline,
+  listViewHeights,
   listViewRows,
   pickStack,
+  pickUnpicturedStack,
   type Heights,
   type StackParams,
 } from './cubeStacks';
@@ -66,8 +67,8 @@ function explainTotal(heights: Heights): Step {
 /** True when each stack is as tall as the views allow, and no stack could be lower. */
 function isDeterminedByViews(heights: Heights): boolean {
   const [front, left] = [
-    listSkyline(heights, 'front'),
-    listSkyline(heights, 'left'),
+    listViewHeights(heights, 'front'),
+    listViewHeights(heights, 'left'),
   ];
   const isSoleTallest = (line: number[], height: number) =>
     line.filter(other => other >= height).length === 1;
@@ -106,7 +107,7 @@ function askFromPicture(random: Random, params: StackParams): Problem {
 }
 
 function askFromPlan(random: Random, params: StackParams): Problem {
-  const heights = random.shuffleItems(pickStack(random, params));
+  const heights = pickUnpicturedStack(random, params);
   const stackCount = heights.flat().filter(height => height > 0).length;
   return {
     form: 'fromPlan',
@@ -133,12 +134,12 @@ function askFromPlan(random: Random, params: StackParams): Problem {
 
 function askFromViews(random: Random, params: StackParams): Problem {
   const heights = random.pickWhere(
-    () => random.shuffleItems(pickStack(random, params)),
+    () => pickUnpicturedStack(random, params),
     isDeterminedByViews,
   );
   const [front, left] = [
-    joinAsList(listSkyline(heights, 'front')),
-    joinAsList(listSkyline(heights, 'left')),
+    joinAsList(listViewHeights(heights, 'front')),
+    joinAsList(listViewHeights(heights, 'left')),
   ];
   return {
     form: 'fromViews',

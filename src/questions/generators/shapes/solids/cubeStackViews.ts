@@ -14,7 +14,7 @@ import {
   createPatternFigure,
   createStackViewChoice,
   explainStackView,
-  listSkyline,
+  listViewHeights,
   listViewRows,
   pickStack,
   type StackParams,
@@ -90,7 +90,7 @@ function askSquareCount(random: Random, params: Params): Problem {
   const counts =
     viewpoint === 'top'
       ? heights.map(row => row.filter(height => height > 0).length)
-      : listSkyline(heights, viewpoint);
+      : listViewHeights(heights, viewpoint);
   const total = sumNumbers(counts);
   return {
     form: 'squareCount',

@@ -19,6 +19,11 @@ export interface StackParams {
 
 const COLUMN_COUNT = 3;
 
+/** False where a tall column would hide most of the low column to its left. */
+function isRowReadable(row: number[]): boolean {
+  return row.slice(1).every((height, index) => height <= row[index] + 1);
+}
+
 /** No column is taller than the one behind it, so the picture shows the top of every column. */
 export function pickStack(
   random: Random,
@@ -43,12 +48,22 @@ export function pickStack(
     rows =>
       Math.max(...rows[0]) > 1 &&
       Math.max(...rows[rowCount - 1]) > 0 &&
-      rows[rowCount - 1].includes(0),
+      rows[rowCount - 1].includes(0) &&
+      rows.slice(1).every(isRowReadable),
   );
 }
 
+/** A stack for questions that show only its views, so its tall row may be at the front. */
+export function pickUnpicturedStack(
+  random: Random,
+  params: StackParams,
+): Heights {
+  const heights = pickStack(random, params);
+  return random.pickBoolean() ? heights : heights.reverse();
+}
+
 /** The heights of the columns of squares in a side view, from the viewer's left to right. */
-export function listSkyline(
+export function listViewHeights(
   heights: Heights,
   viewpoint: Exclude<Viewpoint, 'top'>,
 ): number[] {
@@ -67,10 +82,10 @@ export function listViewRows(heights: Heights, viewpoint: Viewpoint): string[] {
   if (viewpoint === 'top') {
     return heights.map(row => formatRow(row, 1));
   }
-  const skyline = listSkyline(heights, viewpoint);
-  return createRange(1, Math.max(...skyline))
+  const viewHeights = listViewHeights(heights, viewpoint);
+  return createRange(1, Math.max(...viewHeights))
     .reverse()
-    .map(layer => formatRow(skyline, layer));
+    .map(layer => formatRow(viewHeights, layer));
 }
 
 export function createPatternFigure(
@@ -108,7 +123,7 @@ export function explainStackView(
       },
     ];
   }
-  const skyline = joinAsList(listSkyline(heights, viewpoint));
+  const viewHeights = joinAsList(listViewHeights(heights, viewpoint));
   const orientation = {
     front: {
       en: 'From the front, you see only the height of the tallest stack in each line.',
@@ -126,8 +141,8 @@ export function explainStackView(
   return [
     orientation[viewpoint],
     {
-      en: text`From left to right, the heights are ${skyline.en}.`,
-      zh: text`从左到右，层数依次是${skyline.zh}。`,
+      en: text`From left to right, the heights are ${viewHeights.en}.`,
+      zh: text`从左到右，层数依次是${viewHeights.zh}。`,
       diagram,
     },
   ];

@@ -23,7 +23,7 @@ const FLAT_OR_SOLID_HINT = {
 };
 
 /** `others` are shapes that no face of the solid has. */
-const FOOTPRINTS: readonly {
+const BASE_FACES: readonly {
   kind: SolidKind;
   face: FlatKind;
   others: FlatKind[];
@@ -45,7 +45,7 @@ const FOOTPRINTS: readonly {
 
 function askSolid(random: Random): Problem {
   const kind = random.pickOne(BASIC_SOLID_KINDS);
-  const { flatLookalike } = BASIC_SOLIDS[kind];
+  const { similarFlatKind } = BASIC_SOLIDS[kind];
   const name = getKindName(kind);
   const correct = pickSolidFigure(random, kind);
   return {
@@ -53,7 +53,7 @@ function askSolid(random: Random): Problem {
     prompt: { en: 'Tap the solid shape.', zh: '哪个是立体图形？点一点它。' },
     answer: createChoiceAnswer(
       correct,
-      pickOthers<FlatKind>(random, BASIC_KINDS, flatLookalike).map(other =>
+      pickOthers<FlatKind>(random, BASIC_KINDS, similarFlatKind).map(other =>
         pickUprightFigure(random, other),
       ),
     ),
@@ -65,14 +65,14 @@ function askSolid(random: Random): Problem {
         diagram: correct,
       },
     ],
-    slips: { confusedFlatAndSolid: pickUprightFigure(random, flatLookalike) },
+    slips: { confusedFlatAndSolid: pickUprightFigure(random, similarFlatKind) },
     identity: `solid ${kind}`,
   };
 }
 
 function askFlat(random: Random): Problem {
   const [solidKind, ...otherKinds] = random.shuffleItems(BASIC_SOLID_KINDS);
-  const kind = BASIC_SOLIDS[solidKind].flatLookalike;
+  const kind = BASIC_SOLIDS[solidKind].similarFlatKind;
   const { name } = FLAT_SHAPES[kind];
   const correct = pickUprightFigure(random, kind);
   return {
@@ -95,11 +95,11 @@ function askFlat(random: Random): Problem {
   };
 }
 
-function askFootprint(random: Random): Problem {
-  const { kind, face, others } = random.pickOne(FOOTPRINTS);
+function askBaseFace(random: Random): Problem {
+  const { kind, face, others } = random.pickOne(BASE_FACES);
   const { name } = FLAT_SHAPES[face];
   return {
-    form: 'footprint',
+    form: 'baseFace',
     prompt: {
       en: 'Trace around the bottom of this block. Which flat shape do you get?',
       zh: '沿着这块积木的底面描一圈，会得到哪个平面图形？',
@@ -132,5 +132,5 @@ export function generateFlatOrSolid(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(random, level, [askSolid, askFlat], [askFootprint])(random);
+  return pickForm(random, level, [askSolid, askFlat], [askBaseFace])(random);
 }

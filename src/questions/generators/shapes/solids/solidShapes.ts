@@ -18,7 +18,7 @@ const TOUCH_HINT = {
 };
 
 function createSolidChoice(random: Random, kind: BasicSolidKind) {
-  const { trait, solidLookalike } = BASIC_SOLIDS[kind];
+  const { trait, similarSolidKind } = BASIC_SOLIDS[kind];
   const name = getKindName(kind);
   const correct = pickSolidFigure(random, kind);
   // A cube is a cuboid, so it is never offered against one.
@@ -26,7 +26,7 @@ function createSolidChoice(random: Random, kind: BasicSolidKind) {
     random,
     BASIC_SOLID_KINDS,
     kind,
-    solidLookalike,
+    similarSolidKind,
     kind === 'cuboid' ? 'cube' : undefined,
   );
   return {
@@ -44,7 +44,7 @@ function createSolidChoice(random: Random, kind: BasicSolidKind) {
     ],
     slips: {
       confusedSimilarSolids:
-        solidLookalike && pickSolidFigure(random, solidLookalike),
+        similarSolidKind && pickSolidFigure(random, similarSolidKind),
     },
   };
 }

@@ -12,6 +12,7 @@ import {
   type FigurePolygon,
   type FigureSegment,
 } from '../unletteredFigure';
+import { BASIC_SOLIDS } from './basicSolids';
 import { createSolidFigure, getKindName, type SolidKind } from './solidCatalog';
 import { VIEWING_HINT, VIEWPOINT_NAMES } from './viewpoints';
 
@@ -62,8 +63,8 @@ const VIEW_SHAPES = {
     coordinates: [-1, -1.2, 1, -1.2, 0, 1.2],
   },
   baseTriangle: {
-    name: { en: 'a triangle', zh: '三角形' },
-    coordinates: [-1, -1, 1, -1, 0, 1],
+    name: { en: 'a right triangle', zh: '直角三角形' },
+    coordinates: [-1, -1, 1, -1, -1, 1],
   },
 } satisfies Record<string, ViewShape>;
 
@@ -104,6 +105,10 @@ export const SOLID_VIEWS: readonly SolidViews[] = [
     top: 'baseTriangle',
   },
 ];
+
+export function listBasicViews(): SolidViews[] {
+  return SOLID_VIEWS.filter(({ kind }) => kind in BASIC_SOLIDS);
+}
 
 export function getViewName(view: ViewKind): Bilingual {
   return VIEW_SHAPES[view].name;

@@ -9,11 +9,11 @@ import {
 } from '../../../authoring';
 import { pickForm } from '../choosing';
 import { createUnletteredFigure } from '../unletteredFigure';
-import { BASIC_SOLIDS } from './basicSolids';
 import {
   createHeightPlan,
   createStackViewChoice,
   pickStack,
+  pickUnpicturedStack,
   type StackParams,
 } from './cubeStacks';
 import { createSolidFigure, getKindName } from './solidCatalog';
@@ -21,6 +21,7 @@ import {
   constructView,
   createViewChoice,
   getViewName,
+  listBasicViews,
   SOLID_VIEWS,
   type SolidViews,
 } from './solidViews';
@@ -115,11 +116,10 @@ function askSolid(random: Random): Problem {
 function askViewOfSolid(random: Random): Problem {
   const viewpoint = random.pickOne(VIEWPOINTS);
   const title = VIEW_TITLES[viewpoint];
-  // Prisms and pyramids are drawn turned, and a cuboid's depth is foreshortened, so their side views cannot be read.
+  // Prisms and pyramids are drawn turned, and a cuboid's depth is foreshortened, so those views cannot be read.
   const views = random.pickOne(
-    SOLID_VIEWS.filter(
-      ({ kind }) =>
-        viewpoint === 'top' || (kind in BASIC_SOLIDS && kind !== 'cuboid'),
+    listBasicViews().filter(
+      ({ kind }) => kind !== 'cuboid' || viewpoint !== 'left',
     ),
   );
   const name = getKindName(views.kind);
@@ -149,7 +149,7 @@ function askViewOfStack(random: Random, params: StackParams): Problem {
 }
 
 function askViewFromPlan(random: Random, params: StackParams): Problem {
-  const heights = random.shuffleItems(pickStack(random, params));
+  const heights = pickUnpicturedStack(random, params);
   const viewpoint = random.pickOne(['front', 'left']);
   const title = VIEW_TITLES[viewpoint];
   return {

@@ -9,15 +9,13 @@ import {
   type Problem,
 } from '../../../authoring';
 import { pickForm, toPicture } from '../choosing';
-import { BASIC_SOLIDS } from './basicSolids';
 import { createSolidFigure, getKindName } from './solidCatalog';
 import {
   createViewChoice,
   createViewFigure,
   getViewName,
   haveSameOutline,
-  SOLID_VIEWS,
-  type SolidViews,
+  listBasicViews,
 } from './solidViews';
 import { VIEWING_HINT, VIEWPOINT_NAMES } from './viewpoints';
 
@@ -28,10 +26,6 @@ const FACE_POSITIONS = {
   right: { en: 'the side by your right hand', zh: '靠你右手的那一面' },
   top: { en: 'the lid', zh: '盒盖' },
 };
-
-function listBasicViews(): SolidViews[] {
-  return SOLID_VIEWS.filter(({ kind }) => kind in BASIC_SOLIDS);
-}
 
 function pickPictureBox(random: Random) {
   const [front, right, top] = random.pickMany(COUNTABLE_NOUNS, 3);

@@ -28,7 +28,7 @@ const MOTIONS: readonly Motion[] = ['slide', 'flip', 'turn'];
 
 const MOTION_NAMES = {
   slide: { en: 'slide', zh: '平移' },
-  flip: { en: 'flip', zh: '翻折（轴对称）' },
+  flip: { en: 'flip', zh: '轴对称' },
   turn: { en: 'turn', zh: '旋转' },
 };
 
@@ -39,7 +39,7 @@ const MOTION_RULES = {
   },
   flip: {
     en: 'A flip makes a mirror image: the two sides change places.',
-    zh: '翻折后就像照镜子，两边正好相反。',
+    zh: '轴对称就像照镜子：沿一条直线翻折，两边正好重合。',
   },
   turn: {
     en: 'In a turn, a thing goes around a point and faces a new way.',
