@@ -1,4 +1,5 @@
 import { describeCubeStack, drawCubeStack } from './cubeStack';
+import { describeDividedSegment, drawDividedSegment } from './dividedSegment';
 import { describePictureBox, drawPictureBox } from './pictureBox';
 import { describePictureGrid, drawPictureGrid } from './pictureGrid';
 import { describePlacement, drawPlacement } from './placement';
@@ -8,6 +9,10 @@ import { describeStraightFigure, drawStraightFigure } from './straightFigure';
 
 export const SHAPES_RENDERERS = {
   cubeStack: { draw: drawCubeStack, describe: describeCubeStack },
+  dividedSegment: {
+    draw: drawDividedSegment,
+    describe: describeDividedSegment,
+  },
   pictureBox: { draw: drawPictureBox, describe: describePictureBox },
   pictureGrid: { draw: drawPictureGrid, describe: describePictureGrid },
   placement: { draw: drawPlacement, describe: describePlacement },

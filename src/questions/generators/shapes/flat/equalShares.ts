@@ -56,7 +56,6 @@ export function askEqualPartition(random: Random, partCount: number): Problem {
       {
         en: text`This shape has ${partCount} parts, and they match exactly.`,
         zh: text`这个图形正好分成${partCount}份，每份一样大。`,
-        diagram: correct,
       },
     ],
     slips: {
@@ -94,7 +93,6 @@ function askUnequalPartition(random: Random, partCount: number): Problem {
       {
         en: 'In this cake, one piece is bigger than another.',
         zh: '这个蛋糕切得有大有小，不是平均分。',
-        diagram: correct,
       },
     ],
     slips: {

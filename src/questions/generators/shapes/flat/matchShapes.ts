@@ -2,7 +2,6 @@ import {
   addArticle,
   createChoiceAnswer,
   Random,
-  type Diagram,
   type GeneratorContext,
   type Problem,
   type Step,
@@ -32,13 +31,12 @@ const OUTLINE_HINT = {
   zh: '用手指沿着每个图形的边画一画，是圆圆的还是尖尖的？',
 };
 
-function explainMatch(kind: FlatKind, diagram: Diagram): Step[] {
+function explainMatch(kind: FlatKind): Step[] {
   const { name } = FLAT_SHAPES[kind];
   return [
     {
       en: `It is ${addArticle(name.en)}. This ${name.en} is the same shape.`,
       zh: `它是${name.zh}，这个${name.zh}和它形状一样。`,
-      diagram,
     },
   ];
 }
@@ -65,7 +63,7 @@ function askMatch(
     diagram: createFlatFigure(kind, { color: colors[0] }),
     answer: createChoiceAnswer(match, [sameColor, second, third]),
     hint: OUTLINE_HINT,
-    steps: explainMatch(kind, match),
+    steps: explainMatch(kind),
     slips: {
       matchedColorNotShape: hasSimilarDistractors ? sameColor : undefined,
     },
@@ -95,7 +93,7 @@ function askHole(
       otherKinds.map(createSmallOption),
     ),
     hint: OUTLINE_HINT,
-    steps: explainMatch(kind, createSmallOption(kind)),
+    steps: explainMatch(kind),
     slips: {
       confusedSimilarShapes: similarKind && createSmallOption(similarKind),
     },
@@ -126,7 +124,6 @@ function askOddOneOut(random: Random, { kinds }: Params): Problem {
       {
         en: `Each of the others is ${addArticle(common.en)}. The ${odd.en} is different.`,
         zh: `别的都是${common.zh}，只有这个是${odd.zh}。`,
-        diagram: oddFigure,
       },
     ],
     identity: `odd ${oddKind} ${commonKind}`,

@@ -35,12 +35,12 @@ const SHAPED_OBJECTS: Record<FirstKind, PicturedNoun[]> = {
   square: [
     { icon: 'checkerboard', ...defineNoun('game board', '个', '棋盘') },
     { icon: 'grid-large', ...defineNoun('window', '扇', '窗户') },
-    { icon: 'dice-5', ...defineNoun('cracker', '块', '饼干') },
+    { icon: 'postage-stamp', ...defineNoun('stamp', '张', '邮票') },
   ],
   triangle: [
     { icon: 'pizza', ...defineNoun('pizza slice', '块', '比萨') },
     { icon: 'alert-outline', ...defineNoun('road sign', '块', '警示牌') },
-    { icon: 'billiards-rack', ...defineNoun('ball rack', '个', '球框') },
+    { icon: 'set-square', ...defineNoun('ruler', '把', '尺子') },
   ],
 };
 
@@ -83,7 +83,6 @@ function askByName(random: Random, kind: FirstKind): Problem {
       {
         en: `This is the ${name.en}.`,
         zh: `这个就是${name.zh}。`,
-        diagram: correct,
       },
     ],
     slips: {

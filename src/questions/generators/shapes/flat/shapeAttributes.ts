@@ -95,7 +95,7 @@ function askRiddle(random: Random): Problem {
       en: 'Count the sides and corners of each shape.',
       zh: '数一数每个图形的边和角。',
     },
-    steps: [{ ...stateFeatures(kind), diagram: correct }],
+    steps: [stateFeatures(kind)],
     identity: `riddle ${kind}`,
     hidesNumberWords: true,
   };

@@ -74,7 +74,6 @@ function askByName(random: Random, { kinds }: Params): Problem {
       {
         en: `This is a ${name.en}, however it is turned.`,
         zh: `不管怎么转，它都是${name.zh}。`,
-        diagram: correct,
       },
     ],
     slips: {
@@ -108,7 +107,6 @@ function askRotatedMatch(random: Random): Problem {
       {
         en: `Turning does not change a shape. This is still ${addArticle(name.en)}.`,
         zh: `转一转，形状不会变。它还是${name.zh}。`,
-        diagram: correct,
       },
     ],
     identity: `match ${kind}`,
@@ -140,7 +138,6 @@ function askNonTriangle(random: Random): Problem {
       {
         en: 'This shape does not, so it is not a triangle.',
         zh: '这个图形不是这样的，所以它不是三角形。',
-        diagram: correct,
       },
     ],
     slips: {

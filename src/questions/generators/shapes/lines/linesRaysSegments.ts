@@ -15,7 +15,6 @@ import {
   type Problem,
 } from '../../../authoring';
 import { pickForm, pickOthers } from '../choosing';
-import { createCollinearFigure } from './collinearFigure';
 
 /** `extensions` says whether the figure continues past its first and its second point. */
 const FIGURE_KINDS = [
@@ -187,7 +186,6 @@ function askPicture(random: Random): Problem {
       {
         en: text`Look for ${path.en}.`,
         zh: text`要找的是${path.zh}。`,
-        diagram: { ...correct, isSmall: false },
       },
     ],
     slips: { reversedRayName: kind === RAY ? reversedRay : undefined },
@@ -210,14 +208,15 @@ function askSegmentCount(random: Random): Problem {
       en: 'How many different segments have two of these points as endpoints?',
       zh: '数一数，图中一共有几条线段？',
     },
-    diagram: createCollinearFigure(
-      Object.fromEntries(
+    diagram: {
+      type: 'dividedSegment',
+      positions: Object.fromEntries(
         names.map((name, index) => [
           name,
           3 * index + random.pickInteger(0, 1),
         ]),
       ),
-    ),
+    },
     answer: createNumberAnswer(total),
     hint: {
       en: 'Count the segments that start at the first point, then at the second, and so on. Long ones count too.',

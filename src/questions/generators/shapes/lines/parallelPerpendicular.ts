@@ -98,7 +98,6 @@ function askPair(random: Random, { rotations }: Params): Problem {
       {
         en: 'Only this pair does that.',
         zh: '只有这一组符合。',
-        diagram: correct,
       },
     ],
     slips: {

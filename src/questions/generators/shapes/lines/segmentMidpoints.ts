@@ -6,6 +6,7 @@ import {
   Random,
   text,
   toSentence,
+  type Diagram,
   type GeneratorContext,
   type Problem,
   type Sentence,
@@ -13,7 +14,6 @@ import {
   type Value,
 } from '../../../authoring';
 import { pickForm } from '../choosing';
-import { createCollinearFigure } from './collinearFigure';
 
 interface Params {
   maxPartLength: number;
@@ -58,7 +58,11 @@ function createLengthQuestion(
         '，',
       )}。求${math`${unknown}`}的长。`,
     },
-    diagram: createCollinearFigure(positions, { [unknown]: math`?` }),
+    diagram: {
+      type: 'dividedSegment',
+      positions,
+      unknownSpan: unknown,
+    } satisfies Diagram,
     answer: createNumberAnswer(positions[unknown[1]] - positions[unknown[0]], {
       layout: math`${unknown} = □`,
       form: 'integer',

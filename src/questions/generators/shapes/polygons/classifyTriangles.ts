@@ -190,14 +190,7 @@ function askPicture(random: Random): Problem {
     },
     answer: createChoiceAnswer(correct, distractors),
     hint: LARGEST_ANGLE_HINT,
-    steps: [
-      {
-        en: 'Look at the widest corner of this triangle.',
-        zh: '看这个三角形最大的角。',
-        diagram: correct,
-      },
-      ...explainLargestAngle(triangles[0][0]),
-    ],
+    steps: explainLargestAngle(triangles[0][0]),
     identity: `picture ${kinds[0]}`,
   };
 }

@@ -86,7 +86,6 @@ function askPicture(random: Random): Problem {
       {
         en: 'Only this shape is like that.',
         zh: '只有这个图形符合。',
-        diagram: correct,
       },
     ],
     slips: {

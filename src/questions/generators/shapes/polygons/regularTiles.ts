@@ -55,6 +55,7 @@ export function createTilesFigure(
       ...outlines.map((outline, index) => ({
         vertices: listCorners(outline)[0],
         label: math`${degrees[index]}°`,
+        isRight: degrees[index] === 90,
       })),
       ...(hasGapMark ? [gap] : []),
     ],

@@ -188,7 +188,7 @@ function askFillerCount(random: Random): Problem {
       en: text`Each corner of ${addArticle(name.en)} is ${math`${degrees}°`}. How many of them fill the space left around the dot?`,
       zh: text`${name.zh}的每个角是${math`${degrees}°`}。在圆点处再拼几个${name.zh}，正好铺满一周？`,
     },
-    diagram: createTilesFigure(laid, [240, 108]),
+    diagram: createTilesFigure(laid, [250, 132]),
     answer: createNumberAnswer(gap / degrees, { form: 'integer' }),
     hint: FULL_TURN_HINT,
     steps: [

@@ -13,7 +13,6 @@ import {
   OBJECTS,
   Random,
   type Bilingual,
-  type Diagram,
   type GeneratorContext,
   type Problem,
   type Step,
@@ -51,13 +50,11 @@ function explainPosition(
   noun: PicturedNoun,
   relation: Bilingual,
   reference: Bilingual,
-  diagram?: Diagram,
 ): Step[] {
   return [
     {
       en: `Look: the ${noun.one} is ${relation.en} the ${reference.en}.`,
       zh: `看，${noun.zh}在${reference.zh}的${relation.zh}。`,
-      diagram,
     },
   ];
 }
@@ -92,7 +89,7 @@ function askAboveOrBelow(random: Random): Problem {
       createPlacement(noun, 'right', landmark),
     ]),
     hint: HEIGHT_HINT,
-    steps: explainPosition(noun, relation, reference, correct),
+    steps: explainPosition(noun, relation, reference),
     slips: { reversedAboveAndBelow: createPlacement(noun, opposite, landmark) },
     hidesNumberWords: true,
   };
@@ -121,12 +118,7 @@ function askInsideOrOutside(random: Random): Problem {
     },
     answer: createChoiceAnswer(correct, distractors),
     hint: CONTAINER_HINT,
-    steps: explainPosition(
-      noun,
-      relation,
-      LANDMARK_NAMES[correct.landmark],
-      correct,
-    ),
+    steps: explainPosition(noun, relation, LANDMARK_NAMES[correct.landmark]),
     hidesNumberWords: true,
   };
 }

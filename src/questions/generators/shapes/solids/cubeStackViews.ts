@@ -73,12 +73,11 @@ function askStack(random: Random, { viewpoints }: Params): Problem {
     answer: createChoiceAnswer(correct, distractors),
     hint: VIEWING_HINT,
     steps: [
-      {
-        en: 'Work out the view of each option. Try this one.',
-        zh: '逐个想象看到的图形。试试这一个。',
-        diagram: correct,
-      },
       ...explainStackView(stacks[0], viewpoint),
+      {
+        en: 'Only one of the options gives this view.',
+        zh: '逐个比较，只有一个物体看起来是这样的。',
+      },
     ],
   };
 }

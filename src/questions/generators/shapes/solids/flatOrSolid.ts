@@ -62,7 +62,6 @@ function askSolid(random: Random): Problem {
       {
         en: `A ${name.en} takes up space, so it is solid. The others are flat.`,
         zh: `${name.zh}可以拿在手里，是立体图形。别的都是平面图形。`,
-        diagram: correct,
       },
     ],
     slips: { confusedFlatAndSolid: pickUprightFigure(random, similarFlatKind) },
@@ -87,7 +86,6 @@ function askFlat(random: Random): Problem {
       {
         en: `A ${name.en} lies flat on paper. The others are solid.`,
         zh: `${name.zh}平平地画在纸上，是平面图形。别的都是立体图形。`,
-        diagram: correct,
       },
     ],
     slips: { confusedFlatAndSolid: pickSolidFigure(random, solidKind) },

@@ -3,13 +3,11 @@ import {
   math,
   Random,
   text,
-  type Diagram,
   type GeneratorContext,
   type Problem,
   type Step,
 } from '../../../authoring';
 import { pickForm } from '../choosing';
-import { FIGURE_SIZES } from '../unletteredFigure';
 import { createPatternFigure, mirrorRows } from './cubeStacks';
 import { createNetFigure, pickNet, type Net, type NetKind } from './netFigures';
 import { createSolidFigure, getKindName } from './solidCatalog';
@@ -66,11 +64,8 @@ function pickRows(random: Random, net: string): string[] {
   return random.pickBoolean() ? rows : mirrorRows(rows);
 }
 
-function explainNet(
-  kind: NetKind,
-  { bases, faces }: Net,
-  diagram: Diagram,
-): Step[] {
+function explainNet(kind: NetKind, { bases, faces }: Net): Step[] {
+  const diagram = createSolidFigure(kind);
   const name = getKindName(kind);
   return [
     { en: text`The net has ${faces.en}.`, zh: text`展开图由${faces.zh}组成。` },
@@ -103,7 +98,7 @@ function askSolid(random: Random): Problem {
       others.map(other => getKindName(other.kind)),
     ),
     hint: BASE_HINT,
-    steps: explainNet(kind, net, createSolidFigure(kind)),
+    steps: explainNet(kind, net),
     slips: { miscountedBases: counterpart && getKindName(counterpart) },
     identity: `solid ${kind}`,
   };
@@ -129,7 +124,7 @@ function askNet(random: Random): Problem {
         .map(other => pickOption(other.kind)),
     ),
     hint: BASE_HINT,
-    steps: explainNet(kind, net, createNetFigure(net, FIGURE_SIZES.question)),
+    steps: explainNet(kind, net),
     slips: { miscountedBases: counterpart && pickOption(counterpart) },
     identity: `net ${kind}`,
   };

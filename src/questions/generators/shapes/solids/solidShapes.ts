@@ -39,7 +39,6 @@ function createSolidChoice(random: Random, kind: BasicSolidKind) {
       {
         en: `This one ${trait.en}. It is a ${name.en}.`,
         zh: `这个图形${trait.zh}，它是${name.zh}。`,
-        diagram: correct,
       },
     ],
     slips: {

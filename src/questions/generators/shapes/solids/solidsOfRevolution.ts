@@ -10,7 +10,6 @@ import {
   toQuantity,
   UNITS,
   type Bilingual,
-  type Diagram,
   type Point,
   type Problem,
   type ShapeDiagram,
@@ -79,17 +78,13 @@ function createProfileFigure({
   });
 }
 
-function explainRevolution(
-  { kind, profileName }: Revolution,
-  diagram: Diagram,
-): Step[] {
+function explainRevolution({ kind, profileName }: Revolution): Step[] {
   const name = getKindName(kind);
   return [
     SPIN_RULE,
     {
       en: `The ${profileName.en} sweeps out a ${name.en}.`,
       zh: `${profileName.zh}这样旋转一周，得到${name.zh}。`,
-      diagram,
     },
   ];
 }
@@ -109,7 +104,7 @@ export function askSpunSolid(random: Random): Problem {
       others.map(({ kind }) => createSolidFigure(kind)),
     ),
     hint: SPIN_HINT,
-    steps: explainRevolution(revolution, correct),
+    steps: explainRevolution(revolution),
   };
 }
 
@@ -125,7 +120,7 @@ export function askProfile(random: Random): Problem {
     diagram: createSolidFigure(revolution.kind),
     answer: createChoiceAnswer(correct, others.map(createProfileFigure)),
     hint: SPIN_HINT,
-    steps: explainRevolution(revolution, correct),
+    steps: explainRevolution(revolution),
   };
 }
 
