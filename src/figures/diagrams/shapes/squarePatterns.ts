@@ -16,7 +16,7 @@ import {
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { findCentroid, listRectCorners } from '../../vectors';
 
-export interface SquarePattern {
+interface SquarePattern {
   /** From top to bottom, one character a cell: "." is empty, "#" is a square, and any other is a square with that label. */
   rows: readonly string[];
   caption?: Bilingual;

@@ -28,7 +28,7 @@ import {
   type FlatKind,
 } from './outlines';
 
-export interface FlatStyle {
+interface FlatStyle {
   color?: ChalkColor;
   rotation?: number;
   size?: FigureSize;
@@ -76,7 +76,7 @@ export function createSmallOption(kind: FlatKind): ShapeDiagram {
   return createFlatFigure(kind, { size: FIGURE_SIZES.smallOption });
 }
 
-export function pickTiltedStyle(random: Random, size?: FigureSize): FlatStyle {
+function pickTiltedStyle(random: Random, size?: FigureSize): FlatStyle {
   return {
     color: random.pickOne(SHAPE_COLORS),
     rotation: random.pickOne([15, 30, 45, 160, 195, -20, -35]),

@@ -19,7 +19,7 @@ import { toPoints } from './outlines';
 export type PartitionStyle =
   'sectors' | 'columns' | 'rows' | 'diagonals' | 'panes';
 
-export interface Partition {
+interface Partition {
   style: PartitionStyle;
   partCount: number;
   isEqual: boolean;

@@ -163,7 +163,7 @@ function askRectangleMeasure(
       },
     ],
     slips: {
-      mixedGridAreaAndPerimeter: otherMeasure.value,
+      confusedAreaAndPerimeter: otherMeasure.value,
       subtractedAcrossAxis: measure.unsignedValue,
     },
   };

@@ -184,7 +184,7 @@ function askHeight(random: Random): Problem {
         equation: math`${height} ⊥ ${base}`,
       },
     ],
-    slips: { namedSlantedSideAsHeight: math`${apex + lowerLeft}` },
+    slips: { usedSlantAsHeight: math`${apex + lowerLeft}` },
   };
 }
 

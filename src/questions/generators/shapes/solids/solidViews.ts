@@ -16,7 +16,7 @@ import { BASIC_SOLIDS } from './basicSolids';
 import { createSolidFigure, getKindName, type SolidKind } from './solidCatalog';
 import { VIEWING_HINT, VIEWPOINT_NAMES } from './viewpoints';
 
-export type ViewKind = keyof typeof VIEW_SHAPES;
+type ViewKind = keyof typeof VIEW_SHAPES;
 
 export interface SolidViews {
   kind: SolidKind;
