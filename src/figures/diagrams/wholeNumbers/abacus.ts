@@ -12,7 +12,7 @@ import {
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners } from '../../vectors';
 import { toQuantity } from '../../../math/values';
-import { getPlaceName } from './placeNames';
+import { getPlaceName } from '../../../wording/placeNames';
 
 /** A place-value abacus (计数器) of up to three rods. */
 export interface AbacusDiagram {

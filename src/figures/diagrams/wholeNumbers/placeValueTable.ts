@@ -4,7 +4,7 @@ import { joinAsList, text, type Sentence } from '../../../wording/text';
 import { drawLabel, drawPolygon, type LabelStyle } from '../../draw';
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners } from '../../vectors';
-import { getPlaceName } from './placeNames';
+import { getPlaceName } from '../../../wording/placeNames';
 
 /** A number of up to nine digits, in periods of three in English and of four in Chinese. */
 export interface PlaceValueTableDiagram {

@@ -3,13 +3,14 @@ import {
   createNumberAnswer,
   joinValues,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   type GeneratorContext,
   type Problem,
   type Random,
   type Value,
 } from '../../authoring';
-import { explainFilledBox, MISSING_NUMBER_PROMPT } from './missingNumbers';
+import { explainFilledBox } from './missingNumbers';
 import { pickForLevel } from './pickers';
 
 interface Params {

@@ -4,12 +4,13 @@ import {
   createRational,
   joinValues,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   type Problem,
   type Random,
   type Value,
 } from '../../authoring';
-import { explainFilledBox, MISSING_NUMBER_PROMPT } from './missingNumbers';
+import { explainFilledBox } from './missingNumbers';
 
 interface Params {
   maxFactor: number;

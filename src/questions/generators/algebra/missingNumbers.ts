@@ -1,10 +1,5 @@
 import type { Expression, Step } from '../../authoring';
 
-export const MISSING_NUMBER_PROMPT = {
-  en: 'Find the missing number.',
-  zh: '方框里应该填几？',
-};
-
 export function explainFilledBox(equation: Expression): Step {
   return {
     en: 'Put it in the box to check.',

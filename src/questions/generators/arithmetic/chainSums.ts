@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   defineNoun,
   math,
+  MISSING_NUMBER_PROMPT,
   omitChineseNoun,
   text,
   toQuantity,
@@ -21,10 +22,7 @@ import {
   type AdditiveCalculation,
   type NumberRange,
 } from './calculation';
-import {
-  CALCULATE_PROMPT,
-  MISSING_NUMBER_PROMPT,
-} from './forms/calculationForms';
+import { CALCULATE_PROMPT } from './forms/calculationForms';
 import { createFinishedColumns } from './methods/columnSums';
 
 interface Params {

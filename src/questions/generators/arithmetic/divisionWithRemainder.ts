@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  MISSING_NUMBER_PROMPT,
   OBJECTS,
   text,
   toQuantity,
@@ -9,7 +10,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { MISSING_NUMBER_PROMPT } from './forms/calculationForms';
 import {
   askQuotientAndRemainder,
   createRemainderDivision,

@@ -1,6 +1,7 @@
 import {
   createRange,
   exact,
+  getCountingUnit,
   text,
   toQuantity,
   type GeneratorContext,
@@ -24,7 +25,6 @@ import {
   pickForm,
 } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
-import { getCountingUnit } from './placeValue';
 
 interface Params {
   operator: '×' | '÷';

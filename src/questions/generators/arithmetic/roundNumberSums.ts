@@ -1,5 +1,6 @@
 import {
   createNumberAnswer,
+  getCountingUnit,
   text,
   toQuantity,
   type GeneratorContext,
@@ -19,7 +20,6 @@ import { listStandardForms, pickForm } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { createOperandBlocks } from './methods/pictures';
-import { getCountingUnit } from './placeValue';
 
 interface Params {
   /** Totals are up to `maxCount` times 10 to the `exponent`; each entry is equally likely. */

@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   type GeneratorContext,
   type Problem,
@@ -13,7 +14,6 @@ import {
   askMissingOperand,
   askResult,
   askStory,
-  MISSING_NUMBER_PROMPT,
   pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';

@@ -2,6 +2,7 @@ import {
   capitalizeText,
   createChoiceAnswer,
   createRange,
+  getPlaceName,
   text,
   type GeneratorContext,
   type Problem,
@@ -25,7 +26,6 @@ import {
   LONG_DIVISION_HINT,
   solveByLongDivision,
 } from './methods/longDivision';
-import { getPlaceName } from './placeValue';
 
 interface Params {
   divisorRange: NumberRange;

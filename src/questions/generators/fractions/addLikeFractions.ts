@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   exact,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toFraction,
   type GeneratorContext,
@@ -14,7 +15,6 @@ import type { SumOperator } from './calculations';
 import { createFractionModel } from './fractionDiagrams';
 import { explainLikeSum } from './fractionSteps';
 import type { DenominatorParams } from './pickFractions';
-import { MISSING_NUMBER_PROMPT } from './prompts';
 
 const HINT = {
   en: 'The parts are all the same size, so just work out how many parts there are.',

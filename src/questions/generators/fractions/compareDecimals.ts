@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createDecimal,
   exact,
+  getPlaceName,
   math,
   text,
   toDecimal,
@@ -19,7 +20,6 @@ import {
   toSignOption,
 } from './comparisons';
 import { pickSignificantDigits } from './pickFractions';
-import { DECIMAL_PLACE_NAMES } from './prompts';
 
 interface Params {
   maxPlaces: number;
@@ -101,7 +101,7 @@ function explainDecidingPlace(
     };
   }
   const digits = toComparison(getDigit(left, place), getDigit(right, place));
-  const name = DECIMAL_PLACE_NAMES[place];
+  const name = getPlaceName(-place);
   return {
     en: text`From the left, the digits first differ in the ${name.en} place: ${digits}.`,
     zh: text`从高位比起，到${name.zh}才不同：${digits}。`,

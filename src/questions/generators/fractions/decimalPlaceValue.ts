@@ -3,6 +3,7 @@ import {
   createDecimal,
   createNumberAnswer,
   createRange,
+  getPlaceName,
   joinValues,
   listDigits,
   math,
@@ -15,7 +16,6 @@ import {
 } from '../../authoring';
 import { createDecimalPlaceTable } from './decimalDiagrams';
 import { pickSignificantDigits } from './pickFractions';
-import { DECIMAL_PLACE_NAMES } from './prompts';
 
 interface Params {
   maxPlaces: number;
@@ -27,7 +27,7 @@ const HINT = {
 };
 
 function explainWriting(digits: number, places: number): Step {
-  const place = DECIMAL_PLACE_NAMES[places];
+  const place = getPlaceName(-places);
   return {
     en: text`The last digit goes in the ${place.en} place. Write ${0} in any empty place.`,
     zh: text`最后一个数字写在${place.zh}上，空着的数位用${0}占位。`,
@@ -85,7 +85,7 @@ function askFractionAsDecimal(random: Random, places: number): Problem {
     hint: HINT,
     steps: [
       {
-        en: text`${fraction} is ${digits} ${DECIMAL_PLACE_NAMES[places].en}, and each is ${createDecimal(1, places)}.`,
+        en: text`${fraction} is ${digits} ${getPlaceName(-places).en}, and each is ${createDecimal(1, places)}.`,
         zh: text`${fraction}里面有${digits}个${createDecimal(1, places)}。`,
       },
       explainWriting(digits, places),
@@ -126,8 +126,8 @@ function askExpandedForm(random: Random, maxPlaces: number): Problem {
           .map(term => math`${term} = ${toDecimal(term)}`),
       },
       {
-        en: text`Put each digit in its place, with ${0} in the ${DECIMAL_PLACE_NAMES[skippedPlace].en} place.`,
-        zh: text`把各个数字写在对应的数位上，${DECIMAL_PLACE_NAMES[skippedPlace].zh}上写${0}。`,
+        en: text`Put each digit in its place, with ${0} in the ${getPlaceName(-skippedPlace).en} place.`,
+        zh: text`把各个数字写在对应的数位上，${getPlaceName(-skippedPlace).zh}上写${0}。`,
         equation: math`${joinValues(
           terms.map(term => toDecimal(term)),
           '+',
@@ -148,7 +148,7 @@ function askDigitValue(random: Random, place: number): Problem {
   const digitList = random.pickMany(createRange(2, 9), places + 1);
   const digits = Number(digitList.join(''));
   const digit = digitList[place];
-  const name = DECIMAL_PLACE_NAMES[place];
+  const name = getPlaceName(-place);
   return {
     form: 'digitValue',
     prompt: {

@@ -5,6 +5,7 @@ import {
   defineNoun,
   exact,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toQuantity,
   UNITS,
@@ -19,7 +20,7 @@ import {
   pickNonUnitFraction,
   type DenominatorParams,
 } from './pickFractions';
-import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote } from './prompts';
 
 function askQuotient(dividend: Rational, divisor: Rational): Problem {
   return {

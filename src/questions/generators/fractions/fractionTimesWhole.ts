@@ -6,6 +6,7 @@ import {
   exact,
   joinValues,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toFraction,
   type GeneratorContext,
@@ -16,7 +17,7 @@ import {
 import { createRepeatedPies } from './fractionDiagrams';
 import { explainFractionProduct } from './fractionSteps';
 import { pickProperFraction, type DenominatorParams } from './pickFractions';
-import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote } from './prompts';
 
 interface Params extends DenominatorParams {
   maxWhole: number;

@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   decimal,
   exact,
+  getPlaceName,
   listDigits,
   math,
   text,
@@ -21,7 +22,6 @@ import {
   explainReducing,
 } from './fractionSteps';
 import { pickProperFraction, type FractionTerms } from './pickFractions';
-import { DECIMAL_PLACE_NAMES } from './prompts';
 
 interface Params {
   denominators: number[];
@@ -77,7 +77,7 @@ function askDecimal(fraction: Rational): Problem {
 
 function askFraction(fraction: Rational): Problem {
   const { numerator, denominator } = renameOverPowerOfTen(fraction);
-  const place = DECIMAL_PLACE_NAMES[listDigits(denominator).length - 1];
+  const place = getPlaceName(-(listDigits(denominator).length - 1));
   const reducing = explainReducing(numerator, denominator);
   return {
     form: 'toFraction',

@@ -4,6 +4,7 @@ import {
   createRange,
   decimal,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toQuantity,
   type Diagram,
@@ -14,7 +15,7 @@ import {
 } from '../../authoring';
 import { createDecimalPlaceTable } from './decimalDiagrams';
 import { pickSignificantDigits } from './pickFractions';
-import { CALCULATE_PROMPT, MISSING_NUMBER_PROMPT, PLACE } from './prompts';
+import { CALCULATE_PROMPT, PLACE } from './prompts';
 
 interface Params {
   maxShift: number;

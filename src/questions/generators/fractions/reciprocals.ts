@@ -5,6 +5,7 @@ import {
   exact,
   invertRational,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toRational,
   type GeneratorContext,
@@ -15,7 +16,7 @@ import {
 } from '../../authoring';
 import { writeFraction } from './calculations';
 import { pickFractionUpTo, type DenominatorParams } from './pickFractions';
-import { addImproperFractionNote, MISSING_NUMBER_PROMPT } from './prompts';
+import { addImproperFractionNote } from './prompts';
 
 const HINT = {
   en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createDecimal,
   createNumberAnswer,
+  getPlaceName,
   math,
   text,
   toDecimal,
@@ -12,7 +13,6 @@ import {
   type Step,
 } from '../../authoring';
 import { pickSignificantDigits } from './pickFractions';
-import { DECIMAL_PLACE_NAMES } from './prompts';
 
 interface Params {
   maxPlaces: number;
@@ -41,7 +41,7 @@ function explainRounding(
   const [lower, upper] = [keptDigits, keptDigits + 1].map(count =>
     toDecimal(createDecimal(count, places), places),
   );
-  const place = DECIMAL_PLACE_NAMES[places + 1];
+  const place = getPlaceName(-(places + 1));
   const decision =
     nextDigit >= 5
       ? {

@@ -5,6 +5,7 @@ import {
   decimal,
   joinAsList,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toQuantity,
   type Problem,
@@ -23,11 +24,6 @@ export interface UnitPair {
   /** The rate that learners most often use by mistake. */
   mistakenRate: number;
 }
-
-export const CONVERSION_PROMPT = {
-  en: 'Fill in the missing number.',
-  zh: '在方框里填上合适的数。',
-};
 
 export function createRateHint({ large, small }: UnitPair): Sentence {
   return {
@@ -49,7 +45,7 @@ function askToSmallUnit(pair: UnitPair, largeAmount: Value): Problem {
   const product = math`${largeAmount} × ${rate}`;
   return {
     form: 'toSmallUnit',
-    prompt: CONVERSION_PROMPT,
+    prompt: MISSING_NUMBER_PROMPT,
     display: math`${toQuantity(largeAmount, large)} = ${toQuantity(BOX, small)}`,
     answer: createMeasureAnswer(product),
     hint: createRateHint(pair),
@@ -74,7 +70,7 @@ function askToLargeUnit(pair: UnitPair, largeAmount: Value): Problem {
   const quotient = math`${smallAmount} ÷ ${rate}`;
   return {
     form: 'toLargeUnit',
-    prompt: CONVERSION_PROMPT,
+    prompt: MISSING_NUMBER_PROMPT,
     display: math`${toQuantity(smallAmount, small)} = ${toQuantity(BOX, large)}`,
     answer: createMeasureAnswer(quotient),
     hint: createRateHint(pair),

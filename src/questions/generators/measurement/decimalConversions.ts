@@ -4,6 +4,7 @@ import {
   decimal,
   defineNoun,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toQuantity,
   UNITS,
@@ -15,7 +16,6 @@ import {
 import { CAPACITY_BENCHMARKS, VOLUME_BENCHMARKS } from './benchmarks';
 import {
   askEitherDirection,
-  CONVERSION_PROMPT,
   createRateHint,
   explainToLargeUnit,
 } from './conversions';
@@ -102,7 +102,7 @@ function askDecimalToCompound(random: Random): Problem {
   const amount = decimal`${largeCount} + ${fractionalPart}`;
   return {
     form: 'decimalToCompound',
-    prompt: CONVERSION_PROMPT,
+    prompt: MISSING_NUMBER_PROMPT,
     display: math`${toQuantity(amount, pair.large)} = ${toCompound(pair, largeCount, BOX)}`,
     answer: createMeasureAnswer(math`${fractionalPart} × ${pair.rate}`),
     hint: {

@@ -6,6 +6,7 @@ import {
   decimal,
   joinValues,
   math,
+  MISSING_NUMBER_PROMPT,
   text,
   toQuantity,
   toSequence,
@@ -16,12 +17,7 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import {
-  CONVERSION_PROMPT,
-  createRateHint,
-  explainRate,
-  type UnitPair,
-} from './conversions';
+import { createRateHint, explainRate, type UnitPair } from './conversions';
 import { appendResult, createMeasureAnswer } from './measures';
 
 /** A measure in two units, as 2 kg 60 g. */
@@ -65,7 +61,7 @@ export function askFromCompound(
   const total = math`${largeCount * rate} + ${smallCount}`;
   return {
     form: 'fromCompound',
-    prompt: CONVERSION_PROMPT,
+    prompt: MISSING_NUMBER_PROMPT,
     display: math`${toCompound(pair, largeCount, smallCount)} = ${toQuantity(BOX, small)}`,
     answer: createMeasureAnswer(total),
     hint: createRateHint(pair),

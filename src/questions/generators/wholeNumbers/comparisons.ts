@@ -1,7 +1,7 @@
-import { getPlaceName } from '../../../figures/diagrams/wholeNumbers/placeNames';
 import {
   createChoiceAnswer,
   createRange,
+  getPlaceName,
   listDigits,
   math,
   text,

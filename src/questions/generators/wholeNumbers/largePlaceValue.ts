@@ -1,10 +1,8 @@
 import {
   COUNTING_UNIT_NAMES,
-  getPlaceName,
-} from '../../../figures/diagrams/wholeNumbers/placeNames';
-import {
   createChoiceAnswer,
   createNumberAnswer,
+  getPlaceName,
   math,
   text,
   toExpression,

@@ -1,11 +1,8 @@
 import {
-  COUNTING_UNIT_NAMES,
-  getPlaceName,
-} from '../../../figures/diagrams/wholeNumbers/placeNames';
-import {
   applyColor,
   createRange,
-  defineNoun,
+  getCountingUnit,
+  getPlaceName,
   joinAsList,
   listDigits,
   text,
@@ -29,8 +26,7 @@ const MAX_SMALL_TABLE_DIGITS = 4;
 
 /** "4 tens" and 4个十. */
 export function toCountingUnits(count: Value, exponent: number): Expression {
-  const { en, zh } = COUNTING_UNIT_NAMES[exponent];
-  return toQuantity(count, defineNoun(en, '个', zh));
+  return toQuantity(count, getCountingUnit(exponent));
 }
 
 export function getDigit(value: number, exponent: number): number {

@@ -1,10 +1,8 @@
 import {
-  COUNTING_UNIT_NAMES,
-  getPlaceName,
-} from '../../../figures/diagrams/wholeNumbers/placeNames';
-import {
   applyColor,
+  COUNTING_UNIT_NAMES,
   createNumberAnswer,
+  getPlaceName,
   math,
   type GeneratorContext,
   type Problem,

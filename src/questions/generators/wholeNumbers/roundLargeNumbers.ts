@@ -1,9 +1,7 @@
 import {
   COUNTING_UNIT_NAMES,
-  getPlaceName,
-} from '../../../figures/diagrams/wholeNumbers/placeNames';
-import {
   createNumberAnswer,
+  getPlaceName,
   listDigits,
   math,
   text,

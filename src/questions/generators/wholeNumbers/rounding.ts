@@ -1,11 +1,9 @@
 import {
   COUNTING_UNIT_NAMES,
-  getPlaceName,
-} from '../../../figures/diagrams/wholeNumbers/placeNames';
-import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
+  getPlaceName,
   math,
   text,
   type Problem,

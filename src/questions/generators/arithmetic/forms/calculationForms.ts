@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   exact,
   math,
+  MISSING_NUMBER_PROMPT,
   pickPeople,
   text,
   type GeneratorContext,
@@ -38,11 +39,6 @@ const OPERATION_NAMES = {
 const OPTION_COUNT = 4;
 
 export const CALCULATE_PROMPT = { en: 'Work it out.', zh: '算一算。' };
-export const MISSING_NUMBER_PROMPT = {
-  en: 'Find the missing number.',
-  zh: '在方框里填上合适的数。',
-};
-
 /** By the operator that finds the missing number. */
 const INVERSE_FORMS = {
   '+': {

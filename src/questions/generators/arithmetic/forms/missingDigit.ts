@@ -2,6 +2,7 @@ import type { ColumnDiagram } from '../../../../figures/diagrams/arithmetic/colu
 import { HIDDEN_DIGIT } from '../../../../figures/diagrams/arithmetic/digitGrid';
 import {
   createNumberAnswer,
+  getPlaceName,
   text,
   wrapNumber,
   type Problem,
@@ -14,7 +15,6 @@ import {
   type AdditiveCalculation,
 } from '../calculation';
 import { createFinishedColumns } from '../methods/columnSums';
-import { getPlaceName } from '../placeValue';
 
 type Row = 'top' | 'bottom';
 

@@ -1,13 +1,14 @@
 import type { ColumnDiagram } from '../../../../figures/diagrams/arithmetic/column';
 import {
   createRange,
+  getPlaceName,
   joinValues,
   math,
   sumNumbers,
   text,
   type Step,
 } from '../../../authoring';
-import { getPlaceName, listColumnDigits } from '../placeValue';
+import { listColumnDigits } from '../placeValue';
 import type { ColumnWork } from './columnWork';
 
 function explainColumn(

@@ -2,6 +2,7 @@
 import type { ColumnDiagram } from '../../../../figures/diagrams/arithmetic/column';
 import {
   defineNoun,
+  getPlaceName,
   joinValues,
   math,
   sumNumbers,
@@ -15,7 +16,6 @@ import { calculateResult, type WorkedCalculation } from '../calculation';
 import {
   countPlaces,
   formatNumeral,
-  getPlaceName,
   listColumnDigits,
   removeDecimalPoint,
 } from '../placeValue';

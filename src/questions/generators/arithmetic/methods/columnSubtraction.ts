@@ -2,8 +2,14 @@ import type {
   ColumnDiagram,
   RegroupedDigit,
 } from '../../../../figures/diagrams/arithmetic/column';
-import { joinSentences, math, text, type Sentence } from '../../../authoring';
-import { getPlaceName, listColumnDigits } from '../placeValue';
+import {
+  getPlaceName,
+  joinSentences,
+  math,
+  text,
+  type Sentence,
+} from '../../../authoring';
+import { listColumnDigits } from '../placeValue';
 import type { ColumnWork } from './columnWork';
 
 function findLenderColumn(values: number[], column: number): number {

@@ -4,6 +4,7 @@ import type {
   LongDivisionDiagram,
 } from '../../../../figures/diagrams/arithmetic/longDivision';
 import {
+  getPlaceName,
   joinSentences,
   math,
   text,
@@ -12,12 +13,7 @@ import {
   type Value,
 } from '../../../authoring';
 import { calculateResult, type WorkedCalculation } from '../calculation';
-import {
-  countPlaces,
-  formatNumeral,
-  getPlaceName,
-  listColumnDigits,
-} from '../placeValue';
+import { countPlaces, formatNumeral, listColumnDigits } from '../placeValue';
 
 export const LONG_DIVISION_HINT = {
   en: 'Start at the left. Divide, multiply, subtract, then bring down the next digit.',

@@ -1,4 +1,4 @@
-import type { Bilingual } from '../../../types/language';
+import type { Bilingual } from '../types/language';
 
 /** Indexed by exponent: index 3 is the place worth 10³. */
 export const COUNTING_UNIT_NAMES: readonly Bilingual[] = [
@@ -13,8 +13,19 @@ export const COUNTING_UNIT_NAMES: readonly Bilingual[] = [
   { en: 'hundred million', zh: '亿' },
 ];
 
-/** "tens" and 十位. */
+/** From the decimal point rightward. */
+const DECIMAL_PLACE_NAMES: readonly Bilingual[] = [
+  { en: 'tenth', zh: '十分' },
+  { en: 'hundredth', zh: '百分' },
+  { en: 'thousandth', zh: '千分' },
+  { en: 'ten-thousandth', zh: '万分' },
+];
+
+/** "tens" and 十位 for an `exponent` of 1; "tenths" and 十分位 for −1. */
 export function getPlaceName(exponent: number): Bilingual {
-  const { en, zh } = COUNTING_UNIT_NAMES[exponent];
+  const { en, zh } =
+    exponent < 0
+      ? DECIMAL_PLACE_NAMES[-exponent - 1]
+      : COUNTING_UNIT_NAMES[exponent];
   return { en: `${en}s`, zh: `${exponent === 0 ? '个' : zh}位` };
 }

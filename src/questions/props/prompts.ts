@@ -1,0 +1,4 @@
+export const MISSING_NUMBER_PROMPT = {
+  en: 'Find the missing number.',
+  zh: '在方框里填上合适的数。',
+};
