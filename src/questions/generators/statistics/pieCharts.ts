@@ -31,6 +31,8 @@ interface PieData extends Survey {
 }
 
 const PERCENT_STEP = 5;
+/** A larger sector would crowd the labels of the other three together. */
+const MAX_SECTOR_PERCENT = 50;
 
 function createChart(
   { title, entries }: Survey,
@@ -176,7 +178,10 @@ export function generatePieCharts(
   { level }: GeneratorContext,
 ): Problem {
   const [smallest, small, large, largest] = sortAscending(
-    pickPartition(random, 100 / PERCENT_STEP, 4, 2),
+    random.pickWhere(
+      () => pickPartition(random, 100 / PERCENT_STEP, 4, 2),
+      shares => Math.max(...shares) * PERCENT_STEP <= MAX_SECTOR_PERCENT,
+    ),
   ).map(share => share * PERCENT_STEP);
   // Large and small sectors alternate, which keeps neighboring labels apart.
   const survey = pickSurvey(
