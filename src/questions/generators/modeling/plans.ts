@@ -108,11 +108,11 @@ export function explainCosts(plans: Plans): Step {
     zh: text`设数量为${toQuantity(math`x`, unit)}，${names[0].zh}的费用是${feeCost}，${names[1].zh}的费用是${flatCost}。`,
     diagram: createCostChart(plans, [
       {
-        name: feeCost,
+        name: math`y = ${feeCost}`,
         points: counts.map(count => [count, fee + lowRate * count]),
       },
       {
-        name: flatCost,
+        name: math`y = ${flatCost}`,
         points: counts.map(count => [count, highRate * count]),
       },
     ]),

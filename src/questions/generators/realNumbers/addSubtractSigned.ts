@@ -71,6 +71,19 @@ function createJumpLine(start: number, change: number): Diagram | undefined {
 /** The two absolute values must differ. */
 function explainSignedSum(left: Value, right: Value): Step[] {
   const sum = decimal`${left} + ${right}`;
+  const result = {
+    equation: math`${left} + ${right} = ${sum}`,
+    diagram: createJumpLine(toNumber(left), toNumber(right)),
+  };
+  if (toNumber(left) > 0 && toNumber(right) > 0) {
+    return [
+      {
+        en: 'Add the two positive numbers.',
+        zh: '再把两个正数相加。',
+        ...result,
+      },
+    ];
+  }
   const [smaller, larger] = sortAscending([left, right].map(toMagnitude));
   const method =
     toNumber(left) * toNumber(right) > 0
@@ -100,8 +113,7 @@ function explainSignedSum(left: Value, right: Value): Step[] {
     },
     {
       ...method.sign,
-      equation: math`${left} + ${right} = ${sum}`,
-      diagram: createJumpLine(toNumber(left), toNumber(right)),
+      ...result,
     },
   ];
 }

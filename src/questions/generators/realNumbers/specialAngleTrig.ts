@@ -130,7 +130,11 @@ function explainSubstitution(ratios: SpecialRatio[]): Step {
 }
 
 function askThirdAngle(random: Random): Problem {
-  const [first, second] = [pickSpecialRatio(random), pickSpecialRatio(random)];
+  const first = pickSpecialRatio(random);
+  const second = random.pickWhere(
+    () => pickSpecialRatio(random),
+    ({ name }) => name !== first.name,
+  );
   const givens = [
     math`${first.name} A = ${writeRatioValue(first)}`,
     math`${second.name} B = ${writeRatioValue(second)}`,
