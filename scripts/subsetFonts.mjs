@@ -6,7 +6,7 @@ import subsetFont from 'subset-font';
 const GOOGLE_FONTS = 'node_modules/@expo-google-fonts';
 const LATIN_ASCENT = 1.17;
 const LATIN_DESCENT = 0.34;
-const LATIN_SYMBOLS = '–—‘’“”…−≠≤≥≈π′″';
+const LATIN_SYMBOLS = '–—‘’“”…−≠≤≥≈π′″\u2060';
 const CHINESE_SYMBOLS =
   '，。、；：？！（）《》【】“”‘’…—～·∠△⊥∥⊙□○≌≅∽∴∵√Δ①②③④⑤⑥→←↑↓′″';
 

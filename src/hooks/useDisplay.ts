@@ -14,6 +14,8 @@ export interface Display extends Size {
   /** An upright phone too short for four rows of keys under a full board. */
   isShort: boolean;
   typeScale: number;
+  /** The system's text size setting, which text applies by itself. */
+  fontScale: number;
   touchSize: number;
 }
 
@@ -23,7 +25,7 @@ const TABLET_TYPE_SCALE = 1.4;
 const YOUNG_TYPE_SCALE = 1.15;
 
 export function createDisplay(
-  { width, height }: Size,
+  { width, height, fontScale = 1 }: Size & { fontScale?: number },
   language: Language,
   isYoung: boolean,
 ): Display {
@@ -32,6 +34,7 @@ export function createDisplay(
   return {
     width,
     height,
+    fontScale,
     language,
     translate: TRANSLATORS[language],
     isYoung,

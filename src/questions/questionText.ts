@@ -42,13 +42,18 @@ export function getWordLine(question: Question): string {
     : createWordLine(getFullPrompt(question).en);
 }
 
-/** The English words under an option that is a single number. */
+/** The English words under an option. All options get them or none does, so that none stands out. */
 export function getChoiceWords(
-  { hidesNumberWords }: Question,
+  { answer, hidesNumberWords }: Question,
   choice: Choice,
 ): string {
   const expression = readChoiceExpression(choice);
-  return expression && isNumeral(expression) && !hidesNumberWords
+  const areAllNumerals =
+    answer.kind === 'choice' &&
+    answer.choices
+      .map(readChoiceExpression)
+      .every(option => option && isNumeral(option));
+  return expression && areAllNumerals && !hidesNumberWords
     ? createWordLine(expression)
     : '';
 }

@@ -45,6 +45,7 @@ function measureRun(run: Run, fontSize: number): Size {
   switch (run.kind) {
     case 'text':
     case 'accent':
+    case 'tallBracket':
       return { width: measureText(run.text, fontSize), height: fontSize };
     case 'fraction': {
       const partSize = fontSize * MATH_METRICS.fractionScale;

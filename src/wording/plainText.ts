@@ -18,6 +18,7 @@ function formatRun(run: Run, nextRun: Run | undefined): string {
       const fraction = `${formatOperand(run.numerator)}/${formatOperand(run.denominator)}`;
       const isCoefficient =
         nextRun?.kind === 'root' ||
+        (nextRun?.kind === 'tallBracket' && nextRun.text === '(') ||
         (nextRun?.kind === 'text' && /^[a-zA-Zπ(]/.test(nextRun.text));
       if (run.isMixed) {
         return ` ${fraction}`;
@@ -31,7 +32,14 @@ function formatRun(run: Run, nextRun: Run | undefined): string {
     case 'root':
       return (run.degree === 2 ? '√' : '³√') + formatOperand(run.content);
     case 'accent':
-      return run.mark === 'arc' ? `⌒${run.text}` : `(${run.text})`;
+      return {
+        arc: `⌒${run.text}`,
+        tilde: '≅',
+        bar: `(${run.text})`,
+        dots: `(${run.text})`,
+      }[run.mark];
+    case 'tallBracket':
+      return run.text;
     case 'system':
       return `{ ${run.rows.map(formatRuns).join('; ')} }`;
     case 'box':

@@ -73,7 +73,12 @@ function speakGroup(
       ? `${content} 的绝对值`
       : `the absolute value of ${content}`;
   }
-  return isNumeral(operand) || operand.kind === 'list'
+  if (operand.kind === 'list') {
+    return operand.items
+      .map(item => speakExpression(item, language))
+      .join(language === 'zh' ? '逗号' : ' comma ');
+  }
+  return isNumeral(operand)
     ? speakExpression(operand, language)
     : speakInBrackets(operand, language, bracket);
 }

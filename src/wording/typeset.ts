@@ -1,4 +1,8 @@
-import type { Expression, ExpressionOf } from '../math/expression';
+import type {
+  Expression,
+  ExpressionOf,
+  RelationSign,
+} from '../math/expression';
 import type { ChalkColor } from '../types/chalk';
 import type { Language } from '../types/language';
 import { spellEnglishOrdinal } from './englishNumbers';
@@ -23,7 +27,8 @@ type RunContent =
     }
   | { kind: 'superscript' | 'subscript'; content: Run[] }
   | { kind: 'root'; degree: 2 | 3; content: Run[] }
-  | { kind: 'accent'; mark: 'bar' | 'dots' | 'arc'; text: string }
+  | { kind: 'accent'; mark: 'bar' | 'dots' | 'arc' | 'tilde'; text: string }
+  | { kind: 'tallBracket'; text: '(' | ')' | '[' | ']' | '|' }
   | { kind: 'system'; rows: Run[][] }
   | { kind: 'box'; index: number };
 
@@ -44,14 +49,18 @@ interface Context extends TypesetOptions {
 
 export const NO_BREAK_SPACE = '\u00a0';
 
-const CLOSING_BRACKETS = { '(': ')', '[': ']', '|': '|' };
-const ENGLISH_RELATION_SIGNS: Record<string, string> = { '≌': '≅', '∽': '~' };
+const CLOSING_BRACKETS = { '(': ')', '[': ']', '|': '|' } as const;
+const ENGLISH_RELATION_SIGNS: Partial<Record<RelationSign, Run>> = {
+  // No bundled font has ≅.
+  '≌': { kind: 'accent', mark: 'tilde', text: '=' },
+  '∽': { kind: 'text', text: '~' },
+};
 
 function createText(text: string): Run {
   return { kind: 'text', text };
 }
 
-function createLetter(text: string): Run {
+function createLetter(text: string): RunOf<'text'> {
   return { kind: 'text', text, isVariable: /^[a-zαβθ]$/.test(text) };
 }
 
@@ -81,6 +90,26 @@ function formatUnit(
   return context.language === 'en'
     ? NO_BREAK_SPACE + getEnglishUnitName(operand, unit)
     : getChineseUnitName(unit);
+}
+
+function typesetRelationSign(sign: RelationSign, language: Language): Run[] {
+  const signRun =
+    (language === 'en' && ENGLISH_RELATION_SIGNS[sign]) || createText(sign);
+  return [createText(' '), signRun, createText(NO_BREAK_SPACE)];
+}
+
+function encloseInBrackets(
+  bracket: ExpressionOf<'group'>['bracket'],
+  content: Run[],
+): Run[] {
+  const kind = content.some(run => run.kind === 'fraction')
+    ? 'tallBracket'
+    : 'text';
+  return [
+    { kind, text: bracket },
+    ...content,
+    { kind, text: CLOSING_BRACKETS[bracket] },
+  ];
 }
 
 function typesetContent(node: Expression, context: Context): Run[] {
@@ -152,11 +181,7 @@ function typesetContent(node: Expression, context: Context): Run[] {
         },
       ];
     case 'group':
-      return [
-        createText(node.bracket),
-        ...typesetChild(node.operand),
-        createText(CLOSING_BRACKETS[node.bracket]),
-      ];
+      return encloseInBrackets(node.bracket, typesetChild(node.operand));
     case 'suffix':
       return [...typesetChild(node.operand), createText(node.symbol)];
     case 'call':
@@ -166,17 +191,23 @@ function typesetContent(node: Expression, context: Context): Run[] {
         ...typesetChild(node.operand),
       ];
     case 'relation':
-      return joinChildren(node.items, index => {
-        const sign = node.signs[index];
-        return ` ${(language === 'en' && ENGLISH_RELATION_SIGNS[sign]) || sign}${NO_BREAK_SPACE}`;
-      });
+      return node.items.flatMap((item, index) => [
+        ...(index === 0
+          ? []
+          : typesetRelationSign(node.signs[index - 1], language)),
+        ...typesetChild(item),
+      ]);
     case 'list':
       return joinChildren(node.items, () =>
         node.items.length === 2 ? `,${NO_BREAK_SPACE}` : ', ',
       );
     case 'sequence':
       return joinChildren(node.items, () =>
-        language === 'en' || context.usesUnitSymbols ? ' ' : '',
+        language === 'en' ||
+        (context.usesUnitSymbols &&
+          node.items.some(item => item.kind !== 'quantity' || item.unit.symbol))
+          ? ' '
+          : '',
       );
     case 'system':
       return [{ kind: 'system', rows: node.items.map(typesetChild) }];
@@ -206,7 +237,12 @@ function typesetContent(node: Expression, context: Context): Run[] {
         ),
       ];
     case 'word':
-      return [{ kind: 'text', text: node.written[language], isProse: true }];
+      return [
+        {
+          ...createLetter(node.written[language]),
+          isProse: !/^[a-z]$/.test(node.written[language]),
+        },
+      ];
     case 'box':
       return [{ kind: 'box', index: context.boxCount++ }];
   }

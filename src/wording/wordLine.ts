@@ -14,6 +14,14 @@ const MAX_LINE_LENGTH = 84;
 const SEPARATOR = ' · ';
 
 function findNumerals(node: Expression): Expression[] {
+  if (node.kind === 'power') {
+    return findNumerals(node.base);
+  }
+  // In −1.5x the sign belongs to the coefficient.
+  if (node.kind === 'signed' && node.operand.kind === 'operation') {
+    const { left, right } = node.operand;
+    return [{ ...node, operand: left }, right].flatMap(findNumerals);
+  }
   const isPercent =
     node.kind === 'suffix' && node.symbol === '%' && isNumeral(node.operand);
   const isReadAsOneNumber =

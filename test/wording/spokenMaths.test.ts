@@ -82,3 +82,9 @@ test('a word line names each number once, up to 999,999', () => {
     'forty-five · three fifths',
   );
 });
+
+test('a word line keeps signs and percents, and leaves out exponents', () => {
+  expect(createWordLine(math`-1.5x^2 + 30%`)).toBe(
+    'negative one point five · thirty percent',
+  );
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS } from '../../config/theme';
+import { COLORS, TOUCH_SIZE } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useResponse } from '../../hooks/useResponse';
 import { NO_BREAK_SPACE, type Run } from '../../wording/typeset';
@@ -15,6 +15,8 @@ interface AnswerBoxProps {
 
 /** Entries longer than this shrink, so that the longest one fits a small phone. */
 const FULL_SIZE_LENGTH = 7;
+/** A box in an exponent is drawn this small, and its touch area reaches beyond it. */
+const MIN_BOX_HEIGHT = 30;
 
 function typesetEntry(entry: string): Run[] {
   const createText = (text: string): Run[] => [
@@ -42,6 +44,7 @@ export function AnswerBox({ index, font, isCorrect }: AnswerBoxProps) {
   const selectBox = useResponse(state => state.selectBox);
   const size =
     font.size * Math.sqrt(Math.min(1, FULL_SIZE_LENGTH / entry.length));
+  const minHeight = Math.max(MIN_BOX_HEIGHT, font.size * 1.65);
   return (
     <Touchable
       testID="answer-box"
@@ -50,13 +53,13 @@ export function AnswerBox({ index, font, isCorrect }: AnswerBoxProps) {
         entry: entry || translate('keypad.empty'),
       })}
       onPress={() => selectBox(index)}
-      hitSlop={8}
+      hitSlop={Math.max(2, (TOUCH_SIZE.standard - minHeight) / 2)}
       style={[
         styles.box,
         isActive && styles.active,
         isSelected && styles.selected,
         isCorrect && styles.correct,
-        { minWidth: font.size * 1.9, minHeight: font.size * 1.65 },
+        { minWidth: minHeight * 1.15, minHeight },
       ]}
     >
       <MathRow

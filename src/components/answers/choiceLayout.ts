@@ -37,19 +37,19 @@ function arrangeText(
     ),
   );
   const candidates = [
-    ...[32, 24, 19].map(fontSize => ({
+    ...[32, 24].map(fontSize => ({
       columnCount: choices.length,
       fontSize,
     })),
-    ...(choices.length === 4 ? [20, 16] : []).map(fontSize => ({
-      columnCount: 2,
+    ...[20, 16].map(fontSize => ({
+      columnCount: choices.length === 4 ? 2 : choices.length,
       fontSize,
     })),
   ];
   return (
     candidates.find(
       ({ columnCount, fontSize }) =>
-        widthInEms * fontSize * typeScale <=
+        widthInEms * fontSize * typeScale * display.fontScale <=
         getTileContentWidth(display, columnCount),
     ) ?? { columnCount: 1, fontSize: LIST_FONT_SIZE }
   );

@@ -15,13 +15,13 @@ export function DisplayProvider({
   language,
   isYoung = false,
 }: DisplayProviderProps) {
-  const dimensions = useWindowDimensions();
+  const { fontScale, ...dimensions } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const width = dimensions.width - left - right;
   const height = dimensions.height - top - bottom;
   const display = useMemo(
-    () => createDisplay({ width, height }, language, isYoung),
-    [width, height, language, isYoung],
+    () => createDisplay({ width, height, fontScale }, language, isYoung),
+    [width, height, fontScale, language, isYoung],
   );
   return <DisplayContext value={display}>{children}</DisplayContext>;
 }

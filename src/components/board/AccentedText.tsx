@@ -10,7 +10,7 @@ interface AccentedTextProps {
   ruleWidth: number;
 }
 
-/** An arc's name, or a repeating decimal's cycle: a bar in English, a dot at each end in Chinese. */
+/** An arc's name, the sign ≅, or a repeating decimal's cycle: a bar in English, a dot at each end in Chinese. */
 export function AccentedText({
   run: { mark, text },
   font,
@@ -30,12 +30,17 @@ export function AccentedText({
           ]}
         />
       )}
-      {mark === 'arc' && (
+      {(mark === 'arc' || mark === 'tilde') && (
         <StretchedMark
-          mark="arc"
+          mark={mark}
           color={font.color}
           strokeWidth={ruleWidth}
-          style={[styles.accent, styles.wide, { height: font.size / 5 }]}
+          style={[
+            styles.accent,
+            styles.wide,
+            { height: font.size / 5 },
+            mark === 'tilde' && { top: font.size / 4 },
+          ]}
         />
       )}
       {mark === 'dots' && (index === 0 || index === pieces.length - 1) && (

@@ -37,6 +37,7 @@ export function FittedScene({
   const scale = area && Math.min(area.width / width, area.height / height);
   return (
     <View
+      testID="diagram-area"
       onLayout={handleLayout}
       style={[styles.area, isFlexible && styles.flexible, sizing]}
     >

@@ -17,15 +17,20 @@ interface LargeMathProps {
 const MIN_SIZE = 17;
 /** The extra width of a box with a typical entry in it, in ems. */
 const ENTRY_ALLOWANCE = 1.3;
+const ESTIMATE_MARGIN = 0.7;
 
 /** Centered maths at the largest size that fits the board on one line. */
 export function LargeMath({ expression, maxSize, ...props }: LargeMathProps) {
   const display = useDisplay();
   const widthInEms =
     measureRuns(typesetLine(expression, display.language), 1).width +
-    countBoxes(expression) * ENTRY_ALLOWANCE;
+    countBoxes(expression) * ENTRY_ALLOWANCE +
+    ESTIMATE_MARGIN;
   const fittingSize = Math.floor(
-    getBoardContentWidth(display) / widthInEms / display.typeScale,
+    getBoardContentWidth(display) /
+      widthInEms /
+      display.typeScale /
+      display.fontScale,
   );
   return (
     <MathText

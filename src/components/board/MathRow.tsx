@@ -82,7 +82,9 @@ export function MathRow({ runs, font, renderBox, style }: MathRowProps) {
       }
       case 'superscript':
         return renderRow(run.content, MATH_METRICS.scriptScale, {
-          top: -size * 0.36,
+          top:
+            -size *
+            (runs[runs.indexOf(run) - 1]?.kind === 'tallBracket' ? 0.8 : 0.36),
         });
       case 'subscript':
         return renderRow(run.content, MATH_METRICS.scriptScale, {
@@ -114,6 +116,15 @@ export function MathRow({ runs, font, renderBox, style }: MathRowProps) {
               ))}
             </View>
           </View>
+        );
+      case 'tallBracket':
+        return (
+          <StretchedMark
+            mark={run.text}
+            color={color}
+            strokeWidth={ruleWidth}
+            style={{ width: size * 0.42, height: size * 2.1 }}
+          />
         );
       case 'accent':
         return (

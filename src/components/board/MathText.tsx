@@ -5,7 +5,7 @@ import { markTerms, type Term } from '../../glossary/glossary';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { Expression } from '../../math/expression';
 import type { Language } from '../../types/language';
-import { breakRuns } from '../../wording/breakRuns';
+import { breakRuns, preventBreaksInValues } from '../../wording/breakRuns';
 import { speakLine } from '../../wording/speakLine';
 import type { Line } from '../../wording/text';
 import { areTextRuns, typesetLine } from '../../wording/typeset';
@@ -38,31 +38,36 @@ export const MathText = memo(function MathText({
 }: MathTextProps) {
   const display = useDisplay();
   const lineLanguage = language ?? display.language;
-  const runs = markTerms(typesetLine(line, lineLanguage), terms, lineLanguage);
+  const runs = markTerms(
+    preventBreaksInValues(typesetLine(line, lineLanguage)),
+    terms,
+    lineLanguage,
+  );
   const font = { size: size * display.typeScale, color };
+  const labeling = {
+    accessible: !renderBox,
+    role: 'group',
+    'aria-label': speakLine(line, lineLanguage),
+    testID,
+  } as const;
+  if (areTextRuns(runs)) {
+    return (
+      <TextRuns
+        {...labeling}
+        runs={runs}
+        font={font}
+        style={[styles.block, isCentered && styles.centeredText]}
+      />
+    );
+  }
   return (
     <View
-      accessible={!renderBox}
-      role="group"
-      aria-label={speakLine(line, lineLanguage)}
-      testID={testID}
-      style={
-        areTextRuns(runs)
-          ? styles.block
-          : [styles.block, styles.chunks, isCentered && styles.centeredChunks]
-      }
+      {...labeling}
+      style={[styles.block, styles.chunks, isCentered && styles.centeredChunks]}
     >
-      {areTextRuns(runs) ? (
-        <TextRuns
-          runs={runs}
-          font={font}
-          style={isCentered && styles.centeredText}
-        />
-      ) : (
-        breakRuns(runs).map((chunk, index) => (
-          <MathRow key={index} runs={chunk} font={font} renderBox={renderBox} />
-        ))
-      )}
+      {breakRuns(runs).map((chunk, index) => (
+        <MathRow key={index} runs={chunk} font={font} renderBox={renderBox} />
+      ))}
     </View>
   );
 });

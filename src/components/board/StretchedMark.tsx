@@ -13,6 +13,12 @@ const MARK_PATHS = {
   radical: 'M5 62L25 54L52 92L98 0',
   brace: 'M85 3Q45 3 45 18L45 38Q45 50 10 50Q45 50 45 62L45 82Q45 97 85 97',
   arc: 'M4 90Q50 -50 96 90',
+  tilde: 'M14 80Q30 -10 50 50T86 20',
+  '(': 'M85 2Q-25 50 85 98',
+  ')': 'M15 2Q125 50 15 98',
+  '[': 'M90 2H35V98H90',
+  ']': 'M10 2H65V98H10',
+  '|': 'M50 2V98',
 };
 
 /** A sign that stretches to fit the maths it encloses. */

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { COLORS, FONTS, type ColorName } from '../../config/theme';
 import { useQuestionEvents } from '../../hooks/useQuestionEvents';
 import { MATH_METRICS } from '../../wording/measureRuns';
@@ -13,20 +13,21 @@ export interface MathFont {
   isFixedSize?: boolean;
 }
 
-interface TextRunsProps {
+interface TextRunsProps extends TextProps {
   runs: readonly RunOf<'text'>[];
   font: MathFont;
-  style?: StyleProp<TextStyle>;
 }
 
 export function TextRuns({
   runs,
   font: { size, color, isFixedSize },
   style,
+  ...props
 }: TextRunsProps) {
   const { onTermPress } = useQuestionEvents();
   return (
     <Text
+      {...props}
       allowFontScaling={!isFixedSize}
       style={[
         styles.text,
@@ -42,7 +43,7 @@ export function TextRuns({
         runColor || isVariable || termId ? (
           <Text
             key={index}
-            role={termId ? 'button' : undefined}
+            role={termId ? 'link' : undefined}
             onPress={termId ? () => onTermPress?.(termId) : undefined}
             style={[
               isVariable && styles.variable,

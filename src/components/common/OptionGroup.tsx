@@ -62,6 +62,7 @@ export function OptionGroup<Value>({
               size={variant === 'keys' ? 17 : 14}
               color={color}
               isCentered
+              maxFontSizeMultiplier={1.6}
               style={styles.label}
             >
               {option.label}
@@ -101,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.key,
   },
   segments: { flexGrow: 1, paddingHorizontal: 6 },
-  keys: { flex: 1, backgroundColor: COLORS.raised },
+  keys: { flexGrow: 1, flexShrink: 1, backgroundColor: COLORS.raised },
   chips: {
     paddingHorizontal: 16,
     borderWidth: 2,
@@ -109,5 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   selected: { borderColor: COLORS.chalk, backgroundColor: COLORS.chalk },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 20 },
 });

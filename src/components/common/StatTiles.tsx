@@ -39,7 +39,12 @@ export function StatTiles({ stats }: StatTilesProps) {
                 {value}
               </ChalkText>
             </View>
-            <ChalkText size={12} color="dim" isCentered>
+            <ChalkText
+              size={12}
+              color="dim"
+              isCentered
+              maxFontSizeMultiplier={1.6}
+            >
               {label}
             </ChalkText>
           </Tile>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useResponse } from '../../hooks/useResponse';
 import { getRetryFeedback } from '../../practice/feedback';
@@ -79,7 +79,7 @@ export function QuestionBoard({
         />
       </Wobble>
       {feedback !== undefined && (
-        <View style={styles.feedback}>
+        <ScrollView alwaysBounceVertical={false} style={styles.feedback}>
           <FeedbackNote color={feedbackColor}>
             <MathText
               line={feedback}
@@ -88,7 +88,7 @@ export function QuestionBoard({
               isCentered
             />
           </FeedbackNote>
-        </View>
+        </ScrollView>
       )}
       {isCorrect && (
         <View testID="tick" style={styles.tick}>
@@ -103,6 +103,6 @@ export function QuestionBoard({
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  feedback: { paddingHorizontal: 6, paddingBottom: 6 },
+  feedback: { flexGrow: 0, maxHeight: '42%', margin: 6, marginTop: 0 },
   tick: { position: 'absolute', right: 8, bottom: 8, pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { findPromptTerms } from '../../glossary/glossary';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useQuestionEvents } from '../../hooks/useQuestionEvents';
@@ -37,8 +37,9 @@ export function QuestionPrompt({
   showsBothLanguages,
 }: QuestionPromptProps) {
   const display = useDisplay();
-  const { language, isShort, isLandscape, isTablet, typeScale } = display;
-  const { fontScale } = useWindowDimensions();
+  const { language, isShort, isLandscape, isTablet, typeScale, fontScale } =
+    display;
+
   const { onTermPress } = useQuestionEvents();
   const terms = useMemo(
     () => (onTermPress ? findPromptTerms(question.prompt) : []),
