@@ -120,7 +120,7 @@ describeInBothLanguages(language => {
     const term = getTerm('perimeter');
     await app
       .getByTestId('prompt')
-      .getByRole('button', { name: term[language] })
+      .getByRole('link', { name: term[language] })
       .tap();
     await expect(page.getByRole('dialog')).toContainText(
       'perimeter周长zhōucháng',
@@ -144,7 +144,7 @@ describeInBothLanguages(language => {
     const term = getTerm('triangle');
     const termButton = app
       .getByTestId('prompt')
-      .getByRole('button', { name: term[language] });
+      .getByRole('link', { name: term[language] });
     await termButton.tap();
     await expect(app.getText('glossary.later')).toBeVisible();
     await app.tapButton('common.ok');

@@ -31,9 +31,8 @@ async function tourInputs({ app, practice }, visit) {
     'pay-exact-amount',
   ]) {
     await practice.startFromSearch(topicId);
-    await practice.answerCorrectly();
     await visit(`practice-${topicId}`);
-    await practice.advance();
+    await practice.play(1);
     await practice.quit();
   }
 }
@@ -48,6 +47,7 @@ async function tourParentScreens({ app }, visit) {
   if (language === 'zh') {
     await app.switchLanguage();
   }
+  await expect(app.getText('home.recommended')).toBeVisible();
   await visit('home');
   await app.page
     .getByRole('button', { name: app.translate('rewards.stickers') })
@@ -96,7 +96,7 @@ async function tourSession({ app, practice }, visit) {
   await practice.startFromSearch('parabola-vertex');
   await practice.missOnce();
   await visit('practice-grid');
-  await app.getByTestId('prompt').getByRole('button').first().tap();
+  await app.getByTestId('prompt').getByRole('link').first().tap();
   await visit('glossary');
   await app.tapButton('common.ok');
   await practice.quit();
