@@ -1,0 +1,69 @@
+import { compareValues, isSatisfied } from '../evaluate';
+import { findUnique, listIntegers, substituteNumbers } from '../search';
+import { HALF_INTEGERS, listSolutions } from './sampling';
+
+const PHRASE_SIGNS = {
+  'at least': '≥',
+  'at most': '≤',
+  above: '>',
+  below: '<',
+};
+
+function isOnGraph({ marks: [{ at, isOpen, ray }] }, x) {
+  if (x === at) {
+    return !isOpen;
+  }
+  return ray === 'right' ? x > at : x < at;
+}
+
+function isInChoiceSet({ text, diagram, expression }, x) {
+  if (text === 'No solution') {
+    return false;
+  }
+  return diagram ? isOnGraph(diagram, x) : isSatisfied(expression, { x });
+}
+
+function isInQuestionSet({ text, display, diagram, numbers }, x) {
+  if (display) {
+    return isSatisfied(display, { x });
+  }
+  if (diagram) {
+    return isOnGraph(diagram, x);
+  }
+  const phrase = findUnique(Object.keys(PHRASE_SIGNS), candidate =>
+    text.includes(candidate),
+  );
+  return compareValues(x, PHRASE_SIGNS[phrase], numbers[0]);
+}
+
+function findIntervalBounds({ display, layout }) {
+  const solutions = listSolutions(display, HALF_INTEGERS);
+  const bounds = [Math.floor(solutions[0]), Math.ceil(solutions.at(-1))];
+  const interval = substituteNumbers(layout, bounds);
+  if (listSolutions(interval, HALF_INTEGERS).join() !== solutions.join()) {
+    throw new Error(`The layout's signs do not fit the bounds ${bounds}`);
+  }
+  return bounds;
+}
+
+export function solveInequality(view) {
+  const listIntegerSolutions = () =>
+    listSolutions(view.display, listIntegers(-100, 100));
+  switch (view.form) {
+    case 'chooseSolution':
+      return choice => isInQuestionSet(view, choice.value);
+    case 'greatestInteger':
+      return listIntegerSolutions().at(-1);
+    case 'leastInteger':
+      return listIntegerSolutions()[0];
+    case 'countIntegers':
+      return listIntegerSolutions().length;
+    case 'interval':
+      return findIntervalBounds(view);
+    default:
+      return choice =>
+        HALF_INTEGERS.every(
+          x => isInChoiceSet(choice, x) === isInQuestionSet(view, x),
+        );
+  }
+}
