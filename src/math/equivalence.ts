@@ -1,20 +1,38 @@
 import { listChildren, type Expression, type ExpressionOf } from './expression';
+import { sumNumbers } from './integers';
 import { toFloat } from './rational';
 
 const SAMPLE_OFFSETS = [0.7313, 1.9177, 3.1409];
 const RELATIVE_TOLERANCE = 1e-12;
 
+interface SamplePoint {
+  /** With its name, determines the value of each variable. */
+  offset: number;
+  /** The sign taken for every ±. */
+  plusMinus: number;
+}
+
+function sampleVariable(
+  { name, subscript = '' }: ExpressionOf<'variable'>,
+  { offset }: SamplePoint,
+): number {
+  const characterRoots = [...name, ...subscript].map(character =>
+    Math.sqrt(character.charCodeAt(0) % 29),
+  );
+  return offset + sumNumbers(characterRoots) / offset;
+}
+
 function sampleOperation(
   { operator, left, right }: ExpressionOf<'operation'>,
-  offset: number,
+  point: SamplePoint,
 ): number {
-  const leftValue = sampleValue(left, offset);
-  const rightValue = sampleValue(right, offset);
+  const leftValue = sampleValue(left, point);
+  const rightValue = sampleValue(right, point);
   switch (operator) {
     case '+':
       return leftValue + rightValue;
     case '±':
-      return leftValue + offset * Math.abs(rightValue);
+      return leftValue + point.plusMinus * rightValue;
     case '−':
       return leftValue - rightValue;
     case '÷':
@@ -25,44 +43,39 @@ function sampleOperation(
   }
 }
 
-/** The value with each variable set from its name and `offset`; NaN for a non-numeric node. */
-function sampleValue(node: Expression, offset: number): number {
+/** The value of `node` at `point`; NaN for a non-numeric node. */
+function sampleValue(node: Expression, point: SamplePoint): number {
   switch (node.kind) {
     case 'number':
       return toFloat(node.value);
     case 'variable':
-      return offset + Math.sqrt(node.name.charCodeAt(0) % 29) / offset;
+      return sampleVariable(node, point);
     case 'fraction':
       return (
-        sampleValue(node.numerator, offset) /
-        sampleValue(node.denominator, offset)
+        sampleValue(node.numerator, point) /
+        sampleValue(node.denominator, point)
       );
     case 'mixed':
-      return (
-        sampleValue(node.whole, offset) + sampleValue(node.fraction, offset)
-      );
+      return sampleValue(node.whole, point) + sampleValue(node.fraction, point);
     case 'operation':
-      return sampleOperation(node, offset);
+      return sampleOperation(node, point);
     case 'power':
+      return sampleValue(node.base, point) ** sampleValue(node.exponent, point);
+    case 'signed':
       return (
-        sampleValue(node.base, offset) ** sampleValue(node.exponent, offset)
+        { '+': 1, '−': -1, '±': point.plusMinus }[node.sign] *
+        sampleValue(node.operand, point)
       );
-    case 'signed': {
-      const value = sampleValue(node.operand, offset);
-      return { '+': value, '−': -value, '±': Math.abs(value) }[node.sign];
-    }
     case 'root':
       return (node.degree === 2 ? Math.sqrt : Math.cbrt)(
-        sampleValue(node.operand, offset),
+        sampleValue(node.operand, point),
       );
     case 'group': {
-      const value = sampleValue(node.operand, offset);
+      const value = sampleValue(node.operand, point);
       return node.bracket === '|' ? Math.abs(value) : value;
     }
     case 'suffix':
-      return (
-        sampleValue(node.operand, offset) / (node.symbol === '%' ? 100 : 1)
-      );
+      return sampleValue(node.operand, point) / (node.symbol === '%' ? 100 : 1);
     default:
       return NaN;
   }
@@ -75,8 +88,8 @@ function listRatioTerms(node: Expression): Expression[] {
 }
 
 /** A ratio is sampled as its terms relative to the first, and anything else as one value. */
-function sampleTerms(node: Expression, offset: number): number[] {
-  const terms = listRatioTerms(node).map(term => sampleValue(term, offset));
+function sampleTerms(node: Expression, point: SamplePoint): number[] {
+  const terms = listRatioTerms(node).map(term => sampleValue(term, point));
   return terms.length === 1 ? terms : terms.map(term => term / terms[0]);
 }
 
@@ -87,8 +100,13 @@ function areClose(left: number, right: number): boolean {
   );
 }
 
+/** The two values of a ± are listed in ascending order, so that (1 ± √5)/2 and (−1 ± √5)/(−2) agree. */
 function listSamples(node: Expression): number[] {
-  return SAMPLE_OFFSETS.flatMap(offset => sampleTerms(node, offset));
+  return SAMPLE_OFFSETS.flatMap(offset => {
+    const plus = sampleTerms(node, { offset, plusMinus: 1 });
+    const minus = sampleTerms(node, { offset, plusMinus: -1 });
+    return plus[0] < minus[0] ? [...plus, ...minus] : [...minus, ...plus];
+  });
 }
 
 /**

@@ -63,6 +63,9 @@ export function evaluateExactly(node: Expression): Rational {
         toFloat(evaluateExactly(node.exponent)),
       );
     case 'signed': {
+      if (node.sign === '±') {
+        throw new RangeError('Sign ± has no single value');
+      }
       const value = evaluateExactly(node.operand);
       return node.sign === '−' ? negateRational(value) : value;
     }

@@ -53,6 +53,9 @@ export function invertRational({ numerator, denominator }: Rational): Rational {
 }
 
 export function raiseRational(base: Rational, exponent: number): Rational {
+  if (!Number.isInteger(exponent)) {
+    throw new RangeError(`Expected an integer exponent, got ${exponent}`);
+  }
   const factor = exponent < 0 ? invertRational(base) : base;
   let result = createRational(1);
   for (let count = 0; count < Math.abs(exponent); count++) {

@@ -27,3 +27,11 @@ test('a float cannot enter a question', () => {
 test('a denominator cannot be zero', () => {
   expect(() => createRational(1, 0)).toThrow(RangeError);
 });
+
+test('a fractional exponent has no exact value', () => {
+  expect(() => exact`4^(1/2)`).toThrow(RangeError);
+});
+
+test('a ± sign has no exact value', () => {
+  expect(() => exact`±3`).toThrow(RangeError);
+});

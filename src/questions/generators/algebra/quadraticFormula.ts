@@ -123,7 +123,6 @@ function askRadicalRoots(
     display: writeQuadraticEquation(quadratic),
     answer: createBoxesAnswer([-b, discriminant, 2 * a], {
       layout: math`x = (□ ± sqrt(□))/□`,
-      alternatives: [[b, discriminant, -2 * a]],
       equivalents: 'accept',
     }),
     hint: createHint(),
