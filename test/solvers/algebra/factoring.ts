@@ -42,7 +42,7 @@ export function solveCommonFactor(view) {
   return findFactorization(view, [[factor.coefficient, ...quotients]]);
 }
 
-/** Builds the factors from the roots, by the factor theorem. */
+/** Builds the factors from the roots, by the factor theorem, with the larger factor first. */
 export function solveTrinomialFactoring(view) {
   const roots = findRoots(view.display).sort(
     (left, right) => Math.abs(right) - Math.abs(left),

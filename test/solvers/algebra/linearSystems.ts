@@ -14,7 +14,7 @@ function computeDeterminant([firstRow, ...otherRows]) {
   }, 0);
 }
 
-/** Cramer's rule. Each residual function is linear in its list of unknowns, and there is one function an unknown. */
+/** Cramer's rule. Each residual function is linear in its list of unknowns, and there are as many functions as unknowns. */
 export function findCommonZero(residualFunctions) {
   const zeros = residualFunctions.map(() => 0);
   const replaceEntry = (row, column, value) =>

@@ -10,7 +10,7 @@ import { drawDot, drawLabel } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 
 /** Numbered figures of dots, side by side. */
-export interface DotFiguresDiagram {
+interface DotFiguresDiagram {
   type: 'dotFigures';
   /** For each figure, the dots in each centered row, from the top. */
   figures: number[][];

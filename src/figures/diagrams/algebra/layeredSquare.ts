@@ -4,7 +4,7 @@ import { drawDot, drawLine } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 
 /** A square of dots split into L-shaped layers of 1, 3, 5, … dots. */
-export interface LayeredSquareDiagram {
+interface LayeredSquareDiagram {
   type: 'layeredSquare';
   layerCount: number;
 }

@@ -7,7 +7,7 @@ import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners } from '../../vectors';
 import { drawGap, GAP_NAME } from './patternGap';
 
-export interface PatternTowersDiagram {
+interface PatternTowersDiagram {
   type: 'patternTowers';
   /** The blocks in each tower. Null is a missing tower. */
   heights: (number | null)[];

@@ -15,6 +15,8 @@ import { pickForLevel } from './pickers';
 import {
   addPolynomials,
   hasSmallCoefficients,
+  joinTerms,
+  listTerms,
   pickBinomial,
   scalePolynomial,
   writePolynomial,
@@ -31,6 +33,11 @@ const PROMPT = {
 const COMBINE_NUMERATORS = {
   en: 'Keep the denominator and combine the numerators.',
   zh: '分母不变，把分子相加减。',
+};
+
+const EXPAND_NUMERATOR = {
+  en: 'Remove the parentheses in the numerator.',
+  zh: '分子去括号。',
 };
 
 const SIMPLIFY_NUMERATOR = { en: 'Simplify the numerator.', zh: '化简分子。' };
@@ -72,6 +79,10 @@ function askSameDenominator(random: Random): Problem {
       {
         ...COMBINE_NUMERATORS,
         equation: math`((${first}) ${operator} (${second}))/${denominator}`,
+      },
+      {
+        ...EXPAND_NUMERATOR,
+        equation: math`${joinTerms([first, ...listTerms(scalePolynomial(numerators[1], sign))])}/${denominator}`,
       },
       {
         ...SIMPLIFY_NUMERATOR,
@@ -175,8 +186,7 @@ function askBinomialDenominators(random: Random): Problem {
         equation: algebra`(${a}(${second}) + ${b}(${first}))/${common}`,
       },
       {
-        en: 'Remove the parentheses in the numerator.',
-        zh: '分子去括号。',
+        ...EXPAND_NUMERATOR,
         equation: algebra`(${a}x + ${a * q} + ${b}x + ${b * p})/${common}`,
       },
       {

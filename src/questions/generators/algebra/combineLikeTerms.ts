@@ -20,7 +20,7 @@ import {
   writePolynomial,
   type Polynomial,
 } from './polynomials';
-import { addNegativeNote, SIMPLIFY_PROMPT } from './prompts';
+import { addNegativeNote, PARENTHESES_HINT, SIMPLIFY_PROMPT } from './prompts';
 
 interface Params {
   maxCoefficient: number;
@@ -36,11 +36,6 @@ interface Combination {
 const COMBINE_RULE = {
   en: 'Add the coefficients of like terms. The variables stay as they are.',
   zh: '合并同类项：系数相加，字母和字母的指数不变。',
-};
-
-const PARENTHESES_HINT = {
-  en: 'Remove the parentheses first. A minus sign in front changes the sign of every term inside.',
-  zh: '先去括号。括号前是负号时，括号里的每一项都要变号。',
 };
 
 function combinePolynomials({

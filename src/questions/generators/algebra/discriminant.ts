@@ -41,7 +41,7 @@ function createHint(): Sentence {
   const formula = math`Δ = b^2 - 4ac`;
   return {
     en: text`Use ${formula}. Positive means two different roots, zero means equal roots, and negative means no real roots.`,
-    zh: text`看${formula}：大于零有两个不等的实数根，等于零有两个相等的实数根，小于零没有实数根。`,
+    zh: text`看${formula}：大于零有两个不相等的实数根，等于零有两个相等的实数根，小于零没有实数根。`,
   };
 }
 
@@ -92,7 +92,7 @@ function askRootKind(
   return {
     form: 'rootKind',
     prompt: {
-      en: 'Without solving, what roots does this equation have?',
+      en: 'Without solving, what kind of roots does this equation have?',
       zh: '不解方程，判断它的根的情况。',
     },
     display: writeQuadraticEquation(quadratic),
@@ -128,7 +128,7 @@ function poseCondition(
   return {
     prompt: {
       en: text`This equation has ${kind.en}. ${request.en}`,
-      zh: text`关于${math`x`}的方程${kind.zh}，${request.zh}`,
+      zh: text`这个关于${math`x`}的方程${kind.zh}，${request.zh}`,
     },
     display: algebra`${a}x^2 + ${b}x + k = 0`,
     hint: createHint(),
@@ -173,7 +173,7 @@ function askParameter(
   return {
     form: 'parameterRange',
     ...poseCondition(a, 2 * a * p, sign, {
-      en: text`Which gives exactly the possible values of ${math`k`}?`,
+      en: text`Find all possible values of ${math`k`}.`,
       zh: text`求${math`k`}的取值范围。`,
     }),
     ...createRayOptions(ray, variant => writeRay(variant, 'k')),

@@ -37,6 +37,7 @@ export function askBalance(
     },
     answer: createNumberAnswer(solveLinearEquation(equation), {
       layout: math`x = □`,
+      form: 'integer',
     }),
     hint: {
       en: 'Write an equation for the two pans. They stay balanced when you do the same to both.',

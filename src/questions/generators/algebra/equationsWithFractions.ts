@@ -25,7 +25,7 @@ import {
   writePolynomial,
   type Polynomial,
 } from './polynomials';
-import { SOLVE_PROMPT } from './prompts';
+import { PARENTHESES_HINT, SOLVE_PROMPT } from './prompts';
 
 interface Params {
   maxDenominator: number;
@@ -61,10 +61,7 @@ function askParentheses(random: Random): Problem {
     prompt: SOLVE_PROMPT,
     display,
     answer: createNumberAnswer(x, { layout: math`x = □` }),
-    hint: {
-      en: 'Remove the parentheses first. The number in front, with its sign, multiplies every term inside.',
-      zh: '先去括号：括号前的数连同符号，要与括号里的每一项相乘。',
-    },
+    hint: PARENTHESES_HINT,
     steps: [
       explainExpanding(
         algebra`${writePolynomial(left)} = ${extra} + ${multiplier}x + ${multiplier * rightShift}`,

@@ -117,6 +117,8 @@ function askEquivalent(product: Product, random: Random): Problem {
   const extra = random.pickInteger(2, 6);
   const total = factor * coefficient + extra;
   const result = writePolynomial([total, factor * constant]);
+  // One candidate is below `total` and one above, so the correct option is not always the largest.
+  const wrongTotal = random.pickOne([1, factor]) * (coefficient + extra);
   return {
     form: 'chooseEquivalent',
     prompt: {
@@ -127,7 +129,7 @@ function askEquivalent(product: Product, random: Random): Problem {
     answer: createChoiceAnswer(
       result,
       [factor * constant, constant].map(term =>
-        writePolynomial([coefficient + extra, term]),
+        writePolynomial([wrongTotal, term]),
       ),
     ),
     hint: DISTRIBUTE_HINT,

@@ -16,7 +16,11 @@ import {
 } from '../../authoring';
 import { pickMultiplier } from './pickers';
 import { pickVariable, writeMonomial } from './polynomials';
-import { addNegativeNote, SIMPLIFY_PROMPT } from './prompts';
+import {
+  addNegativeNote,
+  createGivenValuesPrompt,
+  SIMPLIFY_PROMPT,
+} from './prompts';
 
 interface Params {
   maxExponent: number;
@@ -87,7 +91,7 @@ function askSingleLaw(random: Random, { maxExponent }: Params): Problem {
       form: 'product',
       meaning: {
         en: text`There are ${first} factors of ${letter}, and then ${second} more.`,
-        zh: text`先是${letter}的${first}次方，再乘${letter}的${second}次方，底数相同。`,
+        zh: text`先是${first}个${letter}相乘，再接着乘${second}个${letter}。`,
       },
       confusedExponent: first * second,
     },
@@ -95,7 +99,7 @@ function askSingleLaw(random: Random, { maxExponent }: Params): Problem {
       form: 'quotient',
       meaning: {
         en: text`Dividing cancels ${second} of the ${first} factors of ${letter}.`,
-        zh: text`被除式和除式的底数都是${letter}，相同的因式可以约去。`,
+        zh: text`被除式是${first}个${letter}相乘，相除时约去其中的${second}个。`,
       },
       confusedExponent: createRational(first, second),
     },
@@ -103,7 +107,7 @@ function askSingleLaw(random: Random, { maxExponent }: Params): Problem {
       form: 'powerOfPower',
       meaning: {
         en: text`There are ${second} groups, each with ${first} factors of ${letter}.`,
-        zh: text`把${math`${base}^${first}`}看作一个整体，求它的${second}次方。`,
+        zh: text`这是${second}个${math`${base}^${first}`}相乘，每个里面有${first}个因式${letter}。`,
       },
       confusedExponent: first + second,
     },
@@ -181,13 +185,12 @@ function askPowerOfProduct(random: Random): Problem {
 
 function askFromGivenPowers(random: Random): Problem {
   const [first, second] = random.pickMany(createRange(2, 5), 2);
-  const given = [math`a^m = ${first}`, math`a^n = ${second}`];
   return {
     form: 'givenPowers',
-    prompt: {
-      en: text`${given[0]} and ${given[1]}. Find the value.`,
-      zh: text`已知${given[0]}，${given[1]}，求下式的值。`,
-    },
+    prompt: createGivenValuesPrompt(
+      math`a^m = ${first}`,
+      math`a^n = ${second}`,
+    ),
     display: math`a^(m + n) = □`,
     answer: createNumberAnswer(first * second),
     hint: {

@@ -47,6 +47,13 @@ function createPicture(random: Random, { first, second }: Family): Diagram {
   };
 }
 
+function sortParts({
+  first,
+  second,
+}: Family): [larger: number, smaller: number] {
+  return [Math.max(first, second), Math.min(first, second)];
+}
+
 function listFacts({ first, second, whole }: Family): Expression[] {
   return [
     math`${first} + ${second} = ${whole}`,
@@ -118,6 +125,7 @@ function askRelatedAddition(random: Random, family: Family): Problem {
 function askWholeFact(random: Random, family: Family): Problem {
   const { first, second, whole } = family;
   const numbers = joinAsList(random.shuffleItems([first, second, whole]));
+  const [larger, smaller] = sortParts(family);
   const isAddition = random.pickBoolean();
   const listTerms = (parts: number[]) =>
     isAddition ? [...parts, whole] : [whole, ...parts];
@@ -128,8 +136,8 @@ function askWholeFact(random: Random, family: Family): Problem {
       zh: text`用${numbers.zh}这三个数写一道${isAddition ? '加' : '减'}法算式。`,
     },
     display: math`□ ${isAddition ? '+' : '-'} □ = □`,
-    answer: createBoxesAnswer(listTerms([first, second]), {
-      alternatives: [listTerms([second, first])],
+    answer: createBoxesAnswer(listTerms([larger, smaller]), {
+      alternatives: [listTerms([smaller, larger])],
       equivalents: 'reject',
     }),
     hint: {
@@ -140,12 +148,12 @@ function askWholeFact(random: Random, family: Family): Problem {
   };
 }
 
-function askOutsider(random: Random, family: Family): Problem {
+function askUnrelatedFact(random: Random, family: Family): Problem {
   const { first, second, whole } = family;
   const numbers = joinAsList([first, second, whole]);
-  const [larger, smaller] = [Math.max(first, second), Math.min(first, second)];
+  const [larger, smaller] = sortParts(family);
   const difference = larger - smaller;
-  const [foreignNumber, outsider] =
+  const [unrelatedNumber, unrelatedFact] =
     difference !== smaller && (whole + smaller > 20 || random.pickBoolean())
       ? [difference, math`${larger} - ${smaller} = ${difference}`]
       : [whole + smaller, math`${whole} + ${smaller} = ${whole + smaller}`];
@@ -156,16 +164,16 @@ function askOutsider(random: Random, family: Family): Problem {
       zh: text`哪道算式不是用${numbers.zh}这三个数写成的？`,
     },
     answer: createChoiceAnswer(
-      outsider,
+      unrelatedFact,
       random.shuffleItems(listFacts(family)),
     ),
     hint: HINT,
     steps: [
       ...explainFamily(family),
       {
-        en: text`This fact uses ${foreignNumber}, which is not in the family.`,
-        zh: text`这道算式里的${foreignNumber}不在这三个数中。`,
-        equation: outsider,
+        en: text`This fact uses ${unrelatedNumber}, which is not in the family.`,
+        zh: text`这道算式里的${unrelatedNumber}不在这三个数中。`,
+        equation: unrelatedFact,
       },
     ],
   };
@@ -181,7 +189,7 @@ export function generateFactFamilies(
     random,
     level,
     [askRelatedSubtraction, askRelatedAddition],
-    [askWholeFact, askOutsider],
+    [askWholeFact, askUnrelatedFact],
   );
   return {
     ...askForm(random, { first, second, whole: first + second }),

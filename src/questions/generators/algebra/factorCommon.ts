@@ -133,7 +133,7 @@ function askCommonFactor(random: Random): Problem {
     form: 'findCommonFactor',
     prompt: {
       en: 'What is the greatest common factor of the terms?',
-      zh: '把这个多项式分解因式，应提取的公因式是什么？',
+      zh: '要把这个多项式分解彻底，应提取的公因式是什么？',
     },
     display: joinTerms(
       coefficients.map((coefficient, index) =>
@@ -183,10 +183,15 @@ function askBinomialFactor(random: Random): Problem {
       ? algebra`${a}x${common} + ${-b}(${shift} - x)`
       : aligned,
     answer: createBoxesAnswer([a, b], { layout: math`${common}(□x + □)` }),
-    hint: {
-      en: 'Treat what is in parentheses as one factor. Reversing a difference changes its sign.',
-      zh: '把括号里的式子看作一个整体。交换被减数和减数，要添一个负号。',
-    },
+    hint: isReversed
+      ? {
+          en: 'Make the two parentheses match first. Reversing a difference changes its sign.',
+          zh: '先把两个括号里的式子变成一样的。交换被减数和减数，要添一个负号。',
+        }
+      : {
+          en: 'Treat what is in parentheses as one factor. What multiplies it in each term?',
+          zh: '把括号里的式子看作一个整体，看看它在每一项里分别乘了什么。',
+        },
     steps: [
       isReversed
         ? alignment

@@ -2,7 +2,6 @@ import {
   createBoxesAnswer,
   type Expression,
   type KeypadAnswer,
-  type Problem,
   type Random,
 } from '../../authoring';
 import {
@@ -40,6 +39,19 @@ export function pickFactorPair(
   );
 }
 
+/** As `pickFactorPair`, with the larger factor first, so that each product gives one question. */
+export function pickOrderedFactorPair(
+  random: Random,
+  leadingCoefficient: number,
+  maxConstant: number,
+): [Polynomial, Polynomial] {
+  return random.pickWhere(
+    () => pickFactorPair(random, leadingCoefficient, maxConstant),
+    ([left, right]) =>
+      left[0] > right[0] || Math.abs(left[1]) > Math.abs(right[1]),
+  );
+}
+
 /** Boxes for the coefficients of two binomials. Either order is right, and so is negating both. */
 export function createFactorsAnswer(
   left: Polynomial,
@@ -55,9 +67,4 @@ export function createFactorsAnswer(
     ...orders.map(order => scalePolynomial(order, -1)),
   ];
   return createBoxesAnswer(values, { layout, alternatives });
-}
-
-/** Counts problems that differ only in the order of their factors or roots as repeats. */
-export function identifyByDisplay(problem: Problem): Problem {
-  return { ...problem, identity: JSON.stringify(problem.display) };
 }

@@ -6,11 +6,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import {
-  createFactorsAnswer,
-  identifyByDisplay,
-  pickFactorPair,
-} from './factorPairs';
+import { createFactorsAnswer, pickOrderedFactorPair } from './factorPairs';
 import { pickForLevel } from './pickers';
 import {
   hasSmallCoefficients,
@@ -45,7 +41,7 @@ function explainFactoring(left: Polynomial, right: Polynomial): Step[] {
 }
 
 function askMonic(random: Random, { maxConstant }: Params): Problem {
-  const [left, right] = pickFactorPair(random, 1, maxConstant);
+  const [left, right] = pickOrderedFactorPair(random, 1, maxConstant);
   const constants = [left[1], right[1]];
   return {
     form: 'monic',
@@ -65,7 +61,7 @@ function askMonic(random: Random, { maxConstant }: Params): Problem {
 }
 
 function askNonMonic(random: Random, { maxConstant }: Params): Problem {
-  const [left, right] = pickFactorPair(
+  const [left, right] = pickOrderedFactorPair(
     random,
     random.pickInteger(2, 3),
     maxConstant,
@@ -89,7 +85,7 @@ function askNonMonic(random: Random, { maxConstant }: Params): Problem {
 function askAfterCommonFactor(random: Random): Problem {
   const factor = random.pickInteger(2, 3);
   const [left, right] = random.pickWhere(
-    () => pickFactorPair(random, 1, 5),
+    () => pickOrderedFactorPair(random, 1, 5),
     pair =>
       hasSmallCoefficients(
         scalePolynomial(multiplyPolynomials(...pair), factor),
@@ -128,5 +124,5 @@ export function generateFactorTrinomials(
     [askMonic, askMonic],
     [askNonMonic, askAfterCommonFactor],
   );
-  return identifyByDisplay(askForm(random, params));
+  return askForm(random, params);
 }

@@ -152,7 +152,7 @@ function askOddSum(position: number): Problem {
   return {
     form: 'oddSum',
     prompt: {
-      en: 'Imagine the square growing to add these odd numbers.',
+      en: 'Picture more layers on the square. Find the sum of these odd numbers.',
       zh: '想象点阵接着往外画，算出这些连续奇数的和。',
     },
     display: math`1 + 3 + 5 + … + ${last} = □`,

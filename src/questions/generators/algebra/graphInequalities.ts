@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   math,
   text,
+  toQuantity,
   toSymbol,
   type GeneratorContext,
   type Problem,
@@ -26,6 +27,8 @@ interface Params {
   minBoundary: number;
   maxBoundary: number;
 }
+
+const DEGREE = { one: 'degree', other: 'degrees', zh: '摄氏度' };
 
 const PHRASES = {
   '<': { en: 'below', zh: '低于' },
@@ -84,11 +87,12 @@ function askGraph(ray: Ray): Problem {
 
 function askFromWords(ray: Ray): Problem {
   const phrase = PHRASES[ray.sign];
+  const limit = toQuantity(ray.boundary, DEGREE);
   return {
     form: 'fromWords',
     prompt: {
-      en: text`The temperature is ${math`x`} degrees Celsius. It is ${phrase.en} ${ray.boundary}. Which inequality says this?`,
-      zh: text`现在的气温是${math`x`}摄氏度，${phrase.zh}${ray.boundary}摄氏度。用不等式怎样表示？`,
+      en: text`The temperature is ${math`x`} degrees Celsius. It is ${phrase.en} ${limit}. Which inequality says this?`,
+      zh: text`现在的气温是${math`x`}摄氏度，${phrase.zh}${limit}。用不等式怎样表示？`,
     },
     ...createRayOptions(ray, writeRay),
     hint: {

@@ -5,12 +5,21 @@ import {
   pickPeople,
   text,
   toQuantity,
+  UNITS,
   type Currency,
   type Random,
+  type Sentence,
+  type Unit,
 } from '../../authoring';
 import type { Story } from './expressionStories';
 
-function createAgeStory(random: Random): Story {
+interface LetterStory extends Story {
+  /** Asks for the modeled quantity as a number of `unit`, after a clause that gives x. */
+  question: Sentence;
+  unit: Unit;
+}
+
+function createAgeStory(random: Random): LetterStory {
   const [{ name, possessive, pronounZh }] = pickPeople(random, 1);
   const gap = random.pickInteger(24, 36);
   return {
@@ -20,6 +29,8 @@ function createAgeStory(random: Random): Story {
       zh: text`${name}今年${math`x`}岁，爸爸比${pronounZh}大${gap}岁。`,
     },
     quantity: { en: 'Dad’s age', zh: '爸爸今年的岁数' },
+    question: { en: 'how old is Dad?', zh: '爸爸多少岁？' },
+    unit: { one: 'year old', other: 'years old', zh: '岁' },
     expression: math`x + ${gap}`,
     distractors: [math`${gap} - x`, math`${gap}x`],
     slips: { modeledOppositeOperation: math`x - ${gap}` },
@@ -33,7 +44,7 @@ function createAgeStory(random: Random): Story {
   };
 }
 
-function createReadingStory(random: Random): Story {
+function createReadingStory(random: Random): LetterStory {
   const [{ name }] = pickPeople(random, 1);
   const pageCount = random.pickInteger(120, 240, 10);
   const dayCount = random.pickInteger(3, 7);
@@ -44,6 +55,8 @@ function createReadingStory(random: Random): Story {
       zh: text`一本书有${pageCount}页，${name}每天看${math`x`}页，看了${dayCount}天。`,
     },
     quantity: { en: 'the number of pages left', zh: '还没看的页数' },
+    question: { en: 'how many pages are left?', zh: '还剩多少页没有看？' },
+    unit: { one: 'page', other: 'pages', zh: '页' },
     expression: math`${pageCount} - ${dayCount}x`,
     distractors: [math`${pageCount} - ${dayCount} - x`],
     slips: {
@@ -64,7 +77,7 @@ function createReadingStory(random: Random): Story {
   };
 }
 
-function createShoppingStory(random: Random, currency: Currency): Story {
+function createShoppingStory(random: Random, currency: Currency): LetterStory {
   const [unit] = MONEY_UNITS[currency];
   const [count, penPrice] = random.pickMany(createRange(3, 9), 2);
   return {
@@ -77,6 +90,11 @@ function createShoppingStory(random: Random, currency: Currency): Story {
       en: text`the cost of ${count} notebooks and one pen, in ${unit.other}`,
       zh: text`买${count}本笔记本和一支钢笔的钱数`,
     },
+    question: {
+      en: text`how much do ${count} notebooks and one pen cost?`,
+      zh: text`买${count}本笔记本和一支钢笔要多少${unit.zh}？`,
+    },
+    unit,
     expression: math`${count}x + ${penPrice}`,
     distractors: [math`x + ${count + penPrice}`, math`${penPrice}x + ${count}`],
     slips: { groupedWrongOperation: math`${count}(x + ${penPrice})` },
@@ -91,7 +109,7 @@ function createShoppingStory(random: Random, currency: Currency): Story {
   };
 }
 
-function createRibbonStory(random: Random): Story {
+function createRibbonStory(random: Random): LetterStory {
   const pieceCount = random.pickOne([4, 5, 10]);
   return {
     form: 'equalPieces',
@@ -100,6 +118,8 @@ function createRibbonStory(random: Random): Story {
       zh: text`把一根长${math`x`}米的彩带平均剪成${pieceCount}段。`,
     },
     quantity: { en: 'the length of one piece in meters', zh: '每段的米数' },
+    question: { en: 'how long is each piece?', zh: '每段长多少米？' },
+    unit: UNITS.meter,
     expression: math`x ÷ ${pieceCount}`,
     distractors: [math`x - ${pieceCount}`],
     slips: {
@@ -116,7 +136,7 @@ function createRibbonStory(random: Random): Story {
   };
 }
 
-function createBusStory(random: Random): Story {
+function createBusStory(random: Random): LetterStory {
   const riderCount = random.pickInteger(20, 38);
   const boardingCount = random.pickInteger(3, 9);
   return {
@@ -126,6 +146,11 @@ function createBusStory(random: Random): Story {
       zh: text`公交车上原有${riderCount}名乘客，到站后下去${math`x`}人，又上来${boardingCount}人。`,
     },
     quantity: { en: 'the number of riders now', zh: '现在车上的乘客人数' },
+    question: {
+      en: 'how many riders are on the bus now?',
+      zh: '现在车上有多少人？',
+    },
+    unit: { one: 'rider', other: 'riders', zh: '人' },
     expression: math`${riderCount} - x + ${boardingCount}`,
     distractors: [
       math`${riderCount} - x - ${boardingCount}`,
@@ -145,7 +170,7 @@ function createBusStory(random: Random): Story {
   };
 }
 
-function createClubStory(random: Random): Story {
+function createClubStory(random: Random): LetterStory {
   const [multiple, extra] = random.pickMany(createRange(3, 7), 2);
   return {
     form: 'timesAndMore',
@@ -154,6 +179,11 @@ function createClubStory(random: Random): Story {
       zh: text`象棋组有${math`x`}人，合唱队的人数比象棋组的${multiple}倍多${extra}人。`,
     },
     quantity: { en: 'the number of choir members', zh: '合唱队的人数' },
+    question: {
+      en: 'how many members does the choir have?',
+      zh: '合唱队有多少人？',
+    },
+    unit: { one: 'member', other: 'members', zh: '人' },
     expression: math`${multiple}x + ${extra}`,
     distractors: [math`${extra}x + ${multiple}`],
     slips: {
@@ -162,17 +192,20 @@ function createClubStory(random: Random): Story {
     },
     reasoning: [
       {
-        en: text`Find ${multiple} times the chess club.`,
+        en: text`Find ${multiple} times the number in the chess club.`,
         zh: text`先表示象棋组人数的${multiple}倍。`,
         equation: math`x × ${multiple} = ${multiple}x`,
       },
-      { en: text`Add the ${extra} more.`, zh: text`再加上多的${extra}人。` },
+      { en: text`Then add ${extra} more.`, zh: text`再加上多的${extra}人。` },
     ],
   };
 }
 
 /** Every story is in x, and is believable for x from 6 to 12. */
-export function pickLetterStory(random: Random, currency: Currency): Story {
+export function pickLetterStory(
+  random: Random,
+  currency: Currency,
+): LetterStory {
   const createStory = random.pickOne([
     createAgeStory,
     createReadingStory,

@@ -26,10 +26,10 @@ function askStoryValue(random: Random, currency: Currency): Problem {
   return {
     form: `${story.form}Value`,
     prompt: {
-      en: text`${story.situation.en} When ${math`x = ${x}`}, what is ${story.quantity.en}?`,
-      zh: text`${story.situation.zh}当${math`x = ${x}`}时，${story.quantity.zh}是多少？`,
+      en: text`${story.situation.en} When ${math`x = ${x}`}, ${story.question.en}`,
+      zh: text`${story.situation.zh}当${math`x = ${x}`}时，${story.question.zh}`,
     },
-    answer: createNumberAnswer(value),
+    answer: createNumberAnswer(value, { unit: story.unit, form: 'decimal' }),
     hint: {
       en: 'Write an expression with the letter first. Then put the number in its place.',
       zh: '先写出含有字母的式子，再把字母换成数来计算。',
@@ -46,7 +46,7 @@ function askStoryValue(random: Random, currency: Currency): Problem {
 }
 
 function askShorthand(random: Random): Problem {
-  const letter = math`${random.pickOne(['a', 'b', 'm', 'x'])}`;
+  const letter = math`${random.pickOne(['a', 'b', 'm', 'n'])}`;
   const coefficient = random.pickInteger(3, 9);
   const isSquare = random.pickBoolean();
   const repeated = math`${letter} ${isSquare ? '×' : '+'} ${letter}`;

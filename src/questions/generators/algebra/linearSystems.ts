@@ -6,6 +6,7 @@ import {
   toSystem,
   type Expression,
   type Problem,
+  type Sentence,
   type Step,
 } from '../../authoring';
 import { describeBindings } from './equationSteps';
@@ -17,13 +18,14 @@ export interface SystemParams {
 
 /** Poses `equations`, and follows `steps` with a check of the solution in both. */
 export function poseSystem(
+  prompt: Sentence,
   equations: Expression[],
   [x, y]: readonly number[],
   steps: Step[],
 ): Pick<Problem, 'prompt' | 'display' | 'answer' | 'steps'> {
   const values = describeBindings({ x, y });
   return {
-    prompt: { en: 'Solve the system of equations.', zh: '解方程组。' },
+    prompt,
     display: toSystem(...equations),
     answer: createBoxesAnswer([x, y], { layout: math`x = □, y = □` }),
     steps: [

@@ -25,7 +25,7 @@ function createPercentStory(random: Random): Story {
   return {
     form: 'percentChange',
     situation: {
-      en: text`An orchard grew ${math`x`} tonnes of pears last year. This year it grew ${math`${percent}%`} ${isIncrease ? 'more' : 'less'}.`,
+      en: text`An orchard produced ${math`x`} tonnes of pears last year. This year it produced ${math`${percent}%`} ${isIncrease ? 'more' : 'less'}.`,
       zh: text`某果园去年产梨${math`x`}吨，今年比去年${isIncrease ? '增产' : '减产'}${math`${percent}%`}。`,
     },
     quantity: { en: 'this year’s crop in tonnes', zh: '今年产梨的吨数' },
@@ -195,7 +195,7 @@ function createSeatingStory(random: Random): Story {
         equation: math`n - 1`,
       },
       {
-        en: text`Each time adds ${increase} to the first row’s ${frontCount}.`,
+        en: text`Multiply that by ${increase}, and add the seats in the first row.`,
         zh: text`用增加的次数乘${increase}，再加上第一排的座位数。`,
       },
     ],

@@ -12,7 +12,7 @@ import {
   type Step,
 } from '../../authoring';
 import { describeOperation } from './equationSteps';
-import { identifyByDisplay, pickFactorPair } from './factorPairs';
+import { pickOrderedFactorPair } from './factorPairs';
 import { pickForLevel, pickMultiplier } from './pickers';
 import {
   multiplyPolynomials,
@@ -90,7 +90,11 @@ function askStandardForm(
   { maxConstant }: Params,
   leadingCoefficient = 1,
 ): Problem {
-  const factors = pickFactorPair(random, leadingCoefficient, maxConstant);
+  const factors = pickOrderedFactorPair(
+    random,
+    leadingCoefficient,
+    maxConstant,
+  );
   return askRoots(
     leadingCoefficient === 1 ? 'monic' : 'nonMonic',
     writeQuadraticEquation(multiplyPolynomials(...factors)),
@@ -128,7 +132,7 @@ function askWithZeroRoot(random: Random, { maxConstant }: Params): Problem {
 }
 
 function askAfterRearranging(random: Random, { maxConstant }: Params): Problem {
-  const factors = pickFactorPair(random, 1, maxConstant);
+  const factors = pickOrderedFactorPair(random, 1, maxConstant);
   const [, b, c] = multiplyPolynomials(...factors);
   return askRoots('rearrangeFirst', algebra`x(x + ${b}) = ${-c}`, factors, [
     {
@@ -156,5 +160,5 @@ export function generateQuadraticsByFactoring(
     [askStandardForm, askWithZeroRoot],
     [askNonMonic, askAfterRearranging],
   );
-  return identifyByDisplay(askForm(random, params));
+  return askForm(random, params);
 }

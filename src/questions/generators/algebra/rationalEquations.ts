@@ -212,7 +212,7 @@ function askParameter(random: Random): Problem {
     form: 'parameterForNoSolution',
     prompt: {
       en: text`This equation in ${math`x`} has no solution. Find ${math`m`}.`,
-      zh: text`关于${math`x`}的分式方程无解，求${math`m`}的值。`,
+      zh: text`这个关于${math`x`}的分式方程无解，求${math`m`}的值。`,
     },
     display: writeSharedDenominator(posed, math`m`),
     answer: createNumberAnswer(numerator, { layout: math`m = □` }),

@@ -8,7 +8,6 @@ import {
   negateRational,
   text,
   toRational,
-  type Bilingual,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -40,7 +39,7 @@ function pickRealQuadratic(
   );
 }
 
-function describeRoots(request: Bilingual): Sentence {
+function describeRoots(request: Sentence): Sentence {
   return {
     en: text`The roots of this equation are ${math`x_1`} and ${math`x_2`}. ${request.en}`,
     zh: text`设${math`x_1`}、${math`x_2`}是这个方程的两个根，${request.zh}`,
@@ -120,10 +119,11 @@ function askSymmetricExpression(random: Random): Problem {
   const value = toRational(calculation);
   return {
     form: isReciprocalSum ? 'sumOfReciprocals' : 'sumOfSquares',
-    prompt: describeRoots({
-      en: 'Find the value below.',
-      zh: '求下面式子的值。',
-    }),
+    prompt: describeRoots(
+      isReciprocalSum
+        ? { en: 'Find the sum of their reciprocals.', zh: '求两根的倒数和。' }
+        : { en: 'Find the sum of their squares.', zh: '求两根的平方和。' },
+    ),
     display: writeQuadraticEquation(quadratic),
     answer: createNumberAnswer(value, { layout: math`${target} = □` }),
     hint: {
@@ -156,7 +156,7 @@ function askOtherRoot(random: Random): Problem {
     form: 'otherRoot',
     prompt: {
       en: text`One root of this equation in ${math`x`} is ${known}. Find the other root.`,
-      zh: text`关于${math`x`}的方程有一个根是${known}，求它的另一个根。`,
+      zh: text`这个关于${math`x`}的方程有一个根是${known}，求它的另一个根。`,
     },
     display: algebra`x^2 + kx + ${product} = 0`,
     answer: createNumberAnswer(other, { layout: math`x_2 = □` }),

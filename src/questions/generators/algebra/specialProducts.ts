@@ -9,7 +9,11 @@ import {
   type Random,
 } from '../../authoring';
 import { pickDistinctMagnitudes } from './pickers';
-import { addNegativeNote, EXPAND_PROMPT } from './prompts';
+import {
+  addNegativeNote,
+  createGivenValuesPrompt,
+  EXPAND_PROMPT,
+} from './prompts';
 import {
   pickTermPair,
   writeBinomial,
@@ -116,13 +120,12 @@ function askMentalProduct(random: Random): Problem {
 
 function askSumOfSquares(random: Random): Problem {
   const [a, b] = pickDistinctMagnitudes(random, 5, 2);
-  const given = [math`a + b = ${a + b}`, math`ab = ${a * b}`];
   return {
     form: 'sumOfSquares',
-    prompt: {
-      en: text`${given[0]} and ${given[1]}. Find the value.`,
-      zh: text`已知${given[0]}，${given[1]}，求下式的值。`,
-    },
+    prompt: createGivenValuesPrompt(
+      math`a + b = ${a + b}`,
+      math`ab = ${a * b}`,
+    ),
     display: math`a^2 + b^2 = □`,
     answer: createNumberAnswer(a * a + b * b),
     hint: {

@@ -1,3 +1,4 @@
+import { substituteVariables } from '../../../math/substituteVariables';
 import {
   algebra,
   createNumberAnswer,
@@ -24,6 +25,10 @@ import { addPolynomials, pickBinomial, scalePolynomial } from './polynomials';
 /** [a, b, c] is ax + by = c. */
 type Row = readonly number[];
 
+const PROMPT = {
+  en: 'Solve the system by elimination.',
+  zh: '用加减法解方程组。',
+};
 const VARIABLES = ['x', 'y'];
 
 const ORDINALS = [
@@ -94,7 +99,11 @@ function explainBackSubstitution(
   column: number,
   knownValue: number,
 ): Step[] {
-  const known = math`${VARIABLES[1 - column]} = ${knownValue}`;
+  const knownVariable = VARIABLES[1 - column];
+  const known = math`${knownVariable} = ${knownValue}`;
+  const substituted = substituteVariables(writeRow(row), {
+    [knownVariable]: knownValue,
+  });
   const equation: LinearEquation = {
     left: [row[column], row[1 - column] * knownValue],
     right: [0, row[2]],
@@ -104,7 +113,10 @@ function explainBackSubstitution(
     {
       en: text`Substitute ${known} into the first equation.`,
       zh: text`把${known}代入第一个方程。`,
-      equation: writeLinearEquation(equation),
+      equation:
+        Math.abs(row[1 - column]) === 1
+          ? substituted
+          : [substituted, writeLinearEquation(equation)],
     },
     ...explainIsolating(equation),
   ];
@@ -128,7 +140,7 @@ function askSolution(
   const column = chooseColumn(rows);
   return {
     form: FORMS[scaledRowCount],
-    ...poseSystem(rows.map(writeRow), solution, [
+    ...poseSystem(PROMPT, rows.map(writeRow), solution, [
       ...explainElimination(rows, column),
       ...explainBackSubstitution(rows[0], column, solution[1 - column]),
     ]),

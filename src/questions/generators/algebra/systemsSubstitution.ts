@@ -188,6 +188,7 @@ export function generateSystemsSubstitution(
   return {
     form: needsRearranging ? 'rearrangeFirst' : `${isolated}Isolated`,
     ...poseSystem(
+      { en: 'Solve the system by substitution.', zh: '用代入法解方程组。' },
       equations,
       [x, y],
       [

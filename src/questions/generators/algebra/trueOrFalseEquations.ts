@@ -66,11 +66,11 @@ function explainStatement(statement: Statement): Step[] {
     left.value === right.value
       ? {
           en: text`Both sides are ${left.value}, so this one is true.`,
-          zh: text`两边都是${left.value}，所以这个等式成立。`,
+          zh: text`两边都是${left.value}，所以这道算式是对的。`,
         }
       : {
           en: text`The sides are ${left.value} and ${right.value}, so this one is false.`,
-          zh: text`左边是${left.value}，右边是${right.value}，所以它不成立。`,
+          zh: text`左边是${left.value}，右边是${right.value}，所以这道算式是错的。`,
         };
   return [
     {
@@ -100,10 +100,10 @@ function askStatement(
   return {
     form: isTrue ? 'whichIsTrue' : 'whichIsFalse',
     prompt: isTrue
-      ? { en: 'Which one is true?', zh: '哪个等式是对的？' }
+      ? { en: 'Which one is true?', zh: '哪道算式是对的？' }
       : {
           en: 'Three are true. Which one is false?',
-          zh: '有一个等式是错的，是哪一个？',
+          zh: '有一道算式是错的，是哪一道？',
         },
     answer: createChoiceAnswer(
       writeStatement(target),

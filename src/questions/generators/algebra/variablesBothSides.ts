@@ -91,7 +91,7 @@ function askCollectedForm(random: Random, params: Params): Problem {
     form: 'collectTerms',
     prompt: {
       en: 'Which equation has the terms moved correctly?',
-      zh: '下面哪个方程是正确移项后得到的？',
+      zh: '把这个方程移项，哪个结果是正确的？',
     },
     display: algebra`${a}x + ${b} = ${c}x + ${d}`,
     answer: createChoiceAnswer(writeCollected(-c, -b), [
@@ -121,7 +121,7 @@ function askEqualValues(random: Random, params: Params): Problem {
   return {
     form: 'equalValues',
     prompt: {
-      en: text`For what ${math`x`} do these two expressions have the same value?`,
+      en: text`For what value of ${math`x`} do these two expressions have the same value?`,
       zh: text`当${math`x`}取何值时，下面两个式子的值相等？`,
     },
     display: toList(listChildren(writeLinearEquation(equation))),

@@ -81,10 +81,10 @@ function describeCalculation({
     ? text`${second}与${third}的积`
     : text`${second}除以${third}的商`;
   return additive === '+'
-    ? { en: text`Add ${inner} to ${first}`, zh: text`${first}加上${innerZh}` }
+    ? { en: text`Add ${inner} to ${first}`, zh: text`${innerZh}加上${first}` }
     : {
         en: text`Subtract ${inner} from ${first}`,
-        zh: text`${first}减去${innerZh}`,
+        zh: text`从${first}里减去${innerZh}`,
       };
 }
 
