@@ -64,7 +64,8 @@ export const OBJECTS = {
   pencil: definePicturedNoun('pencil', 'pencil', '支', '铅笔'),
 };
 
+/** Excludes the bee, whose glyph is too small to count on an option's tile. */
 export const COUNTABLE_NOUNS = [
-  ...Object.values(ANIMALS),
+  ...Object.values(ANIMALS).filter(noun => noun !== ANIMALS.bee),
   ...Object.values(OBJECTS),
 ];

@@ -44,7 +44,7 @@ export const MONEY_SOLVERS = {
   ),
   'pay-with-ones': createFormSolver({ findPile: solveExactPile }, solvePayment),
   'count-coins': createFormSolver(
-    { findRichestPile: solveExtremePile },
+    { findGreatestTotal: solveExtremePile },
     solvePileValue,
   ),
   'money-units': createFormSolver(

@@ -34,9 +34,14 @@ export function solveNamedNumeral({ text }) {
   return parseNumberName(text.match(/(?:the number|digits:) ([a-z -]+)\.$/)[1]);
 }
 
+/** The value of a display that is a word node, because it is spoken digit by digit. */
+export function parseDisplayedNumber({ written }) {
+  return Number(written.en.replaceAll(',', ''));
+}
+
 export function solveNumberName({ display }) {
-  const value = Number(display.written.en.replaceAll(',', ''));
-  return choice => parseNumberName(choice.text) === value;
+  return choice =>
+    parseNumberName(choice.text) === parseDisplayedNumber(display);
 }
 
 export function solveSameNumeral({ display }) {

@@ -1,7 +1,6 @@
-import { evaluate } from '../evaluate';
 import { findUnique, listIntegers, searchBox } from '../search';
 import { createFormSolver } from './forms';
-import { parseNumberName } from './numberNames';
+import { parseDisplayedNumber, parseNumberName } from './numberNames';
 
 /** Each digit of `value` with the value of its place, starting from the ones. */
 function listPlaces(value) {
@@ -51,13 +50,13 @@ export function solveDigitValue({ numbers: [digit, value] }) {
 export function solveDigitInPlace({ text, display }) {
   const placeValue = parseNumberName(text.match(/in the (.+) place/)[1]);
   return findUnique(
-    listPlaces(evaluate(display)),
+    listPlaces(parseDisplayedNumber(display)),
     place => place.placeValue === placeValue,
   ).digit;
 }
 
 export function solvePlaceName({ numbers: [digit], display }) {
-  const placeValue = findPlaceValue(digit, evaluate(display));
+  const placeValue = findPlaceValue(digit, parseDisplayedNumber(display));
   return choice => parseNumberName(choice.text) === placeValue;
 }
 

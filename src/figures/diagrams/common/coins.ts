@@ -66,7 +66,7 @@ function drawPiece(
     toMoney(cents, currency),
     center,
     currency === 'CNY' ? 'zh' : 'en',
-    { color, fontSize: 16 },
+    { color: color === 'dim' ? 'chalk' : color, fontSize: 16 },
   );
   if (radius) {
     return [

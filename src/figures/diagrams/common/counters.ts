@@ -59,13 +59,14 @@ export function drawCrossedOutCounter(
   cellSize: number,
 ): SceneElement[] {
   const reach = cellSize * 0.38;
-  const slash: Point[] = [
-    [x - reach, y + reach],
-    [x + reach, y - reach],
-  ];
+  // Both diagonals, because one alone is hidden by a slanted glyph such as the pencil.
+  const diagonals = [-reach, reach].map<Point[]>(offsetY => [
+    [x - reach, y + offsetY],
+    [x + reach, y - offsetY],
+  ]);
   return [
     drawGlyph(icon, [x, y], cellSize * 0.7, { color: 'dim' }),
-    drawLine(slash, { color: 'coral', weight: 'bold' }),
+    ...diagonals.map(points => drawLine(points, { color: 'coral' })),
   ];
 }
 

@@ -16,6 +16,7 @@ import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners, type Point } from '../../vectors';
 import { drawCrossedOutCounter } from '../common/counters';
 import { COLOR_NAMES } from './colorNames';
+import { DOT } from './dice';
 
 interface GridGroup {
   count: number;
@@ -117,28 +118,41 @@ export function drawTenGrid({ groups }: TenGridDiagram): Scene {
   );
 }
 
-function describeCounter({ color, isCrossedOut }: Counter): Sentence {
-  return isCrossedOut
-    ? { en: 'crossed out', zh: '划掉的' }
-    : COLOR_NAMES[color];
+function describeCounter(
+  { color, isCrossedOut }: Counter,
+  namesColors: boolean,
+): Sentence {
+  if (isCrossedOut) {
+    return { en: `crossed-out ${DOT.one}`, zh: `划掉的${DOT.zh}` };
+  }
+  const { en, zh } = COLOR_NAMES[color];
+  return namesColors
+    ? { en: `${en} ${DOT.one}`, zh: `${zh}${DOT.zh}` }
+    : { en: DOT.one, zh: DOT.zh };
 }
 
-function describeGrid(counters: readonly Counter[]): Sentence {
+function describeGrid(
+  counters: readonly Counter[],
+  namesColors: boolean,
+): Sentence {
   if (counters.length === 0) {
     return { en: 'An empty ten frame.', zh: '空的十格图。' };
   }
-  const list = joinAsList(counters.map(describeCounter));
+  const list = joinAsList(
+    counters.map(counter => describeCounter(counter, namesColors)),
+  );
   return counters.length === CELL_COUNT
     ? {
-        en: text`A full ten frame of dots: ${list.en}.`,
-        zh: text`十格图里放满了圆片：${list.zh}。`,
+        en: text`A full ten frame: ${list.en}.`,
+        zh: text`放满的十格图：${list.zh}。`,
       }
-    : {
-        en: text`A ten frame with dots: ${list.en}.`,
-        zh: text`十格图里有圆片：${list.zh}。`,
-      };
+    : { en: text`A ten frame: ${list.en}.`, zh: text`十格图：${list.zh}。` };
 }
 
 export function describeTenGrid({ groups }: TenGridDiagram): Sentence {
-  return joinSentences(fillGrids(groups).map(describeGrid));
+  return joinSentences(
+    fillGrids(groups).map(counters =>
+      describeGrid(counters, groups.length > 1),
+    ),
+  );
 }

@@ -21,8 +21,8 @@ import {
   createCoinsPicture,
   createPilePicture,
   explainTotal,
-  PURSE_PIECES,
-  WHOLE_UNIT_PIECES,
+  COIN_UNIT_DENOMINATIONS,
+  MAIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
 interface Params {
@@ -84,7 +84,7 @@ function askUnitTotal(
 
 function askCoins(random: Random, params: Params, currency: Currency): Problem {
   const pieces = random.pickWhere(
-    () => pickPieces(random, PURSE_PIECES[currency], params),
+    () => pickPieces(random, COIN_UNIT_DENOMINATIONS[currency], params),
     candidates => sumNumbers(candidates) % 100 > 0,
   );
   const cents = sumNumbers(pieces);
@@ -101,13 +101,13 @@ function askCoins(random: Random, params: Params, currency: Currency): Problem {
 function askNotes(random: Random, params: Params, currency: Currency): Problem {
   return askUnitTotal(
     'countNotes',
-    pickPieces(random, WHOLE_UNIT_PIECES, params),
+    pickPieces(random, MAIN_UNIT_DENOMINATIONS, params),
     getMainUnit(currency),
     currency,
   );
 }
 
-function askRichestPile(
+function askGreatestTotal(
   random: Random,
   _params: Params,
   currency: Currency,
@@ -118,7 +118,7 @@ function askRichestPile(
         createRange(1, 3).map(() =>
           pickPieces(
             random,
-            PURSE_PIECES[currency].filter(cents => cents <= 100),
+            COIN_UNIT_DENOMINATIONS[currency].filter(cents => cents <= 100),
             { maxPieceCount: 4 },
           ),
         ),
@@ -126,17 +126,17 @@ function askRichestPile(
         new Set(candidates.map(sumNumbers)).size === candidates.length,
     )
     .sort((left, right) => sumNumbers(right) - sumNumbers(left));
-  const [richest, ...others] = piles;
-  const total = toMoney(sumNumbers(richest), currency);
-  const longerPile = others.find(pile => pile.length > richest.length);
+  const [greatest, ...others] = piles;
+  const total = toMoney(sumNumbers(greatest), currency);
+  const longerPile = others.find(pile => pile.length > greatest.length);
   return {
-    form: 'findRichestPile',
+    form: 'findGreatestTotal',
     prompt: {
       en: 'Which group of coins is worth the most?',
       zh: '哪一堆的钱最多？',
     },
     answer: createChoiceAnswer(
-      createPilePicture(richest, currency),
+      createPilePicture(greatest, currency),
       others.map(pile => createPilePicture(pile, currency)),
     ),
     hint: {
@@ -169,6 +169,6 @@ export function generateCountCoins(
   const forms =
     level === 'easy'
       ? [askCoins, askCoins, askNotes]
-      : [askCoins, askCoins, askNotes, askRichestPile];
+      : [askCoins, askCoins, askNotes, askGreatestTotal];
   return random.pickOne(forms)(random, params, currency);
 }

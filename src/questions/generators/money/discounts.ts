@@ -57,7 +57,7 @@ function askSalePrice(discount: Discount): Problem {
     answer: createAmountAnswer(salePrice, currency),
     hint: {
       en: 'Work out what percent of the original price you still pay.',
-      zh: '几折就是原价的百分之几十。',
+      zh: '几折就是原价的百分之几十，几几折就是原价的百分之几十几。',
     },
     steps: [
       explainShare(percentOff),

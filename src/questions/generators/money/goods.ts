@@ -14,7 +14,7 @@ export interface Product {
 }
 
 /** Sold for a few cents or jiao. */
-export const TRINKETS: CountableNoun[] = [
+export const LOW_PRICE_GOODS: CountableNoun[] = [
   { ...defineNoun('sticker', '张', '贴纸'), icon: 'sticker-emoji' },
   { ...defineNoun('candy', '颗', '糖果', 'candies'), icon: 'candy' },
   { ...defineNoun('paper clip', '个', '回形针'), icon: 'paperclip' },
@@ -60,6 +60,10 @@ export const EVERYDAY_PRODUCTS: Product[] = [
   {
     noun: defineNoun('plant', '盆', '绿植'),
     prices: { USD: [7, 22, 1], CNY: [12, 38, 1] },
+  },
+  {
+    noun: defineNoun('puzzle', '盒', '拼图'),
+    prices: { USD: [8, 24, 1], CNY: [18, 48, 1] },
   },
 ];
 

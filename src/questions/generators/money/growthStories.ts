@@ -33,17 +33,30 @@ export interface YearlyChange {
 
 const STORIES: Story[] = [
   {
-    subject: { en: 'The balance of a savings plan', zh: '一个理财账户的余额' },
+    subject: {
+      en: 'The balance of an investment account',
+      zh: '一个理财账户的余额',
+    },
     percents: [2, 3, 4, 5, 10],
     startRanges: { USD: [10, 90, 10], CNY: [50, 400, 50] },
   },
   {
     subject: {
-      en: 'The yearly profit of a market stall',
+      en: 'The yearly profit of a small store',
       zh: '一家小店的年利润',
     },
     percents: [10, 20, 30, 40, 50],
     startRanges: { USD: [50, 300, 50], CNY: [200, 900, 100] },
+  },
+  {
+    subject: { en: 'The yearly income of an orchard', zh: '一个果园的年收入' },
+    percents: [5, 10, 15, 20, 30],
+    startRanges: { USD: [200, 600, 50], CNY: [400, 900, 100] },
+  },
+  {
+    subject: { en: 'The cost of making a sofa', zh: '一款沙发的生产成本' },
+    percents: [-4, -5, -10, -20],
+    startRanges: { USD: [3, 8, 1], CNY: [10, 40, 5] },
   },
   {
     subject: { en: 'The value of a laptop', zh: '一台电脑的价值' },

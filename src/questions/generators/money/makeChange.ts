@@ -21,41 +21,48 @@ import { getCoinUnit, getMainUnit, toCoinUnits } from './amounts';
 import { SMALL_GOODS, TOYS } from './goods';
 import { explainAddingPrices } from './paying';
 import {
+  ALL_DENOMINATIONS,
   createMoneyEquation,
   explainPaying,
-  PURSE_PIECES,
-  WHOLE_UNIT_PIECES,
+  listFewestPieces,
+  COIN_UNIT_DENOMINATIONS,
+  MAIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
 interface Params {
-  /** In the till's smallest piece. */
+  /** In multiples of the smallest denomination. */
   payments: number[];
   priceStep: number;
 }
 
 /** Goods, and the pieces that their change is given in. */
-interface Till {
+interface SaleContext {
   goods: CountableNoun[];
   denominations: number[];
   currency: Currency;
 }
 
-interface Sale extends Till {
+interface Sale extends SaleContext {
   items: PricedItem[];
   paidCents: number;
 }
 
 const MIN_PRICE = 15;
 const MAX_PRICE = 69;
+const MAX_TOY_PRICES: Record<Currency, number> = { USD: 35, CNY: MAX_PRICE };
 const HINT = {
   en: 'Count up from the cost to the amount paid.',
   zh: '找回的钱等于付的钱减去花的钱，也可以从价钱往上数。',
 };
 
+function sumPrices(items: readonly PricedItem[]): number {
+  return sumNumbers(items.map(({ cents }) => cents));
+}
+
 /** Subtracting each digit from ten makes 100 − 65 come out as 45. */
-function findTenTooMuch(
+function findChangeWithoutBorrow(
   changeCents: number,
-  { denominations }: Till,
+  { denominations }: SaleContext,
 ): number | undefined {
   const tenCents = 10 * denominations[0];
   return changeCents % tenCents === 0 ? undefined : changeCents + tenCents;
@@ -63,7 +70,7 @@ function findTenTooMuch(
 
 function askChange(sale: Sale): Problem {
   const { items, paidCents, denominations, currency } = sale;
-  const costCents = sumNumbers(items.map(({ cents }) => cents));
+  const costCents = sumPrices(items);
   const changeCents = paidCents - costCents;
   const paid = toMoney(paidCents, currency);
   const { noun } = items[0];
@@ -88,16 +95,16 @@ function askChange(sale: Sale): Problem {
     ],
     slips: {
       gaveThePriceItself: costCents,
-      changeOffByTen: findTenTooMuch(changeCents, sale),
+      changeOffByTen: findChangeWithoutBorrow(changeCents, sale),
     },
   };
 }
 
-/** Works in the till's own unit, so that $1 − 65¢ is shown as 100 cents − 65 cents. */
+/** Works in the unit of the smallest denomination, so that $1 − 65¢ is shown as 100 cents − 65 cents. */
 function createSubtraction(
   paidCents: number,
   partCents: number,
-  { denominations, currency }: Till,
+  { denominations, currency }: SaleContext,
 ): Expression[] {
   const restCents = paidCents - partCents;
   const equation = createMoneyEquation(
@@ -185,18 +192,33 @@ function pickSale(
   itemCount: number,
   currency: Currency,
 ): Sale {
-  const till = random.pickOne<Till>([
-    { goods: SMALL_GOODS, denominations: PURSE_PIECES[currency], currency },
-    { goods: TOYS, denominations: WHOLE_UNIT_PIECES, currency },
+  const context = random.pickOne<SaleContext>([
+    {
+      goods: SMALL_GOODS,
+      denominations: COIN_UNIT_DENOMINATIONS[currency],
+      currency,
+    },
+    { goods: TOYS, denominations: MAIN_UNIT_DENOMINATIONS, currency },
   ]);
-  const payment = random.pickOne(payments);
-  const [unitCents] = till.denominations;
-  const maxPrice = Math.min(MAX_PRICE, Math.floor((payment - 1) / itemCount));
-  const items = random.pickMany(till.goods, itemCount).map(noun => ({
-    noun,
-    cents: random.pickInteger(MIN_PRICE, maxPrice, priceStep) * unitCents,
-  }));
-  return { ...till, items, paidCents: payment * unitCents };
+  const [unitCents] = context.denominations;
+  const paidCents = random.pickOne(payments) * unitCents;
+  const maxPrice = Math.min(
+    context.goods === TOYS ? MAX_TOY_PRICES[currency] : MAX_PRICE,
+    Math.floor((paidCents / unitCents - 1) / itemCount),
+  );
+  // The customer needs every piece of the payment: 16¢ is not paid with two quarters.
+  const smallestPiece = Math.min(
+    ...listFewestPieces(paidCents, ALL_DENOMINATIONS[currency]),
+  );
+  const items = random.pickWhere(
+    () =>
+      random.pickMany(context.goods, itemCount).map(noun => ({
+        noun,
+        cents: random.pickInteger(MIN_PRICE, maxPrice, priceStep) * unitCents,
+      })),
+    candidates => paidCents - sumPrices(candidates) < smallestPiece,
+  );
+  return { ...context, items, paidCents };
 }
 
 export function generateMakeChange(

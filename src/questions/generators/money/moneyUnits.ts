@@ -28,7 +28,7 @@ import {
   toNamedUnits,
 } from './amounts';
 import {
-  ALL_PIECES,
+  ALL_DENOMINATIONS,
   createCoinsPicture,
   explainTotal,
   listFewestPieces,
@@ -92,7 +92,7 @@ function askExchange(
   { maxPieceCount }: Params,
 ): Problem {
   const [small, large] = random.pickWhere(
-    () => random.pickMany(ALL_PIECES[currency], 2),
+    () => random.pickMany(ALL_DENOMINATIONS[currency], 2),
     ([first, second]) =>
       second % first === 0 && second / first <= maxPieceCount,
   );
@@ -138,7 +138,7 @@ function askCoinUnits(random: Random, currency: Currency): Problem {
   return {
     form: 'toCoinUnit',
     prompt: {
-      en: text`How many ${unit.other} is ${mixed}?`,
+      en: text`How many ${unit.other} are in ${mixed}?`,
       zh: text`${mixed}是多少${unit.zh}？`,
     },
     answer: createNumberAnswer(cents / unit.cents, { unit }),

@@ -14,7 +14,7 @@ import {
 } from '../../authoring';
 import type { Product } from './goods';
 
-export interface ShelfParams {
+export interface PackSetParams {
   /** In cents or fen. */
   unitPriceStep: number;
 }
@@ -24,7 +24,7 @@ export interface Pack {
   unitCents: number;
 }
 
-export interface Shelf {
+export interface PackSet {
   noun: Product['noun'];
   /** Three packs, no two with the same size or unit price. */
   packs: Pack[];
@@ -37,6 +37,7 @@ const GOODS = [
   defineNoun('yogurt', '杯', '酸奶'),
   defineNoun('battery', '节', '电池', 'batteries'),
   defineNoun('muffin', '个', '小蛋糕'),
+  defineNoun('toothbrush', '支', '牙刷', 'toothbrushes'),
 ];
 const PACK_SIZES = [2, 3, 4, 5, 6, 8, 10, 12];
 const UNIT_CENTS_RANGES: Record<Currency, [number, number]> = {
@@ -66,7 +67,7 @@ export function explainUnitPrices(
   };
 }
 
-export function createPriceList({ noun, packs, currency }: Shelf): Diagram {
+export function createPriceList({ noun, packs, currency }: PackSet): Diagram {
   return {
     type: 'table',
     headers: 'row',
@@ -86,7 +87,7 @@ export function createPriceList({ noun, packs, currency }: Shelf): Diagram {
 /** As in a real shop, a larger pack always costs more in all. */
 function pickPacks(
   random: Random,
-  { unitPriceStep }: ShelfParams,
+  { unitPriceStep }: PackSetParams,
   currency: Currency,
 ): Pack[] {
   const unitPrices = createRange(...UNIT_CENTS_RANGES[currency], unitPriceStep);
@@ -108,11 +109,11 @@ function pickPacks(
   );
 }
 
-export function pickShelf(
+export function pickPackSet(
   random: Random,
-  params: ShelfParams,
+  params: PackSetParams,
   currency: Currency,
-): Shelf {
+): PackSet {
   return {
     noun: random.pickOne(GOODS),
     packs: pickPacks(random, params, currency),

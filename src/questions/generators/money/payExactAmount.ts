@@ -19,7 +19,7 @@ import {
   createPilePicture,
   explainPaying,
   listFewestPieces,
-  PURSE_PIECES,
+  COIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
 interface Params {
@@ -43,7 +43,10 @@ function pickItem(
   const cents = random.pickWhere(
     () => random.pickInteger(MIN_PRICE, maxPrice) * getCoinUnit(currency).cents,
     candidate => {
-      const { length } = listFewestPieces(candidate, PURSE_PIECES[currency]);
+      const { length } = listFewestPieces(
+        candidate,
+        COIN_UNIT_DENOMINATIONS[currency],
+      );
       return length > 1 && length <= MAX_PILE_COUNT;
     },
   );
@@ -54,7 +57,7 @@ function askPrice(random: Random, params: Params, currency: Currency): Problem {
   const item = pickItem(random, params, currency);
   const onesCents = item.cents % (10 * getCoinUnit(currency).cents);
   return {
-    ...askPayingForOne(item, PURSE_PIECES[currency], currency),
+    ...askPayingForOne(item, COIN_UNIT_DENOMINATIONS[currency], currency),
     hint: HINT,
     slips: { stoppedShortOfPrice: item.cents - onesCents },
   };
@@ -66,7 +69,7 @@ function askRemainder(
   currency: Currency,
 ): Problem {
   const { noun, cents } = pickItem(random, params, currency);
-  const denominations = PURSE_PIECES[currency];
+  const denominations = COIN_UNIT_DENOMINATIONS[currency];
   const pieces = listFewestPieces(cents, denominations);
   const paidCents = sumNumbers(
     pieces.slice(0, random.pickInteger(1, Math.ceil(pieces.length / 2))),
@@ -107,7 +110,7 @@ function askRemainder(
 
 function askPile(random: Random, params: Params, currency: Currency): Problem {
   const { noun, cents } = pickItem(random, params, currency);
-  const denominations = PURSE_PIECES[currency];
+  const denominations = COIN_UNIT_DENOMINATIONS[currency];
   const price = toMoney(cents, currency);
   const otherPiles = createRange(-10, 10)
     .map(offset =>
@@ -151,7 +154,7 @@ function askTwoPrices(
     noun,
     cents: prices[index] * getCoinUnit(currency).cents,
   }));
-  return askPayingForTwo(items, PURSE_PIECES[currency], currency);
+  return askPayingForTwo(items, COIN_UNIT_DENOMINATIONS[currency], currency);
 }
 
 export function generatePayExactAmount(

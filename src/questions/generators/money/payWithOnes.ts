@@ -14,7 +14,7 @@ import {
   pickNearbyCounts,
 } from '../wholeNumbers/counting';
 import { getCoinUnit, getMainUnit } from './amounts';
-import { SMALL_GOODS, TOYS, TRINKETS } from './goods';
+import { SMALL_GOODS, TOYS, LOW_PRICE_GOODS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';
 import { createPilePicture, explainPaying } from './pieces';
 
@@ -23,7 +23,7 @@ interface Params {
 }
 
 /** Goods, and the one kind of piece that pays for them. */
-interface Stall {
+interface PaymentContext {
   goods: CountableNoun[];
   pieceCents: number;
   currency: Currency;
@@ -32,7 +32,7 @@ interface Stall {
 /** A larger pile is too small to count on an option's tile. */
 const MAX_PILE_COUNT = 6;
 
-function describePieceHint({ pieceCents, currency }: Stall): Sentence {
+function describePieceHint({ pieceCents, currency }: PaymentContext): Sentence {
   const piece = toMoney(pieceCents, currency);
   return {
     en: text`Each one is worth ${piece}. Count them one at a time.`,
@@ -40,8 +40,12 @@ function describePieceHint({ pieceCents, currency }: Stall): Sentence {
   };
 }
 
-function askPrice(random: Random, stall: Stall, { maxCount }: Params): Problem {
-  const { goods, pieceCents, currency } = stall;
+function askPrice(
+  random: Random,
+  context: PaymentContext,
+  { maxCount }: Params,
+): Problem {
+  const { goods, pieceCents, currency } = context;
   const cents = random.pickInteger(2, maxCount) * pieceCents;
   return {
     ...askPayingForOne(
@@ -49,7 +53,7 @@ function askPrice(random: Random, stall: Stall, { maxCount }: Params): Problem {
       [pieceCents],
       currency,
     ),
-    hint: describePieceHint(stall),
+    hint: describePieceHint(context),
     slips: {
       countedOneTwice: cents - pieceCents,
       skippedOneWhenCounting: cents + pieceCents,
@@ -57,8 +61,12 @@ function askPrice(random: Random, stall: Stall, { maxCount }: Params): Problem {
   };
 }
 
-function askPile(random: Random, stall: Stall, { maxCount }: Params): Problem {
-  const { goods, pieceCents, currency } = stall;
+function askPile(
+  random: Random,
+  context: PaymentContext,
+  { maxCount }: Params,
+): Problem {
+  const { goods, pieceCents, currency } = context;
   const noun = random.pickOne(goods);
   const count = random.pickInteger(2, Math.min(maxCount, MAX_PILE_COUNT));
   const cents = count * pieceCents;
@@ -80,14 +88,14 @@ function askPile(random: Random, stall: Stall, { maxCount }: Params): Problem {
           currency,
         ),
     ),
-    hint: describePieceHint(stall),
+    hint: describePieceHint(context),
     steps: explainPaying(cents, [pieceCents], currency),
   };
 }
 
 function askTwoPrices(
   random: Random,
-  { goods, pieceCents, currency }: Stall,
+  { goods, pieceCents, currency }: PaymentContext,
   { maxCount }: Params,
 ): Problem {
   const items = random.pickMany(goods, 2).map(noun => ({
@@ -102,8 +110,12 @@ export function generatePayWithOnes(
   params: Params,
   { currency, level }: GeneratorContext,
 ): Problem {
-  const stall = random.pickOne<Stall>([
-    { goods: TRINKETS, pieceCents: getCoinUnit(currency).cents, currency },
+  const context = random.pickOne<PaymentContext>([
+    {
+      goods: LOW_PRICE_GOODS,
+      pieceCents: getCoinUnit(currency).cents,
+      currency,
+    },
     {
       goods: currency === 'USD' ? TOYS : SMALL_GOODS,
       pieceCents: getMainUnit(currency).cents,
@@ -114,5 +126,5 @@ export function generatePayWithOnes(
     level === 'easy'
       ? [askPrice, askPrice, askPile]
       : [askPrice, askPrice, askPile, askTwoPrices];
-  return random.pickOne(forms)(random, stall, params);
+  return random.pickOne(forms)(random, context, params);
 }

@@ -12,19 +12,19 @@ import {
 } from '../../authoring';
 
 /** Ascending, in cents or fen. */
-export const ALL_PIECES: Record<Currency, number[]> = {
+export const ALL_DENOMINATIONS: Record<Currency, number[]> = {
   USD: [1, 5, 10, 25, 100, 500, 1000, 2000, 5000, 10000],
   CNY: [1, 5, 10, 50, 100, 500, 1000, 2000, 5000, 10000],
 };
 
 /** With these, any price of up to 99 coin units can be paid. */
-export const PURSE_PIECES: Record<Currency, number[]> = {
+export const COIN_UNIT_DENOMINATIONS: Record<Currency, number[]> = {
   USD: [1, 5, 10, 25],
   CNY: [10, 50, 100, 500],
 };
 
 /** Both currencies have these. */
-export const WHOLE_UNIT_PIECES = [100, 500, 1000, 2000];
+export const MAIN_UNIT_DENOMINATIONS = [100, 500, 1000, 2000];
 
 export function createCoinsPicture(
   pieces: readonly number[],

@@ -21,7 +21,11 @@ import {
   toCoinUnits,
   toNamedUnits,
 } from './amounts';
-import { ALL_PIECES, createCoinsPicture, listFewestPieces } from './pieces';
+import {
+  ALL_DENOMINATIONS,
+  createCoinsPicture,
+  listFewestPieces,
+} from './pieces';
 
 interface Params {
   maxMainCount: number;
@@ -77,6 +81,7 @@ function askDecimal(cents: number, currency: Currency): Problem {
   const unit = getMainUnit(currency);
   const amount = toNamedUnits(cents, currency);
   const rest = cents % 100;
+  const hasOneDecimalPlace = currency === 'CNY' && rest % 10 === 0;
   return {
     form: 'unitsToDecimal',
     prompt: {
@@ -89,14 +94,14 @@ function askDecimal(cents: number, currency: Currency): Problem {
     slips: {
       misplacedCentsDigit:
         rest < 10 ? createDecimal(cents + 9 * rest, 2) : undefined,
-      leftOutPricePoint: cents,
+      leftOutPricePoint: hasOneDecimalPlace ? cents / 10 : cents,
     },
   };
 }
 
 function askPicturedDecimal(cents: number, currency: Currency): Problem {
   const unit = getMainUnit(currency);
-  const pieces = listFewestPieces(cents, ALL_PIECES[currency]);
+  const pieces = listFewestPieces(cents, ALL_DENOMINATIONS[currency]);
   const problem = askDecimal(cents, currency);
   const amount = toNamedUnits(cents, currency);
   return {
@@ -119,12 +124,12 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
 
 function askUnits(cents: number, currency: Currency): Problem {
   const [main, coin] = [getMainUnit(currency), getCoinUnit(currency)];
-  const price = toQuantity(createDecimal(cents, 2), main);
+  const price = toMainUnits(cents, currency);
   const rest = cents % 100;
   return {
     form: 'decimalToUnits',
     prompt: {
-      en: text`How many ${main.other} and ${coin.other} is ${price}?`,
+      en: text`Write ${price} in ${main.other} and ${coin.other}.`,
       zh: text`${price}是几${main.zh}几${coin.zh}？`,
     },
     answer: createTwoUnitAnswer(cents, currency),
@@ -168,7 +173,8 @@ export function generatePricesAsDecimals(
   { currency }: GeneratorContext,
 ): Problem {
   const isEasyToCount = (cents: number) =>
-    listFewestPieces(cents, ALL_PIECES[currency]).length <= MAX_PIECE_COUNT;
+    listFewestPieces(cents, ALL_DENOMINATIONS[currency]).length <=
+    MAX_PIECE_COUNT;
   const centsStep = Math.max(params.centsStep, getCoinUnit(currency).cents);
   return random.pickOne([
     () => askDecimal(pickCents(random, params, 0), currency),

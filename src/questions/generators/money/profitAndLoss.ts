@@ -112,7 +112,7 @@ function askRate({
     form: 'findPercent',
     prompt: {
       en: text`A store buys a ${noun.one} for ${cost} and sells it for ${sold}. The ${outcome.en} is what percent of the cost?`,
-      zh: text`一${noun.measureWord}${noun.zh}的进价是${cost}，售价是${sold}，${outcome.zh}了百分之几？`,
+      zh: text`一${noun.measureWord}${noun.zh}的进价是${cost}，售价是${sold}，${outcome.zh}的钱是进价的百分之几？`,
     },
     answer: createPercentAnswer(percent),
     hint: HINT,

@@ -7,6 +7,7 @@ import {
   text,
   toQuantity,
   UNITS,
+  type Bilingual,
   type Currency,
   type Expression,
   type GeneratorContext,
@@ -24,6 +25,7 @@ interface Params {
 }
 
 interface Deposit {
+  owner: Bilingual;
   principal: number;
   percent: Expression;
   yearCount: number;
@@ -32,12 +34,21 @@ interface Deposit {
   currency: Currency;
 }
 
+const OWNERS: Bilingual[] = [
+  { en: 'Grandma', zh: '奶奶' },
+  { en: 'Grandpa', zh: '爷爷' },
+  { en: 'Ms. Wang', zh: '王阿姨' },
+  { en: 'Mr. Zhang', zh: '张叔叔' },
+  { en: 'A flower shop', zh: '一家花店' },
+  { en: 'A soccer club', zh: '一家足球俱乐部' },
+];
 const HINT = {
   en: 'Simple interest is the principal times the yearly rate times the number of years.',
   zh: '利息等于本金乘年利率，再乘存期。',
 };
 
 function describeDeposit({
+  owner,
   principal,
   percent,
   yearCount,
@@ -49,8 +60,8 @@ function describeDeposit({
     toPercent(percent),
   ];
   return {
-    en: text`Grandma deposits ${amount} for ${term} at ${rate} simple interest per year.`,
-    zh: text`奶奶把${amount}存入银行，存期${term}，年利率是${rate}（按单利计算）。`,
+    en: text`${owner.en} deposits ${amount} for ${term} at ${rate} simple interest per year.`,
+    zh: text`${owner.zh}把${amount}存入银行，存期${term}，年利率是${rate}（按单利计算）。`,
   };
 }
 
@@ -96,7 +107,7 @@ function askInterest(deposit: Deposit): Problem {
     prompt: joinSentences([
       describeDeposit(deposit),
       {
-        en: 'How much interest does she earn in all?',
+        en: 'How much interest does the deposit earn in all?',
         zh: '到期时可以得到多少利息？',
       },
     ]),
@@ -124,7 +135,7 @@ function askBalance(deposit: Deposit): Problem {
     ]),
     answer: createAmountAnswer(balance, currency),
     hint: {
-      en: 'She gets back her deposit and the interest for every year.',
+      en: 'The account holds the deposit and the interest for every year.',
       zh: '取回的钱包括本金和利息两部分。',
     },
     steps: [
@@ -219,6 +230,7 @@ export function generateSimpleInterest(
       ? [askInterest, askInterest, askBalance]
       : [askInterest, askBalance, askRate, askPrincipal];
   return random.pickOne(forms)({
+    owner: random.pickOne(OWNERS),
     principal,
     percent,
     yearCount,

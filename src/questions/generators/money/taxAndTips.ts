@@ -194,7 +194,7 @@ function askIncomeTax(random: Random, currency: Currency): Problem {
   return {
     form: 'findIncomeTax',
     prompt: {
-      en: text`A baker earns ${pay} a month. The first ${untaxed} is tax-free and the rest is taxed at ${rate}. How much is the monthly tax?`,
+      en: text`Ms. Li earns ${pay} a month. The first ${untaxed} is tax-free and the rest is taxed at ${rate}. How much is her monthly tax?`,
       zh: text`李阿姨的月工资是${pay}，扣除${untaxed}后，余下的部分按${rate}的税率缴纳个人所得税。她每月应缴税多少？`,
     },
     answer: createAmountAnswer(tax, currency),

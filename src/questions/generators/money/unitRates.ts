@@ -15,11 +15,11 @@ import {
   createPriceList,
   explainUnitPrices,
   getPackCents,
-  pickShelf,
+  pickPackSet,
   toPackPrice,
   type Pack,
-  type Shelf,
-  type ShelfParams,
+  type PackSet,
+  type PackSetParams,
 } from './packs';
 
 const HINT = {
@@ -27,7 +27,7 @@ const HINT = {
   zh: '用总价除以数量，先求出单价。',
 };
 
-function askUnitPrice({ noun, packs: [pack], currency }: Shelf): Problem {
+function askUnitPrice({ noun, packs: [pack], currency }: PackSet): Problem {
   const [items, price, unitPrice] = [
     toQuantity(pack.count, noun),
     toPackPrice(pack, currency),
@@ -61,8 +61,8 @@ function askUnitPrice({ noun, packs: [pack], currency }: Shelf): Problem {
   };
 }
 
-function askBestBuy(shelf: Shelf): Problem {
-  const { noun, packs, currency } = shelf;
+function askBestBuy(packSet: PackSet): Problem {
+  const { noun, packs, currency } = packSet;
   const [best, ...others] = [...packs].sort(
     (left, right) => left.unitCents - right.unitCents,
   );
@@ -80,7 +80,7 @@ function askBestBuy(shelf: Shelf): Problem {
       en: `Which pack has the lowest price per ${noun.one}?`,
       zh: `同一种${noun.zh}有三种包装，哪一种的单价最低？`,
     },
-    diagram: createPriceList(shelf),
+    diagram: createPriceList(packSet),
     answer: createChoiceAnswer(describePack(best), others.map(describePack)),
     hint: HINT,
     steps: [
@@ -94,20 +94,20 @@ function askBestBuy(shelf: Shelf): Problem {
   };
 }
 
-function askSaving(shelf: Shelf): Problem {
-  const { noun, currency } = shelf;
-  const packs = shelf.packs.slice(0, 2);
-  const [cheaper, dearer] = [...packs].sort(
+function askSaving(packSet: PackSet): Problem {
+  const { noun, currency } = packSet;
+  const packs = packSet.packs.slice(0, 2);
+  const [cheaper, costlier] = [...packs].sort(
     (left, right) => left.unitCents - right.unitCents,
   );
-  const savedCents = dearer.unitCents - cheaper.unitCents;
+  const savedCents = costlier.unitCents - cheaper.unitCents;
   return {
     form: 'findSavingPerItem',
     prompt: {
-      en: `How much less does one ${noun.one} cost in the better buy?`,
+      en: `How much cheaper per ${noun.one} is the better buy?`,
       zh: `两种包装的${noun.zh}，平均每${noun.measureWord}的价钱相差多少？`,
     },
-    diagram: createPriceList({ ...shelf, packs }),
+    diagram: createPriceList({ ...packSet, packs }),
     answer: createAmountAnswer(createDecimal(savedCents, 2), currency),
     hint: HINT,
     steps: [
@@ -115,12 +115,12 @@ function askSaving(shelf: Shelf): Problem {
       {
         en: 'Subtract the unit prices.',
         zh: '再求两个单价的差。',
-        equation: math`${createDecimal(dearer.unitCents, 2)} - ${createDecimal(cheaper.unitCents, 2)} = ${toPrice(savedCents, currency)}`,
+        equation: math`${createDecimal(costlier.unitCents, 2)} - ${createDecimal(cheaper.unitCents, 2)} = ${toPrice(savedCents, currency)}`,
       },
     ],
     slips: {
       comparedPackPrices: createDecimal(
-        Math.abs(getPackCents(dearer) - getPackCents(cheaper)),
+        Math.abs(getPackCents(costlier) - getPackCents(cheaper)),
         2,
       ),
     },
@@ -131,7 +131,7 @@ function askCostAtRate({
   noun,
   packs: [pack, { count }],
   currency,
-}: Shelf): Problem {
+}: PackSet): Problem {
   const [items, price] = [
     toQuantity(pack.count, noun),
     toPackPrice(pack, currency),
@@ -166,12 +166,12 @@ function askCostAtRate({
 
 export function generateUnitRates(
   random: Random,
-  params: ShelfParams,
+  params: PackSetParams,
   { currency, level }: GeneratorContext,
 ): Problem {
   const forms =
     level === 'easy'
       ? [askUnitPrice, askBestBuy]
       : [askUnitPrice, askBestBuy, askSaving, askCostAtRate];
-  return random.pickOne(forms)(pickShelf(random, params, currency));
+  return random.pickOne(forms)(pickPackSet(random, params, currency));
 }

@@ -57,7 +57,7 @@ function askExtreme(
   };
 }
 
-function askBeyond(
+function askInequality(
   random: Random,
   { maxValue, optionCount }: Params,
   isGreater: boolean,
@@ -94,7 +94,7 @@ export function generateCompareNumerals(
   random: Random,
   params: Params,
 ): Problem {
-  return random.pickOne([askExtreme, askBeyond])(
+  return random.pickOne([askExtreme, askInequality])(
     random,
     params,
     random.pickBoolean(),

@@ -10,6 +10,7 @@ import {
   type Diagram,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
   type Unit,
 } from '../../authoring';
@@ -27,18 +28,10 @@ import {
 
 const MAX_SMALL_COUNT = 5;
 
-function describeCountingTask(
-  noun: CountableNoun,
-): Pick<Problem, 'prompt' | 'hint'> {
+function describeCountingMethod(noun: CountableNoun): Sentence {
   return {
-    prompt: {
-      en: `How many ${noun.other}?`,
-      zh: `数一数，有几${noun.measureWord}${noun.zh}？`,
-    },
-    hint: {
-      en: `Touch each ${noun.one} once as you count.`,
-      zh: `用手指点着${noun.zh}数，点一${noun.measureWord}，数一个数。`,
-    },
+    en: `Touch each ${noun.one} once as you count.`,
+    zh: `用手指点着${noun.zh}数，点一${noun.measureWord}，数一个数。`,
   };
 }
 
@@ -49,7 +42,11 @@ function askSmallCount(
 ): Omit<Problem, 'form'> {
   return {
     identity: count,
-    ...describeCountingTask(noun),
+    prompt: {
+      en: `How many ${noun.other}?`,
+      zh: `数一数，有几${noun.measureWord}${noun.zh}？`,
+    },
+    hint: describeCountingMethod(noun),
     ...pickNumeralOptions(random, count, MAX_SMALL_COUNT),
     steps: explainCounting(count, noun),
   };
@@ -166,7 +163,11 @@ export function generateCountTo20(random: Random, params: CountRange): Problem {
   return {
     form,
     identity: `${form}:${count}`,
-    ...describeCountingTask(noun),
+    prompt: {
+      en: `How many ${noun.other} in all?`,
+      zh: `数一数，一共有多少${noun.measureWord}${noun.zh}？`,
+    },
+    hint: describeCountingMethod(noun),
     diagram,
     answer: createNumberAnswer(count),
     steps: explainCountingPastTen(count, noun),

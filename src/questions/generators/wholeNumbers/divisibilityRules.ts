@@ -4,6 +4,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
+  joinAsList,
   joinSentences,
   joinValues,
   listDigits,
@@ -11,10 +12,10 @@ import {
   sumNumbers,
   text,
   toSequence,
-  type Bilingual,
   type GeneratorContext,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
 } from '../../authoring';
 import { pickOptions } from './numberLists';
@@ -26,20 +27,22 @@ interface Params {
 
 type Divisor = 2 | 3 | 5;
 
-const RULES: Record<Divisor, Bilingual> = {
-  2: {
-    en: 'A multiple of two ends in an even digit.',
-    zh: '二的倍数，个位上是偶数。',
-  },
-  3: {
-    en: 'The digits of a multiple of three add up to a multiple of three.',
-    zh: '三的倍数，各位上的数的和是三的倍数。',
-  },
-  5: {
-    en: 'A multiple of five ends in zero or five.',
-    zh: '五的倍数，个位上是零或五。',
-  },
-};
+function describeRule(divisor: Divisor): Sentence {
+  if (divisor === 3) {
+    return {
+      en: text`The digits of a multiple of ${3} add up to a multiple of ${3}.`,
+      zh: text`一个数各位上的数的和是${3}的倍数，这个数就是${3}的倍数。`,
+    };
+  }
+  const greatestDigit = 10 - divisor;
+  const otherDigits = joinAsList(
+    createRange(0, greatestDigit - divisor, divisor),
+  );
+  return {
+    en: text`A multiple of ${divisor} ends in ${otherDigits.en} or ${greatestDigit}.`,
+    zh: text`个位上是${otherDigits.zh}或${greatestDigit}的数，都是${divisor}的倍数。`,
+  };
+}
 
 function explainRule(value: number, divisor: Divisor): Step {
   if (divisor !== 3) {
@@ -71,11 +74,11 @@ function askMultiple(random: Random, { minValue, maxValue }: Params): Problem {
     form: 'findMultiple',
     prompt: {
       en: text`Which number is divisible by ${divisor}?`,
-      zh: text`不计算，判断哪个数是${divisor}的倍数。`,
+      zh: text`不做除法，判断哪个数是${divisor}的倍数。`,
     },
     answer: createChoiceAnswer(target, others),
-    hint: RULES[divisor],
-    steps: [RULES[divisor], explainRule(target, divisor)],
+    hint: describeRule(divisor),
+    steps: [describeRule(divisor), explainRule(target, divisor)],
     slips: {
       testedThreeByOneDigit:
         divisor === 3 ? random.pickOne(lookAlikes) : undefined,
@@ -112,7 +115,7 @@ function askCommonMultiple(
       target,
       random.pickMany(listMatches(false, true), 2),
     ),
-    hint: joinSentences([RULES[first], RULES[second]]),
+    hint: joinSentences([first, second].map(describeRule)),
     steps: [explainRule(target, first), explainRule(target, second)],
     slips: { checkedOnlyOneDivisor: random.pickOne(listMatches(true, false)) },
   };
@@ -143,7 +146,7 @@ function askMissingDigit(random: Random): Problem {
       ...random.shuffleItems([knownDigits[1], BOX]),
     ),
     answer: createNumberAnswer(target),
-    hint: RULES[3],
+    hint: describeRule(3),
     steps: [
       {
         en: 'Add the digits you know.',
@@ -163,6 +166,7 @@ function askMissingDigit(random: Random): Problem {
       testedThreeByOneDigit: validDigits.includes(lookAlike)
         ? undefined
         : lookAlike,
+      overlookedZeroDigit: target === 0 ? validDigits[1] : undefined,
     },
     hidesNumberWords: true,
   };

@@ -87,8 +87,8 @@ function askMissingFactor(random: Random, { maxValue }: Params): Problem {
   return {
     form: 'missingFactor',
     prompt: {
-      en: text`These are all the factors of ${value}. Which one is missing?`,
-      zh: text`下面是${value}的全部因数，少了哪一个？`,
+      en: text`Complete the list of all the factors of ${value}.`,
+      zh: text`把${value}的因数补充完整。`,
     },
     display: toList(replaceWithBox(factors, missing)),
     answer: createNumberAnswer(missing, { form: 'integer' }),

@@ -1,25 +1,21 @@
 import {
   createNumberAnswer,
-  defineNoun,
   findGcd,
   findLcm,
   joinValues,
   listPrimeFactors,
   math,
-  OBJECTS,
   text,
-  toQuantity,
-  UNITS,
   type Problem,
   type Random,
   type Step,
-  type Unit,
 } from '../../authoring';
 import {
   explainCommonDivision,
   pickRelatedPair,
   type PairParams,
 } from './commonFactors';
+import { askPairStory, COMMON_FACTOR_STORIES } from './pairStories';
 
 function explainGreatestCommonFactor(left: number, right: number): Step[] {
   const gcd = findGcd(left, right);
@@ -60,17 +56,12 @@ function askDirectly(left: number, right: number): Problem {
   };
 }
 
-function askStory(
-  left: number,
-  right: number,
-  unit: Unit,
-  story: Pick<Problem, 'form' | 'prompt'>,
-): Problem {
+function askStory(random: Random, left: number, right: number): Problem {
   const problem = askDirectly(left, right);
+  const story = random.pickOne(COMMON_FACTOR_STORIES);
   return {
     ...problem,
-    ...story,
-    answer: createNumberAnswer(findGcd(left, right), { unit }),
+    ...askPairStory(story, [left, right], findGcd(left, right)),
     hint: {
       en: 'The answer must divide both numbers, and be as great as it can.',
       zh: '要求的数必须是两个数的公因数，而且要最大。',
@@ -85,47 +76,18 @@ function askStory(
   };
 }
 
-function askRibbonLength(left: number, right: number): Problem {
-  const [first, second] = [left, right].map(length =>
-    toQuantity(length, UNITS.centimeter),
-  );
-  return askStory(left, right, UNITS.centimeter, {
-    form: 'longestPieces',
-    prompt: {
-      en: text`Two ribbons are ${first} and ${second} long. Both are cut into pieces of one length with nothing left over. How long can each piece be at most?`,
-      zh: text`两根彩带分别长${first}和${second}。要把它们剪成同样长的小段且没有剩余，每段最长是多少厘米？`,
-    },
-  });
-}
-
-function askBagCount(left: number, right: number): Problem {
-  const [apples, pears] = [
-    toQuantity(left, OBJECTS.apple),
-    toQuantity(right, OBJECTS.pear),
-  ];
-  return askStory(left, right, defineNoun('bag', '袋', ''), {
-    form: 'mostBags',
-    prompt: {
-      en: text`${apples} and ${pears} are packed into identical bags with no fruit left over. What is the greatest possible number of bags?`,
-      zh: text`把${apples}和${pears}装袋，每袋苹果同样多，梨也同样多，正好装完。最多能装多少袋？`,
-    },
-  });
-}
-
 export function generateGreatestCommonFactor(
   random: Random,
   params: PairParams,
 ): Problem {
-  const ask = random.pickOne([
-    askDirectly,
-    askDirectly,
-    askRibbonLength,
-    askBagCount,
-  ]);
-  // A ribbon that is not cut at all would make the story doubtful.
+  const isStory = random.pickBoolean();
+  // Excludes stories in which the smaller amount stays in one piece.
   const [left, right] = random.pickWhere(
     () => pickRelatedPair(random, params),
-    ([smaller, larger]) => ask === askDirectly || larger % smaller !== 0,
+    ([smaller, larger]) => !isStory || larger % smaller !== 0,
   );
-  return { ...ask(left, right), identity: `${left}:${right}` };
+  const problem = isStory
+    ? askStory(random, left, right)
+    : askDirectly(left, right);
+  return { ...problem, identity: `${left}:${right}` };
 }

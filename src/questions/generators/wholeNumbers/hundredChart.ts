@@ -89,7 +89,7 @@ function askSquare(
   };
 }
 
-function askTenAway(start: number, change: number): Problem {
+function askTenMoreOrLess(start: number, change: number): Problem {
   const word = change > 0 ? { en: 'more', zh: '多' } : { en: 'less', zh: '少' };
   return {
     form: change > 0 ? 'tenMore' : 'tenLess',
@@ -120,7 +120,7 @@ export function generateHundredChart(
     random.pickInteger(10, maxValue - 20, 10) + random.pickInteger(2, 9);
   const rowChange = 10 * random.pickSign();
   if (random.pickBoolean(0.35)) {
-    return askTenAway(center, rowChange);
+    return askTenMoreOrLess(center, rowChange);
   }
   return askSquare(
     center,

@@ -5,7 +5,6 @@ import {
   getPlaceName,
   math,
   text,
-  toExpression,
   toNumberWords,
   toOrdinal,
   type Problem,
@@ -13,6 +12,7 @@ import {
   type Step,
 } from '../../authoring';
 import { pickNearbyCounts } from './counting';
+import { toDigitwiseNumber } from './numberNames';
 import { askDigitValue } from './placeValueForms';
 import {
   createPlaceTable,
@@ -54,7 +54,7 @@ function askDigitInPlace(random: Random, digitCount: number): Problem {
       en: `Which digit is in the ${name.en} place?`,
       zh: `这个数${name.zh}上的数字是几？`,
     },
-    display: toExpression(value),
+    display: toDigitwiseNumber(value),
     hidesNumberWords: true,
     answer: createNumberAnswer(place.digit),
     hint: PLACE_HINT,
@@ -77,7 +77,7 @@ function askPlaceName(random: Random, digitCount: number): Problem {
       en: text`In which place is the ${place.digit}?`,
       zh: text`这个数中的${place.digit}在什么数位上？`,
     },
-    display: toExpression(value),
+    display: toDigitwiseNumber(value),
     hidesNumberWords: true,
     answer: createChoiceAnswer(
       getPlaceName(place.exponent),
@@ -101,7 +101,7 @@ function askUnitRatio(random: Random, digitCount: number): Problem {
     form: 'unitsInUnit',
     prompt: {
       en: text`How many ${lower.en}s make ${10 ** higherExponent}?`,
-      zh: text`${toNumberWords(10 ** higherExponent)}里面有多少个${lower.zh}？`,
+      zh: text`${toNumberWords(10 ** higherExponent)}里面有多少个${toNumberWords(10 ** lowerExponent)}？`,
     },
     answer: createNumberAnswer(ratio, { form: 'integer' }),
     hint: {

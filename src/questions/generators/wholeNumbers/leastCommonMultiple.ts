@@ -6,15 +6,10 @@ import {
   joinValues,
   listPrimeFactors,
   math,
-  OBJECTS,
-  omitChineseNoun,
   text,
-  toQuantity,
-  UNITS,
   type Problem,
   type Random,
   type Step,
-  type Unit,
 } from '../../authoring';
 import {
   explainCommonDivision,
@@ -22,6 +17,7 @@ import {
   type PairParams,
 } from './commonFactors';
 import { sortAscending } from './numberLists';
+import { askPairStory, COMMON_MULTIPLE_STORIES } from './pairStories';
 
 interface Params extends PairParams {
   maxMultiple: number;
@@ -74,47 +70,18 @@ function askDirectly(left: number, right: number): Problem {
   };
 }
 
-function askStory(
-  left: number,
-  right: number,
-  unit: Unit,
-  story: Pick<Problem, 'form' | 'prompt'>,
-): Problem {
+function askStory(random: Random, left: number, right: number): Problem {
   const reason = {
     en: text`The answer is a multiple of both ${left} and ${right}, so find their least common multiple.`,
     zh: text`要求的数既是${left}的倍数，又是${right}的倍数，就是求它们的最小公倍数。`,
   };
-  const { hint, steps, slips } = askDirectly(left, right);
+  const problem = askDirectly(left, right);
+  const story = random.pickOne(COMMON_MULTIPLE_STORIES);
   return {
-    ...story,
-    answer: createNumberAnswer(findLcm(left, right), { unit }),
-    hint,
-    steps: [reason, ...steps],
-    slips,
+    ...problem,
+    ...askPairStory(story, [left, right], findLcm(left, right)),
+    steps: [reason, ...problem.steps],
   };
-}
-
-function askNextDeparture(left: number, right: number): Problem {
-  const [first, second] = [left, right].map(interval =>
-    toQuantity(interval, UNITS.minute),
-  );
-  return askStory(left, right, UNITS.minute, {
-    form: 'nextTogether',
-    prompt: {
-      en: text`One bus leaves every ${first} and another every ${second}. They have just left together. In how many minutes will they next leave together?`,
-      zh: text`两路公交车分别每${first}和每${second}发一班车。它们刚刚同时发车，至少再过多少分钟又会同时发车？`,
-    },
-  });
-}
-
-function askFewestCookies(left: number, right: number): Problem {
-  return askStory(left, right, omitChineseNoun(OBJECTS.cookie), {
-    form: 'fewestItems',
-    prompt: {
-      en: text`A batch of cookies can be packed in boxes of ${left} or in boxes of ${right} with none left over. What is the least number of cookies it could have?`,
-      zh: text`一批饼干，每盒装${left}块或每盒装${right}块，都正好装完。这批饼干至少有多少块？`,
-    },
-  });
 }
 
 export function generateLeastCommonMultiple(
@@ -128,11 +95,8 @@ export function generateLeastCommonMultiple(
         : pickRelatedPair(random, params),
     ([smaller, larger]) => findLcm(smaller, larger) <= params.maxMultiple,
   );
-  const ask = random.pickOne([
-    askDirectly,
-    askDirectly,
-    askNextDeparture,
-    askFewestCookies,
-  ]);
-  return { ...ask(left, right), identity: `${left}:${right}` };
+  const problem = random.pickBoolean()
+    ? askStory(random, left, right)
+    : askDirectly(left, right);
+  return { ...problem, identity: `${left}:${right}` };
 }

@@ -10,7 +10,7 @@ import {
 export const MATCHING_PAIRS = [
   [ANIMALS.rabbit, OBJECTS.carrot],
   [ANIMALS.cat, ANIMALS.fish],
-  [ANIMALS.bee, OBJECTS.flower],
+  [ANIMALS.butterfly, OBJECTS.flower],
   [ANIMALS.dog, OBJECTS.ball],
   [ANIMALS.snail, OBJECTS.leaf],
   [ANIMALS.elephant, OBJECTS.apple],

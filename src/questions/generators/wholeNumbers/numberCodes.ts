@@ -5,7 +5,6 @@ import {
   joinSentences,
   text,
   toDigitString,
-  type Bilingual,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -13,52 +12,9 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-
-interface CodeField {
-  name: Bilingual;
-  maxValue: number;
-}
-
-interface CodeScheme {
-  name: Bilingual;
-  fields: CodeField[];
-}
+import { CODE_SCHEMES, type CodeField, type CodeScheme } from './codeSchemes';
 
 const FIELD_LENGTH = 2;
-const SCHEMES: CodeScheme[] = [
-  {
-    name: { en: 'student code', zh: '学号' },
-    fields: [
-      { name: { en: 'grade', zh: '年级' }, maxValue: 6 },
-      { name: { en: 'class', zh: '班级' }, maxValue: 12 },
-      { name: { en: 'seat', zh: '座号' }, maxValue: 40 },
-    ],
-  },
-  {
-    name: { en: 'ticket code', zh: '电影票编码' },
-    fields: [
-      { name: { en: 'screen', zh: '厅号' }, maxValue: 12 },
-      { name: { en: 'row', zh: '排号' }, maxValue: 20 },
-      { name: { en: 'seat', zh: '座号' }, maxValue: 30 },
-    ],
-  },
-  {
-    name: { en: 'mailbox code', zh: '信箱编码' },
-    fields: [
-      { name: { en: 'building', zh: '楼号' }, maxValue: 25 },
-      { name: { en: 'floor', zh: '楼层' }, maxValue: 28 },
-      { name: { en: 'door', zh: '房号' }, maxValue: 12 },
-    ],
-  },
-  {
-    name: { en: 'library code', zh: '图书编码' },
-    fields: [
-      { name: { en: 'bookcase', zh: '书架号' }, maxValue: 45 },
-      { name: { en: 'shelf', zh: '层号' }, maxValue: 8 },
-      { name: { en: 'book', zh: '序号' }, maxValue: 60 },
-    ],
-  },
-];
 const HINT = {
   en: 'Cut the code into pairs of digits. Each pair tells one thing.',
   zh: '把编码每两位分成一段，每一段表示一项信息。',
@@ -231,7 +187,7 @@ export function generateNumberCodes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const scheme = random.pickOne(SCHEMES);
+  const scheme = random.pickOne(CODE_SCHEMES);
   const values = random.pickWhere(
     () => scheme.fields.map(({ maxValue }) => random.pickInteger(1, maxValue)),
     candidates => new Set(candidates).size === candidates.length,

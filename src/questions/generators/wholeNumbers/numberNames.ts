@@ -1,4 +1,6 @@
 import { PERIOD_LENGTHS } from '../../../figures/diagrams/wholeNumbers/placeValueTable';
+import { integerInChinese } from '../../../wording/chineseNumbers';
+import { integerInEnglish } from '../../../wording/englishNumbers';
 import { groupDigits, spellEachDigit } from '../../../wording/numerals';
 import {
   createChoiceAnswer,
@@ -7,7 +9,6 @@ import {
   joinLines,
   listDigits,
   text,
-  toNumberWords,
   toWord,
   type Expression,
   type Problem,
@@ -26,13 +27,21 @@ import {
 
 const MIN_LARGE_NUMBER = 10_000;
 
-/** Written as usual but spoken digit by digit, so that hearing it does not name it. */
-function toUnnamedNumber(value: number): Expression {
+/** Written as usual but spoken digit by digit, so that speech gives away neither its name nor its places. */
+export function toDigitwiseNumber(value: number): Expression {
   const digits = String(value);
   return toWord(
     { en: groupDigits(digits, 'en'), zh: digits },
     { en: spellEachDigit(digits, 'en'), zh: spellEachDigit(digits, 'zh') },
   );
+}
+
+/** Textbooks write 二千 and 二万 in a number's name, where speech has 两. */
+function toNumberName(value: number): Expression {
+  return toWord({
+    en: integerInEnglish(value),
+    zh: integerInChinese(value).replace(/两/g, '二'),
+  });
 }
 
 /** The non-zero parts when the digits are cut into groups of `groupLength`, highest first. */
@@ -66,7 +75,7 @@ function explainNameParts(value: number): Step {
 }
 
 export function askDigitsFromWords(value: number): Problem {
-  const words = toNumberWords(value);
+  const words = toNumberName(value);
   const isLarge = value >= MIN_LARGE_NUMBER;
   return {
     form: 'wordsToDigits',
@@ -106,14 +115,14 @@ export function askWordsFromDigits(random: Random, value: number): Problem {
     ]),
   );
   const withoutOneZero = Number(String(value).replace('0', ''));
-  const words = toNumberWords(value);
+  const words = toNumberName(value);
   return {
     form: 'digitsToWords',
     prompt: { en: 'How do you read this number?', zh: '这个数读作什么？' },
-    display: toUnnamedNumber(value),
+    display: toDigitwiseNumber(value),
     answer: createChoiceAnswer(
       words,
-      random.shuffleItems(rotations).map(toNumberWords),
+      random.shuffleItems(rotations).map(toNumberName),
     ),
     hint:
       value >= MIN_LARGE_NUMBER
@@ -129,6 +138,6 @@ export function askWordsFromDigits(random: Random, value: number): Problem {
       { ...explainNameParts(value), diagram: createPlaceTable(value) },
       { en: text`Read it as ${words}.`, zh: text`读作：${words}。` },
     ],
-    slips: { droppedPlaceholderZero: toNumberWords(withoutOneZero) },
+    slips: { droppedPlaceholderZero: toNumberName(withoutOneZero) },
   };
 }

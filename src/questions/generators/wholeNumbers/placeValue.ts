@@ -55,7 +55,7 @@ function askBlocks(value: number): Problem {
     form: 'readBlocks',
     prompt: {
       en: 'What number do the blocks show?',
-      zh: '一共有多少个小方块？',
+      zh: '这些方块表示的数是多少？',
     },
     diagram: { type: 'baseTen', numbers: [toBlockNumber(value)] },
     hint:

@@ -120,7 +120,7 @@ export function askDigitValue(random: Random, digitCount: number): Problem {
     hidesNumberWords: true,
     prompt: {
       en: text`What is the value of the ${digit} in ${value}?`,
-      zh: text`${value}中的${digit}表示的数是多少？`,
+      zh: text`${value}中的${digit}相当于多少个一？`,
     },
     answer: createNumberAnswer(digitValue),
     hint: {

@@ -25,7 +25,6 @@ const LINE_ANIMALS: CountableNoun[] = [
   ANIMALS.cat,
   ANIMALS.penguin,
   ANIMALS.butterfly,
-
   { ...defineNoun('panda', '只', '熊猫'), icon: 'panda' },
   { ...defineNoun('pig', '只', '小猪'), icon: 'pig' },
   { ...defineNoun('cow', '头', '奶牛'), icon: 'cow' },

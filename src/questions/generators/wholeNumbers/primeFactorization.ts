@@ -134,10 +134,12 @@ export function generatePrimeFactorization(
   random: Random,
   params: Params,
 ): Problem {
+  const primes = pickPrimeFactors(random, params);
+  const hasDistinctPrimes = new Set(primes).size > 1;
   return random.pickOne([
     askAllFactors,
     askAllFactors,
     askFactorization,
-    askGreatestFactor,
-  ])(pickPrimeFactors(random, params));
+    ...(hasDistinctPrimes ? [askGreatestFactor] : []),
+  ])(primes);
 }

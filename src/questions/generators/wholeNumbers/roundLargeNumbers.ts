@@ -18,13 +18,13 @@ import {
   pickUnroundedNumber,
   roundToPlace,
   roundWrongWay,
+  WAN_EXPONENT,
 } from './rounding';
 
 interface Params {
   digitCounts: number[];
 }
 
-const WAN_EXPONENT = 4;
 const YI_EXPONENT = 8;
 
 /** The answer counts 万 or 亿, as Chinese textbooks write it. */

@@ -14,6 +14,8 @@ import {
 import { sortAscending } from './numberLists';
 import { getDigit } from './places';
 
+export const WAN_EXPONENT = 4;
+
 export function roundToPlace(value: number, exponent: number): number {
   return Math.round(value / 10 ** exponent) * 10 ** exponent;
 }
@@ -87,11 +89,13 @@ export function explainRounding(value: number, exponent: number): Step[] {
 }
 
 export function askRoundedNumber(value: number, exponent: number): Problem {
+  // From 万 up, a Chinese learner would otherwise answer 8 for 8万.
+  const fullNumberNote = exponent >= WAN_EXPONENT ? '，写出完整的近似数' : '';
   return {
     form: 'roundToPlace',
     prompt: {
       en: `Round to the nearest ${COUNTING_UNIT_NAMES[exponent].en}.`,
-      zh: `把这个数四舍五入到${getPlaceName(exponent).zh}，写出完整的近似数。`,
+      zh: `把这个数四舍五入到${getPlaceName(exponent).zh}${fullNumberNote}。`,
     },
     display: math`${value} ≈ □`,
     answer: createNumberAnswer(roundToPlace(value, exponent)),
@@ -114,7 +118,7 @@ export function askNumberThatRounds(
 ): Problem {
   const rounded = roundToPlace(value, exponent);
   const unit = 10 ** exponent;
-  const nearMisses = createRange(
+  const distractors = createRange(
     rounded - unit,
     rounded + unit,
     Math.max(1, unit / 100),
@@ -132,7 +136,7 @@ export function askNumberThatRounds(
     },
     answer: createChoiceAnswer(
       value,
-      random.pickMany(nearMisses, 3).map(nearMiss => nearMiss + ending),
+      random.pickMany(distractors, 3).map(distractor => distractor + ending),
     ),
     hint: describeRoundingMethod(exponent),
     steps: explainRounding(value, exponent),
