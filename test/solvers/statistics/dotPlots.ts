@@ -1,0 +1,31 @@
+import { isClose } from '../evaluate';
+import { createFormSolver } from '../wholeNumbers/forms';
+import {
+  computeRange,
+  countOccurrences,
+  listDotValues,
+  sumValues,
+} from './data';
+import { findMode } from './summaries';
+
+function createDotSolver(summarize) {
+  return ({ diagram, numbers: [target] }) =>
+    summarize(listDotValues(diagram), target);
+}
+
+export const solveDotPlot = createFormSolver({
+  countAtLength: createDotSolver(countOccurrences),
+  countLonger: createDotSolver(
+    (values, limit) => values.filter(value => value > limit).length,
+  ),
+  countShorter: createDotSolver(
+    (values, limit) => values.filter(value => value < limit).length,
+  ),
+  lengthSpread: createDotSolver(computeRange),
+  mostCommonLength: createDotSolver(findMode),
+  spread: createDotSolver(computeRange),
+  stackTotal: createDotSolver((values, target) =>
+    sumValues(values.filter(value => isClose(value, target))),
+  ),
+  total: createDotSolver(sumValues),
+});

@@ -1,0 +1,43 @@
+import { findUnique } from '../search';
+import { createFormSolver } from '../wholeNumbers/forms';
+import { computeRange, findMaximum, sumValues } from './data';
+
+function listValues(series) {
+  return series.values ?? series.points.map(([, value]) => value);
+}
+
+/** For each period that `text` names, in axis order, the value of every series. */
+function readPeriods({ xAxis, series }, text) {
+  return xAxis.categories.flatMap((period, index) =>
+    text.includes(period.en)
+      ? [series.map(entry => listValues(entry)[index])]
+      : [],
+  );
+}
+
+function measureGap(diagram, text) {
+  return computeRange(readPeriods(diagram, text).flat());
+}
+
+function measureRise(diagram, text) {
+  const [[start], [end]] = readPeriods(diagram, text);
+  return end - start;
+}
+
+export const solveTimeSeries = createFormSolver({
+  periodTotal: ({ text, diagram }) =>
+    sumValues(readPeriods(diagram, text).flat()),
+  seriesGap: ({ text, diagram }) => measureGap(diagram, text),
+  seriesTotal: ({ text, diagram }) =>
+    sumValues(
+      listValues(
+        findUnique(diagram.series, ({ name }) => text.includes(name.en)),
+      ),
+    ),
+  widestGap: ({ choices, diagram }) =>
+    findMaximum(choices, ({ text }) => measureGap(diagram, text)).text,
+  change: ({ text, diagram }) =>
+    measureRise(diagram, text) * (/ (rise|increase) /.test(text) ? 1 : -1),
+  steepestRise: ({ choices, diagram }) =>
+    findMaximum(choices, ({ text }) => measureRise(diagram, text)).text,
+});
