@@ -5,7 +5,7 @@ const BISECTION_COUNT = 60;
 const DECIMAL_PLACE_COUNT = 6;
 
 /** Finds the box value by bisection, then confirms it by substitution. */
-export function bisectBox(equation) {
+function bisectBox(equation) {
   const [left, right] = equation.items;
   const getDifferenceSign = box =>
     Math.sign(evaluate(left, { box }) - evaluate(right, { box }));

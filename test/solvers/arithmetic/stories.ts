@@ -5,8 +5,8 @@ import { findUnique } from '../search';
 const OPERATOR_PATTERNS = {
   '+': /in all\?|have now\?/,
   '−': /left\?|still up\?|How many more|How much heavier/,
-  '×': /with \d+ \w+ in each|a day\.|Each box holds|What is its area|One meter of/,
-  '÷': /equally|fill\?|has an area of|per meter\?/,
+  '×': /with [\d,]+ \w+ [io]n each|a (day|minute)\.|Each box holds|What is its area|One meter of/,
+  '÷': /equally|fill\?|has an area of|per (meter|minute)\?/,
 };
 
 export function solveStory({ text, numbers: [left, right] }) {
@@ -17,10 +17,10 @@ export function solveStory({ text, numbers: [left, right] }) {
 }
 
 export function solveChainStory({ text, numbers: [start, ...changes] }) {
-  const clauses = text.match(/First (.*), then (.*)\./).slice(1);
+  const clauses = text.match(/First, (.*)\. Then (.*)\./).slice(1);
   return changes.reduce(
     (count, change, index) =>
-      /gets? on/.test(clauses[index]) ? count + change : count - change,
+      / (on|in)$/.test(clauses[index]) ? count + change : count - change,
     start,
   );
 }

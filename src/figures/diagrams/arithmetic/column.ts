@@ -21,7 +21,7 @@ import {
 export interface RegroupedDigit {
   column: number;
   value: number;
-  hasLent: boolean;
+  isDecremented: boolean;
 }
 
 /** A calculation in columns (竖式). Numerals are as written, and `?` stands for a hidden digit. */
@@ -94,7 +94,7 @@ function drawTopNumber(
     return [
       ...drawNumeral(top, 0, language, style),
       ...regroupedDigits
-        .filter(({ hasLent }) => hasLent)
+        .filter(({ isDecremented }) => isDecremented)
         .map(({ column }) =>
           drawDot([locateColumn(column), -RULE_GAP], 'yellow', 2.5),
         ),

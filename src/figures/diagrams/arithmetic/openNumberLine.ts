@@ -32,7 +32,7 @@ export function drawOpenNumberLine(
   const widths = jumps.map(getJumpWidth);
   const length = sumNumbers(widths);
   const sign = direction === 'forward' ? '+' : '-';
-  const stops = [start, ...jumps.map(({ landing }) => landing)].map(
+  const endpoints = [start, ...jumps.map(({ landing }) => landing)].map(
     (label, index) => {
       const distance = sumNumbers(widths.slice(0, index));
       return {
@@ -47,17 +47,17 @@ export function drawOpenNumberLine(
       minimum: 0,
       maximum: length,
       step: length,
-      labels: stops.flatMap(({ at, label }) =>
+      labels: endpoints.flatMap(({ at, label }) =>
         label === undefined ? [] : [{ at, label }],
       ),
-      marks: stops.map(({ at }, index) => ({
+      marks: endpoints.map(({ at }, index) => ({
         at,
         color: index === 0 ? 'sky' : 'chalk',
       })),
       jumps: jumps.map(({ size }, index) => ({
-        from: stops[index].at,
-        to: stops[index + 1].at,
-        label: size === undefined ? math`?` : math`${sign}${size}`,
+        from: endpoints[index].at,
+        to: endpoints[index + 1].at,
+        label: math`${sign}${size ?? '?'}`,
         color: 'coral',
       })),
     },

@@ -66,18 +66,28 @@ function solveByBreakingTen(
 
 function askRestOfTen(calculation: AdditiveCalculation): Problem {
   const { left, right } = calculation;
-  const { diagram, hint, steps } = solveByBreakingTen(calculation);
+  const { diagram, steps } = solveByBreakingTen(calculation);
   return {
     form: 'restOfTen',
     prompt: {
-      en: 'Take from the ten. What is left of it?',
-      zh: '先从十里减，十还剩下几？',
+      en: text`Take ${right} from the ten. How much of the ten is left?`,
+      zh: text`先从${10}里减去${right}，还剩几？`,
     },
     display: math`${toColoredOperation(calculation)} = □ + ${left - 10}`,
     diagram,
     answer: createNumberAnswer(10 - right),
-    hint,
-    steps,
+    hint: {
+      en: text`Cover ${right} dots in the full frame. Count the rest of that frame.`,
+      zh: text`在摆满的十个圆片里遮住${right}个，数一数这十个里还剩几个。`,
+    },
+    steps: [
+      ...steps.slice(0, -1),
+      {
+        en: text`The other ${left - 10} is already written, so ${10 - right} goes in the box.`,
+        zh: text`分出来的${left - 10}已经写好了，方框里填${10 - right}。`,
+        equation: math`${left} - ${right} = ${10 - right} + ${left - 10}`,
+      },
+    ],
     slips: { gaveTotalForPart: left - right },
   };
 }

@@ -1,11 +1,9 @@
 import {
   createNumberAnswer,
-  defineNoun,
   math,
   MISSING_NUMBER_PROMPT,
   omitChineseNoun,
   text,
-  toQuantity,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -23,6 +21,11 @@ import {
   type NumberRange,
 } from './calculation';
 import { CALCULATE_PROMPT } from './forms/calculationForms';
+import {
+  CHAIN_STORIES,
+  createChainPrompt,
+  describeChainRule,
+} from './forms/chainStories';
 import { createFinishedColumns } from './methods/columnSums';
 
 interface Params {
@@ -37,8 +40,6 @@ interface Chain {
   first: AdditiveCalculation;
   second: AdditiveCalculation;
 }
-
-const PASSENGER = defineNoun('passenger', '名', '乘客');
 
 function pickChain(random: Random, { totalRange, changeRange }: Params): Chain {
   const [minTotal, maxTotal] = totalRange;
@@ -120,29 +121,17 @@ function askChainResult({ first, second }: Chain): Problem {
   };
 }
 
-function describeStop({ operator, right }: AdditiveCalculation): Sentence {
-  return {
-    en: text`${right} ${right === 1 ? 'gets' : 'get'} ${operator === '+' ? 'on' : 'off'}`,
-    zh: text`${operator === '+' ? '上来' : '下去'}${right}名`,
-  };
-}
-
-function askChainStory(chain: Chain): Problem {
+function askChainStory(chain: Chain, random: Random): Problem {
   const { first, second } = chain;
   const { steps, slips } = askChainResult(chain);
-  const [firstStop, secondStop] = [first, second].map(describeStop);
-  const rule = {
-    en: 'Add those who get on. Subtract those who get off.',
-    zh: '上车用加法，下车用减法。',
-  };
+  const story = random.pickOne(CHAIN_STORIES);
+  const rule = describeChainRule(story);
   return {
     form: 'chainStory',
-    prompt: {
-      en: text`A train has ${toQuantity(first.left, PASSENGER)}. First ${firstStop.en}, then ${secondStop.en}. How many are on the train now?`,
-      zh: text`小火车上有${toQuantity(first.left, PASSENGER)}，先${firstStop.zh}，又${secondStop.zh}。现在车上有多少名乘客？`,
-    },
+    identity: JSON.stringify(chain),
+    prompt: createChainPrompt(story, first, second),
     answer: createNumberAnswer(calculateInteger(second), {
-      unit: omitChineseNoun(PASSENGER),
+      unit: omitChineseNoun(story.noun),
     }),
     hint: rule,
     steps: [
@@ -196,5 +185,5 @@ export function generateChainSums(
     askChainResult,
     askChainStory,
     ...harderForms,
-  ])(pickChain(random, params));
+  ])(pickChain(random, params), random);
 }

@@ -3,6 +3,9 @@ import {
   math,
   pickPeople,
   text,
+  toFloat,
+  toRational,
+  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -63,6 +66,14 @@ function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
   const [{ name }] = pickPeople(random, 1);
   const [firstPart, secondPart] =
     operator === '+' ? [left, right] : [result, right];
+  const distractors = [
+    math`${result} + ${left}`,
+    math`${Math.max(firstPart, secondPart)} - ${Math.min(firstPart, secondPart)}`,
+    math`${firstPart + secondPart} + ${right}`,
+  ];
+  // When one part is twice the other, their difference also equals an operand.
+  const equalsOperand = (option: Expression) =>
+    [left, right].includes(toFloat(toRational(option)));
   return {
     form: 'chooseCheck',
     prompt: {
@@ -70,12 +81,10 @@ function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
       zh: text`${name}想验算下面这道题，可以用哪个算式？`,
     },
     display: toEquation(calculation),
-
-    answer: createChoiceAnswer(toOperation(check), [
-      math`${result} + ${left}`,
-      math`${Math.max(firstPart, secondPart)} - ${Math.min(firstPart, secondPart)}`,
-      math`${firstPart + secondPart} + ${right}`,
-    ]),
+    answer: createChoiceAnswer(
+      toOperation(check),
+      distractors.filter(option => !equalsOperand(option)),
+    ),
     hint: {
       en: 'A check undoes the calculation and leads back to a number you started with.',
       zh: '加法和减法互为逆运算，验算的结果应该是题目里原来的数。',

@@ -15,6 +15,7 @@ import {
 import {
   pickNonRoundNumber,
   toColoredOperation,
+  toEquation,
   type NumberRange,
   type WorkedCalculation,
 } from './calculation';
@@ -119,7 +120,15 @@ function solveWithDecimalDivisor(
     right: divisor,
     diagram: createDivisionSetup(dividend, divisor),
     hint: SHIFT_HINT,
-    steps: [...explainScaling(dividend, divisor), ...scaled.steps],
+    steps: [
+      ...explainScaling(dividend, divisor),
+      ...scaled.steps,
+      {
+        en: 'The original division has the same quotient.',
+        zh: '商不变，这也是原来算式的商。',
+        equation: toEquation({ left: dividend, operator: '÷', right: divisor }),
+      },
+    ],
     slips: {
       scaledOnlyDivisor: exact`${dividend} ÷ ${wholeDivisor}`,
       movedPointsUnequally: exact`${removeDecimalPoint(dividend)} ÷ ${wholeDivisor}`,

@@ -15,6 +15,7 @@ import {
   createRemainderDivision,
   type RemainderDivision,
 } from './forms/remainderForm';
+import { FOODS } from './forms/story';
 import {
   createGroupedPicture,
   createUndividedPicture,
@@ -60,14 +61,15 @@ function askDivision(division: RemainderDivision): Problem {
   });
 }
 
-function askPackingStory(division: RemainderDivision): Problem {
-  const apples = toQuantity(division.dividend, OBJECTS.apple);
+function askPackingStory(division: RemainderDivision, random: Random): Problem {
+  const noun = random.pickOne(FOODS);
+  const total = toQuantity(division.dividend, noun);
   return {
     ...askDivision(division),
     form: 'remainderStory',
     prompt: {
-      en: text`Pack ${apples} into as many bags of ${division.divisor} as you can. How many bags are full, and how many apples are left?`,
-      zh: text`有${apples}，每${division.divisor}个装一袋。最多可以装满几袋，还剩几个？`,
+      en: text`Pack ${total} into as many bags of ${division.divisor} as you can. How many bags are full, and how many ${noun.other} are left?`,
+      zh: text`有${total}，每${division.divisor}${noun.measureWord}装一袋。最多可以装满几袋，还剩几${noun.measureWord}？`,
     },
     diagram: undefined,
   };
@@ -151,5 +153,5 @@ export function generateDivisionWithRemainder(
     askDivision,
     askPackingStory,
     ...harderForms,
-  ])(division);
+  ])(division, random);
 }

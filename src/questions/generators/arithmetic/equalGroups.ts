@@ -123,7 +123,7 @@ function askArrayEquation(groups: Groups): Problem {
     ...askArrayTotal(groups),
     form: 'arrayEquation',
     prompt: {
-      en: 'Multiply the rows and columns.',
+      en: 'Multiply the number of rows by the number in each row.',
       zh: '按行数和每行的个数写乘法算式。',
     },
     display: math`□ × □ = □`,

@@ -5,7 +5,6 @@ import {
   defineNoun,
   joinAsList,
   math,
-  OBJECTS,
   omitChineseNoun,
   text,
   toQuantity,
@@ -13,6 +12,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { FOODS } from './forms/story';
 import {
   createGroupedPicture,
   createUndividedPicture,
@@ -29,17 +29,10 @@ interface Sharing {
   noun: CountableNoun;
 }
 
-const FOODS = [
-  OBJECTS.apple,
-  OBJECTS.pear,
-  OBJECTS.carrot,
-  OBJECTS.cookie,
-  OBJECTS.mushroom,
-];
 const PLATE = defineNoun('plate', '盘', '');
 
 function askShareSize({ total, groupCount, size, noun }: Sharing): Problem {
-  const dealt = joinAsList(createRange(groupCount, total, groupCount));
+  const runningTotals = joinAsList(createRange(groupCount, total, groupCount));
   return {
     form: 'shareEqually',
     identity: `share:${total}÷${groupCount}`,
@@ -55,8 +48,8 @@ function askShareSize({ total, groupCount, size, noun }: Sharing): Problem {
     },
     steps: [
       {
-        en: text`One on every plate uses ${groupCount} each round: ${dealt.en}.`,
-        zh: text`每盘放一${noun.measureWord}，一轮分掉${groupCount}${noun.measureWord}：${dealt.zh}。`,
+        en: text`One on every plate uses ${groupCount} each round: ${runningTotals.en}.`,
+        zh: text`每盘放一${noun.measureWord}，一轮分掉${groupCount}${noun.measureWord}：${runningTotals.zh}。`,
       },
       {
         en: text`That takes ${size} rounds, so each plate gets ${size}.`,
@@ -116,8 +109,8 @@ function askDivisionEquation({
     form: 'writeDivision',
     identity: `write:${total}÷${groupCount}`,
     prompt: {
-      en: 'Write a division for the picture.',
-      zh: '看图写一道除法算式。',
+      en: 'Each frame is one group. Write a division for these groups.',
+      zh: '每个框里是一份。按图中的分法写一道除法算式。',
     },
     display: math`${total} ÷ □ = □`,
     diagram: createGroupedPicture(noun, groupCount, size),

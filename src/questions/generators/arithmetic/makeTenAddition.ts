@@ -39,8 +39,8 @@ function pickSumOverTen(
 function solveByMakingTen(calculation: AdditiveCalculation): WorkedCalculation {
   const { left, right } = calculation;
   const [larger, smaller] = [Math.max(left, right), Math.min(left, right)];
-  const partner = 10 - larger;
-  const rest = smaller - partner;
+  const complement = 10 - larger;
+  const excess = smaller - complement;
   return {
     ...calculation,
     instruction: { en: 'Make a ten to add.', zh: '用凑十法算一算。' },
@@ -51,14 +51,14 @@ function solveByMakingTen(calculation: AdditiveCalculation): WorkedCalculation {
     },
     steps: [
       {
-        en: text`${larger} needs ${partner} to make ${10}, so split ${smaller} into ${partner} and ${rest}.`,
-        zh: text`${larger}和${partner}凑成${10}，把${smaller}分成${partner}和${rest}。`,
-        equation: math`${smaller} = ${partner} + ${rest}`,
+        en: text`${larger} needs ${complement} to make ${10}, so split ${smaller} into ${complement} and ${excess}.`,
+        zh: text`${larger}和${complement}凑成${10}，把${smaller}分成${complement}和${excess}。`,
+        equation: math`${smaller} = ${complement} + ${excess}`,
       },
       {
         en: 'Fill the ten.',
         zh: '先凑成十。',
-        equation: math`${larger} + ${partner} = 10`,
+        equation: math`${larger} + ${complement} = 10`,
         diagram: {
           type: 'tenGrid',
           groups: [
@@ -68,18 +68,19 @@ function solveByMakingTen(calculation: AdditiveCalculation): WorkedCalculation {
         },
       },
       {
-        en: text`Add the other ${rest}.`,
-        zh: text`再加剩下的${rest}。`,
-        equation: math`10 + ${rest} = ${10 + rest}`,
+        en: text`Add the other ${excess}.`,
+        zh: text`再加剩下的${excess}。`,
+        equation: math`10 + ${excess} = ${10 + excess}`,
       },
     ],
-    slips: { madeTenWithoutSplitting: 10 + smaller, droppedTheTen: rest },
+    slips: { madeTenWithoutSplitting: 10 + smaller, droppedTheTen: excess },
   };
 }
 
 function askAmountOverTen(calculation: AdditiveCalculation): Problem {
   const { left, right } = calculation;
   const { diagram, hint, steps } = solveByMakingTen(calculation);
+  const excess = left + right - 10;
   return {
     form: 'amountOverTen',
     prompt: {
@@ -88,9 +89,16 @@ function askAmountOverTen(calculation: AdditiveCalculation): Problem {
     },
     display: math`${toColoredOperation(calculation)} = 10 + □`,
     diagram,
-    answer: createNumberAnswer(left + right - 10),
+    answer: createNumberAnswer(excess),
     hint,
-    steps,
+    steps: [
+      ...steps.slice(0, -1),
+      {
+        en: text`That leaves ${excess} outside the ten.`,
+        zh: text`凑成十以后还剩${excess}，方框里填${excess}。`,
+        equation: math`${left} + ${right} = 10 + ${excess}`,
+      },
+    ],
     slips: {
       madeTenWithoutSplitting: Math.min(left, right),
       gaveTotalForPart: left + right,

@@ -30,6 +30,22 @@ interface Change extends AdditiveCalculation {
 const MAX_PICTURE_OPTION_START = 4;
 const MAX_NUMBER = 10;
 const OPTION_SPAN = 3;
+const CHINESE_LEAVING_VERBS: Partial<Record<string, string>> = {
+  bee: '飞走',
+  bird: '飞走',
+  butterfly: '飞走',
+  cat: '跑开',
+  dog: '跑开',
+  duck: '游走',
+  fish: '游走',
+  rabbit: '跑开',
+  snail: '爬走',
+  turtle: '爬走',
+};
+
+function getChineseLeavingVerb({ one }: CountableNoun): string {
+  return CHINESE_LEAVING_VERBS[one] ?? '走开';
+}
 
 /** The options are consecutive counts that include the start and the result, at a random offset. */
 function pickChange(random: Random, { operator, maxCount }: Params): Change {
@@ -76,8 +92,8 @@ function createChangeProblem(
     hint:
       operator === '+'
         ? {
-            en: 'Count the blue ones, then say the next number.',
-            zh: '先数一数蓝色的，再接着往下数一个。',
+            en: 'Count how many there are at first, then say the next number.',
+            zh: `先数一数原来有几${noun.measureWord}，再接着往下数一个。`,
           }
         : {
             en: 'Leave one out, and count the rest.',
@@ -121,7 +137,7 @@ function askShownChange(calculation: Change, noun: CountableNoun): Problem {
         }
       : {
           en: text`You see ${animals}. One goes away. How many are left?`,
-          zh: text`有${animals}，走了一${measureWord}。还剩几${measureWord}？`,
+          zh: text`有${animals}，${getChineseLeavingVerb(noun)}了一${measureWord}。还剩几${measureWord}？`,
         },
     diagram: createSumPicture(calculation, noun),
   };
@@ -136,11 +152,11 @@ function askImaginedChange(calculation: Change, noun: CountableNoun): Problem {
     prompt: isJoining
       ? {
           en: `If another ${one} comes, how many will there be?`,
-          zh: `如果再来一${measureWord}${zh}，会有几${measureWord}？`,
+          zh: `如果再来一${measureWord}${zh}，一共有几${measureWord}？`,
         }
       : {
           en: `If one ${one} goes away, how many will be left?`,
-          zh: `如果走了一${measureWord}${zh}，会剩下几${measureWord}？`,
+          zh: `如果${getChineseLeavingVerb(noun)}一${measureWord}${zh}，还剩几${measureWord}？`,
         },
     diagram: createGroupPicture(noun, calculation.left),
   };

@@ -13,7 +13,7 @@ import { askExpressionValue, ORDER_HINT } from './forms/expressionForms';
 import {
   explainEvaluation,
   flattenExpression,
-  listReadyOperations,
+  listLeafOperations,
 } from './methods/operationOrder';
 
 interface Params {
@@ -74,18 +74,18 @@ function askFirstOperation(random: Random, params: Params): Problem {
   const expression = random.pickWhere(
     () => pickExpression(random, params),
     candidate =>
-      listReadyOperations(candidate).length === 1 &&
+      listLeafOperations(candidate).length === 1 &&
       haveDistinctValues(listAdjacentPairs(candidate)),
   );
   const pairs = listAdjacentPairs(expression);
   return {
     form: 'firstOperation',
     prompt: {
-      en: 'Which part do you work out first?',
-      zh: '这道题第一步应该算什么？',
+      en: 'By the order of operations, which part comes first?',
+      zh: '按运算顺序，第一步应该算什么？',
     },
     display: expression,
-    answer: createChoiceAnswer(listReadyOperations(expression)[0], pairs),
+    answer: createChoiceAnswer(listLeafOperations(expression)[0], pairs),
     hint: ORDER_HINT,
     steps: explainEvaluation(expression),
     slips: { calculatedLeftToRight: pairs[0] },

@@ -113,11 +113,11 @@ function askPictureEquation(
       operator === '+'
         ? {
             en: 'How many are added? How many in all?',
-            zh: '添上了几个？一共有几个？',
+            zh: `添上了几${noun.measureWord}？一共有几${noun.measureWord}？`,
           }
         : {
             en: 'How many are crossed out? How many are left?',
-            zh: '划掉了几个？还剩几个？',
+            zh: `划掉了几${noun.measureWord}？还剩几${noun.measureWord}？`,
           },
     display: math`${applyColor(left, 'sky')} ${operator} □ = □`,
     diagram,

@@ -42,8 +42,12 @@ interface BasicFact extends Calculation {
 type ZeroCounts = [left: number, right: number];
 
 /** Keeps a fact outside the times tables, such as 12 × 4, easy to do mentally. */
-const MAX_PARTNER_OF_TWO_DIGITS = 4;
+const MAX_MULTIPLIER_OF_TWO_DIGITS = 4;
 const MAX_PICTURED_TENS = 16;
+const APPENDED_ZEROS_HINT = {
+  en: 'Multiply without the zeros at the ends. Then count the zeros in both factors.',
+  zh: '先把零前面的数相乘，再看两个因数末尾一共有几个零。',
+};
 
 function listZeroSlips(calculation: Calculation): Problem['slips'] {
   const result = calculateInteger(calculation);
@@ -124,10 +128,13 @@ function solveFromBasicFact(
       leftZeroCount + rightZeroCount === 1
         ? createTensPicture(fact)
         : undefined,
-    hint: {
-      en: text`Think of ${calculation.left} as a number of ${unit.other}, and use an easier fact.`,
-      zh: text`把${calculation.left}看成几个${unit.zh}，再来算。`,
-    },
+    hint:
+      rightZeroCount > 0
+        ? APPENDED_ZEROS_HINT
+        : {
+            en: text`Think of ${calculation.left} as a number of ${unit.other}, and use an easier fact.`,
+            zh: text`把${calculation.left}看成几个${unit.zh}，再来算。`,
+          },
     steps:
       rightZeroCount === 0
         ? explainInUnits(calculation, fact, leftZeroCount)
@@ -148,7 +155,7 @@ export function generateRoundNumberProducts(
   const factor = pickNonRoundNumber(random, factorRange);
   const right = random.pickInteger(
     2,
-    factor < 10 ? 9 : MAX_PARTNER_OF_TWO_DIGITS,
+    factor < 10 ? 9 : MAX_MULTIPLIER_OF_TWO_DIGITS,
   );
   const fact = {
     left: operator === '×' ? factor : factor * right,

@@ -77,7 +77,7 @@ function askUnitCount(
   return {
     form: 'countUnits',
     prompt: {
-      en: `How many ${unit.other} is this?`,
+      en: `How many ${unit.other} are in the answer?`,
       zh: `得数是几个${unit.zh}？`,
     },
     display: toColoredOperation(worked),

@@ -77,6 +77,10 @@ function askNextFact(count: number, size: number): Problem {
   return askFromKnownFact(
     {
       ...worked,
+      hint: {
+        en: text`How many more groups of ${size} is this than the fact you are given?`,
+        zh: text`和已知的算式比一比，多了几个${size}？`,
+      },
       steps: [addingStep, ...worked.steps.slice(-1)],
       slips: { addedOneInsteadOfGroup: knownProduct + 1, ...worked.slips },
     },

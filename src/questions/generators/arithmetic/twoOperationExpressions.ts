@@ -136,30 +136,37 @@ function askTwoStepStory(
   { count, size, extra }: Operands,
 ): Problem {
   const [{ name, subject }] = pickPeople(random, 1);
+  const noun = random.pickOne([
+    OBJECTS.pencil,
+    OBJECTS.cookie,
+    OBJECTS.apple,
+    OBJECTS.pear,
+  ]);
+  const { measureWord } = noun;
   const total = count * size + extra;
-  const { form, prompt, expression, plan } = random.pickOne([
+  const { form, prompt, expression, strategy } = random.pickOne([
     {
       form: 'groupsPlusExtraStory',
       prompt: {
-        en: text`${name} has ${extra} loose pencils and ${count} boxes with ${size} in each. How many pencils does ${subject} have in all?`,
-        zh: text`${name}有${toQuantity(extra, OBJECTS.pencil)}，又买来${count}盒，每盒${size}支。现在一共有多少支？`,
+        en: text`${name} has ${toQuantity(extra, noun)} and buys ${count} boxes with ${size} in each. How many ${noun.other} does ${subject} have in all?`,
+        zh: text`${name}有${toQuantity(extra, noun)}，又买来${count}盒，每盒${size}${measureWord}。现在一共有多少${measureWord}？`,
       },
       expression: math`${extra} + ${count} × ${size}`,
-      plan: {
-        en: 'Find how many are in the boxes, then add them to the loose ones.',
-        zh: '先求买来多少支，再和原有的合起来。',
+      strategy: {
+        en: 'Find how many are in the boxes, then add the ones from before.',
+        zh: `先求买来多少${measureWord}，再和原有的合起来。`,
       },
     },
     {
       form: 'totalMinusGroupsStory',
       prompt: {
-        en: text`${name} has ${toQuantity(total, OBJECTS.pencil)} and gives ${count} friends ${size} each. How many are left?`,
-        zh: text`${name}有${toQuantity(total, OBJECTS.pencil)}，送给${count}个同学，每人${size}支。还剩多少支？`,
+        en: text`${name} has ${toQuantity(total, noun)} to share. Each of ${count} classmates gets ${size}. How many are left?`,
+        zh: text`${name}有${toQuantity(total, noun)}，送给${count}个同学，每人${size}${measureWord}。还剩多少${measureWord}？`,
       },
       expression: math`${total} - ${count} × ${size}`,
-      plan: {
+      strategy: {
         en: 'Find how many are given away, then take them from the total.',
-        zh: '先求送出多少支，再从总数里减去。',
+        zh: `先求送出多少${measureWord}，再从总数里减去。`,
       },
     },
   ]);
@@ -169,10 +176,10 @@ function askTwoStepStory(
     identity: `${form}:${count}×${size}+${extra}`,
     prompt,
     answer: createNumberAnswer(toRational(expression), {
-      unit: omitChineseNoun(OBJECTS.pencil),
+      unit: omitChineseNoun(noun),
     }),
-    hint: plan,
-    steps: [{ ...plan, equation: expression }, ...steps],
+    hint: strategy,
+    steps: [{ ...strategy, equation: expression }, ...steps],
     slips: { stoppedAfterFirstOperation: count * size },
   };
 }

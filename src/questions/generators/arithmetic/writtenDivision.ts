@@ -75,7 +75,7 @@ function askFirstQuotientPlace({
   divisor,
 }: RemainderDivision): Problem {
   const [{ column, partialDividend }] = listDivisionStages(dividend, divisor);
-  const highestExponent = Math.max(2, String(dividend).length - 1);
+  const highestExponent = String(dividend).length - 1;
   return {
     form: 'firstQuotientPlace',
     prompt: {
@@ -131,6 +131,9 @@ export function generateWrittenDivision(
     ...listStandardForms(random, worked, LARGE_NUMBER_STORIES, context),
     () => askLongRemainder(division),
     () => askLongRemainder(division),
-    () => askFirstQuotientPlace(division),
+    // A two-digit dividend has too few places for three options.
+    ...(division.dividend >= 100
+      ? [() => askFirstQuotientPlace(division)]
+      : []),
   ]);
 }

@@ -28,7 +28,7 @@ import { countPlaces } from '../placeValue';
 import type { StorySet } from './story';
 
 /** Deferred, so that only the chosen form draws from the random source. */
-export type FormBuilder = () => Problem;
+type FormBuilder = () => Problem;
 
 const OPERATION_NAMES = {
   '+': 'add',
@@ -39,6 +39,7 @@ const OPERATION_NAMES = {
 const OPTION_COUNT = 4;
 
 export const CALCULATE_PROMPT = { en: 'Work it out.', zh: '算一算。' };
+
 /** By the operator that finds the missing number. */
 const INVERSE_FORMS = {
   '+': {
@@ -46,7 +47,7 @@ const INVERSE_FORMS = {
     shownOperator: '-',
     reason: {
       en: 'To find the starting number, add what is left and what was taken away.',
-      zh: '求被减数，把差和减数加起来。',
+      zh: '求原来的数，把剩下的和去掉的合起来。',
     },
   },
   '-': {
@@ -54,7 +55,7 @@ const INVERSE_FORMS = {
     shownOperator: '+',
     reason: {
       en: 'To find the missing part, take the part you know from the total.',
-      zh: '求一个加数，用和减去另一个加数。',
+      zh: '求其中的一部分，用总数减去另一部分。',
     },
   },
   '×': {

@@ -15,12 +15,9 @@ import {
   type AdditiveCalculation,
 } from '../calculation';
 import { createFinishedColumns } from '../methods/columnSums';
+import { listColumnDigits } from '../placeValue';
 
 type Row = 'top' | 'bottom';
-
-function getDigit(value: number, column: number): number {
-  return Math.floor(value / 10 ** column) % 10;
-}
 
 function hideDigit(numeral: string, column: number): string {
   const index = numeral.length - 1 - column;
@@ -51,12 +48,12 @@ export function askMissingDigit(
   const row = random.pickOne<Row>(['top', 'bottom']);
   const column = random.pickInteger(0, finished[row].length - 1);
   const inverse = invertCalculation(calculation, row);
-  const digit = getDigit(calculateInteger(inverse), column);
-  const resultOfColumnAlone = calculateInteger({
-    ...inverse,
-    left: getDigit(inverse.left, column),
-    right: getDigit(inverse.right, column),
-  });
+  const [digit, left, right] = [
+    calculateInteger(inverse),
+    inverse.left,
+    inverse.right,
+  ].map(value => listColumnDigits(String(value))[column] ?? 0);
+  const resultWithoutRegrouping = calculateInteger({ ...inverse, left, right });
   const diagram: ColumnDiagram = {
     type: 'column',
     top,
@@ -86,6 +83,8 @@ export function askMissingDigit(
         diagram: finished,
       },
     ],
-    slips: { ignoredRegroupingInColumn: wrapNumber(resultOfColumnAlone, 10) },
+    slips: {
+      ignoredRegroupingInColumn: wrapNumber(resultWithoutRegrouping, 10),
+    },
   };
 }

@@ -1,4 +1,5 @@
 import {
+  ANIMALS,
   defineNoun,
   OBJECTS,
   omitChineseNoun,
@@ -12,6 +13,9 @@ const SHELL = defineNoun('shell', '个', '贝壳');
 const BEAD = defineNoun('bead', '颗', '珠子');
 const VASE = defineNoun('vase', '个', '花瓶');
 const FRIEND = defineNoun('friend', '个', '小朋友');
+const CHAIR = defineNoun('chair', '把', '椅子');
+const PAGE = defineNoun('page', '页', '');
+const ROW = defineNoun('row', '排', '');
 const BAG = defineNoun('bag', '袋', '');
 
 /** For whole numbers up to 100. */
@@ -33,6 +37,30 @@ export const SMALL_NUMBER_STORIES: StorySet = {
         zh: text`${first.name}捡了${toQuantity(left, SHELL)}，${second.name}捡了${right}个。两人一共捡了多少个？`,
       }),
     },
+    {
+      unit: PAGE,
+      reason: REASONS.join,
+      createPrompt: (left, right, [{ name }]) => ({
+        en: text`${name} reads ${toQuantity(left, PAGE)} on Saturday and ${right} on Sunday. How many pages is that in all?`,
+        zh: text`${name}周六看了${toQuantity(left, PAGE)}书，周日看了${toQuantity(right, PAGE)}。两天一共看了多少页？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(ANIMALS.fish),
+      reason: REASONS.join,
+      createPrompt: (left, right) => ({
+        en: text`A pond has ${left} red fish and ${right} black fish. How many fish is that in all?`,
+        zh: text`池塘里有${left}条红金鱼、${right}条黑金鱼。一共有多少条？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(CHAIR),
+      reason: REASONS.join,
+      createPrompt: (left, right) => ({
+        en: text`A hall has ${toQuantity(left, CHAIR)}. The teachers bring in ${right} more. How many chairs does it have now?`,
+        zh: text`礼堂里有${toQuantity(left, CHAIR)}，老师们又搬来${right}把。现在有多少把？`,
+      }),
+    },
   ],
   '-': [
     {
@@ -49,6 +77,30 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       createPrompt: (left, right, [first, second]) => ({
         en: text`${first.name} picks ${toQuantity(left, OBJECTS.apple)} and gives ${right} to ${second.name}. How many does ${first.name} have left?`,
         zh: text`${first.name}摘了${toQuantity(left, OBJECTS.apple)}，送给${second.name}${right}个。${first.name}还剩多少个？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(OBJECTS.balloon),
+      reason: REASONS.takeAway,
+      createPrompt: (left, right) => ({
+        en: text`A shop has ${toQuantity(left, OBJECTS.balloon)} and sells ${right}. How many are left?`,
+        zh: text`商店里有${toQuantity(left, OBJECTS.balloon)}，卖出了${right}个。还剩多少个？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(OBJECTS.cookie),
+      reason: REASONS.takeAway,
+      createPrompt: (left, right) => ({
+        en: text`Dad bakes ${toQuantity(left, OBJECTS.cookie)} and gives ${right} to the neighbors. How many are left?`,
+        zh: text`爸爸烤了${toQuantity(left, OBJECTS.cookie)}，送给邻居${right}块。还剩多少块？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(SHELL),
+      reason: REASONS.compare,
+      createPrompt: (left, right, [first, second]) => ({
+        en: text`${first.name} has ${toQuantity(left, SHELL)} and ${second.name} has ${right}. How many more does ${first.name} have than ${second.name}?`,
+        zh: text`${first.name}有${toQuantity(left, SHELL)}，${second.name}有${right}个。${first.name}比${second.name}多多少个？`,
       }),
     },
   ],
@@ -69,13 +121,29 @@ export const SMALL_NUMBER_STORIES: StorySet = {
         zh: text`有${toQuantity(left, VASE)}，每个花瓶里插${toQuantity(right, OBJECTS.flower)}。一共有多少朵？`,
       }),
     },
+    {
+      unit: omitChineseNoun(CHAIR),
+      reason: REASONS.repeat,
+      createPrompt: (left, right) => ({
+        en: text`A hall has ${toQuantity(left, ROW)} with ${toQuantity(right, CHAIR)} in each. How many chairs are there?`,
+        zh: text`礼堂里摆了${toQuantity(left, ROW)}椅子，每排${right}把。一共有多少把？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(BEAD),
+      reason: REASONS.repeat,
+      createPrompt: (left, right, [{ name }]) => ({
+        en: text`${name} makes ${left} key chains with ${toQuantity(right, BEAD)} on each. How many beads is that?`,
+        zh: text`${name}做了${left}个挂件，每个用${toQuantity(right, BEAD)}。一共用了多少颗？`,
+      }),
+    },
   ],
   '÷': [
     {
       unit: omitChineseNoun(STICKER),
       reason: REASONS.share,
       createPrompt: (left, right) => ({
-        en: text`${toQuantity(left, STICKER)} are shared equally by ${toQuantity(right, FRIEND)}. How many does each friend get?`,
+        en: text`Share ${toQuantity(left, STICKER)} equally among ${toQuantity(right, FRIEND)}. How many does each friend get?`,
         zh: text`把${toQuantity(left, STICKER)}平均分给${toQuantity(right, FRIEND)}，每人分到几张？`,
       }),
     },
@@ -85,6 +153,22 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       createPrompt: (left, right, [{ name, subject }]) => ({
         en: text`${name} packs ${toQuantity(left, OBJECTS.pear)}, with ${right} in each bag. How many bags does ${subject} fill?`,
         zh: text`${name}有${toQuantity(left, OBJECTS.pear)}，每${right}个装一袋，可以装几袋？`,
+      }),
+    },
+    {
+      unit: omitChineseNoun(OBJECTS.flower),
+      reason: REASONS.share,
+      createPrompt: (left, right) => ({
+        en: text`Divide ${toQuantity(left, OBJECTS.flower)} equally among ${toQuantity(right, VASE)}. How many go in each vase?`,
+        zh: text`把${toQuantity(left, OBJECTS.flower)}平均插在${toQuantity(right, VASE)}里，每个花瓶插几朵？`,
+      }),
+    },
+    {
+      unit: ROW,
+      reason: REASONS.group,
+      createPrompt: (left, right) => ({
+        en: text`Set out ${toQuantity(left, CHAIR)}, with ${right} in each row. How many rows do they fill?`,
+        zh: text`有${toQuantity(left, CHAIR)}，每${right}把摆一排，可以摆几排？`,
       }),
     },
   ],

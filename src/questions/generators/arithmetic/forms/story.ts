@@ -1,4 +1,10 @@
-import type { Person, Sentence, Unit, Value } from '../../../authoring';
+import {
+  OBJECTS,
+  type Person,
+  type Sentence,
+  type Unit,
+  type Value,
+} from '../../../authoring';
 import type { Operator } from '../calculation';
 
 interface Story {
@@ -11,6 +17,14 @@ interface Story {
 
 /** One-step stories that are believable for one size of number. */
 export type StorySet = Record<Operator, Story[]>;
+
+export const FOODS = [
+  OBJECTS.apple,
+  OBJECTS.pear,
+  OBJECTS.carrot,
+  OBJECTS.cookie,
+  OBJECTS.mushroom,
+];
 
 export const REASONS = {
   join: {

@@ -25,16 +25,16 @@ function explainColumn(
       zh: text`${placeName.zh}上的${total}直接落下来。`,
     };
   }
-  const opening = {
+  const firstSentence = {
     en: `Add the ${placeName.en}${carry > 0 ? ' and the carry' : ''}.`,
     zh: `${placeName.zh}相加${carry > 0 ? '，再加上进位的数' : ''}。`,
   };
   const equation = math`${joinValues(terms, '+')} = ${total}`;
   return total < 10
-    ? { ...opening, equation }
+    ? { ...firstSentence, equation }
     : {
-        en: text`${opening.en} Write ${total - 10} and carry ${1}.`,
-        zh: text`${opening.zh}满十，写${total - 10}，向${getPlaceName(exponent + 1).zh}进${1}。`,
+        en: text`${firstSentence.en} Write ${total - 10} and carry ${1}.`,
+        zh: text`${firstSentence.zh}满十，写${total - 10}，向${getPlaceName(exponent + 1).zh}进${1}。`,
         equation,
       };
 }

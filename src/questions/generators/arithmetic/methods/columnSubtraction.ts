@@ -12,18 +12,18 @@ import {
 import { listColumnDigits } from '../placeValue';
 import type { ColumnWork } from './columnWork';
 
-function findLenderColumn(values: number[], column: number): number {
+function findBorrowSource(values: number[], column: number): number {
   return values.findIndex((value, index) => index > column && value > 0);
 }
 
-/** The column values after `column` borrows. Each 0 between it and the lender becomes 9. */
+/** The column values after `column` borrows. Each 0 between it and the source column becomes 9. */
 function borrowTen(values: number[], column: number): number[] {
-  const lenderColumn = findLenderColumn(values, column);
+  const sourceColumn = findBorrowSource(values, column);
   return values.map((value, index) => {
     if (index === column) {
       return value + 10;
     }
-    return index > column && index <= lenderColumn ? (value + 9) % 10 : value;
+    return index > column && index <= sourceColumn ? (value + 9) % 10 : value;
   });
 }
 
@@ -35,7 +35,7 @@ function listRegroupedDigits(
     .map((value, column) => ({
       column,
       value,
-      hasLent: value !== digits[column] + 10,
+      isDecremented: value !== digits[column] + 10,
     }))
     .filter(({ column, value }) => value !== digits[column]);
 }
@@ -54,6 +54,27 @@ function describeColumnStart(
       };
 }
 
+/** A column to the left of the subtrahend's first digit. */
+function explainUnpairedColumn(
+  digit: number,
+  value: number,
+  exponent: number,
+): Sentence {
+  const { en, zh } = getPlaceName(exponent);
+  if (digit === value) {
+    return {
+      en: text`There is nothing to subtract in the ${en}. Bring down the ${value}.`,
+      zh: text`${zh}上的${value}直接落下来。`,
+    };
+  }
+  return joinSentences([
+    describeColumnStart(digit, value, exponent),
+    value === 0
+      ? { en: 'A zero at the front is not written.', zh: '最高位上的零不写。' }
+      : { en: 'Bring it down.', zh: '直接落下来。' },
+  ]);
+}
+
 function describeBorrow(
   values: number[],
   column: number,
@@ -61,17 +82,17 @@ function describeBorrow(
   places: number,
 ): Sentence {
   const value = values[column];
-  const lenderColumn = findLenderColumn(values, column);
-  const lender = getPlaceName(lenderColumn - places);
-  const neighbor = getPlaceName(column + 1 - places);
-  return lenderColumn === column + 1
+  const sourceColumn = findBorrowSource(values, column);
+  const sourcePlace = getPlaceName(sourceColumn - places);
+  const nextPlace = getPlaceName(column + 1 - places);
+  return sourceColumn === column + 1
     ? {
-        en: text`Since ${value} is less than ${subtrahend}, borrow from the ${lender.en} to make ${value + 10}.`,
-        zh: text`${value}减${subtrahend}不够减，从${lender.zh}退${1}当${10}，合成${value + 10}。`,
+        en: text`Since ${value} is less than ${subtrahend}, borrow from the ${sourcePlace.en} to make ${value + 10}.`,
+        zh: text`${value}减${subtrahend}不够减，从${sourcePlace.zh}退${1}当${10}，合成${value + 10}。`,
       }
     : {
-        en: text`Since ${value} is less than ${subtrahend} and there are no ${neighbor.en}, borrow from the ${lender.en}, one place at a time, to make ${value + 10}.`,
-        zh: text`${value}减${subtrahend}不够减，${neighbor.zh}上是${0}，就从${lender.zh}起一位一位地退${1}当${10}，合成${value + 10}。`,
+        en: text`Since ${value} is less than ${subtrahend} and there are no ${nextPlace.en}, borrow from the ${sourcePlace.en}, one place at a time, to make ${value + 10}.`,
+        zh: text`${value}减${subtrahend}不够减，${nextPlace.zh}上是${0}，就从${sourcePlace.zh}起一位一位地退${1}当${10}，合成${value + 10}。`,
       };
 }
 
@@ -94,10 +115,13 @@ export function listSubtractionColumns(
       values = borrowTen(values, column);
     }
     return {
-      step: {
-        ...joinSentences(sentences),
-        equation: math`${values[column]} - ${subtrahend} = ${values[column] - subtrahend}`,
-      },
+      step:
+        column < bottomDigits.length
+          ? {
+              ...joinSentences(sentences),
+              equation: math`${values[column]} - ${subtrahend} = ${values[column] - subtrahend}`,
+            }
+          : explainUnpairedColumn(digit, values[column], column - places),
       isRegrouped,
       marks: { regroupedDigits: listRegroupedDigits(topDigits, values) },
     };

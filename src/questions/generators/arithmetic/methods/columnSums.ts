@@ -121,13 +121,18 @@ function explainDecimalAlignment(
   };
 }
 
-function describeResult({ places }: ColumnLayout): Sentence {
-  return places > 0
-    ? {
-        en: 'The decimal point of the answer goes under the other two.',
-        zh: '得数的小数点要和横线上的小数点对齐。',
-      }
-    : { en: 'Read the answer under the line.', zh: '横线下面的数就是得数。' };
+function describeResult({ places, result }: ColumnLayout): Sentence {
+  if (places === 0) {
+    return {
+      en: 'Read the answer under the line.',
+      zh: '横线下面的数就是得数。',
+    };
+  }
+  const hasTrailingZero = result.endsWith('0');
+  return {
+    en: `The decimal point of the answer goes under the other two.${hasTrailingZero ? ' Zeros at the end of the decimal part can be dropped.' : ''}`,
+    zh: `得数的小数点要和横线上的小数点对齐。${hasTrailingZero ? '小数末尾的零可以去掉。' : ''}`,
+  };
 }
 
 /** How many columns carry or borrow. */

@@ -115,7 +115,7 @@ export function explainLongDivision(
             },
           ]
         : [];
-    const opening =
+    const firstSentence =
       index === 0
         ? {
             en: text`Start with ${stage.partialDividend}.`,
@@ -124,7 +124,7 @@ export function explainLongDivision(
         : describeBringingDown(stage, -exponent > countPlaces(dividend));
     const digitStep = explainQuotientDigit(stage, divisor, exponent);
     return {
-      ...joinSentences([...pointSentences, opening, digitStep]),
+      ...joinSentences([...pointSentences, firstSentence, digitStep]),
       equation: digitStep.equation,
       diagram: {
         ...createDivisionSetup(dividend, divisor, places),

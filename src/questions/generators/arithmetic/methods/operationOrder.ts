@@ -45,7 +45,7 @@ function findInnermostGroup(
 }
 
 /** The operations whose operands are both numbers already. */
-export function listReadyOperations(expression: Expression): Operation[] {
+export function listLeafOperations(expression: Expression): Operation[] {
   return listNodes(expression)
     .filter(isOperation)
     .filter(
@@ -54,10 +54,10 @@ export function listReadyOperations(expression: Expression): Operation[] {
 }
 
 function findNextOperation(expression: Expression): Operation {
-  const readyOperations = listReadyOperations(
+  const leafOperations = listLeafOperations(
     findInnermostGroup(expression) ?? expression,
   );
-  return readyOperations.find(isMultiplicative) ?? readyOperations[0];
+  return leafOperations.find(isMultiplicative) ?? leafOperations[0];
 }
 
 /** Replaces `operation` with its value, and drops brackets that then hold only a number. */
@@ -95,7 +95,7 @@ function describeRule(expression: Expression): Sentence {
         zh: '先算乘除法，后算加减法。',
       }
     : {
-        en: 'These operations have the same rank, so go from left to right.',
+        en: 'These operations have equal priority, so go from left to right.',
         zh: '同级运算，从左往右按顺序算。',
       };
 }

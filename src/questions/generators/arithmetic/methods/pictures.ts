@@ -115,12 +115,15 @@ export function createGroupedPicture(
     columnCount,
     hasFrame: true,
   };
-  const leftovers: CounterGroup[] =
+  const remainderGroups: CounterGroup[] =
     remainder > 0
       ? [{ noun, count: remainder, color: 'coral', columnCount }]
       : [];
   return {
     type: 'counters',
-    groups: [...createRange(1, groupCount).map(() => fullGroup), ...leftovers],
+    groups: [
+      ...createRange(1, groupCount).map(() => fullGroup),
+      ...remainderGroups,
+    ],
   };
 }
