@@ -1,3 +1,8 @@
+import { readFileSync } from 'node:fs';
+import {
+  createCurriculumPage,
+  CURRICULUM_PAGE_PATH,
+} from '../../scripts/support/curriculumPage';
 import { listTopics, TOPICS } from '../../src/curriculum/catalog';
 import { searchTopics } from '../../src/curriculum/searchTopics';
 import { listPepUnitTitles } from '../../src/curriculum/standards';
@@ -27,6 +32,12 @@ test('every 人教版 tag has a unit title', () => {
       title.includes('undefined'),
     ),
   ).toEqual([]);
+});
+
+test('the curriculum page is current', () => {
+  expect(readFileSync(CURRICULUM_PAGE_PATH, 'utf8')).toBe(
+    createCurriculumPage(),
+  );
 });
 
 describe('search', () => {
