@@ -1,41 +1,29 @@
-import { AccessibilityInfo, Share } from 'react-native';
+import { Share } from 'react-native';
 import { createRandomSeed } from '../services/randomValues';
-import type { ScreenReader, Services } from '../services/Services';
+import type { Services } from '../services/Services';
 import { createErrorLogger } from '../storage/createErrorLogger';
 import { FileRepository } from '../storage/FileRepository';
-import { deviceFileSystem } from './deviceFileSystem';
+import { createDeviceFileSystem } from './createDeviceFileSystem';
+import { createScreenReader } from './createScreenReader';
 import { DeviceSpeaker } from './DeviceSpeaker';
+import { getDeviceLanguage } from './getDeviceLanguage';
+import { logUncaughtErrors } from './logUncaughtErrors';
 
-function createScreenReader(): ScreenReader {
-  let isEnabled = false;
-  function setEnabled(value: boolean) {
-    isEnabled = value;
-  }
-  AccessibilityInfo.isScreenReaderEnabled().then(setEnabled);
-  AccessibilityInfo.addEventListener('screenReaderChanged', setEnabled);
-  return {
-    isEnabled: () => isEnabled,
-    announce: text =>
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, {
-        queue: true,
-      }),
-  };
-}
-
+/** Call once: it installs listeners and error handlers that last as long as the process. */
 export function createDeviceServices(): Services {
+  const fileSystem = createDeviceFileSystem();
+  const logError = createErrorLogger(fileSystem);
+  logUncaughtErrors(logError);
   return {
-    repository: new FileRepository(deviceFileSystem),
-    speaker: new DeviceSpeaker(),
-    screenReader: createScreenReader(),
-    deviceLanguage: Intl.DateTimeFormat()
-      .resolvedOptions()
-      .locale.startsWith('zh')
-      ? 'zh'
-      : 'en',
+    repository: new FileRepository(fileSystem),
+    speaker: new DeviceSpeaker(logError),
+    screenReader: createScreenReader(logError),
+    deviceLanguage: getDeviceLanguage(),
     async shareText(message) {
+      // Without an `anchor`, an iPad centers the popover over the dialog that opened it.
       await Share.share({ message });
     },
-    logError: createErrorLogger(deviceFileSystem),
+    logError,
     createSeed: createRandomSeed,
   };
 }
