@@ -43,8 +43,9 @@ export function solveSetTime({ text }) {
   return searchDial(time => isSameOnDial(time, stated));
 }
 
-export function solveLaterTime({ text, numbers: [start, statedDuration] }) {
-  const duration = text.includes('half an hour') ? 30 : statedDuration;
+export function solveLaterTime({ text, numbers: [start, amount] }) {
+  const unitMinutes = text.includes('hour later') ? 60 : 1;
+  const duration = (text.includes('half an hour') ? 0.5 : amount) * unitMinutes;
   return searchDial(time => isSameOnDial(time - duration, start));
 }
 

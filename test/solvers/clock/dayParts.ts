@@ -3,7 +3,10 @@ import { findUnique } from '../search';
 const DAY_PARTS = [
   { sky: 'risingSun', pattern: /morning|wake|breakfast|out of our pajamas/i },
   { sky: 'highSun', pattern: /noon|lunch/i },
-  { sky: 'moonAndStars', pattern: /night|to bed|flashlight|fireworks/i },
+  {
+    sky: 'moonAndStars',
+    pattern: /night|to bed|flashlight|fireworks|fireflies/i,
+  },
 ];
 
 export function solveDayPart({ text }) {

@@ -12,6 +12,7 @@ import { createFormSolver } from './forms';
 import {
   solveInchParts,
   solveLengthDifference,
+  solveMixedInches,
   solveObjectLength,
   solveProtractor,
 } from './instruments';
@@ -47,7 +48,11 @@ const solveLengthComparison = createFormSolver({
 });
 
 const solveMeasuredLength = createFormSolver(
-  { difference: solveLengthDifference, spaceCount: solveInchParts },
+  {
+    difference: solveLengthDifference,
+    mixedNumber: solveMixedInches,
+    spaceCount: solveInchParts,
+  },
   solveObjectLength,
 );
 

@@ -1,7 +1,7 @@
 import { findUnique, listIntegers } from '../search';
 import { searchInput } from './numeric';
 
-const PARTS_PER_INCH = { half: 2, quarter: 4, eighth: 8 };
+const PARTS_PER_INCH = { half: 2, quarter: 4 };
 
 /** In the ruler's units, or in blocks. */
 export function measureObject({ objects, ticksPerUnit = 1 }, index = 0) {
@@ -27,8 +27,16 @@ export function solveMillimeters({ diagram }) {
 }
 
 export function solveInchParts({ text, diagram }) {
-  const partCount = PARTS_PER_INCH[text.match(/half|quarter|eighth/)[0]];
+  const partCount = PARTS_PER_INCH[text.match(/half|quarter/)[0]];
   return searchInput(count => count / partCount, measureObject(diagram));
+}
+
+export function solveMixedInches({ diagram }) {
+  const { ticksPerUnit } = diagram;
+  const length = measureObject(diagram);
+  const whole = Math.floor(length);
+  const numerator = searchInput(count => whole + count / ticksPerUnit, length);
+  return [whole, numerator, ticksPerUnit];
 }
 
 function measureAngle(firstDirection, secondDirection) {

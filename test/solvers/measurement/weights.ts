@@ -4,13 +4,13 @@ import { matchExtreme } from './comparisons';
 import { sumValues } from './numeric';
 
 const TYPICAL_GRAMS = {
-  bee: 0.1,
+  feather: 0.1,
   butterfly: 0.5,
   leaf: 1,
   carrot: 70,
   apple: 180,
   pear: 180,
-  duck: 2000,
+  penguin: 5000,
   rabbit: 2000,
   cat: 4000,
   dog: 15000,

@@ -9,7 +9,7 @@ import {
   type ClockTime,
 } from '../common/clock';
 
-export interface ClockPairDiagram {
+interface ClockPairDiagram {
   type: 'clockPair';
   start: ClockTime;
   end: ClockTime;

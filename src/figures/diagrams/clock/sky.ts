@@ -11,7 +11,7 @@ const SKY_DESCRIPTIONS = {
   moonAndStars: { en: 'the moon and stars', zh: '月亮和星星' },
 };
 
-export interface SkyDiagram {
+interface SkyDiagram {
   type: 'sky';
   view: keyof typeof SKY_DESCRIPTIONS;
 }

@@ -25,6 +25,7 @@ export const HAND_COLORS: Record<ClockHand, ChalkColor> = {
 
 const CENTER: Point = [0, 0];
 const RADIUS = 96;
+const MARKER_RADIUS = 90;
 const HAND_LENGTHS: Record<ClockHand, number> = { hour: 37, minute: 59 };
 
 /** `turn` is the fraction of a full turn clockwise from 12. */
@@ -75,8 +76,15 @@ export function drawClockFace(isSmall = false, scale = 1): SceneElement[] {
   ];
 }
 
+/** The minute hand ends inside the numerals, so a dot identifies its tick when that has no numeral. */
+function drawMinuteMarker(minute: number, scale: number): SceneElement[] {
+  const position = locateOnDial(minute / 60, MARKER_RADIUS * scale);
+  return minute % 5 === 0 ? [] : [drawDot(position, HAND_COLORS.minute, 2.5)];
+}
+
 export function drawClockHands(time: ClockTime, scale = 1): SceneElement[] {
   return [
+    ...drawMinuteMarker(time.minute, scale),
     drawLine([CENTER, locateHandTip(time, 'minute', scale)], {
       color: HAND_COLORS.minute,
       weight: 'bold',

@@ -12,10 +12,10 @@ import {
   drawMeasuredObjects,
   getObjectName,
   type LongObject,
-} from './longThings';
+} from './longObjects';
 
 /** Objects above a row of equal blocks. Positions are in blocks from the left end. */
-export interface BlockRowDiagram {
+interface BlockRowDiagram {
   type: 'blockRow';
   blockCount: number;
   objects: LongObject[];

@@ -4,10 +4,10 @@ import { joinAsList, text, type Sentence } from '../../../wording/text';
 import { drawLabel, drawLine } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import { COLOR_NAMES } from '../wholeNumbers/colorNames';
-import { drawLongObject, getObjectName, type LongObject } from './longThings';
+import { drawLongObject, getObjectName, type LongObject } from './longObjects';
 
 /** Objects one under another, for comparing lengths. */
-export interface LengthsDiagram {
+interface LengthsDiagram {
   type: 'lengths';
   objects: LongObject[];
   hasGrid?: boolean;

@@ -20,7 +20,7 @@ import {
 import { listArcPoints, movePoint, type Point } from '../../vectors';
 
 /** Rays on a protractor. Directions are in degrees counterclockwise from the right, as on its inner scale. */
-export interface AngleDiagram {
+interface AngleDiagram {
   type: 'angle';
   armDirections: number[];
   /** Lettered dots on the rim. */

@@ -9,7 +9,7 @@ import {
   drawMeasuredObjects,
   getObjectName,
   type LongObject,
-} from './longThings';
+} from './longObjects';
 
 /** Objects above a ruler. Positions are in ticks from 0, and `ticksPerUnit` ticks make one unit. */
 export interface RulerDiagram {

@@ -19,9 +19,9 @@ const GLYPH_SIZES = { 1: 28, 2: 48, 3: 76, 4: 116 };
 const FRAME = { left: -58, top: -58, right: 58, bottom: 58 };
 
 export const SIZE_NAMES = {
-  1: { en: 'very small', zh: '很小的' },
-  2: { en: 'small', zh: '较小的' },
-  3: { en: 'big', zh: '较大的' },
+  1: { en: 'small', zh: '小的' },
+  2: { en: 'medium', zh: '中等大小的' },
+  3: { en: 'big', zh: '大的' },
   4: { en: 'very big', zh: '很大的' },
 };
 

@@ -11,7 +11,7 @@ import {
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners, movePoint, type Point } from '../../vectors';
 
-export const TALL_THING_NAMES = {
+export const TALL_OBJECT_NAMES = {
   tree: { en: 'tree', zh: '树' },
   flower: { en: 'flower', zh: '花' },
   candle: { en: 'candle', zh: '蜡烛' },
@@ -19,9 +19,9 @@ export const TALL_THING_NAMES = {
   building: { en: 'building', zh: '楼房' },
 };
 
-export interface TallObjectDiagram {
+interface TallObjectDiagram {
   type: 'tallObject';
-  thing: keyof typeof TALL_THING_NAMES;
+  objectType: keyof typeof TALL_OBJECT_NAMES;
   /** From 3 to 10. */
   height: number;
   color: ChalkColor;
@@ -107,7 +107,7 @@ function drawBuilding(height: number, color: ChalkColor): SceneElement[] {
   return [...drawBody(listRectCorners(-19, 0, 38, -height), color), ...windows];
 }
 
-const THING_RENDERERS = {
+const OBJECT_RENDERERS = {
   tree: drawTree,
   flower: drawFlower,
   candle: drawCandle,
@@ -116,7 +116,7 @@ const THING_RENDERERS = {
 };
 
 export function drawTallObject({
-  thing,
+  objectType,
   height,
   color,
 }: TallObjectDiagram): Scene {
@@ -128,16 +128,16 @@ export function drawTallObject({
     { color: 'dim' },
   );
   return createScene(
-    [ground, ...THING_RENDERERS[thing](height * UNIT_HEIGHT, color)],
+    [ground, ...OBJECT_RENDERERS[objectType](height * UNIT_HEIGHT, color)],
     FRAME,
   );
 }
 
 export function describeTallObject({
-  thing,
+  objectType,
   height,
 }: TallObjectDiagram): Sentence {
-  const { en, zh } = TALL_THING_NAMES[thing];
+  const { en, zh } = TALL_OBJECT_NAMES[objectType];
   return {
     en: text`${en} ${height} spaces tall`,
     zh: text`${height}格高的${zh}`,

@@ -14,7 +14,7 @@ export interface SquareRow {
 }
 
 /** A figure shaded on squared paper, row by row from the top. */
-export interface UnitSquaresDiagram {
+interface UnitSquaresDiagram {
   type: 'unitSquares';
   columnCount: number;
   rows: SquareRow[];

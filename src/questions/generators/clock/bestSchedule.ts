@@ -59,6 +59,19 @@ const ROUTINES = [
     waiting: { en: 'the washer runs', zh: '洗衣机洗衣' },
     minWait: 25,
   },
+  {
+    jobs: [
+      { en: 'Load oven', zh: '放入面团' },
+      { en: 'Bake rolls', zh: '烤面包' },
+      { en: 'Serve rolls', zh: '装盘' },
+    ],
+    sideJobs: [
+      { en: 'Wash bowls', zh: '洗碗' },
+      { en: 'Make juice', zh: '榨果汁' },
+    ],
+    waiting: { en: 'the rolls bake', zh: '烤面包' },
+    minWait: 14,
+  },
 ];
 
 function askOverlappingJobs(random: Random, { sideJobCount }: Params): Problem {
@@ -75,7 +88,7 @@ function askOverlappingJobs(random: Random, { sideJobCount }: Params): Problem {
   return {
     form: 'overlappingJobs',
     prompt: {
-      en: `Do the first three jobs in order. You are free only while ${waiting.en}. How soon can you finish every job?`,
+      en: `Do the first three jobs in order. You are free only while ${waiting.en}. What is the least time for all the jobs?`,
       zh: `前三件事要按顺序做，只有${waiting.zh}时能同时做别的事。全部做完至少要多久？`,
     },
     diagram: {

@@ -27,6 +27,11 @@ export const HANDS_HINT = {
   zh: '短针是时针，表示几时；长针是分针，表示几分。',
 };
 
+export const SAY_TIME_PROMPT = {
+  en: 'How do you say this time?',
+  zh: '钟面上的时间怎么说？',
+};
+
 /** Whole hours are left out where the step is finer than half an hour, because they skip the skill. */
 export function pickTime(
   random: Random,
@@ -51,12 +56,12 @@ export function addMinutes(
   return { hour: toDialNumeral(Math.floor(total / 60)), minute: total % 60 };
 }
 
-/** The time shown when each hand points to the numeral that the other should. */
-export function swapHands({ hour, minute }: ClockTime): ClockTime {
-  return {
-    hour: toDialNumeral(Math.floor(minute / 5)),
-    minute: (hour % 12) * 5,
-  };
+/** The time shown when the hands exchange numerals. Undefined when both are at the same numeral. */
+export function swapHands({ hour, minute }: ClockTime): ClockTime | undefined {
+  const minuteNumeral = toDialNumeral(Math.floor(minute / 5));
+  return minuteNumeral === hour
+    ? undefined
+    : { hour: minuteNumeral, minute: (hour % 12) * 5 };
 }
 
 export function toTimeValue({ hour, minute }: ClockTime): Expression {
@@ -90,7 +95,11 @@ export function describeTimePast({ hour, minute }: ClockTime): Sentence {
     default:
       return {
         en: text`${toMinutes(minute)} past ${hour}`,
-        zh: text`${wholeHour}过${minute}分`,
+        // Chinese uses 过 only for times shortly after the hour.
+        zh:
+          minute < 30
+            ? text`${wholeHour}过${minute}分`
+            : text`${toTime(hour, minute)}`,
       };
   }
 }

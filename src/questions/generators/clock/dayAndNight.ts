@@ -46,11 +46,15 @@ const DAY_PARTS = [
     activities: [
       { en: 'say good night', zh: '说“晚安”' },
       { en: 'go to bed until tomorrow', zh: '上床一觉睡到天亮' },
+      { en: 'look for fireflies in the dark', zh: '能看到萤火虫一闪一闪' },
       { en: 'need a flashlight outside', zh: '出门要打手电筒' },
       { en: 'watch fireworks', zh: '看烟花' },
     ],
   },
 ] as const;
+
+const MORNING_INDEX = 0;
+const NIGHT_INDEX = 2;
 
 const HINT = {
   en: 'Think about the sun. Is it coming up, high up, or gone?',
@@ -112,7 +116,8 @@ function askActivityTime(random: Random): Problem {
 }
 
 function askNextDayPart(random: Random): Problem {
-  const index = random.pickInteger(0, DAY_PARTS.length - 1);
+  // Noon is excluded: the sunrise picture could be read as the sunset that follows it.
+  const index = random.pickOne([MORNING_INDEX, NIGHT_INDEX]);
   const [current, next, previous] = [0, 1, 2].map(
     offset => DAY_PARTS[(index + offset) % DAY_PARTS.length],
   );

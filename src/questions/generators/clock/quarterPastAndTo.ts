@@ -23,6 +23,7 @@ import {
   createClock,
   explainReading,
   explainSetting,
+  SAY_TIME_PROMPT,
   toMinutes,
   toSlipResult,
   toTimeValue,
@@ -92,8 +93,8 @@ function askSetSpokenTime(form: string, spoken: SpokenTime): Problem {
   return {
     form,
     prompt: {
-      en: text`Show ${words.en} on the clock.`,
-      zh: text`在钟面上拨出${words.zh}。`,
+      en: text`It is ${words.en}. Show that time on the clock.`,
+      zh: text`现在是${words.zh}，请在钟面上拨出来。`,
     },
     answer: createTimeAnswer(time.hour, time.minute, 5),
     hint: HINT,
@@ -130,7 +131,7 @@ function askReadQuarter(random: Random): Problem {
   const otherHour = toDialNumeral(hour + Math.sign(offset));
   return {
     form: 'readQuarter',
-    prompt: { en: 'How do you say this time?', zh: '钟面上的时间怎么说？' },
+    prompt: SAY_TIME_PROMPT,
     diagram: createClock(time),
     answer: createChoiceAnswer(describeSpokenTime(spoken), [
       describeSpokenTime({ hour: otherHour, offset }),

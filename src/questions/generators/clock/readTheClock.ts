@@ -20,6 +20,7 @@ import {
   explainSetting,
   HANDS_HINT,
   pickTime,
+  SAY_TIME_PROMPT,
   swapHands,
   toTimeValue,
   type ClockParams,
@@ -69,10 +70,8 @@ export function askReadClock(random: Random, params: ClockParams): Problem {
       confusedNumeralWithMinutes: countsMinutes
         ? toTime(hour, Math.floor(minute / 5) + (minute % 5))
         : undefined,
-      swappedClockHands: toTime(
-        swapped.hour,
-        countsMinutes ? swapped.minute : 0,
-      ),
+      swappedClockHands:
+        swapped && toTime(swapped.hour, countsMinutes ? swapped.minute : 0),
     },
   };
 }
@@ -80,9 +79,10 @@ export function askReadClock(random: Random, params: ClockParams): Problem {
 function askReadInWords(random: Random, params: ClockParams): Problem {
   const time = pickTime(random, params);
   const words = describeTimePast(time);
+  const swapped = swapHands(time);
   return {
     form: 'readInWords',
-    prompt: { en: 'How do you say this time?', zh: '钟面上的时间怎么说？' },
+    prompt: SAY_TIME_PROMPT,
     diagram: createClock(time),
     answer: createChoiceAnswer(
       words,
@@ -96,13 +96,14 @@ function askReadInWords(random: Random, params: ClockParams): Problem {
     slips: {
       readNextHour:
         time.minute > 0 ? describeTimePast(addMinutes(time, 60)) : undefined,
-      swappedClockHands: describeTimePast({ ...swapHands(time), minute: 0 }),
+      swappedClockHands: swapped && describeTimePast({ ...swapped, minute: 0 }),
     },
   };
 }
 
 function askFindClock(random: Random, params: ClockParams): Problem {
   const time = pickTime(random, params);
+  const swapped = swapHands(time);
   return {
     form: 'findClock',
     prompt: {
@@ -116,7 +117,7 @@ function askFindClock(random: Random, params: ClockParams): Problem {
     hint: HANDS_HINT,
     steps: explainSetting(time),
     slips: {
-      swappedClockHands: createSmallClock(swapHands(time)),
+      swappedClockHands: swapped && createSmallClock(swapped),
       hourHandBeforeTheHour:
         time.minute >= 30 ? createSmallClock(addMinutes(time, -60)) : undefined,
     },
@@ -164,7 +165,7 @@ function askMinutesPast(random: Random, params: ClockParams): Problem {
     form: 'minutesPast',
     prompt: {
       en: text`How many minutes past ${toTime(hour, 0)} is it?`,
-      zh: text`钟面上的时间是${toTime(hour, 0)}过了多少分钟？`,
+      zh: text`从${toTime(hour, 0)}到现在，过了多少分钟？`,
     },
     diagram: createClock(time),
     answer: createNumberAnswer(minute, { unit: UNITS.minute }),
@@ -181,7 +182,7 @@ function askMinutesPast(random: Random, params: ClockParams): Problem {
     ],
     slips: {
       confusedNumeralWithMinutes: minute / 5,
-      swappedClockHands: swapHands(time).minute,
+      swappedClockHands: swapHands(time)?.minute,
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { ClockTime } from '../../../figures/diagrams/common/clock';
 import {
   createTimeAnswer,
+  math,
   pickPeople,
   text,
   toQuantity,
@@ -10,8 +11,10 @@ import {
   type Problem,
   type Random,
   type Sentence,
+  type Step,
 } from '../../authoring';
 import { pickForm } from '../measurement/forms';
+import { appendResult } from '../measurement/measures';
 import {
   addMinutes,
   describeTimePast,
@@ -41,6 +44,7 @@ function createSettingTask(
   { minuteStep }: ClockParams,
 ): Omit<Problem, 'form' | 'prompt'> {
   const { hour, minute } = time;
+  const swapped = swapHands(time);
   return {
     answer: createTimeAnswer(hour, minute, minuteStep),
     hint: HANDS_HINT,
@@ -48,7 +52,7 @@ function createSettingTask(
     slips: {
       hourHandBeforeTheHour: minute >= 30 ? [hour - 1, minute] : undefined,
       confusedNumeralWithMinutes: minute < 12 ? [hour, minute * 5] : undefined,
-      swappedClockHands: toSlipResult(swapHands(time)),
+      swappedClockHands: swapped && toSlipResult(swapped),
     },
     identity: `set ${hour}:${minute}`,
   };
@@ -105,6 +109,37 @@ function describeOffset(minuteCount: number): Sentence {
   );
 }
 
+function explainAdvance({ minute }: ClockTime, minuteCount: number): Step[] {
+  if (minuteCount === 30) {
+    return [
+      {
+        en: 'In half an hour, the long hand goes halfway around the clock.',
+        zh: '过半小时，分针走半圈。',
+      },
+    ];
+  }
+  if (minuteCount === 60) {
+    return [
+      {
+        en: 'In one hour, the long hand goes all the way around the clock.',
+        zh: '过一小时，分针正好走一圈。',
+      },
+    ];
+  }
+  const total = minute + minuteCount;
+  const addition = {
+    en: 'Add the minutes.',
+    zh: '先把分钟数相加。',
+    equation: appendResult(math`${minute} + ${minuteCount}`),
+  };
+  const carry = {
+    en: text`${toMinutes(60)} make a whole hour, so move on to the next hour.`,
+    zh: text`满${toMinutes(60)}是一小时，时数要加一。`,
+    equation: appendResult(math`${total} - 60`),
+  };
+  return total < 60 ? [addition] : [addition, carry];
+}
+
 function askSetLater(random: Random, params: ClockParams): Problem {
   const { minuteStep } = params;
   const now = pickTime(random, params);
@@ -121,9 +156,10 @@ function askSetLater(random: Random, params: ClockParams): Problem {
     answer: createTimeAnswer(later.hour, later.minute, minuteStep),
     hint: {
       en: 'Set the time it is now. Then turn the long hand forward.',
-      zh: '先拨出现在的时间，再把分针顺着往前拨。',
+      zh: '先拨出现在的时间，再顺着分针走的方向拨。',
     },
     steps: [
+      ...explainAdvance(now, minuteCount),
       {
         en: text`The time ${offset.en} after ${toTimeValue(now)} is ${toTimeValue(later)}.`,
         zh: text`${toTimeValue(now)}再过${offset.zh}是${toTimeValue(later)}。`,

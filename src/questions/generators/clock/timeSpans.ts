@@ -16,7 +16,7 @@ export interface TimeSpan {
 
 export const ACTIVITIES = [
   { en: 'A piano lesson', zh: '钢琴课' },
-  { en: 'A soccer game', zh: '足球赛' },
+  { en: 'Soccer practice', zh: '足球训练' },
   { en: 'A puppet show', zh: '木偶戏' },
   { en: 'An art class', zh: '美术课' },
   { en: 'Story time', zh: '故事会' },

@@ -10,7 +10,7 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { appendKeepPi, createPiAnswer } from './circles';
+import { appendExactPiInstruction, createPiAnswer } from './circles';
 import { pickForm } from './forms';
 import { createMeasureAnswer } from './measures';
 import {
@@ -59,7 +59,7 @@ function askArcLength(random: Random, params: Params): Problem {
   const coefficient = calculateArcCoefficient(sector);
   return {
     form: 'arcLength',
-    prompt: appendKeepPi({
+    prompt: appendExactPiInstruction({
       en: text`Find the length of ${math`arc AB`}.`,
       zh: text`如图，求${math`arc AB`}的长。`,
     }),
@@ -81,7 +81,7 @@ function askSectorArea(random: Random, params: Params): Problem {
   const coefficient = calculateAreaCoefficient(sector);
   return {
     form: 'sectorArea',
-    prompt: appendKeepPi({
+    prompt: appendExactPiInstruction({
       en: 'Find the area of the sector.',
       zh: '如图，求扇形的面积。',
     }),

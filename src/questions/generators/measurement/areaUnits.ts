@@ -52,13 +52,13 @@ function askComparison(random: Random): Problem {
 function askFieldHectares(random: Random): Problem {
   const width = random.pickInteger(100, 500, 100);
   const length = random.pickInteger(width + 100, 900, 100);
-  const [long, wide] = toQuantities([length, width], UNITS.meter);
+  const [givenLength, givenWidth] = toQuantities([length, width], UNITS.meter);
   const area = length * width;
   return {
     form: 'fieldHectares',
     prompt: {
-      en: text`A rectangular orchard is ${long} long and ${wide} wide. What is its area in hectares?`,
-      zh: text`一个长方形果园，长${long}，宽${wide}。它的面积是多少公顷？`,
+      en: text`A rectangular orchard is ${givenLength} long and ${givenWidth} wide. What is its area in hectares?`,
+      zh: text`一个长方形果园，长${givenLength}，宽${givenWidth}。它的面积是多少公顷？`,
     },
     answer: createMeasureAnswer(area / 10000, UNITS.hectare),
     hint: {

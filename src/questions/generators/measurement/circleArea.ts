@@ -76,12 +76,12 @@ function askFromCircumference(
 ): Problem {
   const radius = random.pickInteger(3, maxRadius);
   const circumference = decimal`2 × 3.14 × ${radius}`;
-  const fence = toQuantity(circumference, UNITS.meter);
+  const givenCircumference = toQuantity(circumference, UNITS.meter);
   return {
     form: 'fromCircumference',
     prompt: appendPiValue({
-      en: text`A round flower bed has a circumference of ${fence}. What is its area?`,
-      zh: text`一个圆形花坛的周长是${fence}，它的面积是多少？`,
+      en: text`A round flower bed has a circumference of ${givenCircumference}. What is its area?`,
+      zh: text`一个圆形花坛的周长是${givenCircumference}，它的面积是多少？`,
     }),
     answer: createMeasureAnswer(calculateCircleArea(radius), UNITS.squareMeter),
     hint: {

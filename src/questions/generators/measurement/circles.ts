@@ -54,7 +54,7 @@ export function appendPiValue(prompt: Sentence): Sentence {
   ]);
 }
 
-export function appendKeepPi(prompt: Sentence): Sentence {
+export function appendExactPiInstruction(prompt: Sentence): Sentence {
   return joinSentences([
     prompt,
     {

@@ -98,12 +98,12 @@ function askWheelDistance(random: Random): Problem {
   ];
   const oneTurn = math`3.14 × ${diameter}`;
   const distance = math`${toDecimal(oneTurn)} × ${turnCount}`;
-  const across = toQuantity(diameter, UNITS.centimeter);
+  const givenDiameter = toQuantity(diameter, UNITS.centimeter);
   return {
     form: 'wheelDistance',
     prompt: appendPiValue({
-      en: text`A bicycle wheel has a diameter of ${across}. How many meters does it roll in ${turnCount} turns?`,
-      zh: text`自行车车轮的直径是${across}，车轮转${turnCount}圈，前进多少米？`,
+      en: text`A bicycle wheel has a diameter of ${givenDiameter}. How many meters does it roll in ${turnCount} turns?`,
+      zh: text`自行车车轮的直径是${givenDiameter}，车轮转${turnCount}圈，前进多少米？`,
     }),
     answer: createMeasureAnswer(math`${distance} ÷ 100`, UNITS.meter),
     hint: {

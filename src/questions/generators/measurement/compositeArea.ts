@@ -179,7 +179,7 @@ function askSquareHole(random: Random, params: SideParams): Problem {
   return {
     form: 'squareHole',
     prompt: {
-      en: text`The square hole has sides of ${toQuantity(side, units.length)}. Find the shaded area.`,
+      en: text`A square with sides of ${toQuantity(side, units.length)} is cut out of this rectangle. Find the shaded area.`,
       zh: text`长方形中间挖去了一个边长${toQuantity(side, units.length)}的正方形，求阴影部分的面积。`,
     },
     diagram: createMeasuredFigure({

@@ -9,7 +9,11 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { appendKeepPi, createPiAnswer, type RadiusParams } from './circles';
+import {
+  appendExactPiInstruction,
+  createPiAnswer,
+  type RadiusParams,
+} from './circles';
 import { pickForm } from './forms';
 import {
   appendResult,
@@ -75,7 +79,7 @@ function askCurvedSurface(random: Random, params: RadiusParams): Problem {
   const { radius, slant } = cone;
   return {
     form: 'curvedSurface',
-    prompt: appendKeepPi(CURVED_SURFACE_PROMPT),
+    prompt: appendExactPiInstruction(CURVED_SURFACE_PROMPT),
     diagram: createConeFigure(cone),
     answer: createPiAnswer(radius * slant, UNITS.squareCentimeter),
     hint: HINT,
@@ -93,7 +97,7 @@ function askTotalSurface(random: Random, params: RadiusParams): Problem {
   const total = radius * (slant + radius);
   return {
     form: 'totalSurface',
-    prompt: appendKeepPi({
+    prompt: appendExactPiInstruction({
       en: 'Find the total surface area of the cone.',
       zh: '求这个圆锥的全面积。',
     }),
@@ -119,7 +123,7 @@ function askFromHeight(random: Random): Problem {
   const { run: radius, height, slant } = pickRightTriangle(random, 20);
   return {
     form: 'fromHeight',
-    prompt: appendKeepPi(CURVED_SURFACE_PROMPT),
+    prompt: appendExactPiInstruction(CURVED_SURFACE_PROMPT),
     diagram: createCircularSolidFigure('cone', {
       radius,
       height,

@@ -15,7 +15,7 @@ import {
   type Unit,
   type Value,
 } from '../../authoring';
-import { appendResult, createMeasureAnswer } from './measures';
+import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 
 export interface UnitPair {
   large: Unit;
@@ -101,14 +101,16 @@ export function askEitherDirection(
 export function askByRepeatedAddition(random: Random, pair: UnitPair): Problem {
   const { large, small, rate } = pair;
   const count = random.pickInteger(2, 5);
-  const counting = joinAsList(createRange(rate, count * rate, rate));
+  const counting = joinAsList(
+    toQuantities(createRange(rate, count * rate, rate), small),
+  );
   return {
     ...askEitherDirection(random, pair, count),
     steps: [
       explainRate(pair),
       {
-        en: text`Count ${rate} for each ${large.one}: ${counting.en}.`,
-        zh: text`每${large.zh}数一个${rate}：${counting.zh}。`,
+        en: text`Count one ${large.one} at a time: ${counting.en}.`,
+        zh: text`一${large.zh}一${large.zh}地数，依次是${counting.zh}。`,
         equation: math`${toQuantity(count, large)} = ${toQuantity(count * rate, small)}`,
       },
     ],

@@ -116,7 +116,7 @@ function askOpenTank(random: Random, params: SideParams): Problem {
   return {
     form: 'openTank',
     prompt: {
-      en: 'This glass fish tank has no lid. What area of glass does it take?',
+      en: 'This glass fish tank has no lid. How much glass is needed to make it?',
       zh: '做这样一个无盖的长方体鱼缸，至少需要多少玻璃？',
     },
     diagram: createCuboidFigure(cuboid),

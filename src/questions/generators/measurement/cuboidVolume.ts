@@ -117,7 +117,7 @@ function askSubmergedStone(random: Random): Problem {
   const depth = random.pickInteger(8, 15);
   const rise = createDecimal(random.pickInteger(10, 30, 5), 1);
   const newDepth = decimal`${depth} + ${rise}`;
-  const [long, wide, before, after] = toQuantities(
+  const [givenLength, givenWidth, before, after] = toQuantities(
     [length, width, depth, newDepth],
     UNITS.centimeter,
   );
@@ -125,8 +125,8 @@ function askSubmergedStone(random: Random): Problem {
   return {
     form: 'submergedStone',
     prompt: {
-      en: text`A rectangular tank is ${long} long and ${wide} wide inside. A stone sinks completely, and the water rises from ${before} to ${after}. What is the volume of the stone?`,
-      zh: text`一个长方体水槽，从里面量长${long}、宽${wide}。一块石头完全浸没后，水面从${before}上升到${after}。石头的体积是多少？`,
+      en: text`A rectangular tank is ${givenLength} long and ${givenWidth} wide inside. A stone sinks completely, and the water rises from ${before} to ${after}. What is the volume of the stone?`,
+      zh: text`一个长方体水槽，从里面量长${givenLength}、宽${givenWidth}。一块石头完全浸没后，水面从${before}上升到${after}。石头的体积是多少？`,
     },
     answer: createMeasureAnswer(volume, UNITS.cubicCentimeter),
     hint: {

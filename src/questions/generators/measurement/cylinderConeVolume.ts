@@ -89,15 +89,15 @@ function askCone(random: Random, params: RadiusParams): Problem {
 
 function askCarvedCone(random: Random): Problem {
   const coneVolume = random.pickInteger(8, 60);
-  const block = toQuantity(3 * coneVolume, UNITS.cubicCentimeter);
-  const waste = math`${3 * coneVolume} - ${coneVolume}`;
+  const cylinderVolume = toQuantity(3 * coneVolume, UNITS.cubicCentimeter);
+  const removedVolume = math`${3 * coneVolume} - ${coneVolume}`;
   return {
     form: 'carvedCone',
     prompt: {
-      en: text`A wooden cylinder has a volume of ${block}. It is carved into a cone with the same base and height. What volume of wood is cut away?`,
-      zh: text`把一个体积是${block}的圆柱形木块削成与它等底等高的圆锥，削去部分的体积是多少？`,
+      en: text`A wooden cylinder has a volume of ${cylinderVolume}. It is carved into a cone with the same base and height. What volume of wood is cut away?`,
+      zh: text`把一个体积是${cylinderVolume}的圆柱形木块削成与它等底等高的圆锥，削去部分的体积是多少？`,
     },
-    answer: createMeasureAnswer(waste, UNITS.cubicCentimeter),
+    answer: createMeasureAnswer(removedVolume, UNITS.cubicCentimeter),
     hint: {
       en: 'Find what part of the cylinder remains as the cone.',
       zh: '先想留下的圆锥占圆柱的几分之几。',
@@ -113,7 +113,7 @@ function askCarvedCone(random: Random): Problem {
       {
         en: 'The rest is cut away.',
         zh: '其余的就是削去的部分。',
-        equation: appendResult(waste, UNITS.cubicCentimeter),
+        equation: appendResult(removedVolume, UNITS.cubicCentimeter),
       },
     ],
     slips: {

@@ -126,7 +126,7 @@ function askOpenCan(random: Random, params: RadiusParams): Problem {
   return {
     form: 'openTop',
     prompt: appendPiValue({
-      en: 'This can has a bottom but no lid. What area of metal does it take?',
+      en: 'This can has a bottom but no lid. What is the area of its metal?',
       zh: '做这样一个无盖的圆柱形铁罐，至少要用多少铁皮？',
     }),
     ...createSurfaceTask(

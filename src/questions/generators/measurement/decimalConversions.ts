@@ -22,7 +22,7 @@ import {
 import { askEstimate } from './estimates';
 import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer } from './measures';
-import { explainRenaming, toCompound } from './mixedUnits';
+import { explainToSmallUnit, toCompound } from './mixedUnits';
 import {
   CUBIC_DM_TO_CM,
   CUBIC_DM_TO_ML,
@@ -115,7 +115,7 @@ function askDecimalToCompound(random: Random): Problem {
         zh: '先分出小数部分。',
         equation: appendResult(math`${amount} - ${largeCount}`),
       },
-      explainRenaming(pair, fractionalPart),
+      explainToSmallUnit(pair, fractionalPart),
     ],
     slips: {
       joinedUnitsWithPoint: tenths,
@@ -153,15 +153,15 @@ function askBottleCount(random: Random): Problem {
     random.pickInteger(6, 18, 2),
   ];
   const liters = createDecimal(capacity * count, 3);
-  const [jug, bottle] = [
+  const [totalVolume, bottleVolume] = [
     toQuantity(liters, UNITS.liter),
     toQuantity(capacity, UNITS.milliliter),
   ];
   return {
     form: 'bottleCount',
     prompt: {
-      en: text`You pour ${jug} of juice into bottles that hold ${bottle} each. How many bottles does it fill?`,
-      zh: text`把${jug}果汁装进容积是${bottle}的瓶子里，可以装满多少瓶？`,
+      en: text`You pour ${totalVolume} of juice into bottles that hold ${bottleVolume} each. How many bottles does it fill?`,
+      zh: text`把${totalVolume}果汁装进容积是${bottleVolume}的瓶子里，可以装满多少瓶？`,
     },
     answer: createMeasureAnswer(count, defineNoun('bottle', '瓶', '')),
     hint: {
@@ -169,7 +169,7 @@ function askBottleCount(random: Random): Problem {
       zh: '先把升换算成毫升，再用除法。',
     },
     steps: [
-      explainRenaming(L_TO_ML, liters),
+      explainToSmallUnit(L_TO_ML, liters),
       {
         en: 'Divide by what one bottle holds.',
         zh: '再除以每瓶的容积。',

@@ -21,7 +21,7 @@ import { appendResult, createMeasureAnswer } from './measures';
 import { askExtremeMeasure, askFromCompound } from './mixedUnits';
 import { KG_TO_G } from './unitPairs';
 
-const LIGHT_FOODS = [OBJECTS.apple, OBJECTS.pear, OBJECTS.carrot];
+const LIGHT_FOODS = [OBJECTS.apple, OBJECTS.pear];
 const HEAVY_FOODS: PicturedNoun[] = [
   { ...defineNoun('pineapple', '个', '菠萝'), icon: 'fruit-pineapple' },
   { ...defineNoun('cake', '个', '蛋糕'), icon: 'cake-variant' },

@@ -5,6 +5,7 @@ import {
   ANIMALS,
   createChoiceAnswer,
   defineNoun,
+  joinSentences,
   OBJECTS,
   type GeneratorContext,
   type Problem,
@@ -14,12 +15,21 @@ import { askExtremePicture } from './comparePictures';
 import { pickForm } from './forms';
 import { pickColors } from './measures';
 
+const FEATHER: PicturedNoun = {
+  ...defineNoun('feather', '根', '羽毛'),
+  icon: 'feather',
+};
+const BUS: PicturedNoun = {
+  ...defineNoun('bus', '辆', '公共汽车', 'buses'),
+  icon: 'bus-side',
+};
+
 /** Everything in a class is far heavier in real life than anything in the class before it. */
 const WEIGHT_CLASSES: PicturedNoun[][] = [
-  [OBJECTS.leaf, ANIMALS.butterfly, ANIMALS.bee],
+  [OBJECTS.leaf, ANIMALS.butterfly, FEATHER],
   [OBJECTS.apple, OBJECTS.pear, OBJECTS.carrot],
-  [ANIMALS.cat, ANIMALS.dog, ANIMALS.rabbit, ANIMALS.duck],
-  [ANIMALS.elephant, OBJECTS.car],
+  [ANIMALS.cat, ANIMALS.dog, ANIMALS.rabbit, ANIMALS.penguin],
+  [ANIMALS.elephant, OBJECTS.car, BUS],
 ];
 
 const BALANCE_HINT = {
@@ -119,13 +129,13 @@ function askRealWeight(random: Random): Problem {
     pictures,
     least: {
       form: 'lightestInLife',
-      en: 'one that is lightest in real life',
-      zh: '生活中最轻的那一个',
+      en: 'lightest one',
+      zh: '最轻的',
     },
     greatest: {
       form: 'heaviestInLife',
-      en: 'one that is heaviest in real life',
-      zh: '生活中最重的那一个',
+      en: 'heaviest one',
+      zh: '最重的',
     },
     hint: {
       en: 'Imagine picking each one up. How hard would it be?',
@@ -144,6 +154,10 @@ function askRealWeight(random: Random): Problem {
   });
   return {
     ...problem,
+    prompt: joinSentences([
+      { en: 'Think how heavy they really are.', zh: '想一想它们实际有多重。' },
+      problem.prompt,
+    ]),
     identity: `${lightest.one} ${heaviest.one} ${problem.form}`,
     hidesNumberWords: false,
   };

@@ -1,4 +1,4 @@
-import { LONG_THING_NAMES } from '../../../figures/diagrams/measurement/longThings';
+import { LONG_OBJECT_NAMES } from '../../../figures/diagrams/measurement/longObjects';
 import {
   pickPeople,
   text,
@@ -24,8 +24,8 @@ import { CM_TO_MM, DM_TO_CM, KM_TO_M, M_TO_CM, M_TO_DM } from './unitPairs';
 const METRIC_PAIRS = [CM_TO_MM, DM_TO_CM, M_TO_DM, KM_TO_M];
 
 const COMPARISON_PROMPTS = {
-  greatest: { en: 'Which length is the longest?', zh: '哪个长度最长？' },
-  least: { en: 'Which length is the shortest?', zh: '哪个长度最短？' },
+  greatest: { en: 'Which length is the longest?', zh: '下面哪个最长？' },
+  least: { en: 'Which length is the shortest?', zh: '下面哪个最短？' },
 };
 
 function askMeterEstimate(random: Random): Problem {
@@ -64,8 +64,8 @@ function askMillimeterReading(random: Random): Problem {
     largeCount: random.pickInteger(1, 3),
     smallCount: random.pickInteger(1, 9),
   };
-  const thing = random.pickOne(['nail', 'crayon', 'ribbon']);
-  const { en, zh } = LONG_THING_NAMES[thing];
+  const objectType = random.pickOne(['nail', 'ribbon']);
+  const { en, zh } = LONG_OBJECT_NAMES[objectType];
   const reading = toCompound(CM_TO_MM, amount.largeCount, amount.smallCount);
   const end = amount.largeCount * 10 + amount.smallCount;
   const { steps, slips } = askFromCompound(CM_TO_MM, amount);
@@ -80,7 +80,7 @@ function askMillimeterReading(random: Random): Problem {
       unit: 'centimeter',
       unitCount: 4,
       ticksPerUnit: 10,
-      objects: [{ thing, start: 0, end, color: pickColor(random) }],
+      objects: [{ objectType, start: 0, end, color: pickColor(random) }],
     },
     answer: createMeasureAnswer(end, UNITS.millimeter),
     hint: {

@@ -1,8 +1,8 @@
-import { LONG_THING_NAMES } from '../../../figures/diagrams/measurement/longThings';
-import { TALL_THING_NAMES } from '../../../figures/diagrams/measurement/tallObject';
+import { LONG_OBJECT_NAMES } from '../../../figures/diagrams/measurement/longObjects';
+import { TALL_OBJECT_NAMES } from '../../../figures/diagrams/measurement/tallObject';
 import { createRange, type Problem, type Random } from '../../authoring';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
-import { pickLongThing } from './measuredObjects';
+import { pickObjectType } from './measuredObjects';
 import { pickColors } from './measures';
 
 /** Ascending, and far enough apart to tell at a glance. */
@@ -16,13 +16,13 @@ function pickLengths(
 }
 
 function askExtremeLength(random: Random, params: ComparisonParams): Problem {
-  const thing = pickLongThing(random);
+  const objectType = pickObjectType(random);
   const colors = pickColors(random, params.optionCount);
-  const { en, zh } = LONG_THING_NAMES[thing];
+  const { en, zh } = LONG_OBJECT_NAMES[objectType];
   return askExtremePicture(random, {
     pictures: pickLengths(random, params).map((end, index) => ({
       type: 'lengths',
-      objects: [{ thing, start: 0, end, color: colors[index] }],
+      objects: [{ objectType, start: 0, end, color: colors[index] }],
     })),
     least: { form: 'shortestLength', en: `shortest ${en}`, zh: `最短的${zh}` },
     greatest: { form: 'longest', en: `longest ${en}`, zh: `最长的${zh}` },
@@ -44,7 +44,7 @@ function askExtremeLength(random: Random, params: ComparisonParams): Problem {
 }
 
 function askExtremeHeight(random: Random, params: ComparisonParams): Problem {
-  const thing = random.pickOne([
+  const objectType = random.pickOne([
     'tree',
     'flower',
     'candle',
@@ -52,11 +52,11 @@ function askExtremeHeight(random: Random, params: ComparisonParams): Problem {
     'building',
   ]);
   const colors = pickColors(random, params.optionCount);
-  const { en, zh } = TALL_THING_NAMES[thing];
+  const { en, zh } = TALL_OBJECT_NAMES[objectType];
   return askExtremePicture(random, {
     pictures: pickLengths(random, params).map((height, index) => ({
       type: 'tallObject',
-      thing,
+      objectType,
       height,
       color: colors[index],
     })),

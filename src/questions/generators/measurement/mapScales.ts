@@ -15,7 +15,7 @@ import { explainToLargeUnit, type UnitPair } from './conversions';
 import { pickForm } from './forms';
 import { createCentimeterRuler } from './measuredObjects';
 import { appendResult, createMeasureAnswer, toQuantities } from './measures';
-import { explainRenaming } from './mixedUnits';
+import { explainToSmallUnit } from './mixedUnits';
 
 interface Params {
   /** The real centimeters that one map centimeter stands for. */
@@ -58,7 +58,7 @@ function askRealDistance(random: Random, params: Params): Problem {
   return {
     form: 'realDistance',
     prompt: {
-      en: text`On a map with scale ${ratio}, two towns are ${drawn} apart. How many kilometers apart are they really?`,
+      en: text`On a map with scale ${ratio}, two places are ${drawn} apart. How many kilometers apart are they really?`,
       zh: text`在比例尺是${ratio}的地图上，两地相距${drawn}。两地的实际距离是多少千米？`,
     },
     answer: createMeasureAnswer(kilometers, UNITS.kilometer),
@@ -90,7 +90,7 @@ function askFromRuler(random: Random, params: Params): Problem {
       zh: text`图上${oneCentimeter}表示实际距离${toQuantity(rate, UNITS.kilometer)}。这条公路实际长多少千米？`,
     },
     diagram: createCentimeterRuler([
-      { thing: 'road', start, end: start + mapLength, color: 'yellow' },
+      { objectType: 'road', start, end: start + mapLength, color: 'yellow' },
     ]),
     answer: createMeasureAnswer(kilometers, UNITS.kilometer),
     hint: {
@@ -124,13 +124,13 @@ function askMapDistance(random: Random, params: Params): Problem {
   return {
     form: 'mapDistance',
     prompt: {
-      en: text`A railroad is ${real} long. How long is it on a map with scale ${ratio}?`,
+      en: text`A stretch of railroad is ${real} long. How long is it on a map with scale ${ratio}?`,
       zh: text`一段铁路长${real}，画在比例尺是${ratio}的地图上，应画多少厘米？`,
     },
     answer: createMeasureAnswer(mapLength, UNITS.centimeter),
     hint: HINT,
     steps: [
-      explainRenaming(KM_TO_CM, kilometers),
+      explainToSmallUnit(KM_TO_CM, kilometers),
       {
         en: text`Divide by ${scale} to get the map distance.`,
         zh: text`除以${scale}，得到图上距离。`,
@@ -162,7 +162,7 @@ function askScale(random: Random, params: Params): Problem {
     answer: createNumberAnswer(scale, { layout: math`1 : □`, form: 'integer' }),
     hint: HINT,
     steps: [
-      explainRenaming(KM_TO_CM, kilometers),
+      explainToSmallUnit(KM_TO_CM, kilometers),
       {
         en: 'Write map distance to real distance, and simplify.',
         zh: '写出图上距离与实际距离的比，再化简。',

@@ -12,11 +12,24 @@ import { TONNE_BENCHMARKS } from './benchmarks';
 import { explainToLargeUnit } from './conversions';
 import { askEstimate } from './estimates';
 import { pickForm } from './forms';
-import { appendResult, createMeasureAnswer } from './measures';
+import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 import { createMixedDifference } from './mixedUnits';
 import { L_TO_ML, TONNE_TO_KG } from './unitPairs';
 
+const CARRIERS = [
+  { en: 'truck', zh: '一辆货车' },
+  { en: 'boat', zh: '一条小货船' },
+  { en: 'freight elevator', zh: '一部货梯' },
+];
+
+const LIQUIDS = [
+  { container: 'bottle', en: 'juice', zh: '一瓶果汁' },
+  { container: 'carton', en: 'milk', zh: '一大盒牛奶' },
+  { container: 'pot', en: 'tea', zh: '一壶茶' },
+];
+
 function askLoadLeft(random: Random): Problem {
+  const carrier = random.pickOne(CARRIERS);
   const largeCount = random.pickInteger(2, 5);
   const smallCount = random.pickInteger(600, largeCount * 1000 - 100, 100);
   const [limit, load] = [
@@ -26,27 +39,28 @@ function askLoadLeft(random: Random): Problem {
   return {
     form: 'loadLeft',
     prompt: {
-      en: text`A truck can carry ${limit}. It already holds ${load}. How many more kilograms can it take?`,
-      zh: text`一辆货车限载${limit}，已经装了${load}，最多还能装多少千克？`,
+      en: text`A ${carrier.en} can carry ${limit}. It already holds ${load}. How many more kilograms can it take?`,
+      zh: text`${carrier.zh}限载${limit}，已经装了${load}，最多还能装多少千克？`,
     },
     ...createMixedDifference(TONNE_TO_KG, { largeCount, smallCount }),
   };
 }
 
-function askJuiceLeft(random: Random): Problem {
+function askLiquidLeft(random: Random): Problem {
+  const liquid = random.pickOne(LIQUIDS);
   const amount = {
     largeCount: random.pickInteger(1, 2),
     smallCount: random.pickInteger(150, 850, 50),
   };
-  const [bottle, poured] = [
+  const [total, poured] = [
     toQuantity(amount.largeCount, UNITS.liter),
     toQuantity(amount.smallCount, UNITS.milliliter),
   ];
   return {
-    form: 'juiceLeft',
+    form: 'liquidLeft',
     prompt: {
-      en: text`A bottle holds ${bottle} of juice. You pour out ${poured}. How many milliliters are left?`,
-      zh: text`一瓶果汁有${bottle}，倒出${poured}，还剩多少毫升？`,
+      en: text`A ${liquid.container} holds ${total} of ${liquid.en}. You pour out ${poured}. How many milliliters are left?`,
+      zh: text`${liquid.zh}有${total}，倒出${poured}，还剩多少毫升？`,
     },
     ...createMixedDifference(L_TO_ML, amount),
   };
@@ -58,12 +72,12 @@ function askTotalTonnes(random: Random): Problem {
     ([machineCount, kilograms]) => (machineCount * kilograms) % 1000 === 0,
   );
   const total = count * mass;
-  const each = toQuantity(mass, UNITS.kilogram);
+  const unitMass = toQuantity(mass, UNITS.kilogram);
   return {
     form: 'totalTonnes',
     prompt: {
-      en: text`One machine weighs ${each}. How many tonnes do ${count} of these machines weigh?`,
-      zh: text`一台机器重${each}，${count}台这样的机器共重多少吨？`,
+      en: text`One machine weighs ${unitMass}. How many tonnes do ${count} of these machines weigh?`,
+      zh: text`一台机器重${unitMass}，${count}台这样的机器共重多少吨？`,
     },
     answer: createMeasureAnswer(total / 1000, UNITS.tonne),
     hint: {
@@ -89,14 +103,15 @@ function askBucketCount(random: Random): Problem {
     random.pickInteger(10, 40, 5),
   ];
   const rest = capacity * count;
-  const [tank, garden, bucket] = [rest + used, used, capacity].map(liters =>
-    toQuantity(liters, UNITS.liter),
+  const [totalVolume, usedVolume, bucketVolume] = toQuantities(
+    [rest + used, used, capacity],
+    UNITS.liter,
   );
   return {
     form: 'bucketCount',
     prompt: {
-      en: text`A tank holds ${tank} of water. After ${garden} is used, the rest goes into buckets that hold ${bucket} each. How many buckets does it fill?`,
-      zh: text`水箱里有${tank}水，用去${garden}后，把剩下的装进水桶，每桶装${bucket}。能装满几桶？`,
+      en: text`A tank holds ${totalVolume} of water. After ${usedVolume} is used, the rest goes into buckets that hold ${bucketVolume} each. How many buckets does it fill?`,
+      zh: text`水箱里有${totalVolume}水，用去${usedVolume}后，把剩下的装进水桶，每桶装${bucketVolume}。能装满几桶？`,
     },
     answer: createMeasureAnswer(count, defineNoun('bucket', '桶', '')),
     hint: {
@@ -131,7 +146,7 @@ export function generateMassAndCapacity(
   return pickForm(
     random,
     context,
-    [askLoadLeft, askJuiceLeft, askMassEstimate],
+    [askLoadLeft, askLiquidLeft, askMassEstimate],
     [askTotalTonnes, askBucketCount],
   )(random);
 }

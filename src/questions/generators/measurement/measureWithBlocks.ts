@@ -1,8 +1,8 @@
 import {
   getObjectName,
-  LONG_THING_NAMES,
+  LONG_OBJECT_NAMES,
   type LongObject,
-} from '../../../figures/diagrams/measurement/longThings';
+} from '../../../figures/diagrams/measurement/longObjects';
 import {
   createRange,
   defineNoun,
@@ -30,7 +30,7 @@ function askBlockLength(
   blockCount: number,
 ): Problem {
   const length = object.end - object.start;
-  const { en, zh } = LONG_THING_NAMES[object.thing];
+  const { en, zh } = LONG_OBJECT_NAMES[object.objectType];
   const counting = joinAsList(createRange(1, length));
   return {
     form,
@@ -82,7 +82,7 @@ function askDifference(random: Random, params: LengthParams): Problem {
   const [longer, shorter] = objects.map(getObjectName);
   return {
     prompt: {
-      en: `How many blocks longer is the ${longer.en}?`,
+      en: `How many blocks longer is the ${longer.en} than the ${shorter.en}?`,
       zh: `${longer.zh}比${shorter.zh}长几个方块？`,
     },
     diagram: { type: 'blockRow', blockCount: objects[0].end, objects },

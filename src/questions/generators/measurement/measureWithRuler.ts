@@ -1,8 +1,8 @@
 import {
   getObjectName,
-  LONG_THING_NAMES,
+  LONG_OBJECT_NAMES,
   type LongObject,
-} from '../../../figures/diagrams/measurement/longThings';
+} from '../../../figures/diagrams/measurement/longObjects';
 import {
   math,
   text,
@@ -25,7 +25,7 @@ import { appendResult, createMeasureAnswer } from './measures';
 function askRulerLength(object: LongObject): Problem {
   const { start, end } = object;
   const length = end - start;
-  const { en, zh } = LONG_THING_NAMES[object.thing];
+  const { en, zh } = LONG_OBJECT_NAMES[object.objectType];
   const measure = toQuantity(length, UNITS.centimeter);
   return {
     form: start === 0 ? 'fromZero' : 'fromOtherMark',

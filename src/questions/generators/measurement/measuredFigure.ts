@@ -1,6 +1,9 @@
 import type { ShapeSegment } from '../../../figures/diagrams/common/shape/shapeDiagram';
 import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
-import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
+import {
+  DIMENSION_NAMES,
+  SLANTED_SIDE_NAME,
+} from '../../../figures/diagrams/measurement/solid/describeSolid';
 import {
   applyColor,
   math,
@@ -15,7 +18,7 @@ import {
 const MEASURE_NAMES = {
   ...DIMENSION_NAMES,
   side: { en: 'side', zh: '边长' },
-  slantSide: { en: 'slanted side', zh: '斜边' },
+  slantSide: SLANTED_SIDE_NAME,
   bottomBase: { en: 'bottom base', zh: '下底' },
   roofHeight: { en: 'height of the triangle', zh: '三角形的高' },
   top: { en: 'side opposite the length', zh: '与长相对的边' },

@@ -1,8 +1,8 @@
 import {
   getObjectName,
   type LongObject,
-  type LongThing,
-} from '../../../figures/diagrams/measurement/longThings';
+  type LongObjectType,
+} from '../../../figures/diagrams/measurement/longObjects';
 import {
   math,
   text,
@@ -23,7 +23,10 @@ export interface LengthParams {
   maxLength: number;
 }
 
-export function pickLongThing(random: Random): LongThing {
+/** A shorter pencil or crayon would be little more than its tip. */
+const MIN_PENCIL_LENGTH = 3;
+
+export function pickObjectType(random: Random): LongObjectType {
   return random.pickOne(['pencil', 'crayon', 'ribbon']);
 }
 
@@ -33,7 +36,7 @@ export function pickObject(
   length: number,
 ): LongObject {
   return {
-    thing: pickLongThing(random),
+    objectType: length < MIN_PENCIL_LENGTH ? 'ribbon' : pickObjectType(random),
     start,
     end: start + length,
     color: pickColor(random),
@@ -45,11 +48,11 @@ export function pickObjectPair(
   random: Random,
   { maxLength }: LengthParams,
 ): LongObject[] {
-  const thing = pickLongThing(random);
+  const objectType = pickObjectType(random);
   const longer = random.pickInteger(5, maxLength);
   const colors = pickColors(random, 2);
   return [longer, random.pickInteger(3, longer - 1)].map((end, index) => ({
-    thing,
+    objectType,
     start: 0,
     end,
     color: colors[index],

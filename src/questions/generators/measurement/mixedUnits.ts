@@ -26,7 +26,7 @@ interface CompoundAmount {
   smallCount: number;
 }
 
-export function explainRenaming(pair: UnitPair, largeAmount: Value): Step {
+export function explainToSmallUnit(pair: UnitPair, largeAmount: Value): Step {
   if (largeAmount === 1) {
     return explainRate(pair);
   }
@@ -66,7 +66,7 @@ export function askFromCompound(
     answer: createMeasureAnswer(total),
     hint: createRateHint(pair),
     steps: [
-      explainRenaming(pair, largeCount),
+      explainToSmallUnit(pair, largeCount),
       {
         en: text`Add the other ${toQuantity(smallCount, small)}.`,
         zh: text`再加上${toQuantity(smallCount, small)}。`,
@@ -90,7 +90,7 @@ export function askToCompound(
     form: 'toCompound',
     prompt: {
       en: `Make as many whole ${large.other} as you can.`,
-      zh: '填整数，能换成大单位的都要换。',
+      zh: `最多能换成几${large.zh}？还剩几${small.zh}？`,
     },
     display: math`${toQuantity(total, small)} = ${toCompound(pair, BOX, BOX)}`,
     answer: createBoxesAnswer([largeCount, smallCount]),
@@ -98,7 +98,7 @@ export function askToCompound(
     steps: [
       explainRate(pair),
       {
-        en: text`Take out as many groups of ${rate} as you can.`,
+        en: text`The most groups of ${rate} that fit in ${total} is ${largeCount}.`,
         zh: text`${total}里面最多有${largeCount}个${rate}。`,
         equation: math`${toQuantity(largeCount * rate, small)} = ${toQuantity(largeCount, large)}`,
       },
@@ -126,17 +126,19 @@ export function askExtremeMeasure(
   const { large, small, rate } = pair;
   const extreme = random.pickOne(['greatest', 'least']);
   const largeCount = random.pickInteger(2, 5);
-  const renamed = largeCount * rate;
+  const convertedAmount = largeCount * rate;
   const belowCount = random.pickInteger(0, 3);
   const others = random
     .pickMany(createRange(1, 9), 3)
     .map(
       (tenths, index) =>
-        renamed + ((index < belowCount ? -tenths : tenths) * rate) / 10,
+        convertedAmount + ((index < belowCount ? -tenths : tenths) * rate) / 10,
     );
-  const ascending = [renamed, ...others].sort((left, right) => left - right);
+  const ascending = [convertedAmount, ...others].sort(
+    (left, right) => left - right,
+  );
   const toOption = (amount: number) =>
-    amount === renamed
+    amount === convertedAmount
       ? toQuantity(largeCount, large)
       : toQuantity(amount, small);
   const correct = toOption(ascending[extreme === 'greatest' ? 3 : 0]);
@@ -149,7 +151,7 @@ export function askExtremeMeasure(
       zh: '先统一单位，再比较大小。',
     },
     steps: [
-      explainRenaming(pair, largeCount),
+      explainToSmallUnit(pair, largeCount),
       {
         en: 'Now put the numbers in order.',
         zh: '单位相同了，再比较数的大小。',
@@ -159,7 +161,7 @@ export function askExtremeMeasure(
     ],
     slips: {
       ignoredDifferentUnits: toOption(
-        extreme === 'greatest' ? Math.max(...others) : renamed,
+        extreme === 'greatest' ? Math.max(...others) : convertedAmount,
       ),
     },
   };
@@ -178,7 +180,7 @@ export function createMixedDifference(
       zh: `单位不同，先把${pair.large.zh}换算成${pair.small.zh}。`,
     },
     steps: [
-      explainRenaming(pair, largeCount),
+      explainToSmallUnit(pair, largeCount),
       {
         en: 'The units match now, so subtract.',
         zh: '单位相同了，再相减。',

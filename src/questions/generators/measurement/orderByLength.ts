@@ -1,9 +1,9 @@
 import { LENGTHS_COLUMN_COUNT } from '../../../figures/diagrams/measurement/lengths';
 import {
   getObjectName,
-  LONG_THING_NAMES,
+  LONG_OBJECT_NAMES,
   type LongObject,
-} from '../../../figures/diagrams/measurement/longThings';
+} from '../../../figures/diagrams/measurement/longObjects';
 import { COLOR_NAMES } from '../../../figures/diagrams/wholeNumbers/colorNames';
 import {
   capitalizeText,
@@ -19,7 +19,7 @@ import {
   type Sentence,
 } from '../../authoring';
 import { pickForm } from './forms';
-import { pickLongThing } from './measuredObjects';
+import { pickObjectType } from './measuredObjects';
 import { pickColors } from './measures';
 
 const EXTREMES = [
@@ -29,12 +29,12 @@ const EXTREMES = [
 
 /** Three objects that start at 0, from the longest to the shortest. */
 function pickObjects(random: Random): LongObject[] {
-  const thing = pickLongThing(random);
+  const objectType = pickObjectType(random);
   const colors = pickColors(random, 3);
   return random
     .pickMany(createRange(3, 8), 3)
     .sort((left, right) => right - left)
-    .map((end, index) => ({ thing, start: 0, end, color: colors[index] }));
+    .map((end, index) => ({ objectType, start: 0, end, color: colors[index] }));
 }
 
 function getColorName({ color }: LongObject): Bilingual {
@@ -98,7 +98,7 @@ function askFromClues(random: Random): Problem {
   const names = objects.map(getColorName);
   const [longest, middle, shortest] = names;
   const { en, zh, index } = random.pickOne(EXTREMES);
-  const thing = LONG_THING_NAMES[objects[0].thing];
+  const objectName = LONG_OBJECT_NAMES[objects[0].objectType];
   const clues = joinSentences(
     random.shuffleItems([
       pickClue(random, longest, middle),
@@ -108,8 +108,8 @@ function askFromClues(random: Random): Problem {
   return {
     form: `${en}FromClues`,
     prompt: {
-      en: text`${clues.en} Which ${thing.en} is the ${en}?`,
-      zh: text`有三种颜色的${thing.zh}。${clues.zh}哪种颜色的${zh}？`,
+      en: text`There are three ${objectName.en}s. ${clues.en} Which is the ${en}?`,
+      zh: text`有三种颜色的${objectName.zh}。${clues.zh}哪种颜色的${zh}？`,
     },
     answer: createChoiceAnswer(names[index], names),
     hint: {

@@ -103,7 +103,7 @@ function askSecondHeight(random: Random): Problem {
   const multiple = random.pickInteger(1, 4);
   const [slant, height] = [5 * multiple, 4 * multiple];
   const base = random.pickInteger(slant + 1, 2 * slant);
-  const [first, second, firstHeight] = toQuantities(
+  const [firstBase, secondBase, firstHeight] = toQuantities(
     [base, slant, height],
     UNITS.centimeter,
   );
@@ -111,8 +111,8 @@ function askSecondHeight(random: Random): Problem {
   return {
     form: 'secondHeight',
     prompt: {
-      en: text`The height to the ${first} side of this parallelogram is ${firstHeight}. What is the height to the ${second} side?`,
-      zh: text`这个平行四边形以${first}的边为底，高是${firstHeight}。以${second}的边为底，高是多少？`,
+      en: text`On a base of ${firstBase}, this parallelogram has a height of ${firstHeight}. What is its height on the base of ${secondBase}?`,
+      zh: text`这个平行四边形以${firstBase}的边为底，高是${firstHeight}。以${secondBase}的边为底，高是多少？`,
     },
     diagram: createSlantedFigure(random, {
       base,

@@ -38,7 +38,7 @@ const HINT = {
 function askRectangle(random: Random, params: SideParams): Problem {
   const rectangle = pickRectangle(random, params);
   const { length, width, units } = rectangle;
-  const [long, wide] = toQuantities([length, width], units.length);
+  const [givenLength, givenWidth] = toQuantities([length, width], units.length);
   return {
     form: 'rectangle',
     prompt: {
@@ -53,8 +53,8 @@ function askRectangle(random: Random, params: SideParams): Problem {
     hint: HINT,
     steps: [
       {
-        en: text`Opposite sides are equal: two are ${long} and two are ${wide}.`,
-        zh: text`长方形的对边相等：两条长都是${long}，两条宽都是${wide}。`,
+        en: text`Opposite sides are equal: two are ${givenLength} and two are ${givenWidth}.`,
+        zh: text`长方形的对边相等：两条长都是${givenLength}，两条宽都是${givenWidth}。`,
       },
       explainRectanglePerimeter(rectangle),
     ],

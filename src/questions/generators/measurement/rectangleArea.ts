@@ -24,7 +24,7 @@ import {
   type SideParams,
 } from './rectangles';
 
-const PLACES = [
+const LAND_USES = [
   { en: 'garden', zh: '菜地' },
   { en: 'lawn', zh: '草坪' },
   { en: 'play area', zh: '活动场地' },
@@ -84,16 +84,16 @@ function askSquare(random: Random, params: SideParams): Problem {
 
 function askStory(random: Random, params: SideParams): Problem {
   const rectangle = { ...pickRectangle(random, params), units: METERS };
-  const [long, wide] = toQuantities(
+  const [givenLength, givenWidth] = toQuantities(
     [rectangle.length, rectangle.width],
     UNITS.meter,
   );
-  const { en, zh } = random.pickOne(PLACES);
+  const { en, zh } = random.pickOne(LAND_USES);
   return {
     form: 'story',
     prompt: {
-      en: text`A rectangular ${en} is ${long} long and ${wide} wide. What is its area?`,
-      zh: text`一块长方形${zh}，长${long}，宽${wide}。它的面积是多少平方米？`,
+      en: text`A rectangular ${en} is ${givenLength} long and ${givenWidth} wide. What is its area?`,
+      zh: text`一块长方形${zh}，长${givenLength}，宽${givenWidth}。它的面积是多少平方米？`,
     },
     ...createAreaTask(rectangle),
   };

@@ -1,4 +1,4 @@
-import { LONG_THING_NAMES } from '../../../figures/diagrams/measurement/longThings';
+import { LONG_OBJECT_NAMES } from '../../../figures/diagrams/measurement/longObjects';
 import type { RulerDiagram } from '../../../figures/diagrams/measurement/ruler';
 import {
   BOX,
@@ -38,7 +38,7 @@ function pickRuler(
     ticksPerUnit,
     objects: [
       {
-        thing: random.pickOne(['nail', 'ribbon']),
+        objectType: random.pickOne(['nail', 'ribbon']),
         start,
         end,
         color: pickColor(random),
@@ -55,17 +55,29 @@ function explainDivisions(ticksPerUnit: number): Step {
   };
 }
 
+function explainReading({ objects, ticksPerUnit }: RulerDiagram): Step {
+  const [{ objectType, start, end }] = objects;
+  const startInch = start / ticksPerUnit;
+  const endInch = Math.floor(end / ticksPerUnit);
+  const inches = toQuantity(endInch - startInch, UNITS.inch);
+  const extra = end % ticksPerUnit;
+  return {
+    en: text`From ${startInch} to ${endInch} is ${inches}, and the ${LONG_OBJECT_NAMES[objectType].en} covers ${extra} more of the small spaces.`,
+    zh: text`从刻度${startInch}到刻度${endInch}是${inches}，还多出${extra}小格。`,
+  };
+}
+
 function askPartOfInch(random: Random, { maxLength }: LengthParams): Problem {
   const ticksPerUnit = random.pickOne([2, 4, 4]);
   const length = random.pickInteger(1, ticksPerUnit - 1);
   const start = random.pickInteger(0, maxLength - 3) * ticksPerUnit;
   const diagram = pickRuler(random, ticksPerUnit, start, length);
-  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
+  const { en, zh } = LONG_OBJECT_NAMES[diagram.objects[0].objectType];
   const fraction = toFraction(length, ticksPerUnit);
   return {
     form: 'partOfInch',
     prompt: {
-      en: `What fraction of an inch long is the ${en}?`,
+      en: `How long is the ${en}? Give a fraction of an inch.`,
       zh: `${zh}长几分之几英寸？`,
     },
     diagram,
@@ -100,8 +112,8 @@ function askMixedNumber(random: Random, { maxLength }: LengthParams): Problem {
     startInch * ticksPerUnit,
     whole * ticksPerUnit + extra,
   );
-  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
-  const inches = toQuantity(whole, UNITS.inch);
+  const { en, zh } = LONG_OBJECT_NAMES[diagram.objects[0].objectType];
+
   return {
     form: 'mixedNumber',
     prompt: {
@@ -117,8 +129,7 @@ function askMixedNumber(random: Random, { maxLength }: LengthParams): Problem {
     steps: [
       explainDivisions(ticksPerUnit),
       {
-        en: text`From ${startInch} to ${startInch + whole} is ${inches}, and the ${en} covers ${extra} more of the small spaces.`,
-        zh: text`从刻度${startInch}到刻度${startInch + whole}是${inches}，还多出${extra}小格。`,
+        ...explainReading(diagram),
         equation: toQuantity(
           createMixedNumber(whole, extra, ticksPerUnit),
           UNITS.inch,
@@ -145,7 +156,7 @@ function askSpaceCount(random: Random): Problem {
     0,
     whole * ticksPerUnit + extra,
   );
-  const { en, zh } = LONG_THING_NAMES[diagram.objects[0].thing];
+  const { en, zh } = LONG_OBJECT_NAMES[diagram.objects[0].objectType];
   const count = math`${whole} × ${ticksPerUnit} + ${extra}`;
   return {
     form: 'spaceCount',
@@ -158,6 +169,7 @@ function askSpaceCount(random: Random): Problem {
     hint: HINT,
     steps: [
       explainDivisions(ticksPerUnit),
+      explainReading(diagram),
       {
         en: 'Count the spaces in the whole inches, then the extra ones.',
         zh: '先算整英寸里有几小格，再加上多出的小格。',

@@ -81,7 +81,10 @@ export function constructSlantedFigure(
     },
     polygons: [{ vertices: topBase === 0 ? 'abd' : 'abcd' }],
     segments: run < 0 ? [{ ends: 'ha', ...HEIGHT_STYLE, color: 'dim' }] : [],
-    angles: markRightAngles('dhb'),
+    angles:
+      isTrapezoid && run === 0
+        ? markRightAngles('dab', 'adc')
+        : markRightAngles('dhb'),
     measures,
     size: [220, 125],
   };

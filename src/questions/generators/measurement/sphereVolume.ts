@@ -12,7 +12,7 @@ import {
   type Step,
 } from '../../authoring';
 import {
-  appendKeepPi,
+  appendExactPiInstruction,
   createPiAnswer,
   explainRadius,
   getGivenLength,
@@ -52,7 +52,7 @@ function askSphere(random: Random, params: RadiusParams): Problem {
   const { radius, given, units } = circle;
   return {
     form: given === 'radius' ? 'fromRadius' : 'fromDiameter',
-    prompt: appendKeepPi({
+    prompt: appendExactPiInstruction({
       en: 'Find the volume of the sphere.',
       zh: '求这个球的体积。',
     }),
@@ -78,7 +78,7 @@ function askHemisphere(random: Random, params: RadiusParams): Problem {
   const half = exact`${whole} ÷ 2`;
   return {
     form: 'hemisphere',
-    prompt: appendKeepPi({
+    prompt: appendExactPiInstruction({
       en: 'Find the volume of the hemisphere.',
       zh: '求这个半球的体积。',
     }),

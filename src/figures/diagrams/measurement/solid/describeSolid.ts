@@ -39,8 +39,10 @@ export const DIMENSION_NAMES: Record<Dimension, Bilingual> = {
   length: { en: 'length', zh: '长' },
   width: { en: 'width', zh: '宽' },
   height: { en: 'height', zh: '高' },
-  slantHeight: { en: 'slant height', zh: '斜边' },
+  slantHeight: { en: 'slant height', zh: '母线' },
 };
+
+export const SLANTED_SIDE_NAME = { en: 'slanted side', zh: '斜边' };
 
 export function getSolidName(solid: Solid): Bilingual {
   if (solid.shape === 'horizontalPrism') {
@@ -63,10 +65,9 @@ export function getSolidName(solid: Solid): Bilingual {
 }
 
 function getDimensionName({ shape }: Solid, dimension: Dimension): Bilingual {
-  const name = DIMENSION_NAMES[dimension];
-  return shape === 'cone' && dimension === 'slantHeight'
-    ? { ...name, zh: '母线' }
-    : name;
+  return shape === 'horizontalPrism' && dimension === 'slantHeight'
+    ? SLANTED_SIDE_NAME
+    : DIMENSION_NAMES[dimension];
 }
 
 export function describeSolid(diagram: SolidDiagram): Sentence {

@@ -10,7 +10,7 @@ import type { SceneElement } from '../../scene';
 import type { Point } from '../../vectors';
 import { COLOR_NAMES } from '../wholeNumbers/colorNames';
 
-export const LONG_THING_NAMES = {
+export const LONG_OBJECT_NAMES = {
   pencil: { en: 'pencil', zh: '铅笔' },
   crayon: { en: 'crayon', zh: '蜡笔' },
   ribbon: { en: 'ribbon', zh: '彩带' },
@@ -18,11 +18,11 @@ export const LONG_THING_NAMES = {
   road: { en: 'road', zh: '公路' },
 };
 
-export type LongThing = keyof typeof LONG_THING_NAMES;
+export type LongObjectType = keyof typeof LONG_OBJECT_NAMES;
 
 /** Lies from `start` to `end`, in the smallest divisions of the diagram that holds it. */
 export interface LongObject {
-  thing: LongThing;
+  objectType: LongObjectType;
   start: number;
   end: number;
   color: ChalkColor;
@@ -38,9 +38,12 @@ interface Silhouette {
 const HALF_THICKNESS = 8;
 const ROW_HEIGHT = 27;
 
-function createSilhouette(thing: LongThing, length: number): Silhouette {
+function createSilhouette(
+  objectType: LongObjectType,
+  length: number,
+): Silhouette {
   const edge = HALF_THICKNESS;
-  switch (thing) {
+  switch (objectType) {
     case 'pencil':
       return {
         profile: [
@@ -82,26 +85,26 @@ function createSilhouette(thing: LongThing, length: number): Silhouette {
   }
 }
 
-export function getObjectName({ thing, color }: LongObject): Bilingual {
-  const [colorName, name] = [COLOR_NAMES[color], LONG_THING_NAMES[thing]];
+export function getObjectName({ objectType, color }: LongObject): Bilingual {
+  const [colorName, name] = [COLOR_NAMES[color], LONG_OBJECT_NAMES[objectType]];
   return { en: `${colorName.en} ${name.en}`, zh: colorName.zh + name.zh };
 }
 
 /** `scale` is the width of one division, and `y` the object's center line. */
 export function drawLongObject(
-  { thing, start, end, color }: LongObject,
+  { objectType, start, end, color }: LongObject,
   scale: number,
   y: number,
 ): SceneElement[] {
   const length = (end - start) * scale;
-  const { profile, bands } = createSilhouette(thing, length);
+  const { profile, bands } = createSilhouette(objectType, length);
   const outline = [
     ...profile,
     ...profile.map<Point>(([x, offset]) => [x, -offset]).reverse(),
   ];
   const detailStyle = { color, weight: 'thin' } as const;
   const elements = [
-    fillPolygon(outline, color, thing === 'ribbon' ? 'hatch' : 'tint'),
+    fillPolygon(outline, color, objectType === 'ribbon' ? 'hatch' : 'tint'),
     drawPolygon(outline, { color }),
     ...bands.map(x =>
       drawLine(
@@ -112,7 +115,7 @@ export function drawLongObject(
         detailStyle,
       ),
     ),
-    ...(thing === 'road'
+    ...(objectType === 'road'
       ? [
           drawLine(
             [
