@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { runCommand } from './support/commandLine';
+import { findPackagesWithoutNotice, LICENSES_PATH } from './support/licenses';
 import {
   buildReleaseBundle,
   findDevelopmentSources,
@@ -32,15 +33,25 @@ function compileBytecode(bundlePath: string): string {
   return bytecodePath;
 }
 
+function checkSources(bundlePath: string, sourcePaths: string[]): void {
+  const developmentSources = findDevelopmentSources(sourcePaths);
+  if (developmentSources.length > 0) {
+    throw new Error(
+      `${bundlePath} contains development files: ${developmentSources.join(', ')}`,
+    );
+  }
+  const packages = findPackagesWithoutNotice(sourcePaths);
+  if (packages.length > 0) {
+    throw new Error(
+      `${LICENSES_PATH} lacks ${packages.join(', ')}. Run "npm run licenses".`,
+    );
+  }
+}
+
 runCommand(() => {
   for (const platform of PLATFORMS) {
     const { bundlePath, sourcePaths } = buildReleaseBundle(platform);
-    const developmentSources = findDevelopmentSources(sourcePaths);
-    if (developmentSources.length > 0) {
-      throw new Error(
-        `${bundlePath} contains development files: ${developmentSources.join(', ')}`,
-      );
-    }
+    checkSources(bundlePath, sourcePaths);
     const bytecodePath = compileBytecode(bundlePath);
     const megabytes = statSync(bytecodePath).size / 1e6;
     console.log(
