@@ -58,14 +58,25 @@ export function areSameFunction(first, second) {
   return listIntegers(-5, 5).every(x => isClose(first(x), second(x)));
 }
 
+/** The slope's letter is a word node, because it differs by language. */
+function convertWordsToVariables(node) {
+  return JSON.parse(
+    JSON.stringify(node, (_, value) =>
+      value?.kind === 'word'
+        ? { kind: 'variable', name: value.written.en }
+        : value,
+    ),
+  );
+}
+
 // The search shrinks as the number of unknowns grows.
 const COEFFICIENT_LIMITS = { 1: 200, 2: 40, 3: 5 };
 
 /** Searches for the letters in the layout that put every given point on the prompt's graph. */
 export function solveCoefficients(view) {
-  const [equation] = listEquations(view);
+  const [equation] = convertWordsToVariables(listEquations(view));
   const points = listGivenPoints(view);
-  const names = collectNodes(view.layout)
+  const names = collectNodes(convertWordsToVariables(view.layout))
     .filter(({ kind }) => kind === 'variable')
     .map(({ name }) => name);
   const [curve] = view.diagram?.curves ?? [];

@@ -19,10 +19,10 @@ const FRACTIONS = [
 ];
 const SAMPLE_INPUTS = listIntegers(-400, 400).map(index => index / 20);
 const QUADRANT_SIGNS = {
-  'the first': [1, 1],
-  'the second': [-1, 1],
-  'the third': [-1, -1],
-  'the fourth': [1, -1],
+  'first quadrant': [1, 1],
+  'second quadrant': [-1, 1],
+  'third quadrant': [-1, -1],
+  'fourth quadrant': [1, -1],
 };
 
 function searchSlope(points) {

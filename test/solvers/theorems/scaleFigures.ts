@@ -45,7 +45,7 @@ function listGivenLengths({ text, diagram }) {
   ];
 }
 
-/** Question units per coordinate unit. Throws unless all given lengths agree on it. */
+/** Question units per coordinate unit, or 1 if no length is given. Throws if given lengths disagree. */
 function findScale(view) {
   const scales = listGivenLengths(view).map(
     ([stated, drawn]) => stated / drawn,
@@ -53,7 +53,7 @@ function findScale(view) {
   if (!scales.every(scale => isClose(scale, scales[0]))) {
     throw new Error(`The given lengths imply different scales: ${scales}`);
   }
-  return scales[0];
+  return scales[0] ?? 1;
 }
 
 function measureVertexAngle({ points, polygons }, name) {
