@@ -71,11 +71,11 @@ export function offsetLabel(
   gap: number,
 ): Point {
   const radians = toRadians(direction);
-  const reach =
+  const halfExtent =
     (Math.abs(Math.cos(radians)) * size.width +
       Math.abs(Math.sin(radians)) * size.height) /
     2;
-  return movePoint(anchor, direction, reach + gap);
+  return movePoint(anchor, direction, halfExtent + gap);
 }
 
 /** Centers around `anchor`, the nearest to `direction` first. */

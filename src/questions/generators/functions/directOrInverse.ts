@@ -52,24 +52,28 @@ function pickColumns(random: Random, relation: Relation, maxConstant: number) {
     inverse: 12 * factor,
     neither: 12 + factor,
   }[relation];
+  const slope = random.pickSign();
   const yValues = xValues.map(
     x =>
-      ({ direct: constant * x, inverse: constant / x, neither: constant - x })[
-        relation
-      ],
+      ({
+        direct: constant * x,
+        inverse: constant / x,
+        neither: constant + slope * x,
+      })[relation],
   );
   return { xValues, yValues, constant };
 }
 
 function createClassification(
   relation: Relation,
+  isIncreasing: boolean,
 ): Pick<Problem, 'answer' | 'hint' | 'slips'> {
   return {
     answer: createChoiceAnswer(NAMES[relation], Object.values(NAMES)),
     hint: HINT,
     slips:
       relation === 'neither'
-        ? { assumedProportion: NAMES.inverse }
+        ? { assumedProportion: NAMES[isIncreasing ? 'direct' : 'inverse'] }
         : {
             swappedDirectAndInverse:
               NAMES[relation === 'direct' ? 'inverse' : 'direct'],
@@ -99,7 +103,7 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
       zh: text`表中的${math`x`}和${math`y`}是什么关系？`,
     },
     diagram: createValueTable(xValues, yValues),
-    ...createClassification(relation),
+    ...createClassification(relation, yValues[1] > yValues[0]),
     steps: [
       {
         en: 'Compare the pairs of values.',
@@ -112,14 +116,15 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
 }
 
 function askSituationRelation(random: Random): Problem {
-  const { relation, quantities, reason } = random.pickOne(SITUATIONS);
+  const { relation, isIncreasing, quantities, reason } =
+    random.pickOne(SITUATIONS);
   return {
     form: 'situation',
     prompt: {
       en: text`Think about ${quantities.en}. How are they related?`,
-      zh: text`${quantities.zh}是什么关系？`,
+      zh: text`${quantities.zh}是否成比例？成什么比例？`,
     },
-    ...createClassification(relation),
+    ...createClassification(relation, isIncreasing),
     steps: [reason, CONCLUSIONS[relation]],
   };
 }

@@ -41,8 +41,8 @@ function explainIntercept(
 ): Step[] {
   return [
     {
-      en: text`Substitute the slope and the point ${math`(${x}, ${y})`}.`,
-      zh: text`把${math`k = ${slope}`}和点${math`(${x}, ${y})`}代入。`,
+      en: text`Substitute the point ${math`(${x}, ${y})`} into ${algebra`y = ${slope}x + b`}.`,
+      zh: text`把点${math`(${x}, ${y})`}代入${algebra`y = ${slope}x + b`}。`,
       equation: math`${y} = ${slope} × ${x} + b`,
     },
     {

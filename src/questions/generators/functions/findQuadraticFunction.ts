@@ -71,7 +71,9 @@ function askFromGraph(
       ...pickParabola(random, maxCoefficient),
       offset: random.pickNonZero(2),
     }),
+    // The vertex stays off the grid's outer columns, so that both branches show.
     candidate =>
+      Math.abs(candidate.h) <= 3 &&
       isOnGrid([
         candidate.h + candidate.offset,
         candidate.a * candidate.offset ** 2 + candidate.k,

@@ -124,7 +124,7 @@ function askInput(
   return {
     form: 'input',
     prompt: {
-      en: text`For what value of ${math`x`} is ${math`f(x) = ${output}`}?`,
+      en: text`Find ${math`x`} so that ${math`f(x) = ${output}`}.`,
       zh: text`已知下面的函数，当${math`f(x) = ${output}`}时，求${math`x`}的值。`,
     },
     display: math`f(x) = ${rule}`,

@@ -27,7 +27,7 @@ const TRIPS = [
   {
     verb: { en: 'bikes to the park', zh: '骑车去公园' },
     minutesPerCell: 5,
-    unitsPerCell: 400,
+    unitsPerCell: 600,
   },
   {
     verb: { en: 'jogs to the bakery', zh: '跑步去面包店' },

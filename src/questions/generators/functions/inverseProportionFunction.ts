@@ -61,6 +61,10 @@ function askConstant(random: Random, { maxCoordinate }: Params): Problem {
     diagram: {
       ...sketchHyperbola(point),
       points: [{ at: point, label: toCoordinates(point) }],
+      description: {
+        en: text`A hyperbola with the point ${toCoordinates(point)} marked on it.`,
+        zh: text`一条双曲线，上面标出了点${toCoordinates(point)}。`,
+      },
     },
     answer: createNumberAnswer(x * y, { layout: math`k = □` }),
     hint: {

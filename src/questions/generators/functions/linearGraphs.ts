@@ -22,10 +22,10 @@ import {
 } from './graphs';
 
 const QUADRANTS = [
-  { en: 'the first', zh: '第一象限' },
-  { en: 'the second', zh: '第二象限' },
-  { en: 'the third', zh: '第三象限' },
-  { en: 'the fourth', zh: '第四象限' },
+  { en: 'first quadrant', zh: '第一象限' },
+  { en: 'second quadrant', zh: '第二象限' },
+  { en: 'third quadrant', zh: '第三象限' },
+  { en: 'fourth quadrant', zh: '第四象限' },
 ];
 
 const SIGN_HINT = {
@@ -94,7 +94,7 @@ function askYIntercept(
   return {
     form: 'yIntercept',
     prompt: {
-      en: text`Tap where ${formatLinear(line)} crosses the ${math`y`}-axis.`,
+      en: text`Tap where the line ${formatLinear(line)} crosses the ${math`y`}-axis.`,
       zh: text`点出直线${formatLinear(line)}与${math`y`}轴的交点。`,
     },
     diagram: createGrid(),
@@ -132,7 +132,7 @@ function askXIntercept(
   return {
     form: 'xIntercept',
     prompt: {
-      en: text`Tap where ${formatLinear(line)} crosses the ${math`x`}-axis.`,
+      en: text`Tap where the line ${formatLinear(line)} crosses the ${math`x`}-axis.`,
       zh: text`点出直线${formatLinear(line)}与${math`x`}轴的交点。`,
     },
     diagram: createGrid(),
@@ -203,7 +203,7 @@ function askMissedQuadrant(
     steps: [
       ...explainSigns(line),
       {
-        en: text`Count the quadrants counterclockwise from the top right. The line misses ${quadrant.en}.`,
+        en: text`Count counterclockwise from the top right. The line misses the ${quadrant.en}.`,
         zh: text`从右上方起按逆时针方向数，直线不经过${quadrant.zh}。`,
       },
     ],

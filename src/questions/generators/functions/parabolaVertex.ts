@@ -41,12 +41,13 @@ function explainVertex(parabola: Parabola): Step {
 function requestVertex(
   equation: Expression,
   { h, k }: Parabola,
-): Pick<Problem, 'prompt' | 'display' | 'diagram' | 'answer'> {
+): Pick<Problem, 'prompt' | 'display' | 'diagram' | 'answer' | 'slips'> {
   return {
     prompt: { en: 'Tap the vertex.', zh: '点出抛物线的顶点。' },
     display: equation,
     diagram: createGrid(),
     answer: createPointAnswer([h, k]),
+    slips: { reversedVertexSign: [-h, k], swappedInputAndOutput: [k, h] },
   };
 }
 
@@ -76,7 +77,6 @@ function askFromVertexForm(
       },
       explainVertex(parabola),
     ],
-    slips: { reversedVertexSign: [-h, k], swappedInputAndOutput: [k, h] },
   };
 }
 
@@ -85,7 +85,6 @@ function askFromStandardForm(
   { maxCoefficient }: CoefficientParams,
 ): Problem {
   const parabola = pickParabola(random, maxCoefficient);
-  const { h, k } = parabola;
   return {
     form: 'standardForm',
     ...requestVertex(formatStandardForm(parabola), parabola),
@@ -98,7 +97,6 @@ function askFromStandardForm(
       explainVertexValue(parabola),
       explainVertex(parabola),
     ],
-    slips: { reversedVertexSign: [-h, k], swappedInputAndOutput: [k, h] },
   };
 }
 
@@ -137,8 +135,8 @@ function askAxis(
 
 function askAxisFromPoints(random: Random): Problem {
   const [h, y] = pickGridPoint(random);
-  const reach = random.pickInteger(1, 5);
-  const [left, right] = [h - reach, h + reach];
+  const distance = random.pickInteger(1, 5);
+  const [left, right] = [h - distance, h + distance];
   return {
     form: 'axisFromPoints',
     prompt: {

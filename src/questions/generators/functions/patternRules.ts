@@ -92,7 +92,7 @@ function askFigureNumber(random: Random, { maxPosition }: Params): Problem {
   return {
     form: 'figureNumber',
     prompt: {
-      en: text`The pattern continues. What is the number of the figure that has ${toQuantity(total, STICK)}?`,
+      en: text`The pattern continues. Which figure has ${toQuantity(total, STICK)}? Enter its number.`,
       zh: text`照这样摆下去，第几个图形正好用${toQuantity(total, STICK)}？`,
     },
     diagram: { type: 'stickPattern', shape },

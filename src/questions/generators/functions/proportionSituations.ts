@@ -4,11 +4,14 @@ export type Relation = 'direct' | 'inverse' | 'neither';
 
 export const SITUATIONS: {
   relation: Relation;
+  /** Whether one quantity grows as the other does. */
+  isIncreasing: boolean;
   quantities: Bilingual;
   reason: Sentence;
 }[] = [
   {
     relation: 'direct',
+    isIncreasing: true,
     quantities: {
       en: 'distance and time, at a steady speed',
       zh: '速度一定，路程和时间',
@@ -20,6 +23,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'direct',
+    isIncreasing: true,
     quantities: {
       en: 'total cost and number of pens, at a fixed price for each pen',
       zh: '钢笔的单价一定，总价和数量',
@@ -31,6 +35,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'direct',
+    isIncreasing: true,
     quantities: {
       en: 'the perimeter and the side length of a square',
       zh: '正方形的周长和边长',
@@ -42,6 +47,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'inverse',
+    isIncreasing: false,
     quantities: {
       en: 'speed and time, for a trip of fixed length',
       zh: '路程一定，速度和时间',
@@ -53,6 +59,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'inverse',
+    isIncreasing: false,
     quantities: {
       en: 'the length and the width of a rectangle with a fixed area',
       zh: '长方形的面积一定，它的长和宽',
@@ -61,6 +68,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'inverse',
+    isIncreasing: false,
     quantities: {
       en: 'the area of one tile and the number of tiles that cover the same floor',
       zh: '铺同一间教室，每块地砖的面积和所需块数',
@@ -72,6 +80,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'neither',
+    isIncreasing: false,
     quantities: {
       en: 'the pages read and the pages left in one book',
       zh: '读同一本书，已读页数和未读页数',
@@ -83,6 +92,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'neither',
+    isIncreasing: true,
     quantities: {
       en: 'the ages of a child and a parent',
       zh: '孩子的年龄和爸爸的年龄',
@@ -94,6 +104,7 @@ export const SITUATIONS: {
   },
   {
     relation: 'neither',
+    isIncreasing: true,
     quantities: {
       en: 'the area and the side length of a square',
       zh: '正方形的面积和边长',

@@ -150,7 +150,7 @@ function askGreatestProduct(random: Random, { maxWidth }: Params): Problem {
   return {
     form: 'product',
     prompt: {
-      en: text`Two numbers add up to ${2 * half}. What is the greatest their product can be?`,
+      en: text`Two numbers add up to ${2 * half}. What is their greatest possible product?`,
       zh: text`两个数的和是${2 * half}，它们的积最大是多少？`,
     },
     answer: createNumberAnswer(parabola.k),
@@ -179,7 +179,7 @@ function askMaximumOnInterval(random: Random): Problem {
   return {
     form: 'interval',
     prompt: {
-      en: text`What is the maximum value of this function for ${interval}?`,
+      en: text`What is the maximum value of this function when ${interval}?`,
       zh: text`当${interval}时，求这个二次函数的最大值。`,
     },
     display: formatStandardForm(parabola),

@@ -126,7 +126,7 @@ function askPosition(random: Random, params: Params): Problem {
   return {
     form: 'position',
     prompt: {
-      en: text`Term number ${math`n`} of this arithmetic sequence is ${term}. Find ${math`n`}.`,
+      en: text`One term of this arithmetic sequence is ${term}. Find its term number ${math`n`}.`,
       zh: text`这个等差数列的第${math`n`}项是${term}，求${math`n`}。`,
     },
     display: formatOpeningTerms(findTerm),

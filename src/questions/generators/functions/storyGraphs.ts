@@ -158,7 +158,7 @@ function askFallingRate(random: Random, { maxStageLength }: Params): Problem {
     steps: [
       {
         en: text`The last part of the graph drops by ${toQuantity(peak, story.unit)}. Find how long that takes.`,
-        zh: text`最后一段图象减少了${toQuantity(peak, story.unit)}，先求所用的时间。`,
+        zh: text`看最后一段图象：从${toQuantity(peak, story.unit)}减少到${0}，先求所用的时间。`,
         equation: math`${end} - ${pauseEnd} = ${minutes}`,
       },
       explainRate(peak, minutes),

@@ -1,7 +1,6 @@
 import {
   constructParallelogram,
   constructTriangleFromSides,
-  createNumberAnswer,
   decimal,
   interpolatePoints,
   intersectLines,
@@ -28,7 +27,7 @@ import {
   markRightAngle,
 } from './figureMarks';
 import {
-  presentFigure,
+  requestArea,
   requestLength,
   requestPerimeter,
 } from './figureQuestions';
@@ -85,7 +84,7 @@ function askIsoscelesPerimeter(
   };
 }
 
-function askFoldedPerimeter(
+function askPerimeterBySubstitution(
   random: Random,
   { maxLength }: LengthParams,
 ): Problem {
@@ -109,7 +108,7 @@ function askFoldedPerimeter(
     },
   });
   return {
-    form: 'foldedPerimeter',
+    form: 'perimeterBySubstitution',
     ...requestPerimeter(figure, 'ABD', ab + bc),
     hint: {
       en: text`You do not need ${math`AD`} itself. Which segment is equal to it?`,
@@ -193,7 +192,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
     angles: [markRightAngle('PCO'), ...markEqualAngles(['AOP', 'POB'])],
     description: {
       en: text`${math`OP`} bisects ${math`∠AOB`}, and ${math`PC ⊥ OA`}.`,
-      zh: text`${math`OP`}平分${math`∠AOB`}，${math`PC ⊥ OA`}于点${math`C`}。`,
+      zh: text`${math`OP`}平分${math`∠AOB`}，${math`PC ⊥ OA`}，垂足为${math`C`}。`,
     },
   });
   const workedFigure = extendFigure(figure, {
@@ -204,11 +203,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
   const area = decimal`${base} × ${height} ÷ 2`;
   return {
     form: 'area',
-    ...presentFigure(figure, {
-      en: text`Find the area of ${math`△OPB`}.`,
-      zh: text`求${math`△OPB`}的面积。`,
-    }),
-    answer: createNumberAnswer(area),
+    ...requestArea(figure, 'OPB', area),
     hint: {
       en: text`Draw the height from ${math`P`} to ${math`OB`}. Which segment is equal to it?`,
       zh: text`过点${math`P`}作${math`OB`}边上的高，它与哪条线段相等？`,
@@ -216,7 +211,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
     steps: [
       {
         en: text`Draw ${math`PD ⊥ OB`}.`,
-        zh: text`过点${math`P`}作${math`PD ⊥ OB`}于点${math`D`}。`,
+        zh: text`过点${math`P`}作${math`PD ⊥ OB`}，垂足为${math`D`}。`,
         diagram: workedFigure,
       },
       { ...ANGLE_BISECTOR, equation: math`PD = PC = ${height}` },
@@ -237,6 +232,8 @@ export function generateBisectorProperties(
 ): Problem {
   const easyForms = [askIsoscelesPerimeter, askDistanceToSide];
   const forms =
-    level === 'easy' ? easyForms : [...easyForms, askFoldedPerimeter, askArea];
+    level === 'easy'
+      ? easyForms
+      : [...easyForms, askPerimeterBySubstitution, askArea];
   return random.pickOne(forms)(random, params);
 }

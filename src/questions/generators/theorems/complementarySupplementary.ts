@@ -36,7 +36,7 @@ const RELATIONS = [
   },
 ];
 
-function askPartner(random: Random, { angleStep }: AngleParams): Problem {
+function askRelatedAngle(random: Random, { angleStep }: AngleParams): Problem {
   const [{ form, total, noun, pair }, other] = random.shuffleItems(RELATIONS);
   const known = random.pickInteger(25, total - 10, angleStep);
   return {
@@ -80,6 +80,10 @@ function askOnLine(random: Random, { angleStep }: AngleParams): Problem {
     points: constructRays({ A: 0, C: known, D: known + 90, B: 180 }),
     segments: listSegments('AB', 'OC', 'OD'),
     angles: [markAngle('AOC', known), markRightAngle('COD')],
+    arrangement: {
+      en: text`${math`C`} and ${math`D`} are on the same side of ${math`AB`}.`,
+      zh: text`点${math`C`}，${math`D`}在直线${math`AB`}的同侧。`,
+    },
     description: {
       en: text`${math`O`} is on line ${math`AB`}, and ${math`∠COD = 90°`}.`,
       zh: text`点${math`O`}在直线${math`AB`}上，${math`∠COD = 90°`}。`,
@@ -182,7 +186,7 @@ export function generateComplementarySupplementary(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askPartner];
+  const easyForms = [askRelatedAngle];
   const forms =
     level === 'easy'
       ? easyForms

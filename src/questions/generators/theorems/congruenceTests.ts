@@ -22,7 +22,7 @@ import {
 } from './congruenceCriteria';
 import { createFigure, extendFigure, markRightAngle } from './figureMarks';
 import { presentFigure } from './figureQuestions';
-import { constructTrianglePair } from './trianglePairs';
+import { constructTrianglePair } from './triangles';
 
 interface Params {
   criteria: Criterion[];

@@ -15,7 +15,7 @@ import { createFigure, markAngle, markLength } from './figureMarks';
 import { requestAngle, requestLength } from './figureQuestions';
 import type { AngleParams, LengthParams } from './params';
 import { explainTriangleSum } from './theoremStatements';
-import { constructTrianglePair, pickScaleneSides } from './trianglePairs';
+import { constructTrianglePair, pickScaleneSides } from './triangles';
 
 type Params = AngleParams & LengthParams;
 
@@ -24,6 +24,11 @@ const IMAGE_NAMES = ['DEF', 'EFD', 'FDE', 'DFE', 'PQR', 'QRP'];
 const HINT = {
   en: 'The order of the letters in the congruence tells you which vertices match.',
   zh: '全等式中，对应顶点的字母写在对应的位置上。',
+};
+
+const CORRESPONDING_SIDES = {
+  en: 'Corresponding sides of congruent triangles are equal.',
+  zh: '全等三角形的对应边相等。',
 };
 
 function describeCongruence(image: string): Sentence {
@@ -61,8 +66,7 @@ function askMatchingSide(random: Random, { maxLength }: Params): Problem {
         zh: text`按字母顺序找对应边：${math`${side.match}`}的对应边是${math`${side.name}`}。`,
       },
       {
-        en: 'Corresponding sides of congruent triangles are equal.',
-        zh: '全等三角形的对应边相等。',
+        ...CORRESPONDING_SIDES,
         equation: math`${side.match} = ${side.name} = ${side.length}`,
       },
     ],
@@ -128,6 +132,10 @@ function askOverlap(random: Random, { maxLength }: Params): Problem {
     points: { ...triangle, ...image },
     polygons: [{ vertices: 'ABC' }, { vertices: 'DEF' }],
     segments: [markLength('EC', overlap)],
+    arrangement: {
+      en: text`${math`B`}, ${math`E`}, ${math`C`} and ${math`F`} lie in that order.`,
+      zh: text`点${math`B`}，${math`E`}，${math`C`}，${math`F`}依次排列。`,
+    },
     description: {
       en: text`${math`△ABC ≌ △DEF`}, with ${math`B`}, ${math`E`}, ${math`C`} and ${math`F`} on one line. ${math`BC = ${side}`} and ${math`EC = ${overlap}`}.`,
       zh: text`${math`△ABC ≌ △DEF`}，点${math`B`}，${math`E`}，${math`C`}，${math`F`}在同一条直线上，${math`BC = ${side}`}，${math`EC = ${overlap}`}。`,
@@ -142,8 +150,7 @@ function askOverlap(random: Random, { maxLength }: Params): Problem {
     },
     steps: [
       {
-        en: 'Corresponding sides of congruent triangles are equal.',
-        zh: '全等三角形的对应边相等。',
+        ...CORRESPONDING_SIDES,
         equation: math`EF = BC = ${side}`,
       },
       {

@@ -1,5 +1,4 @@
 import {
-  joinSentences,
   math,
   text,
   type GeneratorContext,
@@ -9,6 +8,7 @@ import {
 } from '../../authoring';
 import { constructCircle } from './circleFigures';
 import {
+  appendGiven,
   createFigure,
   extendFigure,
   listSegments,
@@ -94,15 +94,10 @@ function askOppositeAngle(random: Random, { angleStep }: AngleParams): Problem {
 function askFromRatio(random: Random): Problem {
   const [partsA, partsC] = random.shuffleItems(random.pickOne(RATIOS));
   const part = 180 / (partsA + partsC);
-  const cyclic = createCyclicFigure(random, partsA * part, 95);
-  const ratio = math`∠A : ∠C = ${partsA} : ${partsC}`;
-  const figure = {
-    ...cyclic,
-    description: joinSentences([
-      cyclic.description,
-      { en: text`${ratio}.`, zh: text`已知${ratio}。` },
-    ]),
-  };
+  const figure = appendGiven(
+    createCyclicFigure(random, partsA * part, 95),
+    math`∠A : ∠C = ${partsA} : ${partsC}`,
+  );
   return {
     form: 'ratio',
     ...requestAngle(figure, 'BCD', partsC * part, 'C'),
@@ -133,6 +128,10 @@ function askFromCentralAngle(
   const figure = extendFigure(createCyclicFigure(random, angleA, 90), {
     segments: listSegments('OB', 'OD'),
     angles: [markAngle('BOD', 2 * angleA)],
+    arrangement: {
+      en: text`${math`C`} is on the minor arc between ${math`B`} and ${math`D`}.`,
+      zh: text`点${math`C`}在劣弧${math`BD`}上。`,
+    },
   });
   return {
     form: 'centralAngle',

@@ -1,6 +1,5 @@
 import {
   constructTriangleFromAngles,
-  createNumberAnswer,
   interpolatePoints,
   math,
   text,
@@ -10,7 +9,7 @@ import {
   type ShapeDiagram,
 } from '../../authoring';
 import { createFigure, listSegments, markAngle } from './figureMarks';
-import { presentFigure, requestAngle } from './figureQuestions';
+import { requestAngle, requestVariable } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -52,7 +51,7 @@ function askExteriorAngle(random: Random, { angleStep }: AngleParams): Problem {
     ...requestAngle(figure, 'ACD', exterior),
     hint: {
       en: 'Look at the two interior angles that do not touch the exterior angle.',
-      zh: '想一想：外角和与它不相邻的两个内角有什么关系？',
+      zh: '找出与这个外角不相邻的两个内角，它们跟外角有什么关系？',
     },
     steps: [
       { ...THEOREMS.exteriorAngle, equation: math`∠ACD = ∠A + ∠B` },
@@ -107,14 +106,10 @@ function askVariable(random: Random, { angleStep }: AngleParams): Problem {
   ]);
   return {
     form: 'variable',
-    ...presentFigure(figure, {
-      en: text`Find ${math`x`}.`,
-      zh: text`求${math`x`}的值。`,
-    }),
-    answer: createNumberAnswer(angleB, { layout: math`x = □` }),
+    ...requestVariable(figure, angleB),
     hint: {
       en: 'Write an equation that links the exterior angle to the two remote interior angles.',
-      zh: '根据外角和与它不相邻的两个内角的关系列方程。',
+      zh: '找出与这个外角不相邻的两个内角，根据外角的性质列方程。',
     },
     steps: [
       {

@@ -1,6 +1,9 @@
 import {
+  joinSentences,
   math,
   movePoint,
+  text,
+  type Expression,
   type Point,
   type Random,
   type ShapeDiagram,
@@ -12,7 +15,9 @@ type Segment = NonNullable<ShapeDiagram['segments']>[number];
 
 type Angle = NonNullable<ShapeDiagram['angles']>[number];
 
-type Marks = Partial<Pick<ShapeDiagram, 'points' | 'segments' | 'angles'>>;
+type Marks = Partial<
+  Pick<ShapeDiagram, 'points' | 'segments' | 'angles' | 'arrangement'>
+>;
 
 const ROTATIONS = [0, 0, 12, -12, 180];
 
@@ -31,13 +36,33 @@ export function createFigure(
 
 export function extendFigure(
   figure: ShapeDiagram,
-  { points, segments = [], angles = [] }: Marks,
+  {
+    points,
+    segments = [],
+    angles = [],
+    arrangement = figure.arrangement,
+  }: Marks,
 ): ShapeDiagram {
   return {
     ...figure,
     points: { ...figure.points, ...points },
     segments: [...(figure.segments ?? []), ...segments],
     angles: [...(figure.angles ?? []), ...angles],
+    arrangement,
+  };
+}
+
+/** Appends a given fact, such as "OE ⊥ AB", to the figure's description. */
+export function appendGiven(
+  figure: ShapeDiagram,
+  fact: Expression,
+): ShapeDiagram {
+  return {
+    ...figure,
+    description: joinSentences([
+      figure.description,
+      { en: text`${fact}.`, zh: text`已知${fact}。` },
+    ]),
   };
 }
 

@@ -71,6 +71,33 @@ export function requestLength(
   };
 }
 
+export function requestVariable(
+  figure: ShapeDiagram,
+  value: number,
+): FigureQuestion {
+  return {
+    ...presentFigure(figure, {
+      en: text`Find ${math`x`}.`,
+      zh: text`求${math`x`}的值。`,
+    }),
+    answer: createNumberAnswer(value, { layout: math`x = □` }),
+  };
+}
+
+export function requestArea(
+  figure: ShapeDiagram,
+  triangle: string,
+  area: Value,
+): FigureQuestion {
+  return {
+    ...presentFigure(figure, {
+      en: text`Find the area of ${math`△${triangle}`}.`,
+      zh: text`求${math`△${triangle}`}的面积。`,
+    }),
+    answer: createNumberAnswer(area),
+  };
+}
+
 export function requestPerimeter(
   figure: ShapeDiagram,
   triangle: string,

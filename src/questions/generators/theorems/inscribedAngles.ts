@@ -34,6 +34,10 @@ function createArcFigure(random: Random, inscribed: number): ShapeDiagram {
       C: random.pickInteger(75, 105, 10),
     }),
     segments: listSegments('OA', 'OB', 'CA', 'CB'),
+    arrangement: {
+      en: text`${math`C`} is on the major arc between ${math`A`} and ${math`B`}.`,
+      zh: text`点${math`C`}在优弧${math`AB`}上。`,
+    },
     description: {
       en: text`${math`A`}, ${math`B`} and ${math`C`} lie on a circle with center ${math`O`}.`,
       zh: text`点${math`A`}，${math`B`}，${math`C`}都在${math`⊙O`}上。`,

@@ -20,6 +20,7 @@ import {
 import { requestAngle } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainTriangleSum, THEOREMS } from './theoremStatements';
+import { pickBaseAngle } from './triangles';
 
 const HINT = {
   en: 'Which two angles are opposite the equal sides?',
@@ -39,7 +40,7 @@ function createIsosceles(random: Random, baseAngle: number): ShapeDiagram {
 }
 
 function askBaseAngle(random: Random, { angleStep }: AngleParams): Problem {
-  const base = random.pickInteger(30, 72, angleStep);
+  const base = pickBaseAngle(random, angleStep);
   const apex = 180 - 2 * base;
   const figure = extendFigure(createIsosceles(random, base), {
     angles: [markAngle('BAC', apex)],
@@ -57,7 +58,7 @@ function askBaseAngle(random: Random, { angleStep }: AngleParams): Problem {
 }
 
 function askApexAngle(random: Random, { angleStep }: AngleParams): Problem {
-  const base = random.pickInteger(30, 72, angleStep);
+  const base = pickBaseAngle(random, angleStep);
   const apex = 180 - 2 * base;
   const figure = extendFigure(createIsosceles(random, base), {
     angles: [markAngle('ABC', base)],

@@ -27,7 +27,7 @@ import {
 } from './figureQuestions';
 import type { LengthParams } from './params';
 import { explainTriangleSum, THEOREMS } from './theoremStatements';
-import { pickScaleneSides } from './trianglePairs';
+import { pickScaleneSides } from './triangles';
 
 const THEOREM = {
   en: 'A midsegment is parallel to the third side and half as long.',

@@ -112,7 +112,13 @@ function pickTransversal(random: Random, angleStep: number) {
     pair,
     given,
     unknown,
-    points,
+    layout: {
+      points,
+      arrangement: {
+        en: text`${math`G`}, ${math`E`}, ${math`F`} and ${math`H`} lie in that order. ${math`A`} and ${math`C`} are on the same side of ${math`GH`}.`,
+        zh: text`点${math`G`}，${math`E`}，${math`F`}，${math`H`}依次排列，点${math`A`}，${math`C`}在${math`GH`}的同侧。`,
+      },
+    },
     identification: {
       en: text`${math`∠${given.name}`} and ${math`∠${unknown.name}`} are ${pair.name.en}.`,
       zh: text`${math`∠${given.name}`}与${math`∠${unknown.name}`}是${pair.name.zh}。`,
@@ -127,15 +133,15 @@ function pickTransversal(random: Random, angleStep: number) {
 }
 
 function askPairedAngle(random: Random, { angleStep }: AngleParams): Problem {
-  const { pair, given, unknown, points, identification, equation, slips } =
+  const { pair, given, unknown, layout, identification, equation, slips } =
     pickTransversal(random, angleStep);
   const figure = createFigure(random, {
-    points,
+    ...layout,
     segments: [...markParallelSegments('AB', 'CD'), { ends: 'GH' }],
     angles: [markAngle(given.name, given.degrees)],
     description: {
       en: text`${math`AB ∥ CD`}, and line ${math`GH`} crosses them at ${math`E`} and ${math`F`}.`,
-      zh: text`${math`AB ∥ CD`}，直线${math`GH`}分别交它们于点${math`E`}，${math`F`}。`,
+      zh: text`${math`AB ∥ CD`}，直线${math`GH`}分别交${math`AB`}，${math`CD`}于点${math`E`}，${math`F`}。`,
     },
   });
   return {
@@ -151,10 +157,10 @@ function askParallelCondition(
   random: Random,
   { angleStep }: AngleParams,
 ): Problem {
-  const { pair, given, unknown, points, identification, equation, slips } =
+  const { pair, given, unknown, layout, identification, equation, slips } =
     pickTransversal(random, angleStep);
   const figure = createFigure(random, {
-    points,
+    ...layout,
     segments: listSegments('AB', 'CD', 'GH'),
     angles: [
       markAngle(given.name, given.degrees),
@@ -196,6 +202,10 @@ function askBend(random: Random, { angleStep }: AngleParams): Problem {
     ],
     angles: [markAngle('BAE', upper), markAngle('DCE', lower)],
     rotation: random.pickOne([90, -90]),
+    arrangement: {
+      en: text`${math`B`}, ${math`D`} and ${math`E`} are on the same side of line ${math`AC`}.`,
+      zh: text`点${math`B`}，${math`D`}，${math`E`}在直线${math`AC`}的同侧。`,
+    },
     description: {
       en: text`${math`AB ∥ CD`}, and ${math`E`} lies between them.`,
       zh: text`${math`AB ∥ CD`}，点${math`E`}在这两条平行线之间。`,

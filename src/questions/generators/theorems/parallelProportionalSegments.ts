@@ -164,7 +164,7 @@ function askThreeParallels(random: Random, { maxTerm }: RatioParams): Problem {
       markLength('DE', de),
     ],
     description: {
-      en: text`${math`AD ∥ BE ∥ CF`}, with ${math`B`} on ${math`AC`} and ${math`E`} on ${math`DF`}.`,
+      en: text`${math`AD`}, ${math`BE`} and ${math`CF`} are parallel, with ${math`B`} on ${math`AC`} and ${math`E`} on ${math`DF`}.`,
       zh: text`${math`AD ∥ BE ∥ CF`}，点${math`B`}，${math`E`}分别在${math`AC`}，${math`DF`}上。`,
     },
   });

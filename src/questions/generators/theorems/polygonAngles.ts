@@ -134,7 +134,7 @@ function askMissingAngle(random: Random, { angleStep }: Params): Problem {
     size: [240, 170],
     description: {
       en: text`All but one of the angles of ${math`${vertices}`} are given.`,
-      zh: text`多边形${math`${vertices}`}只有一个内角未知。`,
+      zh: text`${sideCount === 4 ? '四' : '五'}边形${math`${vertices}`}中只有一个内角未知。`,
     },
   });
   return {
@@ -226,8 +226,8 @@ function askSidesFromExterior(
         zh: text`多边形的外角和等于${math`360°`}。`,
       },
       {
-        en: 'There is one exterior angle for each side.',
-        zh: '外角的个数与边数相同。',
+        en: 'They are all equal, and there is one for each side.',
+        zh: '正多边形的各个外角相等，个数与边数相同。',
         equation: math`360 ÷ ${exterior} = ${sideCount}`,
       },
     ],

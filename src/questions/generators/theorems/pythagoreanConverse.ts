@@ -25,7 +25,7 @@ function isRightTriangle([a, b, c]: number[]): boolean {
 }
 
 /** Ascending sides near `sides` that make a triangle with no right angle. */
-function pickNearMiss(random: Random, sides: number[]): number[] {
+function pickNonRightSides(random: Random, sides: number[]): number[] {
   return random.pickWhere(
     () => sides.map(side => side + random.pickInteger(-1, 1)),
     ([a, b, c]) => a < b && b < c && a + b > c && !isRightTriangle([a, b, c]),
@@ -46,8 +46,8 @@ function explainSquares([a, b, c]: number[]): Step {
 function askSideSet(random: Random, { maxLength }: LengthParams): Problem {
   const sides = pickTriple(random, maxLength);
   const start = random.pickInteger(4, 9);
-  const nearMisses = createRange(1, 5).map(() =>
-    toList(pickNearMiss(random, pickTriple(random, maxLength))),
+  const distractors = createRange(1, 5).map(() =>
+    toList(pickNonRightSides(random, pickTriple(random, maxLength))),
   );
   return {
     form: 'sideSet',
@@ -55,7 +55,7 @@ function askSideSet(random: Random, { maxLength }: LengthParams): Problem {
       en: 'Which three lengths make a right triangle?',
       zh: '以下列各组数为边长，哪一组能组成直角三角形？',
     },
-    answer: createChoiceAnswer(toList(sides), nearMisses),
+    answer: createChoiceAnswer(toList(sides), distractors),
     hint: HINT,
     steps: [
       explainSquares(sides),
@@ -72,7 +72,7 @@ function askRightAngle(random: Random, { maxLength }: LengthParams): Problem {
   const triple = pickTriple(random, maxLength);
   const sides = random.pickBoolean(0.75)
     ? triple
-    : pickNearMiss(random, triple);
+    : pickNonRightSides(random, triple);
   const vertices = random.shuffleItems(['A', 'B', 'C']);
   const [bc, ac, ab] = ['A', 'B', 'C'].map(
     vertex => sides[vertices.indexOf(vertex)],

@@ -11,12 +11,12 @@ import {
 } from '../../authoring';
 import { createFigure, markLength } from './figureMarks';
 import {
-  presentFigure,
+  requestArea,
   requestLength,
   requestPerimeter,
 } from './figureQuestions';
 import { explainProportion, pickRatio, type RatioParams } from './proportions';
-import { constructTrianglePair, pickScaleneSides } from './trianglePairs';
+import { constructTrianglePair, pickScaleneSides } from './triangles';
 
 const AREA_THEOREM = {
   en: 'The ratio of the areas of similar triangles is the square of the ratio of their sides.',
@@ -142,11 +142,7 @@ function askArea(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'area',
-    ...presentFigure(figure, {
-      en: text`Find the area of ${math`△DEF`}.`,
-      zh: text`求${math`△DEF`}的面积。`,
-    }),
-    answer: createNumberAnswer(unknown),
+    ...requestArea(figure, 'DEF', unknown),
     hint: {
       en: 'Both the base and the height are scaled.',
       zh: '底和高都按相似比变化，面积会怎样变化？',

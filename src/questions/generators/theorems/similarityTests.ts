@@ -23,7 +23,7 @@ import { presentFigure } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainProportion, pickRatio, type RatioParams } from './proportions';
 import { explainTriangleSum } from './theoremStatements';
-import { constructTrianglePair, pickScaleneSides } from './trianglePairs';
+import { constructTrianglePair, pickScaleneSides } from './triangles';
 
 type Params = AngleParams & RatioParams;
 
@@ -37,7 +37,7 @@ function askByAngles(random: Random, { angleStep }: Params): Problem {
   const angleA = 180 - angleB - angleC;
   const angles = [angleA, angleB, angleC];
   const [shared, other] = random.shuffleItems([angleB, angleC]);
-  const foreign = random.pickMany(
+  const unmatchedAngles = random.pickMany(
     createRange(30, 90, angleStep).filter(
       angle => !angles.includes(angle) && angle + Math.max(...angles) < 170,
     ),
@@ -46,7 +46,7 @@ function askByAngles(random: Random, { angleStep }: Params): Problem {
   const formatPair = (pair: number[]) =>
     math`${Math.min(...pair)}°, ${Math.max(...pair)}°`;
   const wrongPairs = [shared, other, angleA].map((angle, index) =>
-    formatPair([angle, foreign[index]]),
+    formatPair([angle, unmatchedAngles[index]]),
   );
   const figure = createFigure(random, {
     points: constructTriangleFromAngles(angleB, angleC),
@@ -61,7 +61,7 @@ function askByAngles(random: Random, { angleStep }: Params): Problem {
     form: 'byAngles',
     ...presentFigure(figure, {
       en: 'Which two angles would make another triangle similar to it?',
-      zh: '另一个三角形有哪两个内角时，与它相似？',
+      zh: '含有下列哪两个内角的三角形与它相似？',
     }),
     answer: createChoiceAnswer(formatPair([shared, angleA]), wrongPairs),
     hint: { en: 'Work out the third angle first.', zh: '先求出第三个内角。' },
@@ -155,7 +155,7 @@ function askByIncludedAngle(random: Random, { maxTerm }: Params): Problem {
     angles: markEqualAngles(['ABC', 'DEF']),
     description: {
       en: text`In these triangles, ${math`∠B = ∠E`}.`,
-      zh: text`在两个三角形中，${math`∠B = ∠E`}。`,
+      zh: text`在${math`△ABC`}和${math`△DEF`}中，${math`∠B = ∠E`}。`,
     },
   });
   return {

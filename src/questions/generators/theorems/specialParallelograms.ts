@@ -27,6 +27,11 @@ import { explainTriangleSum, THEOREMS } from './theoremStatements';
 
 type Params = AngleParams & LengthParams;
 
+const RECTANGLE_DIAGONALS = {
+  en: 'The diagonals of a rectangle are equal and bisect each other.',
+  zh: '矩形的对角线相等且互相平分。',
+};
+
 function createRhombus(random: Random, ac: number, bd: number): ShapeDiagram {
   return createFigure(random, {
     points: {
@@ -126,8 +131,7 @@ function askRectangleAngle(random: Random, { angleStep }: Params): Problem {
     },
     steps: [
       {
-        en: 'The diagonals of a rectangle are equal and bisect each other.',
-        zh: '矩形的对角线相等且互相平分。',
+        ...RECTANGLE_DIAGONALS,
         equation: math`OB = OC`,
       },
       { ...THEOREMS.baseAngles, equation: math`∠OBC = ∠OCB = ${known}°` },
@@ -159,8 +163,7 @@ function askRectangleHalfDiagonal(
     steps: [
       ...explainHypotenuse('AC', ab, bc),
       {
-        en: 'The diagonals of a rectangle are equal and bisect each other.',
-        zh: '矩形的对角线相等且互相平分。',
+        ...RECTANGLE_DIAGONALS,
         equation: math`OD = ${diagonal} ÷ 2 = ${half}`,
       },
     ],

@@ -1,7 +1,6 @@
 import {
   constructTriangleFromSides,
   interpolatePoints,
-  joinSentences,
   math,
   text,
   toRadians,
@@ -12,6 +11,7 @@ import {
 } from '../../authoring';
 import { constructCircle } from './circleFigures';
 import {
+  appendGiven,
   createFigure,
   extendFigure,
   listSegments,
@@ -26,7 +26,7 @@ import {
 import type { AngleParams, LengthParams } from './params';
 import { explainLeg, pickTriple } from './rightTriangles';
 import { THEOREMS } from './theoremStatements';
-import { pickScaleneSides } from './trianglePairs';
+import { pickScaleneSides } from './triangles';
 
 type Params = AngleParams & LengthParams;
 
@@ -69,16 +69,13 @@ function askTangentLength(random: Random, { maxLength }: Params): Problem {
   const figure = extendFigure(createTangentFigure(random, radius, tangent), {
     segments: [markLength('OA', radius)],
   });
-  const description = joinSentences([
-    figure.description,
-    {
-      en: text`${math`OP = ${distance}`}.`,
-      zh: text`已知${math`OP = ${distance}`}。`,
-    },
-  ]);
   return {
     form: 'tangentLength',
-    ...requestLength({ ...figure, description }, 'PA', tangent),
+    ...requestLength(
+      appendGiven(figure, math`OP = ${distance}`),
+      'PA',
+      tangent,
+    ),
     hint: HINT,
     steps: [
       { ...THEOREM, equation: math`∠OAP = 90°` },

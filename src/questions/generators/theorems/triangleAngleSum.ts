@@ -15,6 +15,7 @@ import {
 import { requestMarkedAngle } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainTriangleSum } from './theoremStatements';
+import { pickBaseAngle } from './triangles';
 
 function askThirdAngle(random: Random, { angleStep }: AngleParams): Problem {
   const angleB = random.pickInteger(40, 100, angleStep);
@@ -81,7 +82,7 @@ function askAcuteAngle(random: Random, { angleStep }: AngleParams): Problem {
 }
 
 function askEqualAngles(random: Random, { angleStep }: AngleParams): Problem {
-  const base = random.pickInteger(30, 70, angleStep);
+  const base = pickBaseAngle(random, angleStep);
   const apex = 180 - 2 * base;
   const figure = createFigure(random, {
     points: constructTriangleFromAngles(base, base),
@@ -89,8 +90,8 @@ function askEqualAngles(random: Random, { angleStep }: AngleParams): Problem {
     segments: markEqualSegments(['AB', 'AC']),
     angles: [markAngle('BAC', apex)],
     description: {
-      en: 'The two base angles of an isosceles triangle are equal.',
-      zh: '等腰三角形的两个底角相等。',
+      en: 'This isosceles triangle has two equal base angles.',
+      zh: '这是一个等腰三角形，它的两个底角相等。',
     },
   });
   return {

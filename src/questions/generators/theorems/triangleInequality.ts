@@ -70,7 +70,7 @@ function askThirdSide(random: Random, { maxLength }: LengthParams): Problem {
 }
 
 function askSideSet(random: Random, { maxLength }: LengthParams): Problem {
-  const [valid, flat, ...tooShort] = [
+  const [valid, degenerate, ...tooShort] = [
     -random.pickInteger(1, 2),
     0,
     1,
@@ -96,7 +96,7 @@ function askSideSet(random: Random, { maxLength }: LengthParams): Problem {
       {
         en: 'In these sets, the two shorter lengths are not enough.',
         zh: '这三组中，较短两条的和不大于第三条。',
-        equation: [flat, ...tooShort].map(
+        equation: [degenerate, ...tooShort].map(
           ([a, b, c]) => math`${a} + ${b} ${a + b === c ? '=' : '<'} ${c}`,
         ),
       },
@@ -107,7 +107,7 @@ function askSideSet(random: Random, { maxLength }: LengthParams): Problem {
       },
     ],
     slips: {
-      acceptedFlatTriangle: toList(flat),
+      acceptedFlatTriangle: toList(degenerate),
       acceptedShortSides: toList(tooShort[0]),
     },
   };

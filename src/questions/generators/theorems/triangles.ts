@@ -21,6 +21,13 @@ export function pickScaleneSides(random: Random, maxLength: number): number[] {
   );
 }
 
+/** Never 60°, at which the apex and base angles are equal and copying the given angle would be right. */
+export function pickBaseAngle(random: Random, angleStep: number): number {
+  return random.pickOne(
+    createRange(30, 72, angleStep).filter(angle => angle !== 60),
+  );
+}
+
 /** △ABC with an image beside it. `imageNames` lists the images of A, B and C in that order. */
 export function constructTrianglePair(
   random: Random,

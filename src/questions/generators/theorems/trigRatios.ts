@@ -129,7 +129,7 @@ function askRatio(
     form: hiddenSide ? 'ratioFromTwoSides' : 'ratioFromThreeSides',
     ...presentFigure(extendFigure(figure, { segments }), {
       en: text`Find ${call} as a fraction.`,
-      zh: text`求${call}的值，用分数表示。`,
+      zh: text`求${call}，结果用分数表示。`,
     }),
     answer: createNumberAnswer(value, { layout: math`${call} = □` }),
     hint: HINT,

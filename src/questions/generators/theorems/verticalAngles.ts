@@ -1,7 +1,5 @@
 import {
-  createNumberAnswer,
   createRange,
-  joinSentences,
   math,
   text,
   type GeneratorContext,
@@ -11,6 +9,7 @@ import {
 } from '../../authoring';
 import { explainAngleEquation, pickAngleExpression } from './angleEquations';
 import {
+  appendGiven,
   constructRays,
   createFigure,
   extendFigure,
@@ -18,7 +17,7 @@ import {
   markAngle,
   markRightAngle,
 } from './figureMarks';
-import { presentFigure, requestAngle } from './figureQuestions';
+import { requestAngle, requestVariable } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -91,16 +90,10 @@ function askFromOneAngle(random: Random, { angleStep }: AngleParams): Problem {
 
 function askFromPairSum(random: Random, { angleStep }: AngleParams): Problem {
   const angle = random.pickInteger(35, 80, angleStep);
-  const crossing = createCrossing(random, angle);
-  const sum = math`∠AOC + ∠BOD = ${2 * angle}°`;
-  const figure = {
-    ...crossing,
+  const crossing = extendFigure(createCrossing(random, angle), {
     angles: [{ vertices: 'AOC' }, { vertices: 'BOD' }],
-    description: joinSentences([
-      crossing.description,
-      { en: text`${sum}.`, zh: text`已知${sum}。` },
-    ]),
-  };
+  });
+  const figure = appendGiven(crossing, math`∠AOC + ∠BOD = ${2 * angle}°`);
   return {
     form: 'pairSum',
     ...requestAngle(figure, 'AOD', 180 - angle),
@@ -128,14 +121,12 @@ function askWithPerpendicular(
     points: constructRays({ E: 90 - angle / 2 }, 0.8),
     segments: listSegments('OE'),
     angles: [markAngle('AOC', angle), markRightAngle('AOE')],
+    arrangement: {
+      en: text`${math`D`} and ${math`E`} are on the same side of ${math`AB`}.`,
+      zh: text`点${math`D`}，${math`E`}在直线${math`AB`}的同侧。`,
+    },
   });
-  const figure = {
-    ...crossing,
-    description: joinSentences([
-      crossing.description,
-      { en: text`${math`OE ⊥ AB`}.`, zh: text`已知${math`OE ⊥ AB`}。` },
-    ]),
-  };
+  const figure = appendGiven(crossing, math`OE ⊥ AB`);
   return {
     form: 'perpendicular',
     ...requestAngle(figure, 'DOE', 90 - angle),
@@ -163,11 +154,7 @@ function askVariable(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'variable',
-    ...presentFigure(figure, {
-      en: text`Find ${math`x`}.`,
-      zh: text`求${math`x`}的值。`,
-    }),
-    answer: createNumberAnswer(angle.solution, { layout: math`x = □` }),
+    ...requestVariable(figure, angle.solution),
     hint: {
       en: 'How are the two marked angles related? Write that as an equation.',
       zh: '标出的两个角有什么关系？根据这个关系列方程。',

@@ -14,9 +14,9 @@ import type { CoordPlaneDiagram, Curve } from './coordPlaneDiagram';
 import { evaluateCurve, isOnAxis } from './curves';
 
 const CURVE_NAMES = {
-  line: { en: 'A line', zh: '一条直线' },
-  parabola: { en: 'A parabola', zh: '一条抛物线' },
-  hyperbola: { en: 'A hyperbola', zh: '一条双曲线' },
+  line: { en: 'line', zh: '直线' },
+  parabola: { en: 'parabola', zh: '抛物线' },
+  hyperbola: { en: 'hyperbola', zh: '双曲线' },
 };
 
 /** "(2, −3)", to at most two decimal places. */
@@ -33,7 +33,10 @@ function describeCurve(
     .filter(
       ([, y]) => isOnAxis(yAxis, y) && Math.abs(y - Math.round(y)) < 1e-9,
     );
-  const name = CURVE_NAMES[curve.kind];
+  const { en, zh } = CURVE_NAMES[curve.kind];
+  const name = curve.isDashed
+    ? { en: `A dashed ${en}`, zh: `一条用虚线画的${zh}` }
+    : { en: `A ${en}`, zh: `一条${zh}` };
   if (gridPoints.length === 0) {
     return { en: `${name.en} is drawn.`, zh: `画有${name.zh}。` };
   }

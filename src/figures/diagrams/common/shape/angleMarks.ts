@@ -4,6 +4,7 @@ import {
   wrapNumber,
 } from '../../../../math/integers';
 import type { ChalkColor } from '../../../../types/chalk';
+import { splitPointNames } from '../../../constructions';
 import { drawLine } from '../../../draw';
 import {
   findFreePosition,
@@ -37,9 +38,13 @@ interface Wedge {
 
 const RIGHT_ANGLE_SIZE = 10;
 const ARC_SPACING = 4;
+const ADJACENT_ARC_OFFSET = 7;
 const MAX_LABEL_DISTANCE = 78;
 
-export function createWedge([first, vertex, second]: readonly Point[]): Wedge {
+export function createWedge(
+  [first, vertex, second]: readonly Point[],
+  arcOffset = 0,
+): Wedge {
   const firstDirection = measureDirection(vertex, first);
   const secondDirection = measureDirection(vertex, second);
   const turn = wrapNumber(secondDirection - firstDirection, 360);
@@ -54,8 +59,29 @@ export function createWedge([first, vertex, second]: readonly Point[]): Wedge {
     sweep,
     armLength,
     // The radius varies with the sweep, so the arcs of adjacent angles do not merge into one.
-    arcRadius: Math.min(armLength * 0.42, clampNumber(29 - sweep / 7, 12, 28)),
+    arcRadius:
+      Math.min(armLength * 0.42, clampNumber(29 - sweep / 7, 12, 28)) +
+      arcOffset,
   };
+}
+
+/** Equal angles get equal radii, so the second half of a bisected angle needs an offset to read as its own arc. */
+export function findArcOffset(
+  angles: readonly ShapeAngle[],
+  index: number,
+): number {
+  const { vertices, arcCount } = angles[index];
+  const [start, vertex] = splitPointNames(vertices);
+  const isSecondHalf =
+    arcCount !== undefined &&
+    angles
+      .slice(0, index)
+      .some(
+        other =>
+          other.arcCount === arcCount &&
+          other.vertices.endsWith(vertex + start),
+      );
+  return isSecondHalf ? ADJACENT_ARC_OFFSET : 0;
 }
 
 export function drawAngleMark(

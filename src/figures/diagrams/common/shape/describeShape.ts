@@ -65,12 +65,16 @@ function listMarkedFacts(diagram: ShapeDiagram): Expression[] {
 }
 
 export function describeShape(diagram: ShapeDiagram): Sentence {
+  const { description, arrangement } = diagram;
+  const configuration = arrangement
+    ? joinSentences([description, arrangement])
+    : description;
   const facts = listMarkedFacts(diagram);
   if (facts.length === 0) {
-    return diagram.description;
+    return configuration;
   }
   return joinSentences([
-    diagram.description,
+    configuration,
     {
       en: text`Marked in the figure: ${joinLines(facts, ', ')}.`,
       zh: text`图中标出：${joinLines(facts, '，')}。`,

@@ -27,7 +27,12 @@ import {
   rotatePoint,
   type Point,
 } from '../../../vectors';
-import { createWedge, drawAngleMark, placeAngleLabel } from './angleMarks';
+import {
+  createWedge,
+  drawAngleMark,
+  findArcOffset,
+  placeAngleLabel,
+} from './angleMarks';
 import { drawSegmentMarks, placeSegmentLabel } from './segmentMarks';
 import {
   isLettered,
@@ -100,7 +105,7 @@ function isPlainPolygonSide(
   return isSide && !color && !weight;
 }
 
-/** The point that labels face away from: the center of their own polygon where polygons stand apart. */
+/** The point that labels face away from: the center of their own polygon where polygons share at most one vertex. */
 function findLabelOrigin(
   diagram: ShapeDiagram,
   names: string,
@@ -110,12 +115,15 @@ function findLabelOrigin(
     splitPointNames(vertices),
   );
   const areSeparate =
-    groups.length > 1 && new Set(groups.flat()).size === groups.flat().length;
-  const ownGroup = groups.find(group =>
+    groups.length > 1 &&
+    new Set(groups.flat()).size >= groups.flat().length - 1;
+  const ownGroups = groups.filter(group =>
     splitPointNames(names).every(name => group.includes(name)),
   );
   const pointNames =
-    areSeparate && ownGroup ? ownGroup : Object.keys(diagram.points);
+    areSeparate && ownGroups.length === 1
+      ? ownGroups[0]
+      : Object.keys(diagram.points);
   return findCentroid(pointNames.map(name => project(diagram.points[name])));
 }
 
@@ -180,9 +188,12 @@ function drawMeasureLabel(value: Value, language: Language): Label {
 export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
   const { points, segments = [], angles = [], notes = [] } = diagram;
   const project = createProjection(diagram);
-  const markedAngles = angles.map(angle => ({
+  const markedAngles = angles.map((angle, index) => ({
     angle,
-    wedge: createWedge(locatePoints(diagram, angle.vertices, project)),
+    wedge: createWedge(
+      locatePoints(diagram, angle.vertices, project),
+      findArcOffset(angles, index),
+    ),
     label:
       angle.label === undefined
         ? undefined

@@ -12,7 +12,7 @@ import {
 import type { ShapeSegment } from './shapeDiagram';
 
 const MARK_SPACING = 5;
-const TICK_REACH = 5;
+const TICK_HALF_LENGTH = 5;
 const BRACE_GAP = 4;
 const BRACE_LABEL_GAP = 12;
 const MARK_STYLE = { color: 'mint', weight: 'thin' } as const;
@@ -41,8 +41,8 @@ export function drawSegmentMarks(
   const ticks = listMarkPositions(start, end, 0.5, tickCount).map(point =>
     drawLine(
       [
-        movePoint(point, direction + 90, TICK_REACH),
-        movePoint(point, direction - 90, TICK_REACH),
+        movePoint(point, direction + 90, TICK_HALF_LENGTH),
+        movePoint(point, direction - 90, TICK_HALF_LENGTH),
       ],
       MARK_STYLE,
     ),

@@ -63,6 +63,8 @@ export interface ShapeDiagram {
   size?: readonly [width: number, height: number];
   /** The configuration in words. Labels and marks between lettered points are appended. */
   description: Sentence;
+  /** Relative positions that the picture shows and the answer depends on. Follows `description`. */
+  arrangement?: Sentence;
 }
 
 export function isLettered(pointNames: string): boolean {
