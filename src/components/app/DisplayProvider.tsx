@@ -1,6 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { createDisplay, DisplayContext } from '../../hooks/useDisplay';
 import type { Language } from '../../types/language';
 
@@ -15,10 +18,12 @@ export function DisplayProvider({
   language,
   isYoung = false,
 }: DisplayProviderProps) {
-  const { fontScale, ...dimensions } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  // The measured frame follows an iPad split view, which the window dimensions can miss.
+  const frame = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const width = dimensions.width - left - right;
-  const height = dimensions.height - top - bottom;
+  const width = frame.width - left - right;
+  const height = frame.height - top - bottom;
   const display = useMemo(
     () => createDisplay({ width, height, fontScale }, language, isYoung),
     [width, height, fontScale, language, isYoung],
