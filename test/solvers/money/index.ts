@@ -1,6 +1,5 @@
 import { solveSign } from '../wholeNumbers/comparing';
 import { createFormSolver } from '../wholeNumbers/forms';
-import { findPercent } from './bisection';
 import {
   solveChange,
   solveCoinCount,

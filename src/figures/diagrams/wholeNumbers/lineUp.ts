@@ -6,7 +6,7 @@ import { drawArrow, drawGlyph, drawLabel } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import type { PicturedNoun } from '../common/counters';
 
-export interface LineMember {
+interface LineMember {
   noun: PicturedNoun;
   color: ChalkColor;
 }

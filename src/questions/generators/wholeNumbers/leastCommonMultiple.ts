@@ -88,14 +88,18 @@ export function generateLeastCommonMultiple(
   random: Random,
   params: Params,
 ): Problem {
+  const isStory = random.pickBoolean();
+  // Excludes stories whose answer is a single box, row or tile.
   const [left, right] = random.pickWhere(
     () =>
       random.pickBoolean(0.2)
         ? sortAscending(random.pickMany(createRange(3, 10), 2))
         : pickRelatedPair(random, params),
-    ([smaller, larger]) => findLcm(smaller, larger) <= params.maxMultiple,
+    ([smaller, larger]) =>
+      findLcm(smaller, larger) <= params.maxMultiple &&
+      (!isStory || larger % smaller !== 0),
   );
-  const problem = random.pickBoolean()
+  const problem = isStory
     ? askStory(random, left, right)
     : askDirectly(left, right);
   return { ...problem, identity: `${left}:${right}` };

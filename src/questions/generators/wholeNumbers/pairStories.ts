@@ -59,7 +59,7 @@ export const COMMON_FACTOR_STORIES: PairStory[] = [
     ],
     answerUnit: defineNoun('bouquet', '束', ''),
     describeOperands: (first, second) => ({
-      en: text`A florist uses all of ${first} and ${second} to make identical bouquets. What is the greatest possible number of bouquets?`,
+      en: text`A florist makes identical bouquets from ${first} and ${second}, with none left over. What is the greatest possible number of bouquets?`,
       zh: text`用${first}和${second}扎成同样的花束，正好用完。最多能扎多少束？`,
     }),
   },
