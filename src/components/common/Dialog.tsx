@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
 import { ChalkText } from './ChalkText';
@@ -15,6 +16,7 @@ const MAX_WIDTH = 380;
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, children, onClose }: DialogProps) {
   const { typeScale } = useDisplay();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -26,10 +28,20 @@ export function Dialog({ title, children, onClose }: DialogProps) {
     >
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         style={styles.scrim}
         contentContainerStyle={styles.centered}
       >
-        <View style={[styles.dialog, { maxWidth: MAX_WIDTH * typeScale }]}>
+        <View
+          style={[
+            styles.dialog,
+            {
+              maxWidth: MAX_WIDTH * typeScale,
+              marginTop: top,
+              marginBottom: bottom,
+            },
+          ]}
+        >
           <ChalkText role="heading" size={21} isBold isCentered>
             {title}
           </ChalkText>

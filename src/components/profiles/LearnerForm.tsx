@@ -39,7 +39,7 @@ export function LearnerForm({
   onSave,
   children,
 }: LearnerFormProps) {
-  const { translate } = useDisplay();
+  const { translate, isLandscape, isTablet } = useDisplay();
   const [draft, setDraft] = useState(initialValues);
   const [wasSubmitted, setSubmitted] = useState(false);
   const leaving = useLeaveConfirmation(
@@ -64,11 +64,23 @@ export function LearnerForm({
     }
   }
 
+  // Above the keyboard of a phone in landscape, fixed bars would leave no height for the name field.
+  const hasFixedBars = isTablet || !isLandscape;
+  const header = <ScreenHeader title={title} />;
+  const saveButton = (
+    <Button
+      variant="main"
+      label={translate('common.save')}
+      onPress={submitForm}
+    />
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
       <Screen>
-        <ScreenHeader title={title} />
+        {hasFixedBars && header}
         <ScreenScroll>
+          {!hasFixedBars && header}
           <FormField label={translate('form.name')} error={nameError}>
             <TextField
               label={translate('form.name')}
@@ -108,12 +120,9 @@ export function LearnerForm({
             </FormField>
           )}
           {children}
+          {!hasFixedBars && saveButton}
         </ScreenScroll>
-        <Button
-          variant="main"
-          label={translate('common.save')}
-          onPress={submitForm}
-        />
+        {hasFixedBars && saveButton}
       </Screen>
       {leaving.isAsking && (
         <ConfirmDialog

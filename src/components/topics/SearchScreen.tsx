@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { TextField } from '../common/TextField';
 import { Screen } from '../layout/Screen';
@@ -11,23 +11,26 @@ export function SearchScreen() {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   return (
-    <Screen>
-      <ScreenHeader>
-        <TextField
-          autoFocus
-          label={translate('search.title')}
-          placeholder={translate('search.placeholder')}
-          autoCapitalize="none"
-          returnKeyType="search"
-          onChangeText={setQuery}
-          style={styles.field}
-        />
-      </ScreenHeader>
-      <SearchResults query={deferredQuery} />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Screen>
+        <ScreenHeader>
+          <TextField
+            autoFocus
+            label={translate('search.title')}
+            placeholder={translate('search.placeholder')}
+            autoCapitalize="none"
+            returnKeyType="search"
+            onChangeText={setQuery}
+            style={styles.field}
+          />
+        </ScreenHeader>
+        <SearchResults query={deferredQuery} />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   field: { flex: 1 },
 });
