@@ -13,10 +13,17 @@ interface LicenseFile {
 /** Meta publishes these without a license file, under the same notice as React Native. */
 const META_PACKAGE_NAME = /^(@react-native\/|metro-)/;
 
-/** Unwraps the lines and drops Markdown rules, so that the text reflows on a narrow screen. */
+const HTML_ENTITIES: Record<string, string> = {
+  '&copy;': '©',
+  '&ndash;': '–',
+  '&mdash;': '—',
+};
+
+/** Unwraps the lines and drops Markdown markup, so that the text reflows on a narrow screen. */
 function splitParagraphs(text: string): string[] {
   return text
-    .replace(/^\s*[-=]{3,}\s*$|^#+ |`/gm, '')
+    .replace(/^\s*[-=]{3,}\s*$|^#+ |`|^_|_$|\\$/gm, '')
+    .replace(/&\w+;/g, entity => HTML_ENTITIES[entity] ?? entity)
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
