@@ -1,0 +1,38 @@
+import { collectNumbers, evaluate, isClose } from '../evaluate';
+import { findPositiveInput } from '../fractions/equations';
+import { findUnique, listIntegers, searchBox } from '../search';
+
+/** Evaluates a bare expression, or the side of an equation that is left of its box. */
+export function solveCalculation({ display }) {
+  return evaluate(display.kind === 'relation' ? display.items[0] : display);
+}
+
+export function solvePower(view) {
+  const { form, display } = view;
+  if (form === 'missingExponent') {
+    return searchBox(display, -9, 12);
+  }
+  if (form === 'writeAsPower') {
+    const [base] = collectNumbers(display);
+    const exponent = findUnique(listIntegers(1, 12), candidate =>
+      isClose(base ** candidate, evaluate(display)),
+    );
+    return [base, exponent];
+  }
+  return solveCalculation(view);
+}
+
+export function solveRoot(view) {
+  if (view.display) {
+    return solveCalculation(view);
+  }
+  const root = findPositiveInput(value => value * value, view.numbers[0]);
+  return [root, -root];
+}
+
+export function solveScientificNotation(view) {
+  const value = solveCalculation(view);
+  return view.form === 'toStandardForm'
+    ? value
+    : value.toExponential(8).split('e').map(Number);
+}
