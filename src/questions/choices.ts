@@ -12,6 +12,10 @@ import type {
   ChoiceContent,
 } from './answers';
 
+interface RepeatableDraft extends ChoiceAnswerDraft {
+  keepsRepeats?: boolean;
+}
+
 function toChoice(content: ChoiceContent): Choice {
   return typeof content === 'object' && 'type' in content
     ? { kind: 'picture', diagram: content }
@@ -60,24 +64,47 @@ export function findChoiceIndex(
   return choices.findIndex(choice => areChoicesAlike(choice, target));
 }
 
+/** Offers a distractor as many times as `draft` lists it, as in "find the odd one out". */
+export function keepRepeatedDistractors(
+  draft: ChoiceAnswerDraft,
+): RepeatableDraft {
+  return { ...draft, keepsRepeats: true };
+}
+
+function countAlike(choices: readonly Choice[], target: Choice): number {
+  return choices.filter(choice => areChoicesAlike(choice, target)).length;
+}
+
+function getMaxCopyCount(
+  { correct, distractors, keepsRepeats }: RepeatableDraft,
+  choice: Choice,
+): number {
+  if (!keepsRepeats || areChoicesAlike(toChoice(correct), choice)) {
+    return 1;
+  }
+  return Math.max(1, countAlike(distractors.map(toChoice), choice));
+}
+
 export function buildChoiceAnswer(
-  { correct, distractors, maxChoiceCount }: ChoiceAnswerDraft,
+  draft: RepeatableDraft,
   slipContents: readonly ChoiceContent[],
   random: Random,
 ): ChoiceAnswer {
-  const distinctChoices: Choice[] = [];
+  const { correct, distractors, maxChoiceCount } = draft;
+  const offeredChoices: Choice[] = [];
   for (const content of [correct, ...slipContents, ...distractors]) {
+    const choice = toChoice(content);
     if (
-      distinctChoices.length < maxChoiceCount &&
-      findChoiceIndex(distinctChoices, content) === -1
+      offeredChoices.length < maxChoiceCount &&
+      countAlike(offeredChoices, choice) < getMaxCopyCount(draft, choice)
     ) {
-      distinctChoices.push(toChoice(content));
+      offeredChoices.push(choice);
     }
   }
-  const choices = random.shuffleItems(distinctChoices);
+  const choices = random.shuffleItems(offeredChoices);
   return {
     kind: 'choice',
     choices,
-    correctIndex: choices.indexOf(distinctChoices[0]),
+    correctIndex: choices.indexOf(offeredChoices[0]),
   };
 }

@@ -5,12 +5,12 @@ import { includesLabel, sumValues } from './data';
 
 // A statistical question asks about the members of a population.
 const POPULATION_PATTERN =
-  /\b(classes|students|classmates|pandas|buses|books|batteries|families|visitors|graders|July days|bikes|we|teens)\b/;
+  /\b(classes|students|classmates|pandas|riders|novels|batteries|families|visitors|graders|July days|bikes|we|teens)\b/;
 // A census is ruled out by a destructive test or by a population too large to list.
 const NEEDS_SAMPLE_PATTERN =
   /Crash-testing|Tasting|fireworks|bulbs last|audience|nation|lake|river/;
 const RANDOM_SELECTION_PATTERN = /random|drawn/i;
-const WHOLE_POPULATION_PATTERN = /\b(all|each|every|list|by lot)\b/;
+const WHOLE_POPULATION_PATTERN = /\b(all|each|every|list)\b/;
 
 export const solveStatisticalQuestion = createFormSolver({
   verdictWithReason: ({ text }) =>

@@ -4,7 +4,7 @@ import { countOccurrences, findMaximum, sumValues } from './data';
 
 const CATEGORY_MEMBERS = {
   animals: ['cat', 'dog', 'elephant', 'penguin', 'rabbit', 'turtle'],
-  fruits: ['apple', 'pear', 'pineapple', 'watermelon'],
+  fruit: ['apple', 'pear', 'pineapple', 'watermelon'],
   vehicles: ['airplane', 'boat', 'car', 'truck'],
 };
 

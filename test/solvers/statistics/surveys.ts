@@ -124,10 +124,10 @@ const HEADER_PATTERNS = {
   'No band': /not in the band/,
   Sport: /play a sport/,
   'No sport': /play no sport/,
-  Early: /came early/,
-  'On time': /came on time/,
-  Bus: /took the bus/,
-  Walk: /walked/,
+  Bike: /own a bike/,
+  'No bike': /own no bike/,
+  Bus: /take the bus/,
+  Walk: /walk to school/,
 };
 
 /** Counts the students who have every trait that `clause` mentions. */

@@ -37,7 +37,7 @@ export const solveTimeSeries = createFormSolver({
   widestGap: ({ choices, diagram }) =>
     findMaximum(choices, ({ text }) => measureGap(diagram, text)).text,
   change: ({ text, diagram }) =>
-    measureRise(diagram, text) * (/ (rise|increase) /.test(text) ? 1 : -1),
+    measureRise(diagram, text) * (text.includes('increase') ? 1 : -1),
   steepestRise: ({ choices, diagram }) =>
     findMaximum(choices, ({ text }) => measureRise(diagram, text)).text,
 });

@@ -9,8 +9,6 @@ export interface CollectionItem {
   color: ChalkColor;
   size?: 'big' | 'small';
   isUpsideDown?: boolean;
-  /** A slight tilt, in degrees. */
-  rotation?: number;
 }
 
 /** Unsorted things in rows. */
@@ -45,22 +43,20 @@ export function drawCollection({ items }: CollectionDiagram): Scene {
     MAX_HEIGHT / rowCount,
   );
   const kinds = items.map(item => describeItem(item).en);
-  const glyphs = items.map(
-    ({ noun, color, size, isUpsideDown, rotation }, index) =>
-      drawGlyph(
-        noun.icon,
-        [
-          ((index % columnCount) + 0.5) * cellSize,
-          (Math.floor(index / columnCount) + 0.5) * cellSize,
-        ],
-        cellSize * (size === 'small' ? 0.45 : 0.9),
-        {
-          color,
-          rotation: isUpsideDown ? 180 : rotation,
-          countGroup:
-            items.length > 1 ? kinds.indexOf(kinds[index]) : undefined,
-        },
-      ),
+  const glyphs = items.map(({ noun, color, size, isUpsideDown }, index) =>
+    drawGlyph(
+      noun.icon,
+      [
+        ((index % columnCount) + 0.5) * cellSize,
+        (Math.floor(index / columnCount) + 0.5) * cellSize,
+      ],
+      cellSize * (size === 'small' ? 0.45 : 0.9),
+      {
+        color,
+        rotation: isUpsideDown ? 180 : undefined,
+        countGroup: items.length > 1 ? kinds.indexOf(kinds[index]) : undefined,
+      },
+    ),
   );
   return createScene(glyphs, {
     left: 0,

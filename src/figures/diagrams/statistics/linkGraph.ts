@@ -1,11 +1,12 @@
 import { createRange } from '../../../math/integers';
+import type { ChalkColor } from '../../../types/chalk';
 import { toQuantity } from '../../../math/values';
 import { joinSentences, text, type Sentence } from '../../../wording/text';
 import { drawGlyph, drawLine } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import { measureDirection, movePoint, type Point } from '../../vectors';
 import type { PicturedNoun } from '../common/counters';
-import { CATEGORY_COLORS, CENTER, TOP_ANGLE } from './sectors';
+import { CENTER, TOP_ANGLE } from './sectors';
 
 /** Things to be paired (连线): one group in a ring, or two groups in rows. */
 export interface LinkGraphDiagram {
@@ -15,6 +16,15 @@ export interface LinkGraphDiagram {
   showsLinks?: boolean;
 }
 
+/** Members of a group share an icon, so color tells them apart. */
+const MEMBER_COLORS: ChalkColor[] = [
+  'sky',
+  'coral',
+  'mint',
+  'lilac',
+  'chalk',
+  'yellow',
+];
 const GLYPH_SIZE = 34;
 const GLYPH_CLEARANCE = 21;
 const RING_RADIUS = 58;
@@ -64,9 +74,9 @@ export function drawLinkGraph({ groups, showsLinks }: LinkGraphDiagram): Scene {
       ? links.map(link => drawLine(link, { color: 'yellow', weight: 'thin' }))
       : []),
     ...groups.flatMap(({ noun }, index) =>
-      positions[index].map(position =>
+      positions[index].map((position, memberIndex) =>
         drawGlyph(noun.icon, position, GLYPH_SIZE, {
-          color: CATEGORY_COLORS[index],
+          color: MEMBER_COLORS[memberIndex],
         }),
       ),
     ),

@@ -84,14 +84,14 @@ const PAIR_STORIES: PairStory[] = [
   {
     noun: { ...defineNoun('friend', '个', '好朋友'), icon: 'account' },
     tell: friends => ({
-      en: text`${friends} meet. Every two shake hands once. How many handshakes are there?`,
+      en: text`${friends} meet. Each pair shakes hands once. How many handshakes are there?`,
       zh: text`${friends}见面，每两人握一次手，一共要握多少次？`,
     }),
   },
   {
     noun: { ...defineNoun('village', '个', '村庄'), icon: 'home' },
     tell: villages => ({
-      en: text`There are ${villages}. Every two are joined by their own road. How many roads are there?`,
+      en: text`There are ${villages}. Each pair is joined by its own road. How many roads are there?`,
       zh: text`有${villages}，每两个村庄之间修一条路，一共要修多少条？`,
     }),
   },
@@ -144,7 +144,7 @@ function askPairs(random: Random, { maxGroupSize }: Params): Problem {
     diagram: { type: 'linkGraph', groups },
     answer: createNumberAnswer(sumNumbers(newLinkCounts)),
     hint: {
-      en: 'Imagine a line between every two. Count each line only once.',
+      en: 'Imagine a line between each pair. Count each line only once.',
       zh: '每两个之间连一条线，按顺序数，不要重复。',
     },
     steps: [

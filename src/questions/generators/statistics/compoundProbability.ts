@@ -3,8 +3,10 @@ import {
   createNumberAnswer,
   createRange,
   createRational,
+  defineNoun,
   math,
   text,
+  toQuantity,
   type Diagram,
   type GeneratorContext,
   type Problem,
@@ -22,6 +24,7 @@ const HINT = {
 const DIE_FACES = [1, 2, 3, 4, 5, 6];
 const RED = { en: 'R', zh: '红' };
 const WHITE = { en: 'W', zh: '白' };
+const WHITE_BALL = defineNoun('white ball', '个', '白球');
 const MATCH_MARKS = {
   yes: { en: 'yes', zh: '是' },
   no: { en: 'no', zh: '否' },
@@ -216,8 +219,8 @@ function askTwoDraws(random: Random, isReplaced: boolean): Problem {
   return {
     form: `${form}${isReplaced ? 'With' : 'Without'}Replacement`,
     prompt: {
-      en: text`A bag of balls holds ${redCount} red and ${whiteCount} white. You draw one at random, ${isReplaced ? 'put it back' : 'keep it out'}, and draw again. What is the probability that ${en}? Give a fraction.`,
-      zh: text`袋中有${redCount}个红球和${whiteCount}个白球，除颜色外都相同。随机摸出一个，${isReplaced ? '放回摇匀' : '不放回'}，再摸出一个。${zh}的概率是多少？用分数表示。`,
+      en: text`A bag holds ${redCount} red balls and ${toQuantity(whiteCount, WHITE_BALL)}. You draw one at random, ${isReplaced ? 'put it back' : 'keep it out'}, and draw again. What is the probability that ${en}? Give a fraction.`,
+      zh: text`袋中有${redCount}个红球和${toQuantity(whiteCount, WHITE_BALL)}，除颜色外都相同。随机摸出一个，${isReplaced ? '放回摇匀' : '不放回'}，再摸出一个。${zh}的概率是多少？用分数表示。`,
     },
     ...solveByListing(
       ...countDrawResults(results),

@@ -31,35 +31,35 @@ const STORIES: SampleStory[] = [
   {
     percentRange: [15, 45],
     tell: (sampleSize, matchCount, population) => ({
-      en: text`In a random sample of ${sampleSize} students, ${matchCount} bike to school. Estimate how many of the school’s ${population} students do.`,
+      en: text`In a random sample of ${sampleSize} students, ${matchCount} bike to school. Predict how many of the school’s ${population} students do.`,
       zh: text`随机调查${sampleSize}名学生，其中${matchCount}人骑车上学。估计全校${population}名学生中有多少人骑车上学。`,
     }),
   },
   {
     percentRange: [2, 12],
     tell: (sampleSize, matchCount, population) => ({
-      en: text`An inspector tests ${sampleSize} random bulbs and finds ${matchCount} faulty. Estimate how many of the batch of ${population} are faulty.`,
+      en: text`An inspector tests ${sampleSize} random bulbs and finds ${matchCount} faulty. Predict how many of the batch of ${population} are faulty.`,
       zh: text`随机抽检${sampleSize}个灯泡，有${matchCount}个不合格。估计这批${population}个灯泡中有多少个不合格。`,
     }),
   },
   {
     percentRange: [75, 95],
     tell: (sampleSize, matchCount, population) => ({
-      en: text`A gardener tests ${sampleSize} random seeds and ${matchCount} sprout. Estimate how many of ${population} such seeds would sprout.`,
+      en: text`A gardener tests ${sampleSize} random seeds and ${matchCount} sprout. Predict how many of ${population} such seeds would sprout.`,
       zh: text`随机取${sampleSize}粒种子做试验，有${matchCount}粒发芽。估计${population}粒这样的种子中有多少粒能发芽。`,
     }),
   },
   {
     percentRange: [40, 85],
     tell: (sampleSize, matchCount, population) => ({
-      en: text`Of ${sampleSize} homes picked at random, ${matchCount} sort their trash. Estimate how many of the town’s ${population} homes do.`,
+      en: text`Of ${sampleSize} homes picked at random, ${matchCount} sort their trash. Predict how many of the town’s ${population} homes do.`,
       zh: text`随机走访${sampleSize}户家庭，有${matchCount}户坚持垃圾分类。估计全镇${population}户中有多少户坚持垃圾分类。`,
     }),
   },
   {
     percentRange: [30, 70],
     tell: (sampleSize, matchCount, population) => ({
-      en: text`A grower checks ${sampleSize} random peaches and ${matchCount} are ripe. Estimate how many of all ${population} peaches are ripe.`,
+      en: text`A grower checks ${sampleSize} random peaches and ${matchCount} are ripe. Predict how many of all ${population} peaches are ripe.`,
       zh: text`果农随机查看${sampleSize}个桃子，有${matchCount}个已经成熟。估计${population}个桃子中有多少个已经成熟。`,
     }),
   },
@@ -134,7 +134,7 @@ function askFromTable(random: Random, { sampleSizes }: Params): Problem {
     ...solution,
     form: 'fromTable',
     prompt: {
-      en: text`The table shows a random sample’s votes. Estimate how many of all ${population} students would choose ${name.en}.`,
+      en: text`The table shows a random sample’s votes. Predict how many of all ${population} students would choose ${name.en}.`,
       zh: text`随机抽取部分学生调查，每人选一项，人数如下表。估计全校${population}名学生中选${name.zh}的有多少人。`,
     },
     diagram: {
@@ -163,7 +163,7 @@ function askRecapture(random: Random): Problem {
   return {
     form: 'recapture',
     prompt: {
-      en: text`${taggedCount} fish are tagged and put back in a pond. Later, ${catchSize} fish are caught and ${recapturedCount} have tags. Estimate the number of fish in the pond.`,
+      en: text`${taggedCount} fish are tagged and put back in a pond. Later, ${catchSize} fish are caught and ${recapturedCount} have tags. Use a proportion to estimate the number of fish in the pond.`,
       zh: text`从鱼塘捞出${taggedCount}条鱼，做上记号后放回。过一段时间再捞出${catchSize}条，其中${recapturedCount}条有记号。估计鱼塘里有多少条鱼。`,
     },
     answer: createNumberAnswer(taggedCount * ratio),

@@ -113,11 +113,11 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
   return {
     form: isAtLeast ? 'countAtLeast' : 'countBelow',
     prompt: {
-      en: text`Intervals include their left ends. How many values are ${isAtLeast ? 'at least' : 'under'} ${edge}?`,
+      en: text`Each bar includes its left end. How many students have a value ${isAtLeast ? 'of at least' : 'under'} ${edge}?`,
       zh: text`每组含最小值，不含最大值。${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
     },
     diagram: createHistogram(data),
-    answer: createNumberAnswer(sumNumbers(selected)),
+    answer: createNumberAnswer(sumNumbers(selected), { unit: STUDENT }),
     hint: {
       en: 'Find that value on the horizontal axis. Which side of it do you need?',
       zh: '先在横轴上找到这个数，想一想要的是它哪一边的几组。',

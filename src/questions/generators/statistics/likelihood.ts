@@ -179,7 +179,7 @@ function askFairSpinner(random: Random): Problem {
     form: 'fairSpinner',
     prompt: {
       en: text`${first.name} wins on ${addArticle(symbols[0].one)} and ${second.name} wins on ${addArticle(symbols[1].one)}. Which spinner makes the game fair?`,
-      zh: text`指针停在${symbols[0].zh}上${first.name}赢，停在${symbols[1].zh}上${second.name}赢。用哪个转盘才公平？`,
+      zh: text`指针停在${symbols[0].zh}上，${first.name}赢；停在${symbols[1].zh}上，${second.name}赢。用哪个转盘才公平？`,
     },
     answer: createChoiceAnswer(
       createSpinner([half, half]),

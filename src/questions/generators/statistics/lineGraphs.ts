@@ -57,7 +57,9 @@ function askChange(
   const [before, after] = values.slice(index);
   const [start, end] = periods.slice(index).map(({ name }) => name);
   const direction =
-    after > before ? { en: 'rise', zh: '增加' } : { en: 'fall', zh: '减少' };
+    after > before
+      ? { en: 'increase', zh: '增加' }
+      : { en: 'decrease', zh: '减少' };
   return {
     form: 'change',
     prompt: {
@@ -94,8 +96,8 @@ function askSteepestRise(
   return {
     form: 'steepestRise',
     prompt: {
-      en: `When did the ${measure.en} rise the most?`,
-      zh: `哪一段时间${measure.zh}增加得最多？`,
+      en: `When did the ${measure.en} increase the most?`,
+      zh: `${measure.zh}在哪一段增加得最多？`,
     },
     answer: createChoiceAnswer(steepest, intervals),
     hint: {

@@ -32,7 +32,7 @@ interface LengthData {
   counts: number[];
 }
 
-const MEASURED_THINGS = [
+const MEASURED_OBJECTS = [
   { noun: defineNoun('leaf', '片', '树叶', 'leaves'), minLength: 4 },
   { noun: defineNoun('pencil', '支', '铅笔'), minLength: 9 },
   { noun: defineNoun('ribbon', '条', '彩带'), minLength: 15 },
@@ -181,7 +181,7 @@ export function generateLinePlots(
   { maxLengthCount, maxDotCount }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const { noun, minLength } = random.pickOne(MEASURED_THINGS);
+  const { noun, minLength } = random.pickOne(MEASURED_OBJECTS);
   const shortest = minLength + random.pickInteger(0, 2);
   const longest = shortest + random.pickInteger(5, maxLengthCount) - 1;
   const lengths = createRange(shortest, longest);

@@ -117,11 +117,12 @@ function askChartMean(random: Random, params: Params): Problem {
     params,
     random.pickInteger(10, params.maxMean),
   );
+  const { ratePhrase } = periods[0];
   return {
     form: 'chartMean',
     prompt: {
-      en: `What is the mean ${measure.en}?`,
-      zh: `图中${measure.zh}的平均数是多少？`,
+      en: `What is the mean ${measure.en} ${ratePhrase.en}?`,
+      zh: `平均${ratePhrase.zh}的${measure.zh}是多少？`,
     },
     diagram: {
       type: 'barChart',
@@ -177,7 +178,7 @@ function askMissingScore(random: Random, params: Params): Problem {
   return {
     form: 'missingValue',
     prompt: {
-      en: text`${name} took ${count} quizzes and has a mean score of ${mean}. The first scores were ${scores.en}. What was the last score?`,
+      en: text`${name} took ${count} quizzes and has a mean score of ${mean}. The earlier scores were ${scores.en}. What was the last score?`,
       zh: text`${name}参加了${count}次测验，平均分是${mean}分。前几次的成绩分别是${scores.zh}分，最后一次得了多少分？`,
     },
     answer: createNumberAnswer(missing),

@@ -12,7 +12,8 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { CATEGORIES, ITEM_COLORS, SYMBOLS } from './sortingProps';
+import { keepRepeatedDistractors } from '../../choices';
+import { CATEGORIES, ITEM_COLORS, SIZED_NOUNS, SYMBOLS } from './sortingProps';
 
 interface Puzzle {
   form: string;
@@ -22,8 +23,6 @@ interface Puzzle {
   reason: Sentence;
 }
 
-/** Identical options would be merged, so matching pictures differ by an imperceptible tilt. */
-const TILTS = [-1, 0, 1];
 const UPRIGHT_NOUNS = [
   ANIMALS.duck,
   ANIMALS.dog,
@@ -35,6 +34,10 @@ const UPRIGHT_NOUNS = [
   OBJECTS.flower,
 ];
 
+function repeatItem(item: CollectionItem): CollectionItem[] {
+  return [item, item, item];
+}
+
 function pickKindPuzzle(random: Random, color: ChalkColor): Puzzle {
   const [oddNoun, noun] = random.pickMany(
     random.pickOne([SYMBOLS, COUNTABLE_NOUNS]),
@@ -43,7 +46,7 @@ function pickKindPuzzle(random: Random, color: ChalkColor): Puzzle {
   return {
     form: 'differentKind',
     odd: { noun: oddNoun, color },
-    others: TILTS.map(rotation => ({ noun, color, rotation })),
+    others: repeatItem({ noun, color }),
     hint: { en: 'Say the name of each picture.', zh: '说一说每幅图上是什么。' },
     reason: {
       en: `Three are ${noun.other}. Only one is ${addArticle(oddNoun.one)}.`,
@@ -53,13 +56,13 @@ function pickKindPuzzle(random: Random, color: ChalkColor): Puzzle {
 }
 
 function pickSizePuzzle(random: Random, color: ChalkColor): Puzzle {
-  const noun = random.pickOne(COUNTABLE_NOUNS);
+  const noun = random.pickOne(SIZED_NOUNS);
   const [oddSize, size] = random.shuffleItems(['big', 'small'] as const);
   const sizesZh = { big: '大', small: '小' };
   return {
     form: 'differentSize',
     odd: { noun, color, size: oddSize },
-    others: TILTS.map(rotation => ({ noun, color, size, rotation })),
+    others: repeatItem({ noun, color, size }),
     hint: { en: 'Look at how big each one is.', zh: '比一比它们的大小。' },
     reason: {
       en: `Three are ${size}. Only one is ${oddSize}.`,
@@ -73,7 +76,7 @@ function pickDirectionPuzzle(random: Random, color: ChalkColor): Puzzle {
   return {
     form: 'differentDirection',
     odd: { noun, color, isUpsideDown: true },
-    others: TILTS.map(rotation => ({ noun, color, rotation })),
+    others: repeatItem({ noun, color }),
     hint: { en: 'Look at the top of each picture.', zh: '看一看它们的方向。' },
     reason: {
       en: 'Three are right side up. Only one is upside down.',
@@ -135,7 +138,9 @@ export function generateOddOneOut(
             en: 'Tap the one that is different.',
             zh: '哪个和其他的不一样？点一点。',
           },
-    answer: createChoiceAnswer(toPicture(odd), others.map(toPicture)),
+    answer: keepRepeatedDistractors(
+      createChoiceAnswer(toPicture(odd), others.map(toPicture)),
+    ),
     hint,
     steps: [{ ...reason, diagram: toPicture(odd) }],
     slips: { choseOneThatBelongs: toPicture(others[0]) },

@@ -13,7 +13,7 @@ import { CENSUS_TASKS, SAMPLING_TASKS, STUDIES } from './samplingScenarios';
 const METHODS = [
   {
     form: 'needsCensus',
-    method: { en: 'a census, which checks every one', zh: '全面调查' },
+    method: { en: 'a full census instead of a sample', zh: '全面调查' },
     tasks: CENSUS_TASKS,
   },
   {

@@ -6,7 +6,7 @@ interface Study {
   biasedSamples: Bilingual[];
 }
 
-export interface SurveyTask {
+interface SurveyTask {
   name: Bilingual;
   reason: Bilingual;
 }
@@ -142,8 +142,8 @@ export const STUDIES: Study[] = [
       zh: '全校学生对午餐的满意度',
     },
     fairSample: {
-      en: 'Student numbers drawn by lot',
-      zh: '按全校学号随机抽取',
+      en: 'Names drawn from every class',
+      zh: '在每个班抽签选人',
     },
     biasedSamples: [
       { en: 'Students who go back for more', zh: '调查去添饭的学生' },
@@ -174,7 +174,7 @@ export const STUDIES: Study[] = [
     },
     biasedSamples: [
       { en: 'Water from beside a drain pipe', zh: '在排水口附近取水' },
-      { en: 'Water from random spots on a dock', zh: '在一个码头边随机取水' },
+      { en: 'Water from random spots by a dock', zh: '在一个码头边随机取水' },
       { en: 'Water that looks the clearest', zh: '在看起来最清的地方取水' },
     ],
   },

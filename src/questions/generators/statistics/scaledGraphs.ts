@@ -34,8 +34,8 @@ function askSymbolCount({ title, entries }: Survey, scale: number): Problem {
   return {
     form: 'symbolCount',
     prompt: {
-      en: text`Another ${count} students chose ${name.en}. How many stars should their row have?`,
-      zh: text`还有${count}人选${name.zh}，这一行应该画几颗星星？`,
+      en: text`Another ${count} students chose ${name.en}. How many stars should their new row have?`,
+      zh: text`还有${count}人选${name.zh}。给他们添上一行，应该画几颗星星？`,
     },
     diagram: createSurveyPictureGraph({ title, entries: shownEntries }, scale),
     answer: createNumberAnswer(count / scale, {

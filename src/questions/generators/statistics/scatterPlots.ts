@@ -25,6 +25,8 @@ const STEP_COUNT = 5;
 const POINT_COUNT = 9;
 /** Heights are in tenths of a step of the y-axis. */
 const MAX_HEIGHT = 50;
+/** A dot nearer than this to the threshold line would look as if it lay on it. */
+const MIN_GRID_LINE_DISTANCE = 3;
 const POINT_NAMES = 'ABCD';
 const ASSOCIATIONS: Record<
   Association,
@@ -67,7 +69,7 @@ const ASSOCIATIONS: Record<
 
 /** True when `heights` has no linear trend and zigzags too often to suggest a curve. */
 function isPatternless(heights: number[]): boolean {
-  const tilt = sumNumbers(
+  const covarianceSum = sumNumbers(
     heights.map((height, index) => height * (index - (POINT_COUNT - 1) / 2)),
   );
   const turnCount = heights
@@ -77,7 +79,7 @@ function isPatternless(heights: number[]): boolean {
         (height - heights[index + 1]) * (heights[index + 1] - heights[index]) <
         0,
     ).length;
-  return Math.abs(tilt) <= 20 && turnCount >= 5;
+  return Math.abs(covarianceSum) <= 20 && turnCount >= 5;
 }
 
 function pickHeights(random: Random, association: Association): number[] {
@@ -202,7 +204,9 @@ function askCountAbove(random: Random): Problem {
   const heights = random.pickWhere(
     () => pickHeights(random, context.association),
     candidates =>
-      candidates.every(height => Math.abs(height - gridHeight) >= 2),
+      candidates.every(
+        height => Math.abs(height - gridHeight) >= MIN_GRID_LINE_DISTANCE,
+      ),
   );
   const threshold = context.y.minimum + gridIndex * context.y.step;
   const count = heights.filter(height => height > gridHeight).length;
@@ -210,7 +214,7 @@ function askCountAbove(random: Random): Problem {
     form: 'countAbove',
     prompt: {
       en: text`How many points have a value greater than ${threshold} on the vertical axis?`,
-      zh: text`纵轴上的数值大于${threshold}的点有几个？`,
+      zh: text`纵坐标大于${threshold}的点有几个？`,
     },
     diagram: createPlot(context, heights),
     answer: createNumberAnswer(count),

@@ -98,8 +98,8 @@ function askSpinner(random: Random, { maxSectorCount }: Params): Problem {
   return {
     form,
     prompt: {
-      en: text`The parts are equal. What is the probability of spinning ${name.en}? Give a fraction.`,
-      zh: text`转盘被等分，转动一次，指针指向${name.zh}的概率是多少？用分数表示。`,
+      en: text`The spinner’s parts are equal. What is the probability of spinning ${name.en}? Give a fraction.`,
+      zh: text`转盘的各个扇形大小相同。转动一次，指针指向${name.zh}的概率是多少？用分数表示。`,
     },
     diagram: { type: 'spinner', sectors },
     answer: createNumberAnswer(createRational(matches.length, sectorCount)),

@@ -15,6 +15,7 @@ import {
   listCounts,
   mixGroups,
   pickGroups,
+  SIZED_NOUNS,
   SYMBOLS,
   type SortedGroup,
 } from './sortingProps';
@@ -31,14 +32,6 @@ interface SortingTask {
   targets: SortedGroup[];
   others: SortedGroup[];
 }
-
-const SIZED_NOUNS = [
-  ...SYMBOLS,
-  OBJECTS.apple,
-  OBJECTS.balloon,
-  OBJECTS.ball,
-  OBJECTS.mushroom,
-];
 
 function pickKindTask(
   random: Random,
@@ -86,7 +79,7 @@ function pickCategoryTask(random: Random): SortingTask {
   return {
     form: 'countCategory',
     targetName: categories[0].name,
-    measureWord: '个',
+    measureWord: categories[0].measureWord,
     targets: groups.slice(0, 2),
     others: groups.slice(2),
   };

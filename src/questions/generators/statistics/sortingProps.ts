@@ -14,9 +14,10 @@ import {
   type Random,
 } from '../../authoring';
 
-export interface Category {
+interface Category {
   /** A plural noun phrase. */
   name: Bilingual;
+  measureWord: string;
   members: CountableNoun[];
 }
 
@@ -35,9 +36,21 @@ export const SYMBOLS: CountableNoun[] = [
   OBJECTS.star,
 ];
 
+/** Nouns whose Chinese name has no size word of its own, unlike 小鸟. */
+export const SIZED_NOUNS = [
+  ...SYMBOLS,
+  OBJECTS.apple,
+  OBJECTS.balloon,
+  OBJECTS.ball,
+  OBJECTS.mushroom,
+  ANIMALS.duck,
+  ANIMALS.rabbit,
+];
+
 export const CATEGORIES: Category[] = [
   {
     name: { en: 'animals', zh: '动物' },
+    measureWord: '只',
     members: [
       ANIMALS.cat,
       ANIMALS.dog,
@@ -48,7 +61,8 @@ export const CATEGORIES: Category[] = [
     ],
   },
   {
-    name: { en: 'fruits', zh: '水果' },
+    name: { en: 'pieces of fruit', zh: '水果' },
+    measureWord: '个',
     members: [
       OBJECTS.apple,
       OBJECTS.pear,
@@ -58,6 +72,7 @@ export const CATEGORIES: Category[] = [
   },
   {
     name: { en: 'vehicles', zh: '交通工具' },
+    measureWord: '个',
     members: [
       OBJECTS.car,
       OBJECTS.boat,

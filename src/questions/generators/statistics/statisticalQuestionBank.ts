@@ -18,7 +18,7 @@ export const QUESTION_PAIRS: QuestionPair[] = [
   {
     statistical: {
       en: 'How old are the park’s visitors?',
-      zh: '公园里的游客有多大年龄？',
+      zh: '公园里的游客都是多大年龄？',
     },
     factual: { en: 'How old is our school?', zh: '我们学校建校多少年了？' },
   },
@@ -62,7 +62,7 @@ export const QUESTION_PAIRS: QuestionPair[] = [
   },
   {
     statistical: {
-      en: 'How long are library books?',
+      en: 'How many pages do novels have?',
       zh: '图书馆的书一般有多少页？',
     },
     factual: { en: 'How many pages are in this book?', zh: '这本书有多少页？' },
@@ -105,13 +105,13 @@ export const QUESTION_PAIRS: QuestionPair[] = [
     },
     factual: {
       en: 'How far was Leo’s last jump?',
-      zh: '乐乐最后一跳跳了多远？',
+      zh: '乐乐最后一次跳了多远？',
     },
   },
   {
     statistical: {
-      en: 'How late do city buses run?',
-      zh: '各路公交车几点收车？',
+      en: 'How long do bus riders wait?',
+      zh: '乘客等公交车一般要多久？',
     },
     factual: {
       en: 'How many seats are on this bus?',

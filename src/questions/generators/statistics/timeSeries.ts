@@ -1,11 +1,13 @@
 import { defineNoun, UNITS, type Bilingual, type Unit } from '../../authoring';
 
-export interface Period {
+interface Period {
   name: Bilingual;
   /** The short name on an axis. */
   label: Bilingual;
   /** "on Monday" or "in May". */
   phraseEn: string;
+  /** "per day" or "per month". */
+  ratePhrase: Bilingual;
 }
 
 export interface TimeSeriesContext {
@@ -20,29 +22,39 @@ export interface TimeSeriesContext {
 
 function definePeriods(
   preposition: string,
+  ratePhrase: Bilingual,
   names: Record<string, string>,
 ): Period[] {
   return Object.entries(names).map(([en, zh]) => ({
     name: { en, zh },
     label: { en: en.slice(0, 3), zh },
     phraseEn: `${preposition} ${en}`,
+    ratePhrase,
   }));
 }
 
-const DAYS = definePeriods('on', {
-  Monday: '周一',
-  Tuesday: '周二',
-  Wednesday: '周三',
-  Thursday: '周四',
-  Friday: '周五',
-});
-const MONTHS = definePeriods('in', {
-  March: '三月',
-  April: '四月',
-  May: '五月',
-  June: '六月',
-  July: '七月',
-});
+const DAYS = definePeriods(
+  'on',
+  { en: 'per day', zh: '每天' },
+  {
+    Monday: '周一',
+    Tuesday: '周二',
+    Wednesday: '周三',
+    Thursday: '周四',
+    Friday: '周五',
+  },
+);
+const MONTHS = definePeriods(
+  'in',
+  { en: 'per month', zh: '每月' },
+  {
+    March: '三月',
+    April: '四月',
+    May: '五月',
+    June: '六月',
+    July: '七月',
+  },
+);
 
 export const TIME_SERIES_CONTEXTS: TimeSeriesContext[] = [
   {

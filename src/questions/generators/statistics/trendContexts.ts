@@ -12,7 +12,7 @@ export interface TrendContext {
   intercepts: [minimum: number, maximum: number];
 }
 
-export const CONTEXTS: TrendContext[] = [
+export const TREND_CONTEXTS: TrendContext[] = [
   {
     x: { en: 'growing time', zh: '生长时间', unit: UNITS.week },
     y: { en: 'plant height', zh: '株高', unit: UNITS.centimeter },
@@ -38,7 +38,7 @@ export const CONTEXTS: TrendContext[] = [
     intercepts: [45, 58],
   },
   {
-    x: { en: 'age', zh: '年龄', unit: UNITS.month },
+    x: { en: 'age', zh: '月龄', unit: UNITS.month },
     y: { en: 'puppy’s mass', zh: '小狗体重', unit: UNITS.kilogram },
     slopes: [15, 20, 25],
     intercepts: [2, 3],

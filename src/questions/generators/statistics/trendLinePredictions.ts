@@ -16,7 +16,11 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { CONTEXTS, type TrendContext, type Variable } from './trendContexts';
+import {
+  TREND_CONTEXTS,
+  type TrendContext,
+  type Variable,
+} from './trendContexts';
 
 interface Trend extends Pick<TrendContext, 'x' | 'y'> {
   slopeTenths: number;
@@ -87,7 +91,7 @@ function askPrediction(random: Random, trend: Trend): Problem {
     form: 'predictY',
     prompt: createPrompt(trend, {
       en: text`Predict the ${y.en} at ${toQuantity(input, x.unit)}.`,
-      zh: text`预测${x.zh}为${toQuantity(input, x.unit)}时的${y.zh}。`,
+      zh: text`如果${x.zh}是${toQuantity(input, x.unit)}，预计${y.zh}是多少？`,
     }),
     answer: createNumberAnswer(prediction, { unit: y.unit }),
     hint: {
@@ -119,7 +123,7 @@ function askInput(random: Random, trend: Trend): Problem {
     form: 'predictX',
     prompt: createPrompt(trend, {
       en: text`For what ${math`x`} does it predict ${toQuantity(output, y.unit)}?`,
-      zh: text`预测${y.zh}为${toQuantity(output, y.unit)}时的${x.zh}。`,
+      zh: text`如果${y.zh}是${toQuantity(output, y.unit)}，估计${x.zh}是多少？`,
     }),
     answer: createNumberAnswer(input, { unit: x.unit }),
     hint: {
@@ -196,7 +200,7 @@ export function generateTrendLinePredictions(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const { x, y, slopes, intercepts } = random.pickOne(CONTEXTS);
+  const { x, y, slopes, intercepts } = random.pickOne(TREND_CONTEXTS);
   const slopeTenths = random.pickOne(
     slopes.filter(tenths => level === 'full' || tenths % 10 === 0),
   );

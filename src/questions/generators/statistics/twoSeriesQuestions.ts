@@ -76,7 +76,7 @@ export function askSeriesGap(random: Random, data: TwoSeriesData): Problem {
   return {
     form: 'seriesGap',
     prompt: {
-      en: `What is the difference between ${firstName.en} and ${secondName.en} ${periods[index].phraseEn}?`,
+      en: `By how much did the ${measure.en} differ between ${firstName.en} and ${secondName.en} ${periods[index].phraseEn}?`,
       zh: `${firstName.zh}和${secondName.zh}${periods[index].name.zh}的${measure.zh}相差多少？`,
     },
     answer: createNumberAnswer(listGaps(first, second)[index], { unit }),

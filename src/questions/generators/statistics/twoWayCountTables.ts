@@ -116,7 +116,7 @@ function askColumnGap(random: Random, columns: Column[]): Problem {
       en: `How many more ${larger.en} than ${smaller.en} chose ${name.en}?`,
       zh: `选${name.zh}的${larger.zh}比${smaller.zh}多几人？`,
     },
-    answer: createNumberAnswer(Math.abs(boys - girls)),
+    answer: createNumberAnswer(Math.abs(boys - girls), { unit: STUDENT }),
     hint: COLUMN_HINT,
     steps: [explainColumn(column), explainComparing(boys, girls)],
     slips: {

@@ -34,12 +34,12 @@ const BASE_NAMES: Record<Base, Bilingual> = {
 const CONTEXTS = [
   {
     rows: [
-      defineTrait('Bus', 'took the bus', '乘车'),
-      defineTrait('Walk', 'walked', '步行'),
+      defineTrait('Bus', 'take the bus', '乘车上学'),
+      defineTrait('Walk', 'walk to school', '步行上学'),
     ],
     columns: [
-      defineTrait('Early', 'came early', '提前到校'),
-      defineTrait('On time', 'came on time', '准点到校'),
+      defineTrait('Bike', 'own a bike', '有自行车'),
+      defineTrait('No bike', 'own no bike', '没有自行车'),
     ],
   },
   {
