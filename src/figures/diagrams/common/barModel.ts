@@ -185,13 +185,60 @@ export function drawBarModel(
   return createScene(elements);
 }
 
+/** False when every part is labeled and the labels differ: calling 5 and ? equal would reveal the unknown. */
+function arePartsVisiblyEqual(parts: BarPart[]): boolean {
+  const distinctLabels = new Set(
+    parts.map(({ label }) => JSON.stringify(label)),
+  );
+  const isFullyLabeled = parts.every(({ label }) => label !== undefined);
+  if (isFullyLabeled && distinctLabels.size > 1) {
+    return false;
+  }
+  return parts.every(({ size }) => size === parts[0].size);
+}
+
+function describeDashedParts(parts: BarPart[]): Sentence[] {
+  const dashedCount = parts.filter(({ isDashed }) => isDashed).length;
+  if (dashedCount === 0) {
+    return [];
+  }
+  if (dashedCount === parts.length) {
+    return [{ en: 'It is dashed.', zh: '整条都是虚线。' }];
+  }
+  if (dashedCount === 1 && parts[0].isDashed) {
+    return [{ en: 'The first part is dashed.', zh: '第一段是虚线。' }];
+  }
+  if (dashedCount === 1 && parts[parts.length - 1].isDashed) {
+    return [{ en: 'The last part is dashed.', zh: '最后一段是虚线。' }];
+  }
+  return [{ en: 'Some of it is dashed.', zh: '其中一部分是虚线。' }];
+}
+
+function describeSpan({ span }: BarBrace): Sentence {
+  if (!span) {
+    return { en: 'all of it', zh: '整条线段' };
+  }
+  return span[0] === span[1]
+    ? { en: 'a single part', zh: '其中一段' }
+    : { en: 'several parts', zh: '其中几段' };
+}
+
+function describeBrace(brace: BarBrace): Sentence {
+  const span = describeSpan(brace);
+  const label = toLabelSentence(brace.label);
+  return {
+    en: text`A brace over ${span.en} is labeled ${label.en}.`,
+    zh: text`括住${span.zh}的大括号标着${label.zh}。`,
+  };
+}
+
 function describeBar({ name, parts, braces = [] }: ModelBar): Sentence[] {
   const title = name === undefined ? undefined : toLabelSentence(name);
   const subject = {
     en: title ? text`The bar for ${title.en}` : 'A bar',
     zh: title ? text`表示${title.zh}的线段` : '一条线段',
   };
-  const areEqual = parts.every(({ size }) => size === parts[0].size);
+  const areEqual = arePartsVisiblyEqual(parts);
   const division =
     parts.length === 1
       ? { en: 'is one piece', zh: '是一整段' }
@@ -208,10 +255,8 @@ function describeBar({ name, parts, braces = [] }: ModelBar): Sentence[] {
       en: text`${subject.en} ${division.en}${labels.length > 0 ? text`, labeled ${labelList.en}` : ''}.`,
       zh: text`${subject.zh}${division.zh}${labels.length > 0 ? text`，标着${labelList.zh}` : ''}。`,
     },
-    ...braces.map(({ label, span }) => ({
-      en: text`A brace over ${span ? 'part' : 'all'} of it is labeled ${toLabelSentence(label).en}.`,
-      zh: text`括住${span ? '其中一部分' : '整条线段'}的大括号标着${toLabelSentence(label).zh}。`,
-    })),
+    ...describeDashedParts(parts),
+    ...braces.map(describeBrace),
   ];
 }
 
