@@ -52,8 +52,16 @@ function solveMissingPart({ numbers: [total, ...parts] }) {
   );
 }
 
+export const solvePictureStory = createFormSolver(
+  { putTogether: countAllParts },
+  solveChangeStory,
+);
+
 export const solvePartsAndWhole = createFormSolver({
   part: solveMissingPart,
+  missingPart: solveMissingPart,
+  partWithIrrelevantFact: ({ numbers }) =>
+    solveMissingPart({ numbers: numbers.slice(1) }),
   whole: countAllParts,
   threeParts: countAllParts,
   threeEqualGroups: ({ numbers: [groupCount, groupSize] }) =>
@@ -76,7 +84,15 @@ function readDirection(comparison, subject) {
 
 export function solveDifference({ text, numbers: [first, second] }) {
   const [opening, , question] = text.split('. ');
-  const direction = readDirection(question, readSubject(opening));
+  const subject = readSubject(opening);
+  const [beforeVerb, afterVerb] = question.toLowerCase().split(' need ');
+  if (afterVerb) {
+    const [current, target] = beforeVerb.includes(subject)
+      ? [first, second]
+      : [second, first];
+    return findUnknown(increase => current + increase === target);
+  }
+  const direction = readDirection(question, subject);
   return findUnknown(difference => second + direction * difference === first);
 }
 

@@ -3,6 +3,7 @@ import {
   solveComparedAmount,
   solveDifference,
   solvePartsAndWhole,
+  solvePictureStory,
 } from './additiveStories';
 import {
   solveEqualGroups,
@@ -16,7 +17,7 @@ import { solveLogicClues, solveOverlap, solveTwoKinds } from './reasoning';
 import { solvePigeonhole, solveWeighing } from './worstCases';
 
 export const WORD_PROBLEMS_SOLVERS = {
-  'picture-stories': solveChangeStory,
+  'picture-stories': solvePictureStory,
   'part-whole-stories': solvePartsAndWhole,
   'three-addend-stories': solvePartsAndWhole,
   'how-many-more': solveDifference,

@@ -28,7 +28,7 @@ function countObjects(text, spacing, length) {
   if (text.includes('all around')) {
     return new Set(offsets.map(offset => offset % length)).size;
   }
-  if (text.includes('none at the ends')) {
+  if (text.includes('gap at both ends')) {
     return offsets.slice(1, -1).length;
   }
   return text.includes('each end') ? offsets.length : offsets.slice(1).length;

@@ -22,7 +22,7 @@ function satisfiesClue(pairs, clue) {
   return includesWord(clue, item) !== includesWord(clue, 'not');
 }
 
-export function solveLogicClues({ text, diagram }) {
+function solveMatching({ text, diagram }) {
   const [[, ...headers], ...rows] = diagram.rows;
   const [, ...clues] = text.split('. ');
   const question = clues.pop();
@@ -39,6 +39,30 @@ export function solveLogicClues({ text, diagram }) {
     ? findUnique(pairs, ({ item }) => includesWord(question, item)).name
     : findUnique(pairs, ({ name }) => includesWord(question, name)).item;
 }
+
+const LOW_RANK_PATTERN = /short|slow|young|later|last/;
+
+function solveRanking({ text, choices }) {
+  const clues = text.split('. ');
+  const question = clues.pop();
+  const ranking = findUnique(
+    listPermutations(choices.map(choice => choice.text)),
+    names =>
+      clues.every(clue => {
+        const words = clue.split(' ');
+        const isSubjectLower =
+          names.indexOf(words[0]) > names.indexOf(words.at(-1));
+        return isSubjectLower === LOW_RANK_PATTERN.test(clue);
+      }),
+  );
+  return LOW_RANK_PATTERN.test(question) ? ranking.at(-1) : ranking[0];
+}
+
+export const solveLogicClues = createFormSolver({
+  whichChild: solveMatching,
+  whichItem: solveMatching,
+  ranking: solveRanking,
+});
 
 /** Builds two sets of ids that share `overlapSize` members, and counts their union. */
 function countUnion([firstSize, secondSize, overlapSize]) {
@@ -76,4 +100,6 @@ function findKindCounts({
 export const solveTwoKinds = createFormSolver({
   countOfFirstKind: view => findKindCounts(view)[0],
   countOfSecondKind: view => findKindCounts(view)[1],
+  missesWithPenalty: ({ numbers: [reward, penalty, count, score] }) =>
+    findKindCounts({ numbers: [reward, -penalty, count, score] })[1],
 });

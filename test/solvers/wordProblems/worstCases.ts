@@ -21,6 +21,8 @@ function countFewestWeighings(itemCount) {
 export const solveWeighing = createFormSolver({
   fewestWeighings: ({ numbers: [itemCount] }) =>
     countFewestWeighings(itemCount),
+  mostItems: ({ numbers: [weighingCount] }) =>
+    findLeast(itemCount => countFewestWeighings(itemCount + 1) > weighingCount),
   worstCaseAfterWeighing: ({ numbers: [itemCount, panSize] }) =>
     countWorstCaseSuspects(itemCount, panSize),
 });

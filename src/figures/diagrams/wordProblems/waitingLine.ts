@@ -1,4 +1,5 @@
 import { createRange, sumNumbers } from '../../../math/integers';
+import type { ChalkColor } from '../../../types/chalk';
 import type { Language } from '../../../types/language';
 import { joinAsList, text, type Sentence } from '../../../wording/text';
 import {
@@ -15,51 +16,55 @@ import {
   type SceneElement,
 } from '../../scene';
 import { listRectCorners } from '../../vectors';
+import type { PicturedNoun } from '../common/counters';
 
 export type LineSection =
-  /** One highlighted child, with a label underneath. */
-  | { kind: 'child'; label: LabelContent }
-  /** Children who can be counted. */
+  /** One member, with a label underneath. */
+  | { kind: 'highlighted'; label: LabelContent }
+  /** Members that can be counted. */
   | { kind: 'visible'; count: number }
-  /** Children behind a screen. */
+  /** Members behind a screen. */
   | { kind: 'hidden'; label?: LabelContent };
 
-/** Children in a line, listed from the front, which a flag marks. */
+/** Members of a line, listed from the front, which a flag marks. */
 export interface WaitingLineDiagram {
   type: 'waitingLine';
+  noun: PicturedNoun;
   sections: readonly LineSection[];
 }
 
 const LINE_WIDTH = 276;
-const MAX_CELL_WIDTH = 30;
-const HIDDEN_CELL_COUNT = 2.4;
+const MAX_CELL_WIDTH = 44;
+const HIDDEN_CELL_COUNT = 1.7;
 const SCREEN_HEIGHT = 38;
 
 function countCells(section: LineSection): number {
   if (section.kind === 'visible') {
     return section.count;
   }
-  return section.kind === 'child' ? 1 : HIDDEN_CELL_COUNT;
+  return section.kind === 'highlighted' ? 1 : HIDDEN_CELL_COUNT;
 }
 
 function drawSection(
   section: LineSection,
+  { icon }: PicturedNoun,
   cellWidth: number,
   language: Language,
 ): SceneElement[] {
-  // The figure fills less than half of its glyph's width, so neighboring glyphs may overlap.
-  const glyphSize = Math.min(48, cellWidth * 2);
+  // A standing person fills less than half of the glyph's width, so those glyphs may overlap.
+  const glyphSize = Math.min(48, cellWidth * (icon === 'human-male' ? 2 : 1));
   const width = countCells(section) * cellWidth;
+  // The icons face right, and the front of the line is at the left.
+  const drawMember = (x: number, color: ChalkColor) =>
+    drawGlyph(icon, [x, 0], glyphSize, { color, isMirrored: true });
   switch (section.kind) {
     case 'visible':
       return createRange(0, section.count - 1).map(index =>
-        drawGlyph('human-male', [(index + 0.5) * cellWidth, 0], glyphSize, {
-          color: 'sky',
-        }),
+        drawMember((index + 0.5) * cellWidth, 'sky'),
       );
-    case 'child':
+    case 'highlighted':
       return [
-        drawGlyph('human-male', [width / 2, 0], glyphSize, { color: 'coral' }),
+        drawMember(width / 2, 'coral'),
         drawValueLabel(
           section.label,
           [width / 2, glyphSize / 2 + 11],
@@ -81,7 +86,7 @@ function drawSection(
 }
 
 export function drawWaitingLine(
-  { sections }: WaitingLineDiagram,
+  { noun, sections }: WaitingLineDiagram,
   language: Language,
 ): Scene {
   const cellCounts = sections.map(countCells);
@@ -92,7 +97,7 @@ export function drawWaitingLine(
   return createScene([
     drawGlyph('flag-variant', [-12, 0], 24, { color: 'mint' }),
     ...sections.flatMap((section, index) =>
-      translateElements(drawSection(section, cellWidth, language), [
+      translateElements(drawSection(section, noun, cellWidth, language), [
         sumNumbers(cellCounts.slice(0, index)) * cellWidth,
         0,
       ]),
@@ -100,25 +105,31 @@ export function drawWaitingLine(
   ]);
 }
 
-function describeSection(section: LineSection): Sentence {
+function describeSection(section: LineSection, noun: PicturedNoun): Sentence {
   if (section.kind === 'visible') {
     return joinAsList(
-      createRange(1, section.count).map(() => ({ en: 'child', zh: '小朋友' })),
+      createRange(1, section.count).map(() => ({ en: noun.one, zh: noun.zh })),
     );
   }
   if (section.label === undefined) {
-    return { en: 'some children', zh: '一些小朋友' };
+    return { en: `some ${noun.other}`, zh: `一些${noun.zh}` };
   }
   const { en, zh } = toLabelSentence(section.label);
-  return section.kind === 'child'
-    ? { en: text`a child labeled ${en}`, zh: text`标着${zh}的小朋友` }
-    : { en: text`a hidden group labeled ${en}`, zh: text`标着${zh}的一组人` };
+  return section.kind === 'highlighted'
+    ? { en: text`a ${noun.one} labeled ${en}`, zh: text`标着${zh}的${noun.zh}` }
+    : {
+        en: text`a hidden group labeled ${en}`,
+        zh: text`标着${zh}的一组${noun.zh}`,
+      };
 }
 
 export function describeWaitingLine({
+  noun,
   sections,
 }: WaitingLineDiagram): Sentence {
-  const { en, zh } = joinAsList(sections.map(describeSection));
+  const { en, zh } = joinAsList(
+    sections.map(section => describeSection(section, noun)),
+  );
   return {
     en: text`A line, from the front: ${en}.`,
     zh: text`一支队伍，从前往后是：${zh}。`,

@@ -13,6 +13,7 @@ import {
   type Step,
 } from '../../authoring';
 import { createPartWholeModel, showAmount } from './barModels';
+import { askMissCount } from './penaltyScores';
 import { defineCountUnit, PERSON, type Story } from './story';
 
 interface Params {
@@ -34,11 +35,11 @@ interface Situation extends Story<
 
 const SITUATIONS: Situation[] = [
   {
-    lesser: { noun: defineNoun('hen', '只', '鸡'), rate: 2 },
+    lesser: { noun: defineNoun('chicken', '只', '鸡'), rate: 2 },
     greater: { noun: defineNoun('rabbit', '只', '兔'), rate: 4 },
     unit: defineCountUnit('leg', '只脚'),
     tell: (lowRate, highRate, count, total) => ({
-      en: text`Hens have ${lowRate} legs and rabbits have ${highRate}. A pen of both has ${count} heads and ${total} legs.`,
+      en: text`Chickens have ${lowRate} legs and rabbits have ${highRate}. A pen of both has ${count} heads and ${total} legs.`,
       zh: text`鸡有${lowRate}只脚，兔有${highRate}只脚。笼子里的鸡和兔共有${count}个头、${total}只脚。`,
     }),
   },
@@ -141,6 +142,9 @@ export function generateChickensAndRabbits(
   { maxKindCount }: Params,
   { level }: GeneratorContext,
 ): Problem {
+  if (level === 'full' && random.pickBoolean(0.2)) {
+    return askMissCount(random);
+  }
   const situation = random.pickOne(SITUATIONS);
   const { lesser, greater, tell } = situation;
   const [lesserCount, greaterCount] = random.pickMany(

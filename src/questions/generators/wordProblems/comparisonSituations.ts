@@ -27,6 +27,7 @@ interface ComparisonSituation {
     gap: number,
   ) => Sentence;
   askGap: (subject: Bilingual, other: Bilingual, word: Bilingual) => Sentence;
+  askMatch: (subject: Bilingual, other: Bilingual) => Sentence;
   askAmount: (subject: Bilingual) => Sentence;
 }
 
@@ -48,12 +49,16 @@ export const COMPARISONS: ComparisonSituation[] = [
       zh: text`${subject.zh}有${count}枚邮票。`,
     }),
     tellGap: (subject, other, word, gap) => ({
-      en: text`${capitalizeText(subject.en)} has ${gap} ${word.en} than ${other.en}.`,
+      en: text`${capitalizeText(subject.en)} has ${gap} ${word.en} stamps than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}${gap}枚。`,
     }),
     askGap: (subject, other, word) => ({
-      en: text`How many ${word.en} does ${subject.en} have than ${other.en}?`,
+      en: text`How many ${word.en} stamps does ${subject.en} have than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}几枚？`,
+    }),
+    askMatch: (subject, other) => ({
+      en: text`How many more stamps does ${subject.en} need to have as many as ${other.en}?`,
+      zh: text`${subject.zh}再集几枚，就和${other.zh}同样多？`,
     }),
     askAmount: subject => ({
       en: text`How many stamps does ${subject.en} have?`,
@@ -82,6 +87,10 @@ export const COMPARISONS: ComparisonSituation[] = [
       en: text`How much ${word.en} is ${subject.en} than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}几米？`,
     }),
+    askMatch: (subject, other) => ({
+      en: text`How much longer would ${subject.en} need to be to match ${other.en}?`,
+      zh: text`${subject.zh}再接上几米，就和${other.zh}一样长？`,
+    }),
     askAmount: subject => ({
       en: text`How long is ${subject.en}?`,
       zh: text`${subject.zh}长多少米？`,
@@ -106,6 +115,10 @@ export const COMPARISONS: ComparisonSituation[] = [
       en: text`How many ${word.en} jumps did ${subject.en} make than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}跳几下？`,
     }),
+    askMatch: (subject, other) => ({
+      en: text`How many more jumps does ${subject.en} need to catch up with ${other.en}?`,
+      zh: text`${subject.zh}再跳几下，就和${other.zh}同样多？`,
+    }),
     askAmount: subject => ({
       en: text`How many jumps did ${subject.en} make?`,
       zh: text`${subject.zh}跳了多少下？`,
@@ -123,12 +136,16 @@ export const COMPARISONS: ComparisonSituation[] = [
       zh: text`${subject.zh}得了${count}分。`,
     }),
     tellGap: (subject, other, word, gap) => ({
-      en: text`${capitalizeText(subject.en)} scored ${gap} ${word.en} than ${other.en}.`,
+      en: text`${capitalizeText(subject.en)} scored ${gap} ${word.en} points than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}得${gap}分。`,
     }),
     askGap: (subject, other, word) => ({
-      en: text`How many ${word.en} did ${subject.en} score than ${other.en}?`,
+      en: text`How many ${word.en} points did ${subject.en} score than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}得几分？`,
+    }),
+    askMatch: (subject, other) => ({
+      en: text`How many more points do ${subject.en} need to tie ${other.en}?`,
+      zh: text`${subject.zh}再得几分，就和${other.zh}同样多？`,
     }),
     askAmount: subject => ({
       en: text`How many points did ${subject.en} score?`,
@@ -157,6 +174,10 @@ export const COMPARISONS: ComparisonSituation[] = [
       en: text`How much ${word.en} is ${subject.en} than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}几厘米？`,
     }),
+    askMatch: (subject, other) => ({
+      en: text`How much does ${subject.en} need to grow to be as tall as ${other.en} is now?`,
+      zh: text`${subject.zh}再长高几厘米，就和现在的${other.zh}一样高？`,
+    }),
     askAmount: subject => ({
       en: text`How tall is ${subject.en}?`,
       zh: text`${subject.zh}高多少厘米？`,
@@ -174,12 +195,16 @@ export const COMPARISONS: ComparisonSituation[] = [
       zh: text`${subject.zh}摘了${count}个桃子。`,
     }),
     tellGap: (subject, other, word, gap) => ({
-      en: text`${capitalizeText(subject.en)} picked ${gap} ${word.en} than ${other.en}.`,
+      en: text`${capitalizeText(subject.en)} picked ${gap} ${word.en} peaches than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}摘${gap}个。`,
     }),
     askGap: (subject, other, word) => ({
-      en: text`How many ${word.en} did ${subject.en} pick than ${other.en}?`,
+      en: text`How many ${word.en} peaches did ${subject.en} pick than ${other.en}?`,
       zh: text`${subject.zh}比${other.zh}${word.zh}摘几个？`,
+    }),
+    askMatch: (subject, other) => ({
+      en: text`How many more peaches does ${subject.en} need to have as many as ${other.en}?`,
+      zh: text`${subject.zh}再摘几个，就和${other.zh}同样多？`,
     }),
     askAmount: subject => ({
       en: text`How many peaches did ${subject.en} pick?`,

@@ -20,22 +20,38 @@ export function generateHowManyMore(
   { maxAmount }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const { unit, subjects, words, tellAmount, askGap } =
+  const { unit, subjects, words, tellAmount, askGap, askMatch } =
     random.pickOne(COMPARISONS);
   const [largerSubject, smallerSubject] = random.shuffleItems(subjects);
   const [smaller, gap] = pickParts(random, maxAmount);
   const larger = smaller + gap;
-  const asksMore = level === 'easy' || random.pickBoolean();
+  const variants = [
+    {
+      form: 'howManyMore',
+      question: askGap(largerSubject, smallerSubject, words.more),
+      namedAmount: larger,
+    },
+    {
+      form: 'howManyFewer',
+      question: askGap(smallerSubject, largerSubject, words.less),
+      namedAmount: smaller,
+    },
+    {
+      form: 'howManyToMatch',
+      question: askMatch(smallerSubject, largerSubject),
+      namedAmount: larger,
+    },
+  ];
+  const { form, question, namedAmount } =
+    level === 'easy' ? variants[0] : random.pickOne(variants);
   return {
-    form: asksMore ? 'howManyMore' : 'howManyFewer',
+    form,
     prompt: joinSentences([
       ...random.shuffleItems([
         tellAmount(largerSubject, larger),
         tellAmount(smallerSubject, smaller),
       ]),
-      asksMore
-        ? askGap(largerSubject, smallerSubject, words.more)
-        : askGap(smallerSubject, largerSubject, words.less),
+      question,
     ]),
     diagram: createComparisonModel(
       [largerSubject.label, smallerSubject.label],
@@ -57,7 +73,7 @@ export function generateHowManyMore(
     ],
     slips: {
       addedToCompare: larger + smaller,
-      gaveAmountNotDifference: asksMore ? larger : smaller,
+      gaveAmountNotDifference: namedAmount,
     },
     identity: `${larger}-${smaller}`,
   };

@@ -36,7 +36,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
     unit: defineCountUnit('bus', '辆', 'buses'),
     sizeRange: [30, 45],
     tell: (total, size) => ({
-      en: text`${total} people go on a school trip. Each bus seats ${size}. What is the fewest buses they need?`,
+      en: text`${total} people go on a school trip. Each bus seats ${size}. How many buses are needed to seat everyone?`,
       zh: text`${total}名师生去春游，每辆车限乘${size}人，至少需要几辆车？`,
     }),
   },
@@ -44,7 +44,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
     unit: defineCountUnit('table', '张'),
     sizeRange: [6, 12],
     tell: (total, size) => ({
-      en: text`${total} guests come to a party. A table seats ${size}. What is the fewest tables that seat everyone?`,
+      en: text`${total} guests come to a party. A table seats ${size}. How many tables are needed to seat everyone?`,
       zh: text`${total}位客人来聚餐，每张桌子最多坐${size}人，至少需要几张桌子？`,
     }),
   },
@@ -52,7 +52,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
     unit: defineCountUnit('trip', '次'),
     sizeRange: [12, 25],
     tell: (total, size) => ({
-      en: text`A van must move ${total} crates and can carry ${size} at a time. What is the fewest trips it needs?`,
+      en: text`A van must move ${total} crates and can carry ${size} at a time. What is the least number of trips it can make?`,
       zh: text`有${total}箱货物，小货车每次最多运${size}箱，至少几次才能运完？`,
     }),
   },
@@ -60,7 +60,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
     unit: defineCountUnit('page', '页'),
     sizeRange: [4, 9],
     tell: (total, size) => ({
-      en: text`I have ${total} photos. An album page holds ${size}. What is the fewest pages that hold them all?`,
+      en: text`I have ${total} photos. An album page holds ${size}. How many pages are needed to hold them all?`,
       zh: text`有${total}张照片，相册每页最多放${size}张，全部放完至少要几页？`,
     }),
   },
@@ -70,7 +70,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
     unit: defineCountUnit('bow', '个'),
     sizeRange: [25, 45],
     tell: (total, size) => ({
-      en: text`A ribbon is ${total} centimeters long. One bow takes ${size} centimeters. What is the most bows you can make?`,
+      en: text`A ribbon is ${total} centimeters long. One bow takes ${size} centimeters. How many whole bows can you make?`,
       zh: text`一根彩带长${total}厘米，做一个蝴蝶结要${size}厘米，最多能做几个？`,
     }),
   },
@@ -78,7 +78,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
     unit: defineCountUnit('bouquet', '束'),
     sizeRange: [6, 12],
     tell: (total, size) => ({
-      en: text`A florist has ${total} roses. A bouquet needs ${size}. What is the most bouquets she can make?`,
+      en: text`A florist has ${total} roses. A bouquet needs ${size}. How many full bouquets can she make?`,
       zh: text`花店有${total}枝玫瑰，每${size}枝扎一束，最多能扎几束？`,
     }),
   },
@@ -86,7 +86,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
     unit: defineCountUnit('prize', '份'),
     sizeRange: [12, 30],
     tell: (total, size) => ({
-      en: text`You have ${total} game tickets. A prize costs ${size}. What is the most prizes you can get?`,
+      en: text`You have ${total} game tickets. A prize costs ${size}. What is the greatest number of prizes you can get?`,
       zh: text`有${total}张奖券，每${size}张换一份奖品，最多能换几份？`,
     }),
   },
@@ -94,7 +94,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
     unit: defineCountUnit('cake', '个'),
     sizeRange: [4, 8],
     tell: (total, size) => ({
-      en: text`A bakery has ${total} eggs. One cake takes ${size}. What is the most cakes it can bake?`,
+      en: text`A bakery has ${total} eggs. One cake takes ${size}. How many whole cakes can it bake?`,
       zh: text`蛋糕店有${total}个鸡蛋，做一个蛋糕要用${size}个，最多能做几个蛋糕？`,
     }),
   },
@@ -105,15 +105,15 @@ const LEFTOVER_STORIES: DivisionStory[] = [
     sizeRange: [6, 24],
     tell: (total, size) => ({
       en: text`A teacher ties ${total} pencils into as many bundles of ${size} as she can. How many pencils are left?`,
-      zh: text`有${total}支铅笔，每${size}支扎一捆，扎成尽量多的捆后，还剩几支？`,
+      zh: text`有${total}支铅笔，每${size}支扎一捆。尽量多扎，最后还剩几支？`,
     }),
   },
   {
     unit: defineCountUnit('egg', '个'),
     sizeRange: [8, 30],
     tell: (total, size) => ({
-      en: text`A farm packs ${total} eggs in trays of ${size}, filling as many trays as it can. How many eggs are left?`,
-      zh: text`有${total}个鸡蛋，每${size}个装一盒，装满尽量多的盒子后，还剩几个？`,
+      en: text`A farm packs ${total} eggs in boxes of ${size}, filling as many boxes as it can. How many eggs are left?`,
+      zh: text`有${total}个鸡蛋，每${size}个装满一盒。尽量多装，最后还剩几个？`,
     }),
   },
 ];

@@ -12,6 +12,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
+import { askRanking } from './rankingClues';
 
 interface Item {
   label: Bilingual;
@@ -193,6 +194,9 @@ export function generateLogicClues(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
+  if (level === 'full' && random.pickBoolean(0.3)) {
+    return askRanking(random);
+  }
   const situation = random.pickOne(SITUATIONS);
   const names = pickPeople(random, 3).map(({ name }) => name);
   const items = random.shuffleItems(situation.items);

@@ -33,9 +33,14 @@ export function generateMoreThanLessThanStories(
     : [words.less, words.more];
   // An inverted story says "more" where the learner must subtract, or the reverse.
   const isInverted = level === 'full' && random.pickBoolean(0.3);
+  const directRelation = tellGap(askedSubject, knownSubject, askedWord, gap);
   const relation = isInverted
     ? tellGap(knownSubject, askedSubject, knownWord, gap)
-    : tellGap(askedSubject, knownSubject, askedWord, gap);
+    : directRelation;
+  const inversionStep = joinSentences([
+    { en: 'Say it the other way around.', zh: '反过来说，' },
+    directRelation,
+  ]);
   return {
     form: `${asksLarger ? 'larger' : 'smaller'}${isInverted ? 'Inverted' : 'Direct'}`,
     prompt: joinSentences([
@@ -62,6 +67,7 @@ export function generateMoreThanLessThanStories(
       zh: '先想一想：要求的是较大的数，还是较小的数？',
     },
     steps: [
+      ...(isInverted ? [inversionStep] : []),
       {
         en: text`The amount for ${askedSubject.en} is ${gap} ${asksLarger ? 'more' : 'less'} than ${known}.`,
         zh: text`要求的是比${known}${asksLarger ? '多' : '少'}${gap}的数。`,

@@ -97,19 +97,19 @@ export const MULTIPLE_SITUATIONS: MultipleSituation[] = [
     unit: UNITS.kilogram,
     names: [
       { en: 'Cat', zh: '猫' },
-      { en: 'Dog', zh: '狗' },
+      { en: 'Pig', zh: '小猪' },
     ],
     tellMultiple: (smaller, larger) => ({
-      en: text`A cat weighs ${smaller} kilograms and a dog weighs ${larger}. The dog is how many times as heavy?`,
-      zh: text`猫重${smaller}千克，狗重${larger}千克。狗的体重是猫的几倍？`,
+      en: text`A cat weighs ${smaller} kilograms and a pig weighs ${larger}. The pig is how many times as heavy?`,
+      zh: text`猫重${smaller}千克，小猪重${larger}千克。小猪的体重是猫的几倍？`,
     }),
     tellLarger: (smaller, multiple) => ({
-      en: text`A cat weighs ${smaller} kilograms. A dog is ${multiple} times as heavy. How much does the dog weigh?`,
-      zh: text`猫重${smaller}千克，狗的体重是猫的${multiple}倍。狗重多少千克？`,
+      en: text`A cat weighs ${smaller} kilograms. A pig is ${multiple} times as heavy. How much does the pig weigh?`,
+      zh: text`猫重${smaller}千克，小猪的体重是猫的${multiple}倍。小猪重多少千克？`,
     }),
     tellSmaller: (larger, multiple) => ({
-      en: text`A dog weighs ${larger} kilograms, ${multiple} times as much as a cat. How much does the cat weigh?`,
-      zh: text`狗重${larger}千克，是猫体重的${multiple}倍。猫重多少千克？`,
+      en: text`A pig weighs ${larger} kilograms, ${multiple} times as much as a cat. How much does the cat weigh?`,
+      zh: text`小猪重${larger}千克，是猫体重的${multiple}倍。猫重多少千克？`,
     }),
   },
   {
@@ -119,7 +119,7 @@ export const MULTIPLE_SITUATIONS: MultipleSituation[] = [
       { en: 'Walk', zh: '步行' },
     ],
     tellMultiple: (smaller, larger) => ({
-      en: text`A trip takes ${smaller} minutes by car and ${larger} on foot. Walking takes how many times as long?`,
+      en: text`A trip to the park takes ${smaller} minutes by car and ${larger} on foot. Walking takes how many times as long?`,
       zh: text`去公园乘车要${smaller}分钟，步行要${larger}分钟。步行的时间是乘车的几倍？`,
     }),
     tellLarger: (smaller, multiple) => ({

@@ -1,13 +1,13 @@
 import { text, type Bilingual, type Sentence } from '../../authoring';
 
-export interface Situation {
+export interface OverlapSituation {
   names: [Bilingual, Bilingual];
   tellGroups: (first: number, second: number) => Sentence;
   both: Bilingual;
   neither: Bilingual;
 }
 
-export const SITUATIONS: Situation[] = [
+export const OVERLAP_SITUATIONS: OverlapSituation[] = [
   {
     names: [
       { en: 'Sing', zh: '唱歌' },

@@ -13,13 +13,13 @@ import {
   type Value,
 } from '../../authoring';
 import { CHILD } from './story';
-import { SITUATIONS, type Situation } from './overlapSituations';
+import { OVERLAP_SITUATIONS, type OverlapSituation } from './overlapSituations';
 
 interface Params {
   maxRegionSize: number;
 }
 
-interface Overlap extends Situation {
+interface Overlap extends OverlapSituation {
   first: number;
   second: number;
   bothCount: number;
@@ -95,8 +95,8 @@ function askUnion(overlap: Overlap): Problem {
   return {
     form: 'union',
     prompt: tellOverlap(overlap, {
-      en: 'How many children is that in all?',
-      zh: '一共有多少人？',
+      en: 'How many different children is that?',
+      zh: '这些同学一共有多少人？',
     }),
     diagram: createRings(overlap, bothCount),
     answer: createNumberAnswer(unionCount, { unit: CHILD }),
@@ -182,7 +182,7 @@ export function generateOverlappingGroups(
     level === 'easy' ? [askUnion] : [askUnion, askOverlap, askNeither],
   );
   return askForm({
-    ...random.pickOne(SITUATIONS),
+    ...random.pickOne(OVERLAP_SITUATIONS),
     first: firstOnly + bothCount,
     second: secondOnly + bothCount,
     bothCount,

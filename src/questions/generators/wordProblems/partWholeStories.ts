@@ -1,7 +1,10 @@
 import {
   createNumberAnswer,
+  createRange,
+  joinSentences,
   math,
   text,
+  type GeneratorContext,
   type Problem,
   type Random,
   type Sentence,
@@ -16,6 +19,7 @@ interface Params {
 
 interface Situation {
   unit: Unit;
+  tellIrrelevantFact: (count: number) => Sentence;
   tellParts: (first: number, second: number) => Sentence;
   tellWhole: (whole: number, part: number) => Sentence;
 }
@@ -23,6 +27,10 @@ interface Situation {
 const SITUATIONS: Situation[] = [
   {
     unit: CHILD,
+    tellIrrelevantFact: count => ({
+      en: text`${count} teachers lead a class trip.`,
+      zh: text`${count}位老师带小朋友去春游。`,
+    }),
     tellParts: (first, second) => ({
       en: text`${first} children wear hats and ${second} do not. How many children are there?`,
       zh: text`戴帽子的小朋友有${first}人，没戴的有${second}人。一共有多少人？`,
@@ -34,6 +42,10 @@ const SITUATIONS: Situation[] = [
   },
   {
     unit: defineCountUnit('fish', '条', 'fish'),
+    tellIrrelevantFact: count => ({
+      en: text`I have had pet fish for ${count} months.`,
+      zh: text`我养金鱼已经${count}个月了。`,
+    }),
     tellParts: (first, second) => ({
       en: text`A tank has ${first} red fish and ${second} black fish. How many fish is that in all?`,
       zh: text`鱼缸里有${first}条红金鱼和${second}条黑金鱼。一共有多少条金鱼？`,
@@ -45,6 +57,10 @@ const SITUATIONS: Situation[] = [
   },
   {
     unit: defineCountUnit('page', '页'),
+    tellIrrelevantFact: count => ({
+      en: text`I went to the library ${count} days ago.`,
+      zh: text`我${count}天前去了图书馆。`,
+    }),
     tellParts: (first, second) => ({
       en: text`I have read ${first} pages of my book and have ${second} to go. How many pages does it have?`,
       zh: text`一本书，我已经看了${first}页，还有${second}页没看。这本书有多少页？`,
@@ -56,6 +72,10 @@ const SITUATIONS: Situation[] = [
   },
   {
     unit: defineCountUnit('chick', '只'),
+    tellIrrelevantFact: count => ({
+      en: text`There are ${count} ducks in the yard.`,
+      zh: text`院子里有${count}只鸭子。`,
+    }),
     tellParts: (first, second) => ({
       en: text`${first} chicks are in the coop and ${second} are outside. How many chicks are there?`,
       zh: text`鸡窝里有${first}只小鸡，外面有${second}只。一共有多少只小鸡？`,
@@ -67,6 +87,10 @@ const SITUATIONS: Situation[] = [
   },
   {
     unit: defineCountUnit('dumpling', '个'),
+    tellIrrelevantFact: count => ({
+      en: text`We have ${count} plates on the table.`,
+      zh: text`桌上摆着${count}个盘子。`,
+    }),
     tellParts: (first, second) => ({
       en: text`Mom made ${first} dumplings and I made ${second}. How many did we make together?`,
       zh: text`妈妈包了${first}个饺子，我包了${second}个。我们一共包了多少个？`,
@@ -78,12 +102,16 @@ const SITUATIONS: Situation[] = [
   },
   {
     unit: defineCountUnit('seat', '个'),
+    tellIrrelevantFact: count => ({
+      en: text`A ride at the fair lasts ${count} minutes.`,
+      zh: text`小火车开一圈要${count}分钟。`,
+    }),
     tellParts: (first, second) => ({
       en: text`On a ride, ${first} seats are taken and ${second} are empty. How many seats are there?`,
       zh: text`小火车上有${first}个座位坐了人，${second}个空着。一共有多少个座位？`,
     }),
     tellWhole: (whole, part) => ({
-      en: text`A ride has ${whole} seats, and ${part} are taken. How many are empty?`,
+      en: text`The ride has ${whole} seats, and ${part} are taken. How many are empty?`,
       zh: text`小火车上有${whole}个座位，${part}个坐了人。空着的有几个？`,
     }),
   },
@@ -154,15 +182,49 @@ function askPart(
   };
 }
 
+function askPartWithIrrelevantFact(
+  random: Random,
+  situation: Situation,
+  known: number,
+  missing: number,
+): Problem {
+  const whole = known + missing;
+  const irrelevant = random.pickOne(
+    createRange(2, 6).filter(count => count !== known && count !== missing),
+  );
+  const problem = askPart(situation, known, missing);
+  return {
+    ...problem,
+    form: 'partWithIrrelevantFact',
+    prompt: joinSentences([
+      situation.tellIrrelevantFact(irrelevant),
+      problem.prompt,
+    ]),
+    hint: {
+      en: 'One number is not needed. Find the whole and the part you know.',
+      zh: '有一个条件是多余的。先找出总数和知道的那一部分。',
+    },
+    steps: [
+      {
+        en: text`The ${irrelevant} in the first sentence does not help to answer the question.`,
+        zh: text`第一句话里的${irrelevant}和问题无关，是多余的条件。`,
+      },
+      ...problem.steps,
+    ],
+    slips: { ...problem.slips, usedIrrelevantNumber: whole - irrelevant },
+  };
+}
+
 export function generatePartWholeStories(
   random: Random,
   { maxTotal }: Params,
+  { level }: GeneratorContext,
 ): Problem {
+  const situation = random.pickOne(SITUATIONS);
   const [first, second] = pickParts(random, maxTotal);
-  const problem = random.pickOne([askWhole, askPart])(
-    random.pickOne(SITUATIONS),
-    first,
-    second,
-  );
+  const problem =
+    level === 'full' && random.pickBoolean(0.25)
+      ? askPartWithIrrelevantFact(random, situation, first, second)
+      : random.pickOne([askWhole, askPart])(situation, first, second);
   return { ...problem, identity: `${problem.form}:${first}:${second}` };
 }

@@ -10,30 +10,24 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { createCurrentCountQuestion } from './changeSituations';
 import {
-  createCurrentCountQuestion,
   SMALL_CHANGES,
-  type ChangeSituation,
-} from './changeSituations';
+  type SmallChangeSituation,
+} from './smallChangeSituations';
 
 interface Params {
   maxTotal: number;
 }
 
-function askJoining(
-  { noun, tellStart, tellGain }: ChangeSituation<CountableNoun>,
+function solveSum(
+  noun: CountableNoun,
   total: number,
   change: number,
-): Problem {
+): Omit<Problem, 'form' | 'prompt'> {
   const start = total - change;
   const counting = joinAsList(createRange(start + 1, total));
   return {
-    form: 'join',
-    prompt: joinSentences([
-      tellStart(toQuantity(start, noun)),
-      tellGain(change),
-      createCurrentCountQuestion(noun),
-    ]),
     diagram: {
       type: 'counters',
       groups: [
@@ -49,8 +43,8 @@ function askJoining(
     },
     answer: createNumberAnswer(total),
     hint: {
-      en: 'There are more now. Count both groups together.',
-      zh: '数量变多了，把两部分合起来数一数。',
+      en: 'Count the first group. Then keep counting with the second group.',
+      zh: '把两部分合起来，数完一边，接着数另一边。',
     },
     steps: [
       {
@@ -66,8 +60,40 @@ function askJoining(
   };
 }
 
+function askJoining(
+  { noun, tellStart, tellGain }: SmallChangeSituation,
+  total: number,
+  change: number,
+): Problem {
+  return {
+    form: 'join',
+    prompt: joinSentences([
+      tellStart(toQuantity(total - change, noun)),
+      tellGain(change),
+      createCurrentCountQuestion(noun),
+    ]),
+    ...solveSum(noun, total, change),
+  };
+}
+
+function askCombining(
+  { noun }: SmallChangeSituation,
+  total: number,
+  secondCount: number,
+): Problem {
+  const firstGroup = toQuantity(total - secondCount, noun);
+  return {
+    form: 'putTogether',
+    prompt: {
+      en: text`I drew ${firstGroup}. My friend drew ${secondCount}. How many did we draw in all?`,
+      zh: text`我画了${firstGroup}，好朋友画了${secondCount}${noun.measureWord}。我们一共画了几${noun.measureWord}？`,
+    },
+    ...solveSum(noun, total, secondCount),
+  };
+}
+
 function askSeparating(
-  { noun, tellStart, tellLoss }: ChangeSituation<CountableNoun>,
+  { noun, tellStart, tellLoss }: SmallChangeSituation,
   total: number,
   change: number,
 ): Problem {
@@ -108,10 +134,11 @@ export function generatePictureStories(
   const total = random.pickInteger(3, maxTotal);
   // A story starts with at least 2, so that its verb is plural.
   const change = random.pickInteger(1, total - 2);
-  const problem = random.pickOne([askJoining, askSeparating])(
-    random.pickOne(SMALL_CHANGES),
-    total,
-    change,
-  );
+  const problem = random.pickOne([
+    askJoining,
+    askCombining,
+    askSeparating,
+    askSeparating,
+  ])(random.pickOne(SMALL_CHANGES), total, change);
   return { ...problem, identity: `${problem.form}:${total}:${change}` };
 }

@@ -21,28 +21,28 @@ const SHARING_STORIES: Story<[itemCount: number, holeCount: number]>[] = [
   {
     unit: defineCountUnit('pigeon', '只'),
     tell: (items, holes) => ({
-      en: text`${items} pigeons fly into ${holes} coops. What is the fewest that the fullest coop can hold?`,
+      en: text`${items} pigeons fly into ${holes} coops. What is the least number of pigeons the fullest coop could have?`,
       zh: text`${items}只鸽子飞进${holes}个鸽笼。鸽子最多的那个鸽笼里至少有几只？`,
     }),
   },
   {
     unit: defineCountUnit('book', '本'),
     tell: (items, holes) => ({
-      en: text`${items} books go into ${holes} drawers. What is the fewest that the fullest drawer can hold?`,
+      en: text`${items} books go into ${holes} drawers. What is the least number of books the fullest drawer could have?`,
       zh: text`把${items}本书放进${holes}个抽屉。不管怎么放，书最多的那个抽屉里至少有几本？`,
     }),
   },
   {
     unit: CHILD,
     tell: (items, holes) => ({
-      en: text`${items} children each join one of ${holes} clubs. What is the fewest that the biggest club can have?`,
+      en: text`${items} children each join one of ${holes} clubs. What is the least number of children the biggest club could have?`,
       zh: text`${items}名同学每人参加${holes}个社团中的一个。人数最多的社团至少有几人？`,
     }),
   },
   {
     unit: defineCountUnit('goal', '个'),
     tell: (items, holes) => ({
-      en: text`A team’s ${items} goals were scored by ${holes} players. What is the fewest that the top scorer can have?`,
+      en: text`A team’s ${items} goals were scored by ${holes} players. What is the least number of goals the top scorer could have?`,
       zh: text`${holes}名队员一共踢进${items}个球。进球最多的队员至少踢进几个？`,
     }),
   },
@@ -51,21 +51,21 @@ const MATCHING_STORIES: Story<[kindCount: number, matchCount: number]>[] = [
   {
     unit: defineCountUnit('sock', '只'),
     tell: (kinds, matches) => ({
-      en: text`A drawer has many socks in each of ${kinds} colors. What is the fewest you must take in the dark to be sure of ${matches} of one color?`,
+      en: text`A drawer has many socks in each of ${kinds} colors. What is the least number you must take in the dark to be sure of ${matches} of one color?`,
       zh: text`抽屉里有${kinds}种颜色的袜子，每种都足够多。闭着眼睛至少拿几只，才能保证有${matches}只同色？`,
     }),
   },
   {
     unit: defineCountUnit('candy', '颗', 'candies'),
     tell: (kinds, matches) => ({
-      en: text`A jar has many candies in each of ${kinds} flavors. What is the fewest you must grab to be sure of ${matches} of one flavor?`,
+      en: text`A jar has many candies in each of ${kinds} flavors. What is the least number you must grab to be sure of ${matches} of one flavor?`,
       zh: text`罐子里有${kinds}种口味的糖，每种都足够多。至少摸出几颗，才能保证有${matches}颗口味相同？`,
     }),
   },
   {
     unit: defineCountUnit('vote', '票'),
     tell: (kinds, matches) => ({
-      en: text`Each vote goes to one of ${kinds} songs. What is the fewest votes that make sure some song gets at least ${matches}?`,
+      en: text`Each vote goes to one of ${kinds} songs. What is the least number of votes that makes sure some song gets at least ${matches}?`,
       zh: text`给${kinds}首歌投票，每票只选一首。至少投几票，才能保证有一首歌的得票不少于${matches}票？`,
     }),
   },
@@ -166,7 +166,7 @@ function askSureColor(random: Random): Problem {
   return {
     form: 'sureColor',
     prompt: {
-      en: text`A box has ${redCount} red, ${yellowCount} yellow and ${blueCount} blue balls. What is the fewest you must take without looking to be sure of a red one?`,
+      en: text`A box has ${redCount} red, ${yellowCount} yellow and ${blueCount} blue balls. What is the least number you must take without looking to be sure of a red one?`,
       zh: text`盒子里有${redCount}个红球、${yellowCount}个黄球和${blueCount}个蓝球。至少摸出几个，才能保证其中有红球？`,
     },
     answer: createNumberAnswer(worstCount + 1, {

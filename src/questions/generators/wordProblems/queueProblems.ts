@@ -3,82 +3,64 @@ import {
   createNumberAnswer,
   createRange,
   joinAsList,
-  joinSentences,
   math,
   pickPeople,
   text,
   toOrdinal,
+  toQuantity,
   type Diagram,
   type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { CHILD } from './story';
+import { QUEUE_SITUATIONS, type QueueSituation } from './queueSituations';
 
 interface Params {
   maxGroupSize: number;
 }
 
-/** `aheadCount` children, then the first named child, then `behindCount` children. */
-interface Lineup {
-  names: Expression[];
+/** `aheadCount` members, then the member of `name`, then `behindCount` members. */
+interface Lineup extends QueueSituation {
+  name: Expression;
+  otherName: Expression;
   aheadCount: number;
   behindCount: number;
 }
 
-const SETTINGS = [
-  { en: 'Children line up for lunch.', zh: '小朋友排队打饭。' },
-  { en: 'Children wait for the slide.', zh: '小朋友排队玩滑梯。' },
-  { en: 'Children are running a race.', zh: '小朋友正在赛跑。' },
-  { en: 'Children hike in single file.', zh: '小朋友排成一队去爬山。' },
-  { en: 'Children do a dragon dance.', zh: '小朋友排成一队舞龙。' },
-  { en: 'Children line up for the bus.', zh: '小朋友排队上校车。' },
-];
-
-function createLine(...sections: LineSection[]): Diagram {
-  return { type: 'waitingLine', sections };
+function createLine({ noun }: Lineup, sections: LineSection[]): Diagram {
+  return { type: 'waitingLine', noun, sections };
 }
 
-function createVisibleLine({
-  names: [name],
-  aheadCount,
-  behindCount,
-}: Lineup): Diagram {
-  return createLine(
-    { kind: 'visible', count: aheadCount },
-    { kind: 'child', label: name },
-    { kind: 'visible', count: behindCount },
-  );
+function createVisibleLine(lineup: Lineup): Diagram {
+  return createLine(lineup, [
+    { kind: 'visible', count: lineup.aheadCount },
+    { kind: 'highlighted', label: lineup.name },
+    { kind: 'visible', count: lineup.behindCount },
+  ]);
 }
 
 function askTotalFromNeighbors(lineup: Lineup): Problem {
-  const {
-    names: [name],
-    aheadCount,
-    behindCount,
-  } = lineup;
+  const { name, unit, aheadCount, behindCount } = lineup;
+  const member = lineup.nameMember(name);
   const total = aheadCount + 1 + behindCount;
   return {
     form: 'totalFromNeighbors',
-    prompt: {
-      en: text`${aheadCount} are ahead of ${name} and ${behindCount} are behind. How many are there in all?`,
-      zh: text`${name}前面有${aheadCount}人，后面有${behindCount}人。一共有多少人？`,
-    },
-    diagram: createLine(
+    prompt: lineup.tellNeighbors(name, aheadCount, behindCount),
+    diagram: createLine(lineup, [
       { kind: 'hidden', label: aheadCount },
-      { kind: 'child', label: name },
+      { kind: 'highlighted', label: name },
       { kind: 'hidden', label: behindCount },
-    ),
-    answer: createNumberAnswer(total, { unit: CHILD }),
+    ]),
+    answer: createNumberAnswer(total, { unit }),
     hint: {
-      en: text`Is ${name} in either of the two groups?`,
-      zh: text`前面的人和后面的人里，有没有${name}自己？`,
+      en: text`Is ${member.en} in either of the two groups?`,
+      zh: text`前面的和后面的，包括${member.zh}吗？`,
     },
     steps: [
       {
-        en: text`Add those ahead, ${name}, and those behind.`,
-        zh: text`前面的人数，加上${name}自己，再加后面的人数。`,
+        en: text`Add those ahead, ${member.en}, and those behind.`,
+        zh: text`前面的，加上${member.zh}，再加上后面的。`,
         equation: math`${aheadCount} + 1 + ${behindCount} = ${total}`,
         diagram: createVisibleLine(lineup),
       },
@@ -88,33 +70,31 @@ function askTotalFromNeighbors(lineup: Lineup): Problem {
 }
 
 function askTotalFromPositions(lineup: Lineup): Problem {
-  const {
-    names: [name],
-    aheadCount,
-    behindCount,
-  } = lineup;
+  const { name, unit, aheadCount, behindCount } = lineup;
+  const member = lineup.nameMember(name);
   const [fromFront, fromBack] = [aheadCount + 1, behindCount + 1];
   const total = fromFront + fromBack - 1;
   return {
     form: 'totalFromPositions',
-    prompt: {
-      en: text`${name} is ${toOrdinal(fromFront)} from the front and ${toOrdinal(fromBack)} from the back. How many are there in all?`,
-      zh: text`从前面数，${name}排${toOrdinal(fromFront)}；从后面数，排${toOrdinal(fromBack)}。一共有多少人？`,
-    },
-    diagram: createLine(
-      { kind: 'hidden' },
-      { kind: 'child', label: name },
-      { kind: 'hidden' },
+    prompt: lineup.tellPositions(
+      name,
+      toOrdinal(fromFront),
+      toOrdinal(fromBack),
     ),
-    answer: createNumberAnswer(total, { unit: CHILD }),
+    diagram: createLine(lineup, [
+      { kind: 'hidden' },
+      { kind: 'highlighted', label: name },
+      { kind: 'hidden' },
+    ]),
+    answer: createNumberAnswer(total, { unit }),
     hint: {
-      en: text`When you count from both ends, how many times is ${name} counted?`,
-      zh: text`从前数一次，从后数一次，${name}被数了几次？`,
+      en: text`When you count from both ends, how many times is ${member.en} counted?`,
+      zh: text`从前数一次，从后数一次，${member.zh}被数了几次？`,
     },
     steps: [
       {
-        en: text`Both counts include ${name}, so take one away.`,
-        zh: text`${name}被数了两次，要减去一次。`,
+        en: text`Both counts include ${member.en}, so take one away.`,
+        zh: text`${member.zh}被数了两次，要减去一次。`,
         equation: math`${fromFront} + ${fromBack} - 1 = ${total}`,
         diagram: createVisibleLine(lineup),
       },
@@ -124,33 +104,27 @@ function askTotalFromPositions(lineup: Lineup): Problem {
 }
 
 function askCountBehind(lineup: Lineup): Problem {
-  const {
-    names: [name],
-    aheadCount,
-    behindCount,
-  } = lineup;
+  const { name, unit, aheadCount, behindCount } = lineup;
+  const member = lineup.nameMember(name);
   const position = aheadCount + 1;
   const total = position + behindCount;
   return {
     form: 'countBehind',
-    prompt: {
-      en: text`There are ${total} in all. ${name} is ${toOrdinal(position)} from the front. How many are behind ${name}?`,
-      zh: text`一共有${total}人，从前面数，${name}排${toOrdinal(position)}。${name}后面有几人？`,
-    },
-    diagram: createLine(
+    prompt: lineup.tellBehind(name, total, toOrdinal(position)),
+    diagram: createLine(lineup, [
       { kind: 'hidden' },
-      { kind: 'child', label: toOrdinal(position) },
+      { kind: 'highlighted', label: toOrdinal(position) },
       { kind: 'hidden', label: math`?` },
-    ),
-    answer: createNumberAnswer(behindCount, { unit: CHILD }),
+    ]),
+    answer: createNumberAnswer(behindCount, { unit }),
     hint: {
-      en: text`How many children have you counted when you reach ${name}?`,
-      zh: text`从前面数到${name}，一共数了几人？`,
+      en: text`How many ${unit.other} have you counted when you reach ${member.en}?`,
+      zh: text`从前面数到${member.zh}，一共数了几${unit.zh}？`,
     },
     steps: [
       {
-        en: text`The first ${position} children include ${name}. The rest are behind.`,
-        zh: text`数到${name}一共是${position}人，剩下的都在后面。`,
+        en: text`The first ${toQuantity(position, unit)} include ${member.en}. The rest are behind.`,
+        zh: text`数到${member.zh}一共是${toQuantity(position, unit)}，剩下的都在后面。`,
         equation: math`${total} - ${position} = ${behindCount}`,
         diagram: createVisibleLine(lineup),
       },
@@ -162,27 +136,28 @@ function askCountBehind(lineup: Lineup): Problem {
   };
 }
 
-function askCountBetween({
-  names: [name, otherName],
-  aheadCount,
-  behindCount: betweenCount,
-}: Lineup): Problem {
-  const start = aheadCount + 1;
+function askCountBetween(lineup: Lineup): Problem {
+  const { name, otherName, unit, behindCount: betweenCount } = lineup;
+  const lastMember = lineup.nameMember(otherName);
+  const start = lineup.aheadCount + 1;
   const end = start + betweenCount + 1;
-  const between = joinAsList(createRange(start + 1, end - 1));
+  const between = joinAsList(
+    createRange(start + 1, end - 1).map(position => toOrdinal(position)),
+  );
   return {
     form: 'countBetween',
-    prompt: {
-      en: text`${name} is ${toOrdinal(start)} and ${otherName} is ${toOrdinal(end)}. How many are between them?`,
-      zh: text`${name}排${toOrdinal(start)}，${otherName}排${toOrdinal(end)}。两人之间有几人？`,
-    },
-    diagram: createLine(
-      { kind: 'hidden' },
-      { kind: 'child', label: toOrdinal(start) },
-      { kind: 'hidden', label: math`?` },
-      { kind: 'child', label: toOrdinal(end) },
+    prompt: lineup.tellBetween(
+      [name, otherName],
+      toOrdinal(start),
+      toOrdinal(end),
     ),
-    answer: createNumberAnswer(betweenCount, { unit: CHILD }),
+    diagram: createLine(lineup, [
+      { kind: 'hidden' },
+      { kind: 'highlighted', label: toOrdinal(start) },
+      { kind: 'hidden', label: math`?` },
+      { kind: 'highlighted', label: toOrdinal(end) },
+    ]),
+    answer: createNumberAnswer(betweenCount, { unit }),
     hint: {
       en: 'Say the numbers that come between their two places.',
       zh: '数一数这两个数之间有哪些数。',
@@ -190,11 +165,11 @@ function askCountBetween({
     steps: [
       {
         en: text`The places between them are ${between.en}.`,
-        zh: text`两人之间的是第${between.zh}。`,
+        zh: text`排在中间的是${between.zh}。`,
       },
       {
-        en: text`You can also subtract, and then leave out ${otherName}.`,
-        zh: text`也可以先相减，再去掉${otherName}自己。`,
+        en: text`You can also subtract, and then leave out ${lastMember.en}.`,
+        zh: text`也可以先相减，再去掉${lastMember.zh}。`,
         equation: math`${end} - ${start} - 1 = ${betweenCount}`,
       },
     ],
@@ -207,10 +182,9 @@ export function generateQueueProblems(
   { maxGroupSize }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const [aheadCount, behindCount] = [
-    random.pickInteger(2, maxGroupSize),
-    random.pickInteger(2, maxGroupSize),
-  ];
+  const aheadCount = random.pickInteger(2, maxGroupSize);
+  const behindCount = random.pickInteger(2, maxGroupSize);
+  const [person, otherPerson] = pickPeople(random, 2);
   const askForm = random.pickOne(
     level === 'easy'
       ? [askTotalFromNeighbors, askCountBetween]
@@ -222,13 +196,14 @@ export function generateQueueProblems(
         ],
   );
   const problem = askForm({
-    names: pickPeople(random, 2).map(({ name }) => name),
+    ...random.pickOne(QUEUE_SITUATIONS),
+    name: person.name,
+    otherName: otherPerson.name,
     aheadCount,
     behindCount,
   });
   return {
     ...problem,
-    prompt: joinSentences([random.pickOne(SETTINGS), problem.prompt]),
     identity: `${problem.form}:${aheadCount}:${behindCount}`,
   };
 }

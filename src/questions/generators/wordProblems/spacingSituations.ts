@@ -7,7 +7,7 @@ import {
 } from '../../authoring';
 import type { Story } from './story';
 
-export interface Setting {
+export interface SpacingSituation {
   noun: CountableNoun;
   verbZh: string;
   line: Bilingual;
@@ -15,7 +15,7 @@ export interface Setting {
   spacings: number[];
 }
 
-export const SETTINGS: Setting[] = [
+export const SPACING_SITUATIONS: SpacingSituation[] = [
   {
     noun: { ...defineNoun('tree', '棵', '树'), icon: 'pine-tree' },
     verbZh: '栽',

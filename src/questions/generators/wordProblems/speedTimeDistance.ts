@@ -183,7 +183,7 @@ function askReturnSpeed(random: Random, traveler: Traveler): Problem {
     prompt: joinSentences([
       tellSpeedAndTime(journey),
       {
-        en: text`The same way back took ${duration}. What was the speed going back?`,
+        en: text`The trip back along the same route took ${duration}. What was the average speed going back?`,
         zh: text`原路返回用了${duration}，返回时的平均速度是多少？`,
       },
     ]),

@@ -7,16 +7,18 @@ import {
   type Random,
 } from '../../authoring';
 import { createPartWholeModel, hideAmount, showAmount } from './barModels';
-import {
-  SMALL_CHANGES,
-  tellUnknownStart,
-  type ChangeSituation,
-} from './changeSituations';
-import { pickParts } from './story';
+import { tellUnknownStart, type ChangeSituation } from './changeSituations';
+import { SMALL_CHANGES } from './smallChangeSituations';
+import { pickAddends, pickParts } from './story';
 
 interface Params {
   maxTotal: number;
 }
+
+const LOSS_HINT = {
+  en: 'Were there more at first, or fewer? Imagine putting back the ones that are gone.',
+  zh: '原来比现在多还是少？把去掉的放回来想一想。',
+};
 
 function askStartBeforeLoss(
   situation: ChangeSituation,
@@ -38,10 +40,7 @@ function askStartBeforeLoss(
     answer: createNumberAnswer(start, {
       unit: omitChineseNoun(situation.noun),
     }),
-    hint: {
-      en: 'Were there more at first, or fewer? Imagine putting back the ones that are gone.',
-      zh: '原来比现在多还是少？把去掉的放回来想一想。',
-    },
+    hint: LOSS_HINT,
     steps: [
       {
         en: 'Put together the ones that are gone and the ones that are left.',
@@ -100,11 +99,58 @@ function askStartBeforeGain(
   };
 }
 
+function askStartBeforeTwoLosses(random: Random, maxTotal: number): Problem {
+  const situation = random.pickOne(SMALL_CHANGES);
+  const [firstLoss, secondLoss, remaining] = pickAddends(random, maxTotal);
+  const totalLoss = firstLoss + secondLoss;
+  const start = totalLoss + remaining;
+  const lossParts = [firstLoss, secondLoss].map(loss => ({
+    ...showAmount(loss),
+    isDashed: true,
+  }));
+  return {
+    form: 'startBeforeTwoLosses',
+    prompt: tellUnknownStart(
+      situation,
+      [situation.tellLoss(firstLoss), situation.tellSecondLoss(secondLoss)],
+      remaining,
+    ),
+    diagram: createPartWholeModel(
+      [...lossParts, showAmount(remaining)],
+      math`?`,
+    ),
+    answer: createNumberAnswer(start, {
+      unit: omitChineseNoun(situation.noun),
+    }),
+    hint: LOSS_HINT,
+    steps: [
+      {
+        en: 'Find how many are gone in all.',
+        zh: '先算两次一共去掉了多少。',
+        equation: math`${firstLoss} + ${secondLoss} = ${totalLoss}`,
+      },
+      {
+        en: 'Add the ones that are left.',
+        zh: '再和剩下的合起来，就是原来的。',
+        equation: math`${totalLoss} + ${remaining} = ${start}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: totalLoss,
+      leftOutOneGroup: secondLoss + remaining,
+    },
+    identity: `twoLosses:${firstLoss}:${secondLoss}:${remaining}`,
+  };
+}
+
 export function generateStartUnknownStories(
   random: Random,
   { maxTotal }: Params,
   { level }: GeneratorContext,
 ): Problem {
+  if (level === 'full' && random.pickBoolean(0.25)) {
+    return askStartBeforeTwoLosses(random, maxTotal);
+  }
   const [change, rest] = pickParts(random, maxTotal);
   const askForm =
     level === 'easy' || random.pickBoolean()

@@ -1,14 +1,16 @@
 import {
   math,
+  sumNumbers,
   text,
   type Random,
   type Sentence,
   type Step,
   type Unit,
+  type Value,
 } from '../../authoring';
 
 /** A situation whose English text gives `Numbers` in order, and whose answer is in `unit`. */
-export interface Story<Numbers extends number[]> {
+export interface Story<Numbers extends Value[]> {
   unit: Unit;
   tell: (...numbers: Numbers) => Sentence;
 }
@@ -30,6 +32,17 @@ export function pickParts(random: Random, maxTotal: number): [number, number] {
   const total = random.pickInteger(maxTotal / 2, maxTotal);
   const first = random.pickInteger(2, total - 2);
   return [first, total - first];
+}
+
+export type Addends = [first: number, second: number, third: number];
+
+/** Three one-digit parts of at least 2, whose total is at most `maxTotal`. */
+export function pickAddends(random: Random, maxTotal: number): Addends {
+  const pickAddend = () => random.pickInteger(2, 9);
+  return random.pickWhere<Addends>(
+    () => [pickAddend(), pickAddend(), pickAddend()],
+    values => sumNumbers(values) <= maxTotal,
+  );
 }
 
 export function explainGrouping(total: number, groupSize: number): Step {

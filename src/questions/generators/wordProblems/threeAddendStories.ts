@@ -3,19 +3,24 @@ import {
   math,
   sumNumbers,
   text,
+  type GeneratorContext,
   type Problem,
   type Random,
   type Step,
   type Unit,
 } from '../../authoring';
-import { createPartWholeModel, showAmount } from './barModels';
-import { CHILD, defineCountUnit, type Story } from './story';
+import { createPartWholeModel, hideAmount, showAmount } from './barModels';
+import {
+  CHILD,
+  defineCountUnit,
+  pickAddends,
+  type Addends,
+  type Story,
+} from './story';
 
 interface Params {
   maxTotal: number;
 }
-
-type Addends = [first: number, second: number, third: number];
 
 const STORIES: Story<Addends>[] = [
   {
@@ -78,6 +83,32 @@ const EQUAL_GROUP_STORIES: Story<[count: number, size: number]>[] = [
   },
 ];
 
+const MISSING_PART_STORIES: Story<
+  [total: number, first: number, second: number]
+>[] = [
+  {
+    unit: defineCountUnit('flower', '朵'),
+    tell: (total, first, second) => ({
+      en: text`Of ${total} flowers, ${first} are red, ${second} are yellow and the rest are white. How many are white?`,
+      zh: text`一共有${total}朵花，${first}朵是红的，${second}朵是黄的，其余是白的。白花有几朵？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('crane', '只'),
+    tell: (total, first, second) => ({
+      en: text`We folded ${total} paper cranes. Mom folded ${first}, Dad folded ${second} and I did the rest. How many did I fold?`,
+      zh: text`我和爸爸、妈妈一共折了${total}只纸鹤。妈妈折了${first}只，爸爸折了${second}只，我折了几只？`,
+    }),
+  },
+  {
+    unit: defineCountUnit('page', '页'),
+    tell: (total, first, second) => ({
+      en: text`My book has ${total} pages. I read ${first} yesterday and ${second} today. How many are left to read?`,
+      zh: text`一本书有${total}页，我昨天看了${first}页，今天看了${second}页。还有几页没看？`,
+    }),
+  },
+];
+
 function explainAdding([first, second, third]: Addends): Step[] {
   const orders = [
     [first, second, third],
@@ -120,11 +151,7 @@ function solveSum(
 }
 
 function askThreeParts(random: Random, { maxTotal }: Params): Problem {
-  const pickAddend = () => random.pickInteger(2, 9);
-  const addends = random.pickWhere<Addends>(
-    () => [pickAddend(), pickAddend(), pickAddend()],
-    values => sumNumbers(values) <= maxTotal,
-  );
+  const addends = pickAddends(random, maxTotal);
   const { unit, tell } = random.pickOne(STORIES);
   return {
     form: 'threeParts',
@@ -145,10 +172,52 @@ function askThreeEqualGroups(random: Random, { maxTotal }: Params): Problem {
   };
 }
 
+function askMissingPart(random: Random, { maxTotal }: Params): Problem {
+  const [first, second, missing] = pickAddends(random, maxTotal);
+  const knownTotal = first + second;
+  const total = knownTotal + missing;
+  const { unit, tell } = random.pickOne(MISSING_PART_STORIES);
+  return {
+    form: 'missingPart',
+    prompt: tell(total, first, second),
+    diagram: createPartWholeModel(
+      [showAmount(first), showAmount(second), hideAmount(missing)],
+      total,
+    ),
+    answer: createNumberAnswer(missing, { unit }),
+    hint: {
+      en: 'Add the parts you know. How many more make the whole?',
+      zh: '先把知道的两部分合起来，再想还差多少才是总数。',
+    },
+    steps: [
+      {
+        en: 'Add the parts you know.',
+        zh: '先把知道的两部分加起来。',
+        equation: math`${first} + ${second} = ${knownTotal}`,
+      },
+      {
+        en: 'Take them away from the whole.',
+        zh: '再从总数里去掉。',
+        equation: math`${total} - ${knownTotal} = ${missing}`,
+      },
+    ],
+    slips: {
+      stoppedAfterFirstStep: knownTotal,
+      leftOutOneGroup: total - first,
+      choseOppositeStoryOperation: total + knownTotal,
+    },
+    identity: `${total}-${first}-${second}`,
+  };
+}
+
 export function generateThreeAddendStories(
   random: Random,
   params: Params,
+  { level }: GeneratorContext,
 ): Problem {
+  if (level === 'full' && random.pickBoolean(0.25)) {
+    return askMissingPart(random, params);
+  }
   return random.pickBoolean(0.8)
     ? askThreeParts(random, params)
     : askThreeEqualGroups(random, params);

@@ -16,14 +16,18 @@ import {
   type Step,
 } from '../../authoring';
 import { createEqualGroupsModel } from './barModels';
-import { INTERVAL_STORIES, SETTINGS, type Setting } from './spacingSituations';
+import {
+  INTERVAL_STORIES,
+  SPACING_SITUATIONS,
+  type SpacingSituation,
+} from './spacingSituations';
 
 interface Params {
   maxGapCount: number;
   layouts: PostLayout[];
 }
 
-interface Arrangement extends Setting {
+interface Arrangement extends SpacingSituation {
   layout: PostLayout;
   spacing: number;
   gapCount: number;
@@ -51,7 +55,10 @@ const LAYOUTS: Record<
   },
   noEnds: {
     extraPostCount: -1,
-    ends: { en: ', with none at the ends', zh: '（两端都没有）' },
+    ends: {
+      en: ', leaving a full gap at both ends',
+      zh: '（两端各空一个间隔）',
+    },
     rule: {
       en: 'With neither end filled, the count is one less than the number of gaps.',
       zh: '两端都没有，数量比间隔数少一。',
@@ -222,11 +229,11 @@ export function generateTreePlanting(
   if (level === 'full' && random.pickBoolean(0.2)) {
     return askIntervalTime(random);
   }
-  const setting = random.pickOne(SETTINGS);
+  const situation = random.pickOne(SPACING_SITUATIONS);
   const arrangement = {
-    ...setting,
+    ...situation,
     layout: random.pickOne(layouts),
-    spacing: random.pickOne(setting.spacings),
+    spacing: random.pickOne(situation.spacings),
     gapCount: random.pickInteger(8, maxGapCount),
   };
   // An empty end leaves the last gap's size unstated, so those layouts never ask for the length.

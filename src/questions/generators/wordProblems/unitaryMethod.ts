@@ -1,4 +1,3 @@
-import type { ModelBar } from '../../../figures/diagrams/common/barModel';
 import {
   createNumberAnswer,
   createRange,
@@ -35,13 +34,6 @@ const RATE_HINT = {
   zh: '先求出一份是多少。',
 };
 
-function createKnownBar({ rate, count }: RateData): ModelBar {
-  return {
-    parts: createEqualParts(count, rate),
-    braces: [{ label: rate * count }],
-  };
-}
-
 function explainRate({ rate, count, countUnit }: RateData): Step {
   return {
     en: `Find the amount for one ${countUnit.one}.`,
@@ -63,7 +55,10 @@ function askNewAmount(data: RateData): Problem {
     diagram: {
       type: 'barModel',
       bars: [
-        createKnownBar(data),
+        {
+          parts: createEqualParts(count, rate),
+          braces: [{ label: rate * count }],
+        },
         {
           parts: createEqualParts(newCount, rate),
           braces: [{ label: math`?`, isBelow: true }],
@@ -99,7 +94,17 @@ function askNewCount(data: RateData): Problem {
     ]),
     diagram: {
       type: 'barModel',
-      bars: [createKnownBar(data), { parts: [showAmount(amount)] }],
+      // Undivided bars, so that `newCount` cannot be counted off the upper one.
+      bars: [
+        {
+          parts: [showAmount(rate * count)],
+          braces: [{ label: toQuantity(count, countUnit) }],
+        },
+        {
+          parts: [showAmount(amount)],
+          braces: [{ label: math`?`, isBelow: true }],
+        },
+      ],
     },
     answer: createNumberAnswer(newCount, { unit: countUnit, form: 'integer' }),
     hint: RATE_HINT,

@@ -95,7 +95,7 @@ export const REGROUPING_STORIES: Story<
   {
     unit: defineCountUnit('row', '行'),
     tell: (size, count, newSize) => ({
-      en: text`Dancers stand ${size} to a row in ${count} rows. If they stand ${newSize} to a row, how many rows are there?`,
+      en: text`Students stand ${size} to a row in ${count} rows. If they stand ${newSize} to a row, how many rows are there?`,
       zh: text`同学们排队，每行${size}人，排成${count}行。如果每行${newSize}人，能排几行？`,
     }),
   },
