@@ -2,6 +2,7 @@ import {
   BOX,
   createBoxesAnswer,
   createRange,
+  exact,
   math,
   pickPeople,
   text,
@@ -13,6 +14,7 @@ import {
   type Problem,
   type Random,
   type Step,
+  type Value,
 } from '../../authoring';
 import { pickForm } from '../measurement/forms';
 import { appendResult, createMeasureAnswer } from '../measurement/measures';
@@ -113,6 +115,17 @@ function askActivityLength(random: Random, params: SpanParams): Problem {
   };
 }
 
+/** Other [hours, minutes] pairs of the same duration: [1, 90] and [2.5, 0] for [2, 30]. */
+function listEqualDurations(hourCount: number, minuteCount: number): Value[][] {
+  return [
+    ...createRange(1, hourCount).map(count => [
+      hourCount - count,
+      minuteCount + 60 * count,
+    ]),
+    [exact`${hourCount} + ${minuteCount} ÷ 60`, 0],
+  ];
+}
+
 function askJourneyLength(random: Random, params: SpanParams): Problem {
   const span = pickTimeSpan(random, params);
   const hourCount = random.pickInteger(1, 5);
@@ -135,10 +148,7 @@ function askJourneyLength(random: Random, params: SpanParams): Problem {
     },
     answer: createBoxesAnswer([hourCount, span.duration], {
       layout: toCompound(HOURS_TO_MINUTES, BOX, BOX),
-      alternatives: createRange(1, hourCount).map(count => [
-        hourCount - count,
-        span.duration + 60 * count,
-      ]),
+      alternatives: listEqualDurations(hourCount, span.duration),
     }),
     hint: {
       en: 'Count on in whole hours first. Then count the minutes that are left.',
