@@ -66,7 +66,6 @@ export function LearnerForm({
 
   // Above the keyboard of a phone in landscape, fixed bars would leave no height for the name field.
   const hasFixedBars = isTablet || !isLandscape;
-  const header = <ScreenHeader title={title} />;
   const saveButton = (
     <Button
       variant="main"
@@ -78,9 +77,11 @@ export function LearnerForm({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
       <Screen>
-        {hasFixedBars && header}
+        {hasFixedBars && <ScreenHeader title={title} />}
         <ScreenScroll>
-          {!hasFixedBars && header}
+          {!hasFixedBars && (
+            <ScreenHeader title={title}>{saveButton}</ScreenHeader>
+          )}
           <FormField label={translate('form.name')} error={nameError}>
             <TextField
               label={translate('form.name')}
@@ -120,7 +121,6 @@ export function LearnerForm({
             </FormField>
           )}
           {children}
-          {!hasFixedBars && saveButton}
         </ScreenScroll>
         {hasFixedBars && saveButton}
       </Screen>
