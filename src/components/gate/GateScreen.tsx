@@ -95,7 +95,7 @@ export function GateScreen({ purpose, onCancel }: GateScreenProps) {
                 size={38}
               />
               <ChalkText
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 size={26}
                 isCentered
                 style={[styles.entry, { minWidth: 110 * typeScale }]}

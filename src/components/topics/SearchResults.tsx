@@ -37,7 +37,7 @@ export const SearchResults = memo(function SearchResults({
       showsGrades
       topics={topics}
       header={
-        <ChalkText aria-live="polite" size={13} color="dim">
+        <ChalkText accessibilityLiveRegion="polite" size={13} color="dim">
           {translate('search.count', { count: topics.length })}
         </ChalkText>
       }
