@@ -1,0 +1,92 @@
+import { sumNumbers } from '../theorems/measure';
+import { dispatchByForm } from './forms';
+import { readOutline } from './outlines';
+import {
+  hasProperties,
+  isShape,
+  listShapeNames,
+  SIDE_COUNTS,
+  solveDescribedPicture,
+  solveNamedPicture,
+  solvePicturedName,
+} from './shapeNames';
+import { isSimilar } from './similarities';
+
+const OBJECT_SHAPES = {
+  clock: 'circle',
+  'smiley face': 'circle',
+  'steering wheel': 'circle',
+  'swim ring': 'circle',
+  'game board': 'square',
+  stamp: 'square',
+  window: 'square',
+  'pizza slice': 'triangle',
+  'road sign': 'triangle',
+  ruler: 'triangle',
+};
+
+function hasSameShape(first, second) {
+  return isSimilar(readOutline(first.diagram), readOutline(second.diagram));
+}
+
+function solveMatchingPicture(view) {
+  return choice => hasSameShape(view, choice);
+}
+
+function countVertices({ diagram }) {
+  return readOutline(diagram).length;
+}
+
+export const solveMatchShapes = dispatchByForm({
+  hole: solveMatchingPicture,
+  match: solveMatchingPicture,
+  oddOneOut:
+    ({ choices }) =>
+    choice =>
+      choices.filter(other => hasSameShape(choice, other)).length === 1,
+});
+
+export const solveBasicShapes = dispatchByForm({
+  byName: solveNamedPicture,
+  objectOfShape:
+    ({ text }) =>
+    choice =>
+      OBJECT_SHAPES[choice.text] === listShapeNames(text)[0],
+  shapeOfObject:
+    ({ diagram }) =>
+    choice =>
+      isShape(readOutline(choice.diagram), OBJECT_SHAPES[diagram.noun.one]),
+});
+
+export const solveFlatShapes = dispatchByForm({
+  byName: solveNamedPicture,
+  nonTriangle: () => choice => countVertices(choice) !== 3,
+  rotatedMatch: solveMatchingPicture,
+});
+
+export function solveSidesAndCorners(view) {
+  return view.choices
+    ? choice => countVertices(choice) === view.numbers[0]
+    : countVertices(view);
+}
+
+export const solveShapeAttributes = dispatchByForm({
+  afterChange: solvePicturedName,
+  alwaysTrue:
+    ({ diagram }) =>
+    choice =>
+      hasProperties(readOutline(diagram), choice.text),
+  riddle: solveDescribedPicture,
+  truePolygon: solveNamedPicture,
+});
+
+export const solvePolygonNames = dispatchByForm({
+  fromCorners:
+    ({ numbers }) =>
+    choice =>
+      SIDE_COUNTS[choice.text] === numbers[0],
+  name: solvePicturedName,
+  picture: solveNamedPicture,
+  totalSides: ({ text }) =>
+    sumNumbers(listShapeNames(text).map(name => SIDE_COUNTS[name])),
+});
