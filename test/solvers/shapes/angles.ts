@@ -1,6 +1,6 @@
 import { findUnique, listIntegers } from '../search';
 import { sumNumbers } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   listAngles,
@@ -43,7 +43,7 @@ function measureClockAngle({ hour, minute }) {
   return measureCorner([hourHand, [0, 0], minuteHand]);
 }
 
-export const solveAngleKind = dispatchByForm({
+export const solveAngleKind = createFormSolver({
   clockAngle: ({ diagram }) => classifyAngle(measureClockAngle(diagram)),
   countInShape: ({ diagram, text }) =>
     listDrawnAngles(diagram).filter(angle =>
@@ -60,7 +60,7 @@ function classifyBySides({ diagram }) {
   return NAMES_BY_DISTINCT_LENGTH_COUNT[distinctLengths.size];
 }
 
-export const solveTriangleKind = dispatchByForm({
+export const solveTriangleKind = createFormSolver({
   byAngles: ({ diagram }) => classifyTriangle(listDrawnAngles(diagram)),
   bySides: classifyBySides,
   fromTwoAngles: ({ numbers }) =>
@@ -85,7 +85,7 @@ function canTile({ diagram }) {
   return 360 % Math.round(measureMarkedAngle(diagram)) === 0;
 }
 
-export const solveTessellation = dispatchByForm({
+export const solveTessellation = createFormSolver({
   fillerCount: view => countTiles(view.numbers[0], measureGap(view)),
   gapAngle: measureGap,
   nonTilingShape: () => choice => !canTile(choice),

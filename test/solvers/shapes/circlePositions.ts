@@ -1,4 +1,4 @@
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 
 const LINE_POSITIONS = [
   'misses the circle',
@@ -22,7 +22,7 @@ function countStatedIntersections({ numbers: [size, distance], text }) {
   return countIntersections(radius, distance);
 }
 
-export const solveCirclePosition = dispatchByForm({
+export const solveCirclePosition = createFormSolver({
   axisPosition: ({ numbers: [x, y, radius], text }) =>
     LINE_POSITIONS[countIntersections(radius, text.includes('x-axis') ? y : x)],
   commonPoints: countStatedIntersections,

@@ -1,5 +1,5 @@
 import { sumNumbers } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isSamePoint,
   measureExtent,
@@ -57,7 +57,7 @@ function solveMissingPiece({ diagram }) {
     isSameKind(readOutline(diagram, hole), readOutline(choice.diagram));
 }
 
-export const solveJoinShapes = dispatchByForm({
+export const solveJoinShapes = createFormSolver({
   missingPiece: solveMissingPiece,
   pieces: view => choice => canCompose(choice.diagram, view.diagram),
   whole: view => choice => canCompose(view.diagram, choice.diagram),
@@ -83,7 +83,7 @@ function countNamedPieces({ diagram, text }) {
   return readOutlines(diagram).filter(piece => isShape(piece, name)).length;
 }
 
-export const solveComposeShapes = dispatchByForm({
+export const solveComposeShapes = createFormSolver({
   missingTiles: countMissingTiles,
   pieceCount: countNamedPieces,
   triangleCount: countCoveringTriangles,

@@ -1,6 +1,6 @@
 import { findUnique, listIntegers } from '../search';
 import { sumNumbers } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isSamePoint,
   listSideLengths,
@@ -62,7 +62,7 @@ const PLOTTING_SOLVERS = {
   read: view => listPlottedPoints(view)[0],
 };
 
-export const solveOrderedPair = dispatchByForm({
+export const solveOrderedPair = createFormSolver({
   ...PLOTTING_SOLVERS,
   afterMove: solveStatedMove,
   seat: solveSeat,
@@ -84,7 +84,7 @@ function solveFromDistances({ numbers: [fromXAxis, fromYAxis], text }) {
   );
 }
 
-export const solveQuadrantPoint = dispatchByForm({
+export const solveQuadrantPoint = createFormSolver({
   ...PLOTTING_SOLVERS,
   fromDistances: solveFromDistances,
   quadrant: ({ numbers }) => classifyQuadrant(numbers),
@@ -95,7 +95,7 @@ function solveFourthVertex(view) {
   return findGridPoint(point => hasOnlyRightAngles([...vertices, point]));
 }
 
-export const solveGridPolygon = dispatchByForm({
+export const solveGridPolygon = createFormSolver({
   distance: ({ text }) => measureDistance(...listPromptPoints(text)),
   fourthVertex: solveFourthVertex,
   rectangleArea: view => measureSignedArea(toOutline(listPlottedPoints(view))),

@@ -1,6 +1,6 @@
 import { findUnique } from '../search';
 import { measureArea, measureLength } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { isNear, measureExtent, readOutline } from './outlines';
 import { isShape, SIDE_COUNTS } from './shapeNames';
 import { projectSolid } from './silhouettes';
@@ -92,7 +92,7 @@ function solveSpunDiameter({ diagram: { points, polygons }, text }) {
   return (2 * measureArea(points, polygons[0].vertices)) / axisLength;
 }
 
-export const solveCrossSection = dispatchByForm({
+export const solveCrossSection = createFormSolver({
   impossibleSection: solveImpossibleSection,
   profile: view => choice =>
     identifyRevolvedSolid(choice.diagram) === view.diagram.shape,

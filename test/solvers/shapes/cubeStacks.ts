@@ -1,6 +1,6 @@
 // `heights` lists rows from back to front. A view is a list of rows of "#" and ".", top row first.
 import { findUnique, listIntegers } from '../search';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 
 // Each maps a cube to [column, row] on the observer's page.
 const PROJECTIONS = {
@@ -66,7 +66,7 @@ function solveStackFromView({ diagram, text }) {
     hasView(choice.diagram.heights, parseViewpoint(text), diagram.patterns[0]);
 }
 
-export const solveCubeStackViews = dispatchByForm({
+export const solveCubeStackViews = createFormSolver({
   squareCount: ({ diagram, text }) =>
     projectCubes(diagram.heights, parseViewpoint(text)).join().match(/#/g)
       .length,
@@ -117,7 +117,7 @@ function countCubes({ diagram }) {
   return listCubes(readHeights(diagram)).length;
 }
 
-export const solveCubeCount = dispatchByForm({
+export const solveCubeCount = createFormSolver({
   fromPicture: countCubes,
   fromPlan: countCubes,
   fromViews: countCubesFromViews,

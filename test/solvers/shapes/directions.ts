@@ -1,6 +1,6 @@
 import { findUnique } from '../search';
 import { computeDotProduct } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isParallel,
   readPoints,
@@ -72,7 +72,7 @@ function solveFacing({ text }) {
   return acceptDirection(rotatePoint(parseDirection(text), TURN_DEGREES[side]));
 }
 
-export const solveCompassDirection = dispatchByForm({
+export const solveCompassDirection = createFormSolver({
   building: solveBuilding,
   direction: solveMapDirection,
   facing: solveFacing,
@@ -80,7 +80,7 @@ export const solveCompassDirection = dispatchByForm({
     acceptDirection(rotatePoint(parseDirection(text), 180)),
 });
 
-export const solveBearing = dispatchByForm({
+export const solveBearing = createFormSolver({
   bearing: ({ diagram }) =>
     acceptBearing(subtractPoints(...readPoints(diagram, 'BA'))),
   distance: ({ diagram, numbers: [, partLength] }) =>

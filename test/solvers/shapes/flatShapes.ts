@@ -1,5 +1,5 @@
 import { sumNumbers } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { readOutline } from './outlines';
 import {
   hasProperties,
@@ -21,8 +21,8 @@ const OBJECT_SHAPES = {
   stamp: 'square',
   window: 'square',
   'pizza slice': 'triangle',
-  'road sign': 'triangle',
-  ruler: 'triangle',
+  'warning sign': 'triangle',
+  tent: 'triangle',
 };
 
 function hasSameShape(first, second) {
@@ -37,7 +37,7 @@ function countVertices({ diagram }) {
   return readOutline(diagram).length;
 }
 
-export const solveMatchShapes = dispatchByForm({
+export const solveMatchShapes = createFormSolver({
   hole: solveMatchingPicture,
   match: solveMatchingPicture,
   oddOneOut:
@@ -46,7 +46,7 @@ export const solveMatchShapes = dispatchByForm({
       choices.filter(other => hasSameShape(choice, other)).length === 1,
 });
 
-export const solveBasicShapes = dispatchByForm({
+export const solveBasicShapes = createFormSolver({
   byName: solveNamedPicture,
   objectOfShape:
     ({ text }) =>
@@ -58,7 +58,7 @@ export const solveBasicShapes = dispatchByForm({
       isShape(readOutline(choice.diagram), OBJECT_SHAPES[diagram.noun.one]),
 });
 
-export const solveFlatShapes = dispatchByForm({
+export const solveFlatShapes = createFormSolver({
   byName: solveNamedPicture,
   nonTriangle: () => choice => countVertices(choice) !== 3,
   rotatedMatch: solveMatchingPicture,
@@ -70,7 +70,7 @@ export function solveSidesAndCorners(view) {
     : countVertices(view);
 }
 
-export const solveShapeAttributes = dispatchByForm({
+export const solveShapeAttributes = createFormSolver({
   afterChange: solvePicturedName,
   alwaysTrue:
     ({ diagram }) =>
@@ -80,7 +80,7 @@ export const solveShapeAttributes = dispatchByForm({
   truePolygon: solveNamedPicture,
 });
 
-export const solvePolygonNames = dispatchByForm({
+export const solvePolygonNames = createFormSolver({
   fromCorners:
     ({ numbers }) =>
     choice =>

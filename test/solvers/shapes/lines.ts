@@ -4,7 +4,7 @@ import {
   getVector,
   measureLength,
 } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   isParallel,
@@ -40,7 +40,7 @@ function countSegments({ diagram }) {
   return names.flatMap(start => names.filter(end => start < end)).length;
 }
 
-export const solveStraightFigure = dispatchByForm({
+export const solveStraightFigure = createFormSolver({
   fromClue: ({ text }) =>
     findUnique(NAMES_BY_ENDPOINT_COUNT, (_, endpointCount) =>
       CLUES_BY_ENDPOINT_COUNT[endpointCount].test(text),
@@ -91,7 +91,7 @@ function solveThirdLine({ text }) {
   return classifyVectors(...vectors);
 }
 
-export const solveLineRelation = dispatchByForm({
+export const solveLineRelation = createFormSolver({
   pair: solveLinePair,
   shortestPath: solveShortestPath,
   side: solveRelatedSide,

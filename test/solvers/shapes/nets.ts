@@ -1,4 +1,4 @@
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { readOutlines } from './outlines';
 import { isShape } from './shapeNames';
 
@@ -46,7 +46,7 @@ function identifySolid(diagram) {
     : `${BASE_ADJECTIVES[faces.length - 2] ?? 'rectangular'} prism`;
 }
 
-export const solveNet = dispatchByForm({
+export const solveNet = createFormSolver({
   cubeNet: () => isCubeNet,
   net: view => choice => view.text.includes(identifySolid(choice.diagram)),
   oppositeFace: solveOppositeFace,

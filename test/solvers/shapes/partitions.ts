@@ -1,5 +1,5 @@
 import { sumNumbers } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   areAllNear,
   isNear,
@@ -45,7 +45,7 @@ function isCutInto(diagram, text) {
     : hasEqualParts(diagram, findNamedValue(PART_COUNTS, text));
 }
 
-export const solvePartition = dispatchByForm({
+export const solvePartition = createFormSolver({
   equalPartition: view => choice => isCutInto(choice.diagram, view.text),
   shareName: view => choice => isCutInto(view.diagram, choice.text),
   unequalPartition: view => choice =>

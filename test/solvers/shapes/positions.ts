@@ -1,11 +1,14 @@
 import { findUnique } from '../search';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { isNear, readOutline } from './outlines';
 
 const NEIGHBOR_OFFSETS = { above: -1, below: 1, left: -1, right: 1 };
 
 function readRelation(text) {
-  return text.match(/\b(above|below|inside|outside|left|right)\b/)[1];
+  const [word] = text.match(
+    /\b(above|below|under|inside|outside|left|right)\b/,
+  );
+  return word === 'under' ? 'below' : word;
 }
 
 function hasRelation({ position }, text) {
@@ -42,7 +45,7 @@ function solveArrow({ text }) {
   };
 }
 
-export const solveAboveBelowInside = dispatchByForm({
+export const solveAboveBelowInside = createFormSolver({
   aboveOrBelow: solvePlacement,
   insideOrOutside: solvePlacement,
   contents: ({ diagram, text }) =>
@@ -50,7 +53,7 @@ export const solveAboveBelowInside = dispatchByForm({
   verticalNeighbor: solveNeighbor,
 });
 
-export const solveLeftAndRight = dispatchByForm({
+export const solveLeftAndRight = createFormSolver({
   arrow: solveArrow,
   end: ({ diagram, text }) =>
     listNames(diagram).at(readRelation(text) === 'left' ? 0 : -1),

@@ -1,5 +1,5 @@
 import { measureLength } from '../theorems/measure';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { classifySegments } from './lines';
 import {
   hasProperties,
@@ -28,7 +28,7 @@ function measureAskedSide({ diagram, text }) {
   return measureLength(diagram.points, text.match(/side ([A-Z]{2})/)[1]);
 }
 
-export const solveQuadrilateral = dispatchByForm({
+export const solveQuadrilateral = createFormSolver({
   nameFromMarks: solvePicturedName,
   oppositeSide: measureAskedSide,
   pictureFromClue: solveDescribedPicture,
@@ -50,7 +50,7 @@ function solveTrapezoidParts({ diagram, text }) {
   };
 }
 
-export const solveParallelogramOrTrapezoid = dispatchByForm({
+export const solveParallelogramOrTrapezoid = createFormSolver({
   height: solveHeight,
   oppositeSide: measureAskedSide,
   picture: solveNamedPicture,
@@ -88,7 +88,7 @@ function isTrueStatement({ text }) {
   return listMembers(subject).every(member => isShape(member, category));
 }
 
-export const solveShapeHierarchy = dispatchByForm({
+export const solveShapeHierarchy = createFormSolver({
   describedFrequency: solveFrequency,
   extraProperty: solveExtraProperty,
   frequency: solveFrequency,

@@ -1,6 +1,6 @@
 import { findUnique } from '../search';
 import { parseViewpoint, solveStackView } from './cubeStacks';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import { readOutline, readOutlines } from './outlines';
 import { isShape } from './shapeNames';
 import { isSilhouette } from './silhouettes';
@@ -27,9 +27,17 @@ export function solveSolidShape({ text }) {
   return choice => SOLID_CLUES[choice.diagram.shape].test(text);
 }
 
-export const solveFlatOrSolid = dispatchByForm({
-  baseFace: view => choice =>
-    isSilhouette(readOutline(choice.diagram), view.diagram, 'top'),
+function solveBaseFace({ diagram: solid }) {
+  return choice => {
+    const outline = readOutline(choice.diagram);
+    return solid.shape === 'prism'
+      ? outline.length === solid.sideCount
+      : isSilhouette(outline, solid, 'top');
+  };
+}
+
+export const solveFlatOrSolid = createFormSolver({
+  baseFace: solveBaseFace,
   flat: () => choice => choice.diagram.type === 'shape',
   solid: () => choice => choice.diagram.type === 'solid',
 });
@@ -51,7 +59,7 @@ function solveViewpoint({ diagram, text }) {
   return choice => parseViewpoint(choice.text) === visibleFace;
 }
 
-export const solveObjectView = dispatchByForm({
+export const solveObjectView = createFormSolver({
   faceSeen: ({ diagram, text }) => diagram[parseViewpoint(text)].one,
   solidFromView: solveSolidFromView,
   viewOfSolid: solveViewOfSolid,
@@ -74,7 +82,7 @@ function solveSolidFromThreeViews({ diagram }) {
     (isCube && choice.text === 'cube');
 }
 
-export const solveThreeViews = dispatchByForm({
+export const solveThreeViews = createFormSolver({
   parallelProjection: () => choice => choice.text.includes('sun'),
   solid: solveSolidFromThreeViews,
   viewFromPlan: solveStackView,

@@ -1,7 +1,7 @@
 import { findUnique } from '../search';
 import { measureLength } from '../theorems/measure';
 import { findGridPoint, listPromptPoints } from './coordinates';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   isParallel,
@@ -40,7 +40,7 @@ function isDashedLineAnAxis({ diagram }) {
   );
 }
 
-export const solveLineSymmetry = dispatchByForm({
+export const solveLineSymmetry = createFormSolver({
   axis: () => isDashedLineAnAxis,
   axisCount: countAxes,
   mirrorDistance: ({ diagram }) => measureLength(diagram.points, ['A', 'A′']),
@@ -63,7 +63,7 @@ function isMidpoint(middle, start, end) {
   );
 }
 
-export const solvePointSymmetry = dispatchByForm({
+export const solvePointSymmetry = createFormSolver({
   asymmetricFigure: () => choice => !hasPointSymmetry(choice),
   bothSymmetries: () => choice =>
     hasPointSymmetry(choice) && countAxes(choice) > 0,
@@ -104,7 +104,7 @@ const EVERYDAY_MOTIONS = {
   turn: /fan|propeller|wheel|minute hand/,
 };
 
-export const solveMotion = dispatchByForm({
+export const solveMotion = createFormSolver({
   everydayMotion: view => choice =>
     EVERYDAY_MOTIONS[choice.text].test(view.text),
   image: view => choice =>

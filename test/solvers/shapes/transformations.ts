@@ -6,7 +6,7 @@ import {
   parseOffset,
   solveStatedMove,
 } from './coordinates';
-import { dispatchByForm } from './forms';
+import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   isSamePoint,
@@ -30,7 +30,7 @@ function solveSecondTranslation({ text }) {
   return findTranslatedPoint(image, subtractPoints(second, source));
 }
 
-export const solveTranslation = dispatchByForm({
+export const solveTranslation = createFormSolver({
   image: solveStatedMove,
   preimage: solveTranslationSource,
   secondImage: solveSecondTranslation,
@@ -73,7 +73,7 @@ function solveUnknownSum({ text }) {
   return unknowns[0] + unknowns[1];
 }
 
-export const solveReflection = dispatchByForm({
+export const solveReflection = createFormSolver({
   axisCoordinates: solveMirrorImage,
   axisImage: solveMirrorImage,
   lineImage: solveMirrorImage,
@@ -113,7 +113,7 @@ function solveScaleFactor({ text }) {
   );
 }
 
-export const solveDilation = dispatchByForm({
+export const solveDilation = createFormSolver({
   centerImage: solveDilatedImage,
   factor: solveScaleFactor,
   originImage: solveDilatedImage,

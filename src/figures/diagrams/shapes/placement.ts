@@ -32,14 +32,27 @@ export const POSITION_NAMES: Record<Position, Bilingual> = {
 };
 
 const ITEM_SIZE = 38;
-const ITEM_CENTERS: Record<Position, Point> = {
-  above: [0, -32],
-  below: [0, 32],
-  inside: [0, 4],
-  left: [-62, 10],
-  right: [62, 10],
+const INTERIOR_CENTER: Point = [0, 4];
+/** An item beside a landmark is level with it or on its floor, so that it never reads as above or below. */
+const SIDE_ITEM_Y: Record<Landmark, number> = {
+  table: 32,
+  cloud: 0,
+  box: 10,
+  hoop: 4,
+  house: 10,
 };
 const LANDMARK_STYLE = { color: 'sky', weight: 'bold' } as const;
+
+function getItemCenter(position: Position, landmark: Landmark): Point {
+  const centers: Record<Position, Point> = {
+    above: [0, -32],
+    below: [0, 32],
+    inside: INTERIOR_CENTER,
+    left: [-62, SIDE_ITEM_Y[landmark]],
+    right: [62, SIDE_ITEM_Y[landmark]],
+  };
+  return centers[position];
+}
 
 function drawLandmark(landmark: Landmark): SceneElement[] {
   switch (landmark) {
@@ -73,7 +86,7 @@ function drawLandmark(landmark: Landmark): SceneElement[] {
         ),
       ];
     case 'hoop':
-      return [drawCircle(ITEM_CENTERS.inside, 33, LANDMARK_STYLE)];
+      return [drawCircle(INTERIOR_CENTER, 33, LANDMARK_STYLE)];
     case 'house':
       return [
         drawPolygon(
@@ -96,7 +109,7 @@ export function drawPlacement({ landmark, items }: PlacementDiagram): Scene {
   return createScene([
     ...drawLandmark(landmark),
     ...items.map(({ noun, position }) =>
-      drawGlyph(noun.icon, ITEM_CENTERS[position], ITEM_SIZE),
+      drawGlyph(noun.icon, getItemCenter(position, landmark), ITEM_SIZE),
     ),
   ]);
 }

@@ -18,14 +18,14 @@ export function drawStraightFigure(
   { points, rotation, isSmall }: StraightFigureDiagram,
   language: Language,
 ): Scene {
-  const reach = isSmall ? 30 : 60;
+  const halfLength = isSmall ? 30 : 60;
   return createScene(
     points.flatMap(({ name, isExtended }, index) => {
       const direction = rotation + (index === 0 ? 180 : 0);
-      const point = movePoint([0, 0], direction, reach);
+      const point = movePoint([0, 0], direction, halfLength);
       return [
         ...(isExtended
-          ? drawArrow([[0, 0], movePoint(point, direction, reach)], {
+          ? drawArrow([[0, 0], movePoint(point, direction, halfLength)], {
               color: 'sky',
             })
           : [drawLine([[0, 0], point], { color: 'sky' })]),

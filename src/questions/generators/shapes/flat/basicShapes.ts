@@ -1,5 +1,5 @@
 import { Random, type Bilingual } from '../../../authoring';
-import { pickOthers } from '../choosing';
+import { pickOthers } from '../selection';
 import { FLAT_SHAPES } from './flatShapes';
 import type { FlatKind } from './outlines';
 

@@ -14,7 +14,7 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   fillOutline,

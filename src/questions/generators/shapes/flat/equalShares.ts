@@ -8,7 +8,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   createPartitionFigure,

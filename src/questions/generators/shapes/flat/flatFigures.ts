@@ -40,7 +40,7 @@ export const SIMILAR_KINDS: Partial<Record<FlatKind, FlatKind>> = {
   oval: 'circle',
   square: 'rectangle',
   rectangle: 'parallelogram',
-  triangle: 'trapezoid',
+  triangle: 'house',
   hexagon: 'pentagon',
   moon: 'semicircle',
   semicircle: 'moon',

@@ -12,7 +12,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { askEqualPartition } from './equalShares';
 import {
   createPartitionFigure,
@@ -114,8 +114,8 @@ function askPieceTotal(random: Random): Problem {
   return {
     form: 'pieceTotal',
     prompt: {
-      en: text`${pancakes} are each cut into ${shares.en}. How many pieces are there?`,
-      zh: text`把${pancakes}都${shares.zh}，一共能分成几块？`,
+      en: text`There are ${pancakes}. Each is cut into ${shares.en}. How many pieces are there in all?`,
+      zh: text`有${pancakes}，每张都${shares.zh}，一共能分成几块？`,
     },
     answer: createNumberAnswer(total),
     hint: {

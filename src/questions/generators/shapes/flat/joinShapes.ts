@@ -7,7 +7,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   FIGURE_SIZES,
@@ -18,7 +18,7 @@ import {
 import { listDissections, type Dissection } from './dissections';
 import { createOutlineFigure, createSmallOption } from './flatFigures';
 import { FLAT_SHAPES } from './flatShapes';
-import type { FlatKind } from './outlines';
+import { constructOutline, type FlatKind } from './outlines';
 
 const WHOLE_KINDS: readonly FlatKind[] = [
   'square',
@@ -30,18 +30,23 @@ const WHOLE_KINDS: readonly FlatKind[] = [
   'heart',
 ];
 
+function describePair({ pieceName }: Dissection) {
+  return { en: `two ${pieceName.en}s`, zh: `两个${pieceName.zh}` };
+}
+
 function createPiecesFigure(
-  { pieces: [left, right], pieceNames }: Dissection,
+  dissection: Dissection,
   size: FigureSize,
   gap = 0.7,
 ): ShapeDiagram {
+  const [left, right] = dissection.pieces;
   return createUnletteredFigure({
     polygons: [
       fillOutline(left, 'coral'),
       fillOutline(translateOutline(right, [gap, 0]), 'mint'),
     ],
     size,
-    description: pieceNames,
+    description: describePair(dissection),
   });
 }
 
@@ -54,11 +59,11 @@ function canMake(
 
 function explainJoin(dissection: Dissection): Step[] {
   const { name } = FLAT_SHAPES[dissection.whole];
-  const { pieceNames } = dissection;
+  const pair = describePair(dissection);
   return [
     {
-      en: `Push the ${pieceNames.en} together. They make ${addArticle(name.en)}.`,
-      zh: `把${pieceNames.zh}推到一起，就拼成了${name.zh}。`,
+      en: `Push the ${pair.en} together. They make ${addArticle(name.en)}.`,
+      zh: `把${pair.zh}推到一起，就拼成了${name.zh}。`,
       diagram: createPiecesFigure(dissection, FIGURE_SIZES.compact, 0),
     },
   ];
@@ -128,21 +133,26 @@ function askPieces(random: Random, dissection: Dissection): Problem {
 
 function askMissingPiece(random: Random, dissection: Dissection): Problem {
   const { name } = FLAT_SHAPES[dissection.whole];
-  const createOption = ({ pieces, pieceNames }: Dissection) =>
+  const createOption = ({ pieces, pieceName }: Dissection) =>
     createOutlineFigure(
       pieces[1],
-      { en: `one of ${pieceNames.en}`, zh: `${pieceNames.zh}中的一个` },
+      { en: addArticle(pieceName.en), zh: pieceName.zh },
       { size: FIGURE_SIZES.smallOption },
     );
-  // A rectangle and a square are both halves of each other, so only pieces with other corner counts are offered.
+  // Options are not drawn to one scale, so every distractor has another vertex count than the gap.
+  const vertexCount = dissection.pieces[1].length;
   const others = listDissections().filter(
-    ({ pieces }) => pieces[1].length !== dissection.pieces[1].length,
+    ({ pieces }) => pieces[1].length !== vertexCount,
   );
+  // A whole square would duplicate the square piece among `others`.
+  const isWholeOffered =
+    dissection.whole !== 'square' &&
+    constructOutline(dissection.whole).length !== vertexCount;
   return {
     form: 'missingPiece',
     prompt: {
-      en: `Which piece finishes the ${name.en}?`,
-      zh: `补上哪一块，就能拼成${name.zh}？`,
+      en: `Which piece fills the gap in the ${name.en}?`,
+      zh: `这个${name.zh}缺了哪一块？`,
     },
     diagram: createUnletteredFigure({
       polygons: [
@@ -151,8 +161,8 @@ function askMissingPiece(random: Random, dissection: Dissection): Problem {
       ],
       size: [170, 64],
       description: {
-        en: `One of ${dissection.pieceNames.en} is missing.`,
-        zh: `${dissection.pieceNames.zh}少了一个。`,
+        en: `The gap is shaped like ${addArticle(dissection.pieceName.en)}.`,
+        zh: `缺的部分是一个${dissection.pieceName.zh}。`,
       },
     }),
     answer: createChoiceAnswer(
@@ -165,10 +175,9 @@ function askMissingPiece(random: Random, dissection: Dissection): Problem {
     },
     steps: explainJoin(dissection),
     slips: {
-      choseWholeNotPiece:
-        dissection.whole === 'square'
-          ? undefined
-          : createSmallOption(dissection.whole),
+      choseWholeNotPiece: isWholeOffered
+        ? createSmallOption(dissection.whole)
+        : undefined,
     },
     hidesNumberWords: true,
   };

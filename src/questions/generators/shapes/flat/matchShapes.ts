@@ -6,7 +6,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   FIGURE_SIZES,
@@ -35,8 +35,8 @@ function explainMatch(kind: FlatKind): Step[] {
   const { name } = FLAT_SHAPES[kind];
   return [
     {
-      en: `It is ${addArticle(name.en)}. This ${name.en} is the same shape.`,
-      zh: `它是${name.zh}，这个${name.zh}和它形状一样。`,
+      en: `We need ${addArticle(name.en)}. This one is ${addArticle(name.en)}, so it matches.`,
+      zh: `要找的是${name.zh}。这个也是${name.zh}，它们的形状一样。`,
     },
   ];
 }

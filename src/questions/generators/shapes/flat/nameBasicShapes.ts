@@ -7,7 +7,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import { SHAPE_COLORS } from '../unletteredFigure';
 import { stateFeatures } from './basicShapes';
 import {
@@ -39,8 +39,8 @@ const SHAPED_OBJECTS: Record<FirstKind, PicturedNoun[]> = {
   ],
   triangle: [
     { icon: 'pizza', ...defineNoun('pizza slice', '块', '比萨') },
-    { icon: 'alert-outline', ...defineNoun('road sign', '块', '警示牌') },
-    { icon: 'set-square', ...defineNoun('ruler', '把', '尺子') },
+    { icon: 'alert-outline', ...defineNoun('warning sign', '块', '警示牌') },
+    { icon: 'tent', ...defineNoun('tent', '顶', '帐篷') },
   ],
 };
 

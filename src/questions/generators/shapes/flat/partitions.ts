@@ -17,7 +17,7 @@ import { FLAT_SHAPES } from './flatShapes';
 import { toPoints } from './outlines';
 
 export type PartitionStyle =
-  'sectors' | 'columns' | 'rows' | 'diagonals' | 'panes';
+  'sectors' | 'columns' | 'rows' | 'diagonals' | 'grid';
 
 interface Partition {
   style: PartitionStyle;
@@ -38,7 +38,7 @@ const WHOLE_KINDS = {
   columns: 'rectangle',
   rows: 'square',
   diagonals: 'square',
-  panes: 'rectangle',
+  grid: 'rectangle',
 } as const;
 
 /** The styles that can cut a shape into `partCount` parts. */
@@ -48,7 +48,7 @@ export function listPartitionStyles(
 ): PartitionStyle[] {
   const styles: PartitionStyle[] = ['sectors', 'columns', 'rows'];
   return isEqual && partCount % 2 === 0
-    ? [...styles, 'diagonals', 'panes']
+    ? [...styles, 'diagonals', 'grid']
     : styles;
 }
 
@@ -72,7 +72,7 @@ function listPartOutlines({ style, partCount, isEqual }: Partition): Point[][] {
         return toPoints(
           partCount === 2 ? [1, 1, -1, 1, -1, -1] : [1, 1, -1, 1, 0, 0],
         ).map(point => rotatePoint(point, 360 * start));
-      case 'panes':
+      case 'grid':
         return listRectCorners(
           Math.floor(index / 2) * 1.5,
           index % 2,

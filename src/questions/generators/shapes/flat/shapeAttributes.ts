@@ -7,7 +7,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import { askTruePolygon } from '../polygons/polygonNames';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {

@@ -5,7 +5,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   BASIC_KINDS,
@@ -94,8 +94,8 @@ function askRotatedMatch(random: Random): Problem {
   return {
     form: 'rotatedMatch',
     prompt: {
-      en: 'Turn this shape a little. Which one could it become?',
-      zh: '把这个图形转一转，会变成下面哪一个？',
+      en: 'Which one is this same shape, just turned?',
+      zh: '把这个图形转一转，它和下面哪一个一样？',
     },
     diagram: pickUprightFigure(random, kind),
     answer: createChoiceAnswer(correct, otherKinds.map(pickOption)),
@@ -136,8 +136,8 @@ function askNonTriangle(random: Random): Problem {
     steps: [
       stateFeatures('triangle'),
       {
-        en: 'This shape does not, so it is not a triangle.',
-        zh: '这个图形不是这样的，所以它不是三角形。',
+        en: 'This shape is not made of just three straight sides, so it is not a triangle.',
+        zh: '这个图形不是由三条直边围成的，所以不是三角形。',
       },
     ],
     slips: {

@@ -11,7 +11,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { SHAPE_COLORS } from '../unletteredFigure';
 import {
   createCountedFigure,

@@ -18,7 +18,7 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { explainOffset, explainReturnToCenter, pickCenter } from './centers';
 import {
   createMarkedPlane,
@@ -53,10 +53,10 @@ function pickDilation(
   limit: number,
 ): Dilation {
   const [numerator, denominator] = random.pickOne(factors);
-  const reach = Math.floor(limit / Math.max(numerator, denominator));
+  const maxCoordinate = Math.floor(limit / Math.max(numerator, denominator));
   const direction: Point = [
-    random.pickNonZero(reach),
-    random.pickNonZero(reach),
+    random.pickNonZero(maxCoordinate),
+    random.pickNonZero(maxCoordinate),
   ];
   return {
     factor: createRational(numerator, denominator),

@@ -10,7 +10,7 @@ import {
   type Point,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createMarkedPlane,
   GRID_CELL,

@@ -12,7 +12,7 @@ import {
   type Point,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import {
   createPairAnswer,
   describeMove,
@@ -102,7 +102,7 @@ function askSeat(random: Random, { limit }: GridParams): Problem {
     form: 'seat',
     prompt: {
       en: text`Seats are named by column, then row. ${first} sits at ${firstSeat} and ${second} at ${secondSeat}. ${third} is in the same column as ${first} and the same row as ${second}. Where is that?`,
-      zh: text`教室里，${first}的位置是${firstSeat}，${second}的位置是${secondSeat}。${third}和${first}在同一列，和${second}在同一行。用数对表示${third}的位置。`,
+      zh: text`座位按先列后行表示。${first}的位置是${firstSeat}，${second}的位置是${secondSeat}。${third}和${first}在同一列，和${second}在同一行。用数对表示${third}的位置。`,
     },
     answer: createPairAnswer([column, row]),
     hint: {

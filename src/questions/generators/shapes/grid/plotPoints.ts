@@ -70,8 +70,15 @@ export function askPlot(point: Point, plane: CoordPlaneDiagram): Problem {
   };
 }
 
+function describeRoute([x, y]: Point) {
+  if (x === 0) {
+    return describeMove(1, y);
+  }
+  return y === 0 ? describeMove(0, x) : describeShift([x, y]);
+}
+
 export function askRead(point: Point, plane: CoordPlaneDiagram): Problem {
-  const route = describeShift(point);
+  const route = describeRoute(point);
   return {
     form: 'read',
     prompt: {

@@ -15,7 +15,7 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createMarkedPlane, toNamedPoint, type GridParams } from './gridPoints';
 
 /** An axis-aligned rectangle that surrounds the origin, with AB horizontal and BC vertical. */

@@ -12,7 +12,7 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createMarkedPlane,
   createPairAnswer,

@@ -11,7 +11,7 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { explainOffset, explainReturnToCenter, pickCenter } from './centers';
 import {
   createMarkedPlane,
@@ -28,41 +28,41 @@ type QuarterTurns = 1 | 2 | 3;
 interface Rotation {
   center: Point;
   /** From the center to the point that turns. */
-  arm: Point;
+  offset: Point;
   quarterTurns: QuarterTurns;
 }
 
 const ORIGIN: Point = [0, 0];
 const IMAGE_RULES = { 1: '(-y, x)', 2: '(-x, -y)', 3: '(y, -x)' };
 
-function turnArm([x, y]: Point, quarterTurns: number): Point {
-  return quarterTurns === 0 ? [x, y] : turnArm([-y, x], quarterTurns - 1);
+function rotateOffset([x, y]: Point, quarterTurns: number): Point {
+  return quarterTurns === 0 ? [x, y] : rotateOffset([-y, x], quarterTurns - 1);
 }
 
-function findImage({ center, arm, quarterTurns }: Rotation): Point {
-  return addPoints(center, turnArm(arm, quarterTurns));
+function findImage({ center, offset, quarterTurns }: Rotation): Point {
+  return addPoints(center, rotateOffset(offset, quarterTurns));
 }
 
-function describeTurn(quarterTurns: QuarterTurns): Sentence {
+function describeRotation(quarterTurns: QuarterTurns): Sentence {
   if (quarterTurns === 2) {
     return { en: text`${math`180°`}`, zh: text`旋转${math`180°`}` };
   }
-  const sense =
+  const direction =
     quarterTurns === 1
       ? { en: 'counterclockwise', zh: '逆时针' }
       : { en: 'clockwise', zh: '顺时针' };
   return {
-    en: text`${math`90°`} ${sense.en}`,
-    zh: text`${sense.zh}旋转${math`90°`}`,
+    en: text`${math`90°`} ${direction.en}`,
+    zh: text`${direction.zh}旋转${math`90°`}`,
   };
 }
 
-function explainRule({ arm, quarterTurns }: Rotation): Step {
-  const turn = describeTurn(quarterTurns);
+function explainRule({ offset, quarterTurns }: Rotation): Step {
+  const turn = describeRotation(quarterTurns);
   const [rule, before, after] = [
     math`${IMAGE_RULES[quarterTurns]}`,
-    toCoordinates(arm),
-    toCoordinates(turnArm(arm, quarterTurns)),
+    toCoordinates(offset),
+    toCoordinates(rotateOffset(offset, quarterTurns)),
   ];
   return {
     en: text`A turn of ${turn.en} takes ${math`(x, y)`} to ${rule}, so ${before} becomes ${after}.`,
@@ -74,8 +74,8 @@ function explainRotatedPoint(
   rotation: Rotation,
   centers: Record<string, Point> = {},
 ): Step {
-  const { center, arm } = rotation;
-  const [point, image] = [addPoints(center, arm), findImage(rotation)];
+  const { center, offset } = rotation;
+  const [point, image] = [addPoints(center, offset), findImage(rotation)];
   return explainImage(
     image,
     createMarkedPlane({ A: point, 'A′': image, ...centers }, [
@@ -84,33 +84,33 @@ function explainRotatedPoint(
   );
 }
 
-function createRotationGuidance({ center, arm, quarterTurns }: Rotation) {
+function createRotationGuidance({ center, offset, quarterTurns }: Rotation) {
   return {
     hint: {
-      en: 'Join the point to the center, and picture that arm turning. Its length does not change.',
+      en: 'Join the point to the center, and picture that segment turning. Its length does not change.',
       zh: '连接这个点和旋转中心，想象这条线段绕中心转动，长度不变。',
     },
     slips: {
       rotatedInOppositeDirection: addPoints(
         center,
-        turnArm(arm, 4 - quarterTurns),
+        rotateOffset(offset, 4 - quarterTurns),
       ),
-      reflectedInsteadOfRotating: addPoints(center, [-arm[0], arm[1]]),
+      reflectedInsteadOfRotating: addPoints(center, [-offset[0], offset[1]]),
     },
   };
 }
 
 function askOriginImage(_random: Random, rotation: Rotation): Problem {
-  const turn = describeTurn(rotation.quarterTurns);
-  const point = toNamedPoint('A', rotation.arm);
+  const turn = describeRotation(rotation.quarterTurns);
+  const point = toNamedPoint('A', rotation.offset);
   return {
     form: 'originImage',
     prompt: {
       en: text`Rotate ${point} by ${turn.en} about the origin. Tap its image.`,
       zh: text`将点${point}绕原点${turn.zh}，描出对应点。`,
     },
-    diagram: createMarkedPlane({ A: rotation.arm }, [
-      { vertices: [ORIGIN, rotation.arm] },
+    diagram: createMarkedPlane({ A: rotation.offset }, [
+      { vertices: [ORIGIN, rotation.offset] },
     ]),
     answer: createPointAnswer(findImage(rotation)),
     ...createRotationGuidance(rotation),
@@ -119,8 +119,8 @@ function askOriginImage(_random: Random, rotation: Rotation): Problem {
 }
 
 function askOriginCoordinates(_random: Random, rotation: Rotation): Problem {
-  const turn = describeTurn(rotation.quarterTurns);
-  const point = toNamedPoint('A', rotation.arm);
+  const turn = describeRotation(rotation.quarterTurns);
+  const point = toNamedPoint('A', rotation.offset);
   return {
     form: 'originCoordinates',
     prompt: {
@@ -134,12 +134,12 @@ function askOriginCoordinates(_random: Random, rotation: Rotation): Problem {
 }
 
 function askCenterImage(random: Random, aboutOrigin: Rotation): Problem {
-  const { arm, quarterTurns } = aboutOrigin;
-  const turnedArm = turnArm(arm, quarterTurns);
-  const center = pickCenter(random, [arm, turnedArm]);
+  const { offset, quarterTurns } = aboutOrigin;
+  const rotatedOffset = rotateOffset(offset, quarterTurns);
+  const center = pickCenter(random, [offset, rotatedOffset]);
   const rotation = { ...aboutOrigin, center };
-  const point = addPoints(center, arm);
-  const turn = describeTurn(quarterTurns);
+  const point = addPoints(center, offset);
+  const turn = describeRotation(quarterTurns);
   const { hint, slips } = createRotationGuidance(rotation);
   return {
     form: 'centerImage',
@@ -153,12 +153,12 @@ function askCenterImage(random: Random, aboutOrigin: Rotation): Problem {
     answer: createPointAnswer(findImage(rotation)),
     hint,
     steps: [
-      explainOffset(center, arm),
+      explainOffset(center, offset),
       explainRule(rotation),
-      explainReturnToCenter(center, turnedArm),
+      explainReturnToCenter(center, rotatedOffset),
       explainRotatedPoint(rotation, { P: center }),
     ],
-    slips: { ...slips, usedOriginAsCenter: turnArm(point, quarterTurns) },
+    slips: { ...slips, usedOriginAsCenter: rotateOffset(point, quarterTurns) },
   };
 }
 
@@ -169,7 +169,7 @@ export function generateRotatePoints(
 ): Problem {
   const rotation = {
     center: ORIGIN,
-    arm: pickGeneralPoint(random, limit),
+    offset: pickGeneralPoint(random, limit),
     quarterTurns: random.pickOne([1, 1, 2, 3, 3]),
   };
   return pickForm(

@@ -13,7 +13,7 @@ import {
   type Problem,
   type Sentence,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import {
   CIRCLE_POSITIONS,
   createDistanceFigure,
@@ -76,7 +76,7 @@ function createLineGuidance(setting: CircleSetting, question: Sentence) {
     steps: [
       ...explainComparison(setting),
       {
-        en: text`So the line ${line.en}. They have ${commonPoints} in common.`,
+        en: text`So the line ${line.en}. They have ${commonPointCount === 0 ? 'no points' : commonPoints} in common.`,
         zh: text`所以直线和圆${line.zh}，${commonPointCount === 0 ? '没有公共点' : text`有${commonPoints}`}。`,
         diagram: createDistanceFigure(setting, true),
       },
@@ -126,7 +126,7 @@ function askLinePosition(_random: Random, setting: CircleSetting): Problem {
   return {
     form: 'linePosition',
     ...createLineGuidance(setting, {
-      en: 'What is true of the line?',
+      en: 'Which describes the line?',
       zh: '直线和圆有怎样的位置关系？',
     }),
     answer: createLineAnswer(setting),
@@ -188,7 +188,7 @@ function askAxisPosition(
   return {
     form: 'axisPosition',
     prompt: {
-      en: text`A circle has center ${center} and radius ${radius}. What is true of the ${axis}-axis?`,
+      en: text`A circle has center ${center} and radius ${radius}. Which describes the ${axis}-axis?`,
       zh: text`以点${center}为圆心、${radius}为半径的圆，与${axis}轴有怎样的位置关系？`,
     },
     answer: createLineAnswer(setting),

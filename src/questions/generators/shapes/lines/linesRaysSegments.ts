@@ -14,7 +14,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 
 /** `extensions` says whether the figure continues past its first and its second point. */
 const FIGURE_KINDS = [

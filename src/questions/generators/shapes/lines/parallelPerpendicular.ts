@@ -9,7 +9,7 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { toPoints } from '../flat/outlines';
 import { createUnletteredFigure, FIGURE_SIZES } from '../unletteredFigure';
 import {

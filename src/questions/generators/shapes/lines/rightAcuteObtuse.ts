@@ -14,7 +14,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import {
   createUnletteredFigure,

@@ -13,7 +13,7 @@ import {
   type Step,
   type Value,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 
 interface Params {
   maxPartLength: number;

@@ -17,7 +17,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   ANGLE_KIND_NAMES,
   ANGLE_KINDS,

@@ -99,7 +99,7 @@ export function askOppositeSide(
     form: 'oppositeSide',
     prompt: {
       en: text`This is a ${name.en}. How long is side ${math`${unknown}`}?`,
-      zh: text`这是一个${name.zh}，${math`${unknown}`}边长多少厘米？`,
+      zh: text`这是一个${name.zh}，${math`${unknown}`}的长是多少厘米？`,
     },
     diagram: createParallelogramFigure(
       ab,

@@ -9,7 +9,7 @@ import {
   type ShapeDiagram,
   type Value,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { pickTiltedFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import { toPoints } from '../flat/outlines';

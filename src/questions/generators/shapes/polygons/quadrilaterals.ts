@@ -8,7 +8,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import type { FlatKind } from '../flat/outlines';
@@ -31,7 +31,7 @@ const CLUES: Record<ParallelogramKind, Bilingual> = {
   },
   rectangle: {
     en: 'four right angles, two long sides and two short sides',
-    zh: '有四个直角，两条边长、两条边短',
+    zh: '有四个直角，有两条长边、两条短边',
   },
   rhombus: {
     en: 'four equal sides and no right angles',
@@ -39,7 +39,7 @@ const CLUES: Record<ParallelogramKind, Bilingual> = {
   },
   parallelogram: {
     en: 'equal opposite sides, two long and two short, and no right angles',
-    zh: '对边相等，两条边长、两条边短，没有直角',
+    zh: '对边相等，有两条长边、两条短边，没有直角',
   },
 };
 

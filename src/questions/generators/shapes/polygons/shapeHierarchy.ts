@@ -8,7 +8,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import {
   QUADRILATERAL_DEFINITIONS,

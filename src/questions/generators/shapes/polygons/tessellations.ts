@@ -14,24 +14,24 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createUnletteredFigure } from '../unletteredFigure';
 import { createTilesFigure, getCornerAngle, TILE_NAMES } from './regularTiles';
 
 const TILING_SIDE_COUNTS = [3, 4, 6];
 const NON_TILING_SIDE_COUNTS = [5, 8, 10];
 
-/** Side counts of the tiles already laid around a point, and of the tile that completes it. */
+/** Side counts of the tiles already placed around a point, and of the tile that completes it. */
 const MIXED_TILINGS = [
-  { laid: [6], filler: 3 },
-  { laid: [6, 6], filler: 3 },
-  { laid: [4, 4], filler: 3 },
-  { laid: [3, 3, 3], filler: 4 },
-  { laid: [3, 3], filler: 6 },
-  { laid: [8, 8], filler: 4 },
-  { laid: [4], filler: 8 },
-  { laid: [3, 6], filler: 4 },
-  { laid: [4, 6, 4], filler: 3 },
+  { placed: [6], filler: 3 },
+  { placed: [6, 6], filler: 3 },
+  { placed: [4, 4], filler: 3 },
+  { placed: [3, 3, 3], filler: 4 },
+  { placed: [3, 3], filler: 6 },
+  { placed: [8, 8], filler: 4 },
+  { placed: [4], filler: 8 },
+  { placed: [3, 6], filler: 4 },
+  { placed: [4, 6, 4], filler: 3 },
 ];
 
 const FULL_TURN_HINT = {
@@ -178,17 +178,17 @@ function askGapAngle(random: Random): Problem {
 }
 
 function askFillerCount(random: Random): Problem {
-  const { laid, filler } = random.pickOne(MIXED_TILINGS);
-  const { gap, steps } = explainGap(laid);
+  const { placed, filler } = random.pickOne(MIXED_TILINGS);
+  const { gap, steps } = explainGap(placed);
   const degrees = getCornerAngle(filler);
   const name = TILE_NAMES[filler];
   return {
     form: 'fillerCount',
     prompt: {
-      en: text`Each corner of ${addArticle(name.en)} is ${math`${degrees}°`}. How many of them fill the space left around the dot?`,
+      en: text`Each corner of ${addArticle(name.en)} is ${math`${degrees}°`}. How many ${name.en}s fill the space left around the dot?`,
       zh: text`${name.zh}的每个角是${math`${degrees}°`}。在圆点处再拼几个${name.zh}，正好铺满一周？`,
     },
-    diagram: createTilesFigure(laid, [250, 132]),
+    diagram: createTilesFigure(placed, [250, 132]),
     answer: createNumberAnswer(gap / degrees, { form: 'integer' }),
     hint: FULL_TURN_HINT,
     steps: [

@@ -17,7 +17,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../choosing';
+import { pickForm, toPicture } from '../selection';
 
 const CONTAINERS: readonly Landmark[] = ['box', 'hoop', 'house'];
 const FLYING_NOUNS = [
@@ -37,8 +37,9 @@ const RESTING_NOUNS = [
 ];
 const OUTSIDE_NAME = { en: 'outside', zh: '外面' };
 
+const UNDER_NAME = { en: 'under', zh: '下面' };
 const HEIGHT_HINT = {
-  en: 'Above is up high, like your head. Below is down low, like your feet.',
+  en: 'Above is up high, like your head. Below and under are down low, like your feet.',
   zh: '头在上面，高高的；脚在下面，低低的。',
 };
 const CONTAINER_HINT = {
@@ -70,13 +71,11 @@ function createPlacement(
 function askAboveOrBelow(random: Random): Problem {
   const [position, opposite] = random.pickMany(['above', 'below'], 2);
   const landmark = random.pickOne(['table', 'cloud']);
-  const noun = random.pickOne(
-    landmark === 'table' && position === 'below' ? RESTING_NOUNS : FLYING_NOUNS,
-  );
-  const [relation, reference] = [
-    POSITION_NAMES[position],
-    LANDMARK_NAMES[landmark],
-  ];
+  const isUnderTable = landmark === 'table' && position === 'below';
+  const noun = random.pickOne(isUnderTable ? RESTING_NOUNS : FLYING_NOUNS);
+  // An item on the floor beside a table is also below its top, so the prompt says "under".
+  const relation = isUnderTable ? UNDER_NAME : POSITION_NAMES[position];
+  const reference = LANDMARK_NAMES[landmark];
   const correct = createPlacement(noun, position, landmark);
   return {
     form: 'aboveOrBelow',

@@ -12,7 +12,7 @@ import {
   type Problem,
   type Sentence,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createBearingFigure,
   MAIN_HEADINGS,
@@ -152,7 +152,7 @@ function askDistance(random: Random, bearing: Bearing): Problem {
   return {
     form: 'distance',
     prompt: {
-      en: text`From ${math`A`}, point ${math`B`} is ${direction.en}. Each part of the path is ${scale}. How far away is it?`,
+      en: text`A path runs ${direction.en}. Each part of it is ${scale}. How far is ${math`B`} from ${math`A`}?`,
       zh: text`${math`B`}在${math`A`}的${direction.zh}方向上，图中每一小段表示${scale}。两地相距多远？`,
     },
     diagram: createBearingFigure(bearing, 'AB', partCount),

@@ -3,6 +3,7 @@ import type { IconName } from '../../../../types/chalk';
 import {
   createChoiceAnswer,
   defineNoun,
+  joinAsList,
   pickPeople,
   Random,
   text,
@@ -10,7 +11,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { getCompassPoint, getHeadingName } from './compass';
 
 const BUILDINGS: readonly [icon: IconName, en: string, zh: string][] = [
@@ -169,10 +170,13 @@ function askFacing(random: Random, heading: number): Problem {
     getHeadingName(heading),
     getHeadingName(heading + turn),
   ];
+  const clockwiseOrder = joinAsList(
+    [0, 2, 4, 6].map(offset => getHeadingName((heading % 2) + offset)),
+  );
   return {
     form: 'facing',
     prompt: {
-      en: text`${person.name} faces ${facing.en}. Which direction is at ${person.possessive} ${side.en}?`,
+      en: text`${person.name} faces ${facing.en}. Which direction is ${turn === 4 ? 'behind' : 'on'} ${person.possessive} ${side.en}?`,
       zh: text`${person.name}面向${facing.zh}方站着，${person.pronounZh}的${side.zh}是什么方向？`,
     },
     answer: createHeadingAnswer(heading + turn),
@@ -182,11 +186,11 @@ function askFacing(random: Random, heading: number): Problem {
     },
     steps: [
       {
-        en: 'Going clockwise, the main directions are north, east, south, west.',
-        zh: '按顺时针方向，依次是北、东、南、西。',
+        en: text`Going clockwise, the order is ${clockwiseOrder.en}.`,
+        zh: text`按顺时针方向，依次是${clockwiseOrder.zh}。`,
       },
       {
-        en: `The ${side.en} is ${rule.en} from ${facing.en}. That is ${result.en}.`,
+        en: `From ${facing.en}, ${rule.en} points to ${person.possessive} ${side.en}. That is ${result.en}.`,
         zh: `从${facing.zh}${rule.zh}就到了${side.zh}，是${result.zh}。`,
       },
     ],

@@ -11,7 +11,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../choosing';
+import { pickForm, toPicture } from '../selection';
 import { createOutlineFigure } from '../flat/flatFigures';
 import { constructOutline } from '../flat/outlines';
 
@@ -43,7 +43,7 @@ const UNORIENTED_NOUNS = [
 
 const HAND_HINT = {
   en: 'Hold up both hands, palms away and thumbs out. Your left hand makes the letter L.',
-  zh: '举起两只手，想一想哪只是左手。左手这边是左，右手这边是右。',
+  zh: '很多小朋友用右手拿筷子。右手这边是右，另一边就是左。',
 };
 
 function createArrow(rotation: number, direction: Bilingual): ShapeDiagram {

@@ -11,7 +11,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createHeightPlan,
   listViewHeights,
@@ -27,6 +27,10 @@ const SHOWN_VIEWPOINTS = ['front', 'left', 'top'] as const;
 
 function countCubes(heights: Heights): number {
   return sumNumbers(heights.flat());
+}
+
+function listStackHeights(heights: Heights): number[] {
+  return heights.flat().filter(height => height > 0);
 }
 
 /** The cubes that have an uncovered front, top or right face. */
@@ -58,7 +62,7 @@ function explainTotal(heights: Heights): Step {
     en: 'Add all the stacks.',
     zh: '把每一摞的个数加起来。',
     equation: math`${joinValues(
-      heights.flat().filter(height => height > 0),
+      listStackHeights(heights),
       '+',
     )} = ${countCubes(heights)}`,
   };
@@ -92,8 +96,8 @@ function askFromPicture(random: Random, params: StackParams): Problem {
   return {
     form: 'fromPicture',
     prompt: {
-      en: 'These cubes are stacked on a table. How many are there?',
-      zh: '桌上的这个几何体是用多少个小正方体搭成的？',
+      en: 'You can see the top of every stack. How many cubes are there in all?',
+      zh: '每一摞的顶面都能看到。一共有多少个小正方体？',
     },
     diagram: { type: 'cubeStack', heights },
     answer: createNumberAnswer(countCubes(heights)),
@@ -108,7 +112,7 @@ function askFromPicture(random: Random, params: StackParams): Problem {
 
 function askFromPlan(random: Random, params: StackParams): Problem {
   const heights = pickUnpicturedStack(random, params);
-  const stackCount = heights.flat().filter(height => height > 0).length;
+  const stackCount = listStackHeights(heights).length;
   return {
     form: 'fromPlan',
     prompt: {
@@ -175,7 +179,7 @@ function askFromViews(random: Random, params: StackParams): Problem {
       explainTotal(heights),
     ],
     slips: {
-      countedStacksNotCubes: heights.flat().filter(height => height > 0).length,
+      countedStacksNotCubes: listStackHeights(heights).length,
     },
   };
 }

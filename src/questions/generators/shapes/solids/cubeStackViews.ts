@@ -9,7 +9,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import {
   createPatternFigure,
   createStackViewChoice,

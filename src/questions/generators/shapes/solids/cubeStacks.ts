@@ -24,6 +24,17 @@ function isRowReadable(row: number[]): boolean {
   return row.slice(1).every((height, index) => height <= row[index] + 1);
 }
 
+/** In the oblique projection, a taller column two rows nearer and one to the right covers 5/6 of a top face. */
+function hasOccludedTop(rows: Heights): boolean {
+  return rows
+    .slice(2)
+    .some((nearRow, rowIndex) =>
+      nearRow
+        .slice(1)
+        .some((height, columnIndex) => height > rows[rowIndex][columnIndex]),
+    );
+}
+
 /** No column is taller than the one behind it, so the picture shows the top of every column. */
 export function pickStack(
   random: Random,
@@ -49,7 +60,8 @@ export function pickStack(
       Math.max(...rows[0]) > 1 &&
       Math.max(...rows[rowCount - 1]) > 0 &&
       rows[rowCount - 1].includes(0) &&
-      rows.slice(1).every(isRowReadable),
+      rows.slice(1).every(isRowReadable) &&
+      !hasOccludedTop(rows),
   );
 }
 

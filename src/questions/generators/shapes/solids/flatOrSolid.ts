@@ -4,7 +4,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import { BASIC_KINDS } from '../flat/basicShapes';
 import { createSmallOption, pickUprightFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
@@ -20,6 +20,12 @@ import {
 const FLAT_OR_SOLID_HINT = {
   en: 'A flat shape is like a drawing on paper. A solid is thick, like a block you can hold.',
   zh: '平面图形像画在纸上的画；立体图形像积木，可以拿在手里。',
+};
+
+/** How a base appears in an oblique drawing of its solid. */
+const FORESHORTENED_KINDS: Partial<Record<FlatKind, FlatKind>> = {
+  circle: 'oval',
+  rectangle: 'parallelogram',
 };
 
 /** `others` are shapes that no face of the solid has. */
@@ -96,11 +102,12 @@ function askFlat(random: Random): Problem {
 function askBaseFace(random: Random): Problem {
   const { kind, face, others } = random.pickOne(BASE_FACES);
   const { name } = FLAT_SHAPES[face];
+  const foreshortenedKind = FORESHORTENED_KINDS[face];
   return {
     form: 'baseFace',
     prompt: {
-      en: 'Trace around the bottom of this block. Which flat shape do you get?',
-      zh: '沿着这块积木的底面描一圈，会得到哪个平面图形？',
+      en: 'Stamp the bottom of this block on paper. What shape do you get?',
+      zh: '用这块积木的底面在纸上印一下，会印出哪个图形？',
     },
     diagram: createSolidFigure(kind, 'yellow'),
     answer: createChoiceAnswer(
@@ -120,7 +127,7 @@ function askBaseFace(random: Random): Problem {
     ],
     slips: {
       choseForeshortenedShape:
-        face === 'circle' ? createSmallOption('oval') : undefined,
+        foreshortenedKind && createSmallOption(foreshortenedKind),
     },
   };
 }

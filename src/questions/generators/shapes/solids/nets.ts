@@ -7,7 +7,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createPatternFigure, mirrorRows } from './cubeStacks';
 import { createNetFigure, pickNet, type Net, type NetKind } from './netFigures';
 import { createSolidFigure, getKindName } from './solidCatalog';

@@ -4,7 +4,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../choosing';
+import { pickForm, pickOthers } from '../selection';
 import {
   BASIC_SOLID_KINDS,
   BASIC_SOLIDS,
@@ -53,7 +53,7 @@ function askByName(random: Random, kind: BasicSolidKind): Problem {
   const [example] = BASIC_SOLIDS[kind].objects;
   return {
     form: 'byName',
-    prompt: { en: `Tap the ${name.en}.`, zh: `点一点${name.zh}。` },
+    prompt: { en: `Tap the ${name.en}.`, zh: `哪一个是${name.zh}？点一点它。` },
     ...createSolidChoice(random, kind),
     hint: {
       en: `A ${name.en} is shaped like ${example.en}.`,

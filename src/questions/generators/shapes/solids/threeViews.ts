@@ -7,7 +7,7 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createUnletteredFigure } from '../unletteredFigure';
 import {
   createHeightPlan,

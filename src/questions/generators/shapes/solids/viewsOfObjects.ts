@@ -8,7 +8,7 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../choosing';
+import { pickForm, toPicture } from '../selection';
 import { createSolidFigure, getKindName } from './solidCatalog';
 import {
   createViewChoice,

@@ -16,7 +16,7 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import {

@@ -11,7 +11,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import { pickCenter } from '../grid/centers';
@@ -208,9 +208,9 @@ function askOppositePoint(random: Random): Problem {
 }
 
 function askCenter(random: Random): Problem {
-  const arm = pickGeneralPoint(random, 3);
-  const center = pickCenter(random, [arm, scalePoint(arm, -1)]);
-  const [A, B] = [addPoints(center, arm), subtractPoints(center, arm)];
+  const offset = pickGeneralPoint(random, 3);
+  const center = pickCenter(random, [offset, scalePoint(offset, -1)]);
+  const [A, B] = [addPoints(center, offset), subtractPoints(center, offset)];
   return {
     form: 'center',
     prompt: {

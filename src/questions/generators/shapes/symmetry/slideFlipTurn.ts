@@ -12,7 +12,7 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../choosing';
+import { pickForm } from '../selection';
 import { createOutlineFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import { constructOutline, type FlatKind } from '../flat/outlines';
