@@ -1,9 +1,9 @@
 import { createFormSolver } from '../wholeNumbers/forms';
 
 const LINE_POSITIONS = [
-  'misses the circle',
-  'is tangent to the circle',
-  'cuts through the circle',
+  'entirely outside the circle',
+  'a tangent to the circle',
+  'a secant of the circle',
 ];
 const POINT_POSITIONS = [
   'outside the circle',

@@ -20,7 +20,7 @@ import {
 } from '../../vectors';
 
 /** Unit cubes stacked on a table, seen from the front, above and to the right. */
-export interface CubeStackDiagram {
+interface CubeStackDiagram {
   type: 'cubeStack';
   /** The cube count of each column: rows from back to front, each from left to right. */
   heights: number[][];

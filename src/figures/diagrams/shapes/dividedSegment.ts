@@ -13,7 +13,7 @@ import { createScene, type Scene, type SceneElement } from '../../scene';
 import { addPoints, interpolatePoints, type Point } from '../../vectors';
 
 /** Lettered points along one horizontal segment, with every letter below it. */
-export interface DividedSegmentDiagram {
+interface DividedSegmentDiagram {
   type: 'dividedSegment';
   /** By point name, from left to right, in the question's own units. */
   positions: Record<string, number>;

@@ -11,7 +11,7 @@ import { createScene, type Scene, type SceneElement } from '../../scene';
 import type { PicturedNoun } from '../common/counters';
 
 /** Pictured things in rows, from top to bottom and left to right. */
-export interface PictureGridDiagram {
+interface PictureGridDiagram {
   type: 'pictureGrid';
   rows: PicturedNoun[][];
   /** Adds each thing's name and an arrow that points north. */

@@ -20,7 +20,7 @@ export const DEFINING_FEATURES: Record<BasicKind, Bilingual> = {
   triangle: { en: 'three sides and three corners', zh: '有三条边、三个角' },
   square: {
     en: 'four equal sides and square corners',
-    zh: '方方正正，四条边一样长',
+    zh: '是方方正正的，四条边一样长',
   },
   rectangle: {
     en: 'four sides and four square corners',

@@ -65,7 +65,7 @@ function askShadedPicture(random: Random): Problem {
     },
     answer: createChoiceAnswer(correct, [pickOption(3, true)]),
     hint: EQUAL_PARTS_HINT,
-    steps: [{ ...explainPortion(portion), diagram: correct }],
+    steps: [explainPortion(portion)],
     slips: {
       acceptedUnequalShares: pickOption(portion.partCount, false),
       confusedHalfAndQuarter: pickOption(confused.partCount, true),

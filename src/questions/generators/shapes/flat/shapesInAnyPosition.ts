@@ -136,8 +136,8 @@ function askNonTriangle(random: Random): Problem {
     steps: [
       stateFeatures('triangle'),
       {
-        en: 'This shape is not made of just three straight sides, so it is not a triangle.',
-        zh: '这个图形不是由三条直边围成的，所以不是三角形。',
+        en: 'This shape has a different number of corners. It is not a triangle.',
+        zh: '这个图形的角不是三个，所以它不是三角形。',
       },
     ],
     slips: {

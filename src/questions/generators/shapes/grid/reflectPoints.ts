@@ -123,7 +123,7 @@ function askAxisCoordinates(random: Random, point: Point): Problem {
   return {
     form: 'axisCoordinates',
     prompt: {
-      en: text`${toNamedPoint('A', point)} is reflected across ${axis.en}. What are the coordinates of its image?`,
+      en: text`Point ${toNamedPoint('A', point)} is reflected across ${axis.en}. What are the coordinates of its image?`,
       zh: text`写出点${toNamedPoint('A', point)}关于${axis.zh}对称的点的坐标。`,
     },
     answer: createPairAnswer(reflectPoint(point, mirror)),

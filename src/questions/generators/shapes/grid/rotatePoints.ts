@@ -124,7 +124,7 @@ function askOriginCoordinates(_random: Random, rotation: Rotation): Problem {
   return {
     form: 'originCoordinates',
     prompt: {
-      en: text`${point} is rotated ${turn.en} about the origin. What are the coordinates of its image?`,
+      en: text`Point ${point} is rotated ${turn.en} about the origin. What are the coordinates of its image?`,
       zh: text`将点${point}绕原点${turn.zh}，求对应点的坐标。`,
     },
     answer: createPairAnswer(findImage(rotation)),

@@ -19,19 +19,19 @@ export const CIRCLE_POSITIONS = [
     sign: '<',
     commonPointCount: 2,
     point: { en: 'inside the circle', zh: '在圆内' },
-    line: { en: 'cuts through the circle', zh: '相交' },
+    line: { en: 'a secant of the circle', zh: '相交' },
   },
   {
     sign: '=',
     commonPointCount: 1,
     point: { en: 'on the circle', zh: '在圆上' },
-    line: { en: 'is tangent to the circle', zh: '相切' },
+    line: { en: 'a tangent to the circle', zh: '相切' },
   },
   {
     sign: '>',
     commonPointCount: 0,
     point: { en: 'outside the circle', zh: '在圆外' },
-    line: { en: 'misses the circle', zh: '相离' },
+    line: { en: 'entirely outside the circle', zh: '相离' },
   },
 ];
 

@@ -76,7 +76,7 @@ function createLineGuidance(setting: CircleSetting, question: Sentence) {
     steps: [
       ...explainComparison(setting),
       {
-        en: text`So the line ${line.en}. They have ${commonPointCount === 0 ? 'no points' : commonPoints} in common.`,
+        en: text`So the line is ${line.en}. They have ${commonPointCount === 0 ? 'no points' : commonPoints} in common.`,
         zh: text`所以直线和圆${line.zh}，${commonPointCount === 0 ? '没有公共点' : text`有${commonPoints}`}。`,
         diagram: createDistanceFigure(setting, true),
       },
@@ -204,7 +204,7 @@ function askAxisPosition(
       },
       ...explainComparison(setting),
       {
-        en: text`So the ${axis}-axis ${line.en}.`,
+        en: text`So the ${axis}-axis is ${line.en}.`,
         zh: text`所以圆与${axis}轴${line.zh}。`,
       },
     ],

@@ -122,7 +122,6 @@ function askBaseFace(random: Random): Problem {
       {
         en: `The bottom of this block is a flat ${name.en}.`,
         zh: `这块积木的底面是平平的${name.zh}。`,
-        diagram: createSmallOption(face),
       },
     ],
     slips: {

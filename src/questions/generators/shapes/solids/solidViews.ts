@@ -176,7 +176,6 @@ export function createViewChoice(
       {
         en: `Seen ${from.en}, this ${solidName.en} looks like ${viewName.en}.`,
         zh: `${from.zh}这个${solidName.zh}，看到的是${viewName.zh}。`,
-        diagram: createViewFigure(view),
       },
     ],
     slips: { viewedFromWrongSide: createViewFigure(otherView) },

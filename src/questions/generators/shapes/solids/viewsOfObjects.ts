@@ -140,7 +140,6 @@ function askSolidFromView(random: Random): Problem {
       {
         en: `Of these solids, only the ${solidName.en} looks like that.`,
         zh: `这几个物体中，只有${solidName.zh}是这样。`,
-        diagram: createSolidFigure(views.kind, 'yellow'),
       },
     ],
   };

@@ -214,7 +214,7 @@ function askCenter(random: Random): Problem {
   return {
     form: 'center',
     prompt: {
-      en: text`${toNamedPoint('A', A)} and ${toNamedPoint('B', B)} are symmetric about a point ${math`P`}. Tap ${math`P`}.`,
+      en: text`Points ${toNamedPoint('A', A)} and ${toNamedPoint('B', B)} are symmetric about ${math`P`}. Tap ${math`P`}.`,
       zh: text`点${toNamedPoint('A', A)}与点${toNamedPoint('B', B)}关于点${math`P`}中心对称。描出点${math`P`}。`,
     },
     diagram: createMarkedPlane({ A, B }),
