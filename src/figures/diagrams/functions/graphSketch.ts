@@ -12,7 +12,7 @@ type SketchedCurve =
   | { kind: 'circle' };
 
 /** A graph without a scale, small enough to be an answer option. */
-export interface GraphSketchDiagram {
+interface GraphSketchDiagram {
   type: 'graphSketch';
   curve: SketchedCurve;
 }

@@ -6,7 +6,7 @@ import { createScene, type Scene, type SceneElement } from '../../scene';
 import { addPoints, interpolatePoints, type Point } from '../../vectors';
 
 /** The first three figures of a growing row of shapes made of sticks. */
-export interface StickPatternDiagram {
+interface StickPatternDiagram {
   type: 'stickPattern';
   shape: 'triangle' | 'square' | 'house';
 }
