@@ -1,5 +1,5 @@
 import { collectNodes, evaluate, isClose } from '../evaluate';
-import { findUnique } from '../search';
+import { findUnique, listIntegers } from '../search';
 import { solveDisplayBox } from './equations';
 
 function countShadedParts({ wholes }) {
@@ -27,11 +27,16 @@ export function readMarkPositions({ marks }) {
 
 export function solveNumberLinePoint({ numbers, diagram, choices }) {
   const positions = readMarkPositions(diagram);
-  return choices
-    ? findUnique(Object.keys(positions), letter =>
-        isClose(positions[letter], numbers[0]),
-      )
-    : positions.A;
+  if (choices) {
+    return findUnique(Object.keys(positions), letter =>
+      isClose(positions[letter], numbers[0]),
+    );
+  }
+  const countSteps = distance =>
+    findUnique(listIntegers(1, 20), count =>
+      isClose(count * evaluate(diagram.step), distance),
+    );
+  return [countSteps(positions.A), countSteps(1)];
 }
 
 /** Takes out one whole at a time and returns `[whole, numerator, denominator]`. */

@@ -17,7 +17,7 @@ import {
   pickUnlikeFractions,
   type UnlikeFractionParams,
 } from './pickFractions';
-import { addImproperFractionNote } from './prompts';
+import { excludeMixedNumbers } from './prompts';
 
 const HINT = {
   en: 'The parts are different sizes. Rename the fractions with a common denominator first.',
@@ -31,13 +31,10 @@ function askResult(
 ): Problem {
   return {
     form: operator === '+' ? 'add' : 'subtract',
-    prompt: addImproperFractionNote(
-      {
-        en: `${operator === '+' ? 'Add' : 'Subtract'} the fractions.`,
-        zh: '算一算。',
-      },
-      exact`${left} ${operator} ${right}`,
-    ),
+    prompt:
+      operator === '+'
+        ? excludeMixedNumbers({ en: 'Add the fractions.', zh: '算一算。' })
+        : { en: 'Subtract the fractions.', zh: '算一算。' },
     display: math`${applyColor(left, 'sky')} ${operator} ${applyColor(right, 'coral')} = □`,
     diagram: createFractionModel('bar', [left, right]),
     answer: createNumberAnswer(exact`${left} ${operator} ${right}`),

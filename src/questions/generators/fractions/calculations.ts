@@ -11,7 +11,7 @@ import {
   type Value,
 } from '../../authoring';
 import type { FractionTerms } from './pickFractions';
-import { addImproperFractionNote, CALCULATE_PROMPT } from './prompts';
+import { excludeMixedNumbers, CALCULATE_PROMPT } from './prompts';
 
 export type SumOperator = '+' | '-';
 
@@ -20,17 +20,30 @@ export function equateToValue(expression: Expression): Expression {
   return math`${expression} = ${toRational(expression)}`;
 }
 
+type Calculation = Pick<Problem, 'form' | 'prompt' | 'display' | 'answer'>;
+
 /** Asks for the exact value of `expression`. */
 export function createCalculation(
   form: string,
   expression: Expression,
   numberForm?: NumberForm,
-): Pick<Problem, 'form' | 'prompt' | 'display' | 'answer'> {
+): Calculation {
   return {
     form,
-    prompt: addImproperFractionNote(CALCULATE_PROMPT, toRational(expression)),
+    prompt: CALCULATE_PROMPT,
     display: math`${expression} = □`,
     answer: createNumberAnswer(toRational(expression), { form: numberForm }),
+  };
+}
+
+/** A calculation whose `form` can give a fraction greater than 1. */
+export function createFractionCalculation(
+  form: string,
+  expression: Expression,
+): Calculation {
+  return {
+    ...createCalculation(form, expression),
+    prompt: excludeMixedNumbers(CALCULATE_PROMPT),
   };
 }
 

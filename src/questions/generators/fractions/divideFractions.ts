@@ -20,15 +20,12 @@ import {
   pickNonUnitFraction,
   type DenominatorParams,
 } from './pickFractions';
-import { addImproperFractionNote } from './prompts';
+import { excludeMixedNumbers } from './prompts';
 
 function askQuotient(dividend: Rational, divisor: Rational): Problem {
   return {
     form: dividend.denominator === 1 ? 'wholeByFraction' : 'fractionByFraction',
-    prompt: addImproperFractionNote(
-      { en: 'Divide.', zh: '算一算。' },
-      exact`${dividend} ÷ ${divisor}`,
-    ),
+    prompt: excludeMixedNumbers({ en: 'Divide.', zh: '算一算。' }),
     display: math`${applyColor(dividend, 'sky')} ÷ ${applyColor(divisor, 'coral')} = □`,
     answer: createNumberAnswer(exact`${dividend} ÷ ${divisor}`),
     hint: {
@@ -48,10 +45,7 @@ function askMissingFactor(product: Rational, factor: Rational): Problem {
   return {
     ...division,
     form: 'missingFactor',
-    prompt: addImproperFractionNote(
-      MISSING_NUMBER_PROMPT,
-      exact`${product} ÷ ${factor}`,
-    ),
+    prompt: excludeMixedNumbers(MISSING_NUMBER_PROMPT),
     display: math`${factor} × □ = ${product}`,
     hint: {
       en: 'Divide the product by the factor you know.',

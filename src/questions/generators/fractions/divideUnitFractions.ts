@@ -52,8 +52,8 @@ function askSharedUnitFraction(unit: Rational, whole: number): Problem {
       },
     ],
     slips: {
-      multipliedWithoutInverting: exact`${unit} × ${whole}`,
-      invertedTheDividend: partCount,
+      multipliedInsteadOfDividing: exact`${unit} × ${whole}`,
+      swappedDividendAndDivisor: partCount,
     },
   };
 }
@@ -88,8 +88,8 @@ function askUnitFractionCount(unit: Rational, whole: number): Problem {
       },
     ],
     slips: {
-      multipliedWithoutInverting: exact`${whole} × ${unit}`,
-      invertedTheDividend: createRational(1, quotient),
+      multipliedInsteadOfDividing: exact`${whole} × ${unit}`,
+      swappedDividendAndDivisor: createRational(1, quotient),
     },
   };
 }

@@ -19,6 +19,7 @@ import {
 } from '../../authoring';
 import { createRepeatedPies } from './fractionDiagrams';
 import { pickNonUnitFraction, type DenominatorParams } from './pickFractions';
+import { excludeMixedNumbers } from './prompts';
 
 interface SharingStory {
   unit: Unit;
@@ -68,7 +69,10 @@ function askQuotient({ numerator, denominator }: Rational): Problem {
   const quotient = toFraction(numerator, denominator);
   return {
     form: 'quotient',
-    prompt: { en: 'Write the quotient as a fraction.', zh: '用分数表示商。' },
+    prompt: excludeMixedNumbers({
+      en: 'Write the quotient as a fraction.',
+      zh: '用分数表示商。',
+    }),
     display: math`${applyColor(numerator, 'sky')} ÷ ${applyColor(denominator, 'coral')} = □`,
     answer: createNumberAnswer(quotient, { form: 'fraction' }),
     hint: HINT,
@@ -91,7 +95,10 @@ function askShare(quotient: Rational, { unit, tell }: SharingStory): Problem {
     form: 'equalShare',
     prompt: joinSentences([
       tell(toQuantity(numerator, unit), denominator),
-      { en: 'Answer with a fraction.', zh: '（用分数表示）' },
+      {
+        en: 'Answer with a fraction, not a mixed number.',
+        zh: '（用分数表示，不要写成带分数）',
+      },
     ]),
     answer: createNumberAnswer(quotient, { unit, form: 'fraction' }),
     hint: HINT,

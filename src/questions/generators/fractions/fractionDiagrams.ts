@@ -51,13 +51,13 @@ export function createUnitParts(
 
 const MAX_UNIT_PART_COUNT = 12;
 
-/** A bar for a whole, with `share` of it marked underneath. */
+/** A bar for a whole, with `share` of it marked underneath. `isDivided` draws its equal parts. */
 export function createShareBar(
   { numerator, denominator }: Rational,
   wholeLabel: LabelContent,
   partLabel: LabelContent,
+  { isDivided = denominator <= MAX_UNIT_PART_COUNT } = {},
 ): Diagram {
-  const isDivided = denominator <= MAX_UNIT_PART_COUNT;
   const createParts = (size: number, color: ChalkColor) =>
     isDivided ? createUnitParts(size, { color }) : [{ size, color }];
   const marked = createParts(numerator, 'coral');

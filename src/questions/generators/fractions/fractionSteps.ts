@@ -7,6 +7,7 @@ import {
   math,
   text,
   toDecimal,
+  type Expression,
   type Rational,
   type Step,
 } from '../../authoring';
@@ -140,4 +141,14 @@ export function explainFractionAsDecimal(fraction: Rational): Step {
     zh: '用分子除以分母，化成小数。',
     equation: math`${fraction} = ${fraction.numerator} ÷ ${fraction.denominator} = ${toDecimal(fraction)}`,
   };
+}
+
+/** The equation 1/2 + 1/3 = (3 + 2)/6 = 5/6. */
+export function writeFractionSum(
+  left: Rational,
+  operator: SumOperator,
+  right: Rational,
+): Expression {
+  const common = findCommonDenominator([left, right]);
+  return math`${left} ${operator} ${right} = (${exact`${left} × ${common}`} ${operator} ${exact`${right} × ${common}`})/${common} = ${exact`${left} ${operator} ${right}`}`;
 }

@@ -17,7 +17,7 @@ import {
 import { createRepeatedPies } from './fractionDiagrams';
 import { explainFractionProduct } from './fractionSteps';
 import { pickProperFraction, type DenominatorParams } from './pickFractions';
-import { addImproperFractionNote } from './prompts';
+import { excludeMixedNumbers } from './prompts';
 
 interface Params extends DenominatorParams {
   maxWhole: number;
@@ -34,10 +34,7 @@ function askProduct(
   const factors = [applyColor(fraction, 'sky'), applyColor(whole, 'coral')];
   return {
     form: 'product',
-    prompt: addImproperFractionNote(
-      { en: 'Multiply.', zh: '算一算。' },
-      exact`${whole} × ${fraction}`,
-    ),
+    prompt: excludeMixedNumbers({ en: 'Multiply.', zh: '算一算。' }),
     display: math`${joinValues(isWholeFirst ? factors.reverse() : factors, '×')} = □`,
     diagram: createRepeatedPies(fraction, whole),
     answer: createNumberAnswer(exact`${whole} × ${fraction}`),
@@ -63,13 +60,10 @@ function askRepeatedSum(fraction: Rational, whole: number): Problem {
   return {
     ...askProduct(fraction, whole, false),
     form: 'repeatedSum',
-    prompt: addImproperFractionNote(
-      {
-        en: 'Use multiplication to find the sum.',
-        zh: '用乘法求出下面的和。',
-      },
-      exact`${whole} × ${fraction}`,
-    ),
+    prompt: excludeMixedNumbers({
+      en: 'Use multiplication to find the sum.',
+      zh: '用乘法求出下面的和。',
+    }),
     display: math`${joinValues(
       createRange(1, whole).map(() => fraction),
       '+',
@@ -86,7 +80,7 @@ function askMissingFactor(fraction: Rational, whole: number): Problem {
     form: 'missingFactor',
     prompt: MISSING_NUMBER_PROMPT,
     display: math`□ × ${fraction} = ${partCount}/${denominator}`,
-    answer: createNumberAnswer(whole),
+    answer: createNumberAnswer(whole, { form: 'integer' }),
     hint: {
       en: 'The denominators match. What was the numerator multiplied by?',
       zh: '分母没有变，想一想分子乘了几。',

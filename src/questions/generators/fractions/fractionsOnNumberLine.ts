@@ -3,8 +3,8 @@ import type {
   NumberLineMark,
 } from '../../../figures/diagrams/common/numberLine';
 import {
+  createBoxesAnswer,
   createChoiceAnswer,
-  createNumberAnswer,
   createRange,
   math,
   text,
@@ -77,13 +77,17 @@ function askPointValue(fraction: FractionTerms): Problem {
     diagram: createLine(denominator, maximum, [
       { at: position, label: math`A` },
     ]),
-    answer: createNumberAnswer(position),
+    // Two boxes rule out a mixed number, a term that this grade has not met.
+    answer: createBoxesAnswer([numerator, denominator], {
+      layout: math`□/□`,
+      equivalents: 'accept',
+    }),
     hint: HINT,
     steps: explainPosition(fraction, maximum, math`A`),
     slips: {
-      countedMarksNotSpaces: toFraction(numerator + 1, denominator + 1),
-      countedPartsOfAllWholes: toFraction(numerator, denominator * maximum),
-      swappedFractionTerms: toFraction(denominator, numerator),
+      countedMarksNotSpaces: [numerator + 1, denominator + 1],
+      countedPartsOfAllWholes: [numerator, denominator * maximum],
+      swappedFractionTerms: [denominator, numerator],
     },
   };
 }

@@ -8,12 +8,8 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import {
-  createCalculation,
-  equateToValue,
-  type SumOperator,
-} from './calculations';
-import { findCommonDenominator } from './fractionSteps';
+import { createFractionCalculation, equateToValue } from './calculations';
+import { findCommonDenominator, writeFractionSum } from './fractionSteps';
 import {
   pickProperFraction,
   pickUnlikeFractions,
@@ -49,15 +45,6 @@ function writeProduct(
     : math`${left} ÷ ${right} = ${left} × ${invertRational(right)} = ${result}`;
 }
 
-function writeSum(
-  left: Rational,
-  operator: SumOperator,
-  right: Rational,
-): Expression {
-  const common = findCommonDenominator([left, right]);
-  return math`${left} ${operator} ${right} = (${exact`${left} × ${common}`} ${operator} ${exact`${right} × ${common}`})/${common} = ${exact`${left} ${operator} ${right}`}`;
-}
-
 function pickOperands(random: Random, params: UnlikeFractionParams) {
   const [first, second] = pickUnlikeFractions(random, params);
   return {
@@ -83,7 +70,7 @@ function askBracketsFirst(
     );
   const name = PRODUCT_NAMES[productOperator];
   return {
-    ...createCalculation(
+    ...createFractionCalculation(
       'bracketsFirst',
       math`(${first} ${sumOperator} ${second}) ${productOperator} ${third}`,
     ),
@@ -92,7 +79,7 @@ function askBracketsFirst(
       {
         en: 'Work inside the parentheses first, with a common denominator.',
         zh: '先通分，算出括号里的结果。',
-        equation: writeSum(first, sumOperator, second),
+        equation: writeFractionSum(first, sumOperator, second),
       },
       {
         en: `Then ${name.en}.`,
@@ -129,7 +116,7 @@ function askProductFirst(
     );
   const name = PRODUCT_NAMES[productOperator];
   return {
-    ...createCalculation(
+    ...createFractionCalculation(
       'productFirst',
       math`${first} ${sumOperator} ${second} ${productOperator} ${third}`,
     ),
@@ -143,7 +130,7 @@ function askProductFirst(
       {
         en: `Then ${sumOperator === '+' ? 'add' : 'subtract'}, with a common denominator.`,
         zh: `再算${sumOperator === '+' ? '加' : '减'}法，分母不同要先通分。`,
-        equation: writeSum(
+        equation: writeFractionSum(
           first,
           sumOperator,
           exact`${second} ${productOperator} ${third}`,
@@ -167,7 +154,7 @@ function askDistribution(
     fraction => exact`${fraction} × ${whole}`,
   );
   return {
-    ...createCalculation(
+    ...createFractionCalculation(
       'distribute',
       math`(${first} ${sumOperator} ${second}) × ${whole}`,
     ),
@@ -211,7 +198,7 @@ function askCommonFactor(
   const second = exact`1 - ${first}`;
   const expression = math`${first} × ${factor} + ${second} × ${factor}`;
   return {
-    ...createCalculation('commonFactor', expression),
+    ...createFractionCalculation('commonFactor', expression),
     hint: {
       en: 'Both products share a factor. Use the distributive property backward.',
       zh: '两个乘法里有相同的因数，可以逆用乘法分配律。',

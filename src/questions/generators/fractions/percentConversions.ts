@@ -93,8 +93,8 @@ function askFractionAsPercent(
   return {
     form: 'fractionToPercent',
     prompt: {
-      en: 'Write the fraction as a percent.',
-      zh: '把分数化成百分数。',
+      en: 'Write the fraction as a percent. Use a decimal if you need one.',
+      zh: '把分数化成百分数，百分号前可以是小数。',
     },
     display: math`${fraction} = □%`,
     ...createPercentSolution(fraction, explainFractionAsDecimal(fraction)),

@@ -109,7 +109,8 @@ function askPercent({ percent, whole, part }: Portion): Problem {
       en: text`What percent of ${whole} is ${part}?`,
       zh: text`${part}是${whole}的百分之几？`,
     },
-    diagram: createShareBar(share, whole, part),
+    // Equal parts would let the percent be read from the bar.
+    diagram: createShareBar(share, whole, part, { isDivided: false }),
     answer: createNumberAnswer(percent, { layout: math`□%`, form: 'integer' }),
     hint: {
       en: 'Divide the part by the whole, then write the result as a percent.',

@@ -1,23 +1,16 @@
-import {
-  joinSentences,
-  type Rational,
-  type Sentence,
-  type Unit,
-} from '../../authoring';
+import { joinSentences, type Sentence, type Unit } from '../../authoring';
 
 export const CALCULATE_PROMPT = { en: 'Calculate.', zh: '计算。' };
 
 export const PLACE: Unit = { one: 'place', other: 'places', zh: '位' };
 
-/** One box cannot hold a mixed number, so the prompt rules it out when the result could be one. */
-export function addImproperFractionNote(
-  prompt: Sentence,
-  { numerator, denominator }: Rational,
-): Sentence {
-  return denominator > 1 && Math.abs(numerator) > denominator
-    ? joinSentences([
-        prompt,
-        { en: 'Use an improper fraction.', zh: '结果写成假分数。' },
-      ])
-    : prompt;
+/**
+ * One box cannot hold a mixed number: 1 1/12 would be entered as 11/12.
+ * Use this on every question of a form that can exceed 1, so that the note says nothing about the result.
+ */
+export function excludeMixedNumbers(prompt: Sentence): Sentence {
+  return joinSentences([
+    prompt,
+    { en: 'Do not answer with a mixed number.', zh: '结果不要写成带分数。' },
+  ]);
 }

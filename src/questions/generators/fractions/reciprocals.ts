@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   exact,
   invertRational,
+  joinSentences,
   math,
   MISSING_NUMBER_PROMPT,
   text,
@@ -11,17 +12,25 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
   type Value,
 } from '../../authoring';
 import { writeFraction } from './calculations';
 import { pickFractionUpTo, type DenominatorParams } from './pickFractions';
-import { addImproperFractionNote } from './prompts';
+import { excludeMixedNumbers } from './prompts';
 
 const HINT = {
   en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',
   zh: text`乘积是${1}的两个数互为倒数。先把这个数写成真分数或假分数。`,
 };
+
+function createPrompt(value: Value): Sentence {
+  return {
+    en: text`What is the reciprocal of ${value}?`,
+    zh: text`${value}的倒数是多少？`,
+  };
+}
 
 function askReciprocal(
   form: string,
@@ -31,17 +40,8 @@ function askReciprocal(
   const reciprocal = invertRational(toRational(value));
   return {
     form,
-    prompt: addImproperFractionNote(
-      {
-        en: text`What is the reciprocal of ${value}?`,
-        zh: text`${value}的倒数是多少？`,
-      },
-      reciprocal,
-    ),
-    // The form stops 1/0.4 from passing as the reciprocal of 0.4.
-    answer: createNumberAnswer(reciprocal, {
-      form: form === 'ofDecimal' ? 'fraction' : undefined,
-    }),
+    prompt: excludeMixedNumbers(createPrompt(value)),
+    answer: createNumberAnswer(reciprocal),
     hint: HINT,
     steps: [
       ...conversion,
@@ -92,7 +92,18 @@ function askOfDecimal(random: Random): Problem {
     ]),
     2,
   );
-  return askReciprocal('ofDecimal', value, explainConversion(value));
+  return {
+    ...askReciprocal('ofDecimal', value, explainConversion(value)),
+    prompt: joinSentences([
+      createPrompt(value),
+      {
+        en: 'Do not answer with a decimal or a mixed number.',
+        zh: '结果不要写成小数或带分数。',
+      },
+    ]),
+    // The form stops 1/0.4 from passing as the reciprocal of 0.4.
+    answer: createNumberAnswer(exact`1 ÷ ${value}`, { form: 'fraction' }),
+  };
 }
 
 function askOfMixedNumber(random: Random): Problem {
@@ -116,12 +127,8 @@ function askMissingFactor(random: Random, maxDenominator: number): Problem {
   const fraction = pickFractionUpTo(random, maxDenominator);
   return {
     ...askReciprocal('missingFactor', fraction),
-    prompt: addImproperFractionNote(
-      MISSING_NUMBER_PROMPT,
-      invertRational(fraction),
-    ),
+    prompt: excludeMixedNumbers(MISSING_NUMBER_PROMPT),
     display: math`${fraction} × □ = 1`,
-    answer: createNumberAnswer(invertRational(fraction)),
   };
 }
 

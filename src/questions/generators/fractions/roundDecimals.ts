@@ -13,6 +13,7 @@ import {
   type Step,
 } from '../../authoring';
 import { pickSignificantDigits } from './pickFractions';
+import { PLACE } from './prompts';
 
 interface Params {
   maxPlaces: number;
@@ -25,6 +26,8 @@ const PRECISIONS = [
   { en: 'the nearest tenth', zh: '保留一位小数' },
   { en: 'the nearest hundredth', zh: '保留两位小数' },
 ];
+/** A decimal with one place more than is kept, indexed like `PRECISIONS`. */
+const SOURCE_NAMES_ZH = ['一位小数', '两位小数', '三位小数'];
 const HINT = {
   en: 'Find the last place you keep. The digit just to its right decides whether to round up.',
   zh: '先找到要保留的数位，再看它的下一位，用“四舍五入”法。',
@@ -110,7 +113,7 @@ function askRoundingSource(
     form: 'whichRoundsTo',
     prompt: {
       en: text`Which number becomes ${rounded} when rounded to ${PRECISIONS[places].en}?`,
-      zh: text`下面哪个数${PRECISIONS[places].zh}后是${rounded}？`,
+      zh: text`下面哪个数用“四舍五入”法${PRECISIONS[places].zh}后是${rounded}？`,
     },
     answer: createChoiceAnswer(
       createOption(offset),
@@ -135,20 +138,16 @@ function askRoundingBound(
     { value: greatest, en: 'greatest', zh: '最大', truncatedOffset: 9 },
     { value: least, en: 'least', zh: '最小', truncatedOffset: 0 },
   ]);
-  const length = toQuantity(places + 1, {
-    one: 'decimal place',
-    other: 'decimal places',
-    zh: '位小数',
-  });
+  const length = toQuantity(places + 1, PLACE);
   return {
     form: `${bound.en}Source`,
     prompt: {
-      en: text`A number has ${length}. Rounded to ${PRECISIONS[places].en}, it is ${rounded}. What is the ${bound.en} it can be?`,
-      zh: text`一个数有${length}，“四舍五入”${PRECISIONS[places].zh}后是${rounded}。这个数${bound.zh}是多少？`,
+      en: text`A number has ${length} after the decimal point. Rounded to ${PRECISIONS[places].en}, it is ${rounded}. What is the ${bound.en} it can be?`,
+      zh: text`一个${SOURCE_NAMES_ZH[places]}，用“四舍五入”法${PRECISIONS[places].zh}后是${rounded}。这个数${bound.zh}是多少？`,
     },
     answer: createNumberAnswer(bound.value, { form: 'decimal' }),
     hint: {
-      en: 'Some numbers round down to it and some round up to it. Which last digits do each?',
+      en: 'Some numbers round down to it, and some round up. Which last digits round down? Which round up?',
       zh: '“四舍”得到的，原数比它大；“五入”得到的，原数比它小。',
     },
     steps: [

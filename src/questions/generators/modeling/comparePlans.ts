@@ -12,7 +12,6 @@ import {
   type Problem,
   type Random,
   type Sentence,
-  type Unit,
 } from '../../authoring';
 import {
   explainIsolating,
@@ -38,10 +37,12 @@ const HINT = {
   zh: '先分别写出两种方案的总费用与数量的函数关系，再比较。',
 };
 
-function createBreakEvenQuestion(unit: Unit): Sentence {
+function createBreakEvenQuestion({
+  situation: { unit, verbZh },
+}: Plans): Sentence {
   return {
-    en: `For how many ${unit.other} are the costs equal?`,
-    zh: `多少${getChineseUnitName(unit)}时，两种方式的费用相同？`,
+    en: `What number of ${unit.other} makes the total costs equal?`,
+    zh: `${verbZh}多少${getChineseUnitName(unit)}时，两种方式的费用相同？`,
   };
 }
 
@@ -57,7 +58,7 @@ function askBreakEven(plans: Plans): Problem {
     form: 'breakEven',
     prompt: joinSentences([
       ...describePlans(plans),
-      createBreakEvenQuestion(unit),
+      createBreakEvenQuestion(plans),
     ]),
     answer: createNumberAnswer(breakEven, { unit }),
     hint: HINT,
@@ -78,10 +79,7 @@ function askBreakEven(plans: Plans): Problem {
 }
 
 function askBreakEvenFromGraph(plans: Plans): Problem {
-  const {
-    situation: { names, unit },
-    highRate,
-  } = plans;
+  const { situation, highRate } = plans;
   const problem = askBreakEven(plans);
   const [, count] = GRAPH_COUNTS;
   return {
@@ -89,11 +87,8 @@ function askBreakEvenFromGraph(plans: Plans): Problem {
     form: 'breakEvenFromGraph',
     prompt: joinSentences([
       describePlans(plans)[0],
-      {
-        en: `The graph is for ${names[1].en}.`,
-        zh: `${names[1].zh}的费用如图。`,
-      },
-      createBreakEvenQuestion(unit),
+      situation.graphCaption,
+      createBreakEvenQuestion(plans),
     ]),
     diagram: createCostChart(plans, [
       { points: GRAPH_COUNTS.map(amount => [amount, highRate * amount]) },
@@ -111,7 +106,7 @@ function askBreakEvenFromGraph(plans: Plans): Problem {
 
 function askLeastCount(plans: Plans): Problem {
   const {
-    situation: { names, unit },
+    situation: { names, unit, verbZh },
     breakEven,
   } = plans;
   const inequality: LinearEquation = {
@@ -124,7 +119,7 @@ function askLeastCount(plans: Plans): Problem {
       ...describePlans(plans),
       {
         en: `What is the least whole number of ${unit.other} for which ${names[0].en} is cheaper?`,
-        zh: `至少多少${getChineseUnitName(unit)}（取整数）时，${names[0].zh}更省钱？`,
+        zh: `至少${verbZh}多少${getChineseUnitName(unit)}（取整数）时，${names[0].zh}更省钱？`,
       },
     ]),
     answer: createNumberAnswer(breakEven + 1, { unit }),

@@ -37,7 +37,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       zh: '周六卖出多少个？',
     },
     changeQuestion: {
-      en: 'How many extra kites is that?',
+      en: 'How many more kites did it sell on Saturday?',
       zh: '周六比周五多卖出多少个？',
     },
   },

@@ -1,6 +1,7 @@
 import type { ModelBar } from '../../../figures/diagrams/common/barModel';
 import {
   createNumberAnswer,
+  createRational,
   exact,
   joinSentences,
   math,
@@ -13,7 +14,10 @@ import {
   type Sentence,
   type Value,
 } from '../../authoring';
-import { explainFractionSum } from '../fractions/fractionSteps';
+import {
+  explainFractionSum,
+  writeFractionSum,
+} from '../fractions/fractionSteps';
 import { listFractionSumSlips } from '../fractions/fractionSumSlips';
 import {
   pickUnlikeFractions,
@@ -154,7 +158,7 @@ function askRest(situation: SumSituation, fractions: Rational[]): Problem {
       {
         en: text`The whole is ${1}. Take away the two parts.`,
         zh: text`把整体看作单位“${1}”，减去这两部分的和。`,
-        equation: math`1 - ${sum} = ${rest}`,
+        equation: writeFractionSum(createRational(1), '-', sum),
       },
     ],
     slips: {

@@ -2,6 +2,7 @@ import {
   defineNoun,
   text,
   UNITS,
+  type Bilingual,
   type Expression,
   type Sentence,
   type Unit,
@@ -11,6 +12,8 @@ import { KILOMETERS_PER_HOUR } from './journeys';
 export interface InverseSituation {
   /** The letters of the independent and the dependent quantity. */
   letters: readonly [string, string];
+  /** What each of `letters` stands for. */
+  names: readonly [Bilingual, Bilingual];
   inputUnit: Unit;
   outputUnit: Unit;
   inputs: number[];
@@ -28,12 +31,16 @@ const KILOPASCAL = { ...defineNoun('kilopascal', '', '千帕'), symbol: 'kPa' };
 export const INVERSE_SITUATIONS: InverseSituation[] = [
   {
     letters: ['R', 'I'],
+    names: [
+      { en: 'resistance', zh: '电阻' },
+      { en: 'current', zh: '电流' },
+    ],
     inputUnit: OHM,
     outputUnit: AMP,
     inputs: [2, 3, 4, 6, 8, 9, 12],
     products: [12, 24, 36, 48],
     tell: (input, output) => ({
-      en: text`Current varies inversely with resistance. At ${input} it is ${output}.`,
+      en: text`Current varies inversely with resistance. At ${input} the current is ${output}.`,
       zh: text`电压一定时，电流与电阻成反比例。电阻是${input}时，电流是${output}。`,
     }),
     askOutput: input => ({
@@ -41,12 +48,16 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       zh: text`电阻是${input}时，电流是多少？`,
     }),
     askLeastInput: output => ({
-      en: text`What is the least resistance that keeps it within ${output}?`,
+      en: text`What is the least resistance that keeps the current to ${output} or less?`,
       zh: text`要使电流不超过${output}，电阻至少是多少？`,
     }),
   },
   {
     letters: ['v', 't'],
+    names: [
+      { en: 'speed', zh: '速度' },
+      { en: 'time', zh: '时间' },
+    ],
     inputUnit: KILOMETERS_PER_HOUR,
     outputUnit: UNITS.hour,
     inputs: [40, 50, 60, 75, 80, 90, 100],
@@ -66,6 +77,10 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
   },
   {
     letters: ['d', 'F'],
+    names: [
+      { en: 'arm length', zh: '动力臂' },
+      { en: 'force', zh: '动力' },
+    ],
     inputUnit: UNITS.centimeter,
     outputUnit: NEWTON,
     inputs: [40, 50, 60, 80, 100, 120, 150],
@@ -75,7 +90,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       zh: text`撬石头时，动力与动力臂成反比例。动力臂是${input}时，要用${output}的力。`,
     }),
     askOutput: input => ({
-      en: text`What is it at ${input}?`,
+      en: text`What is the force at ${input}?`,
       zh: text`动力臂是${input}时，要用多大的力？`,
     }),
     askLeastInput: output => ({
@@ -85,6 +100,10 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
   },
   {
     letters: ['V', 'p'],
+    names: [
+      { en: 'volume', zh: '体积' },
+      { en: 'pressure', zh: '气压' },
+    ],
     inputUnit: UNITS.milliliter,
     outputUnit: KILOPASCAL,
     inputs: [20, 25, 30, 40, 50, 60],
@@ -94,16 +113,20 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       zh: text`密闭气筒内的气压与体积成反比例。体积是${input}时，气压是${output}。`,
     }),
     askOutput: input => ({
-      en: text`What is it at ${input}?`,
+      en: text`What is the pressure at ${input}?`,
       zh: text`体积是${input}时，气压是多少？`,
     }),
     askLeastInput: output => ({
-      en: text`What is the least volume that keeps it within ${output}?`,
+      en: text`What is the least volume that keeps the pressure to ${output} or less?`,
       zh: text`要使气压不超过${output}，体积至少是多少？`,
     }),
   },
   {
     letters: ['n', 't'],
+    names: [
+      { en: 'number of pumps', zh: '台数' },
+      { en: 'time', zh: '时间' },
+    ],
     inputUnit: defineNoun('pump', '台', ''),
     outputUnit: UNITS.hour,
     inputs: [2, 3, 4, 5, 6, 8],
@@ -117,12 +140,16 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       zh: text`用${input}需要多少小时？`,
     }),
     askLeastInput: output => ({
-      en: text`At least how many pumps will drain it within ${output}?`,
+      en: text`What is the least number of pumps that can drain it within ${output}?`,
       zh: text`要在${output}内抽干，至少要用多少台？`,
     }),
   },
   {
     letters: ['S', 'h'],
+    names: [
+      { en: 'base area', zh: '底面积' },
+      { en: 'depth', zh: '液面高度' },
+    ],
     inputUnit: UNITS.squareCentimeter,
     outputUnit: UNITS.centimeter,
     inputs: [30, 40, 50, 60, 75, 80, 100],
@@ -136,7 +163,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       zh: text`如果底面积是${input}，液面高多少？`,
     }),
     askLeastInput: output => ({
-      en: text`What is the least base area that keeps the depth within ${output}?`,
+      en: text`What is the least base area that keeps the depth to ${output} or less?`,
       zh: text`要使液面不高于${output}，底面积至少是多少？`,
     }),
   },

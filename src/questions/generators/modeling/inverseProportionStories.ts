@@ -7,6 +7,7 @@ import {
   toCoordinates,
   toQuantity,
   type Diagram,
+  type Expression,
   type GeneratorContext,
   type Point,
   type Problem,
@@ -31,6 +32,10 @@ const HINT = {
   en: 'The product of the two quantities stays the same. Find that product first.',
   zh: '两个量的乘积是定值，先用已知的一组数求出它。',
 };
+
+function listVariables({ letters }: InverseSituation): Expression[] {
+  return letters.map(letter => math`${letter}`);
+}
 
 function createSketch({
   situation: { letters },
@@ -127,20 +132,18 @@ function askOutputValue(variation: Variation): Problem {
 }
 
 function askFormula(variation: Variation): Problem {
-  const {
-    situation: { letters },
-    product,
-    known,
-  } = variation;
+  const { situation, product, known } = variation;
+  const [inputName, outputName] = situation.names;
+  const [inputLetter, outputLetter] = listVariables(situation);
   return {
     form: 'findFormula',
     prompt: createPrompt(variation, {
-      en: 'Complete the formula for the graph.',
-      zh: '补全图象对应的函数解析式。',
+      en: text`Write the ${outputName.en} ${outputLetter} in terms of the ${inputName.en} ${inputLetter}.`,
+      zh: text`写出${outputName.zh}${outputLetter}关于${inputName.zh}${inputLetter}的函数解析式。`,
     }),
     diagram: createSketch(variation),
     answer: createNumberAnswer(product, {
-      layout: math`${letters[1]} = □/${letters[0]}`,
+      layout: math`${outputLetter} = □/${inputLetter}`,
     }),
     hint: HINT,
     steps: explainFormula(variation),
@@ -157,9 +160,7 @@ function askInputLimit(variation: Variation): Problem {
     known,
     target: [input, output],
   } = variation;
-  const [inputLetter, outputLetter] = situation.letters.map(
-    letter => math`${letter}`,
-  );
+  const [inputLetter, outputLetter] = listVariables(situation);
   return {
     form: 'findLeastInput',
     prompt: createPrompt(

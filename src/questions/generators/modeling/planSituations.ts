@@ -17,6 +17,10 @@ export interface PlanSituation {
   yuanScale: number;
   /** The plan with a fixed fee, then the plan without. */
   names: [Bilingual, Bilingual];
+  /** The Chinese verb that takes the amount, as 租 in 租5天. */
+  verbZh: string;
+  /** Introduces the plan without a fee when a graph gives its price. */
+  graphCaption: Sentence;
   tellFeePlan: (fee: Expression, rate: Expression) => Sentence;
   tellFlatPlan: (rate: Expression) => Sentence;
 }
@@ -31,6 +35,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the membership', zh: '办会员卡' },
       { en: 'paying per visit', zh: '不办卡' },
     ],
+    verbZh: '游泳',
+    graphCaption: {
+      en: 'The graph shows the cost without it.',
+      zh: '不办卡的费用如图。',
+    },
     tellFeePlan: (fee, rate) => ({
       en: text`A pool membership costs ${fee}, plus ${rate} a visit.`,
       zh: text`游泳馆办会员卡要${fee}，每次再付${rate}。`,
@@ -49,6 +58,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the factory', zh: '找工厂' },
       { en: 'the shop', zh: '找网店' },
     ],
+    verbZh: '定制',
+    graphCaption: {
+      en: 'The graph shows what a shop charges.',
+      zh: '网店的收费如图。',
+    },
     tellFeePlan: (fee, rate) => ({
       en: text`A factory prints team shirts for ${fee} in setup costs, plus ${rate} each.`,
       zh: text`定制班服，工厂收制版费${fee}，每件另收${rate}。`,
@@ -64,15 +78,20 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
     breakEvenCounts: [5, 6, 7, 8, 10],
     yuanScale: 4,
     names: [
-      { en: 'the bike shop', zh: '向车行租' },
+      { en: 'the shop', zh: '向车行租' },
       { en: 'the hotel', zh: '向酒店租' },
     ],
+    verbZh: '租',
+    graphCaption: {
+      en: 'The graph shows what a hotel charges.',
+      zh: '向酒店租的费用如图。',
+    },
     tellFeePlan: (fee, rate) => ({
-      en: text`A bike shop rents bikes for a fee of ${fee}, plus ${rate} a day.`,
+      en: text`A shop rents out bikes for a fee of ${fee}, plus ${rate} a day.`,
       zh: text`租自行车，车行收服务费${fee}，每天另收${rate}。`,
     }),
     tellFlatPlan: rate => ({
-      en: text`The hotel just charges ${rate} a day.`,
+      en: text`A hotel charges just ${rate} a day.`,
       zh: text`酒店每天收${rate}，没有其他费用。`,
     }),
   },
@@ -85,6 +104,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the orchard', zh: '从果园买' },
       { en: 'the market', zh: '在市场买' },
     ],
+    verbZh: '买',
+    graphCaption: {
+      en: 'The graph shows what a market charges.',
+      zh: '在市场买的费用如图。',
+    },
     tellFeePlan: (fee, rate) => ({
       en: text`An orchard charges ${fee} to deliver, plus ${rate} a kilogram for peaches.`,
       zh: text`从果园买桃，运费${fee}，桃每千克${rate}。`,
@@ -103,6 +127,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the van', zh: '租货车' },
       { en: 'the courier', zh: '用快运' },
     ],
+    verbZh: '运',
+    graphCaption: {
+      en: 'The graph shows what a courier charges.',
+      zh: '快运的收费如图。',
+    },
     tellFeePlan: (fee, rate) => ({
       en: text`Moving a sofa by van costs ${fee}, plus ${rate} a kilometer.`,
       zh: text`运一套沙发，租货车要付出车费${fee}，每千米另付${rate}。`,
@@ -121,6 +150,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'buying', zh: '购买' },
       { en: 'renting', zh: '租用' },
     ],
+    verbZh: '使用',
+    graphCaption: {
+      en: 'The graph shows the full cost of renting.',
+      zh: '租用的总费用如图。',
+    },
     tellFeePlan: (fee, rate) => ({
       en: text`Buying a water filter costs ${fee}, plus ${rate} a month for cartridges.`,
       zh: text`购买一台净水器要${fee}，每月滤芯费${rate}。`,

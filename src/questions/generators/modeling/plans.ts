@@ -95,7 +95,7 @@ export function createCostChart(
 
 export function explainCosts(plans: Plans): Step {
   const {
-    situation: { names, unit },
+    situation: { names, unit, verbZh },
     fee,
     lowRate,
     highRate,
@@ -105,7 +105,7 @@ export function explainCosts(plans: Plans): Step {
   const [feeCost, flatCost] = [math`${lowRate}x + ${fee}`, math`${highRate}x`];
   return {
     en: text`For ${math`x`} ${unit.other}, ${names[0].en} costs ${feeCost} and ${names[1].en} costs ${flatCost}.`,
-    zh: text`设数量为${toQuantity(math`x`, unit)}，${names[0].zh}的费用是${feeCost}，${names[1].zh}的费用是${flatCost}。`,
+    zh: text`设${verbZh}${toQuantity(math`x`, unit)}，${names[0].zh}的费用是${feeCost}，${names[1].zh}的费用是${flatCost}。`,
     diagram: createCostChart(plans, [
       {
         name: math`y = ${feeCost}`,

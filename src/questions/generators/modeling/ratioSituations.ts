@@ -106,7 +106,7 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       zh: text`全队共有${total}。`,
     }),
     tellShare: (name, share) => ({
-      en: text`Of its members, ${share} are ${name.en}.`,
+      en: text`In this choir, ${share} are ${name.en}.`,
       zh: text`${name.zh}有${share}。`,
     }),
     askShare: name => ({

@@ -34,10 +34,10 @@ const SIDE_ENDS = { opposite: 'BC', adjacent: 'AC', hypotenuse: 'AB' };
 const RATIO_NAMES = ['sin', 'cos', 'tan'] as const;
 
 function writeTripleRatio(name: RatioName, angle: TripleAngle): Expression {
-  const { top, bottom } = TRIG_RATIOS[name];
+  const { numeratorSide, denominatorSide } = TRIG_RATIOS[name];
   const value = createRational(
-    TRIPLES_BY_ANGLE[angle][top],
-    TRIPLES_BY_ANGLE[angle][bottom],
+    TRIPLES_BY_ANGLE[angle][numeratorSide],
+    TRIPLES_BY_ANGLE[angle][denominatorSide],
   );
   return countDecimalPlaces(value) === null
     ? toExpression(value)
@@ -45,7 +45,10 @@ function writeTripleRatio(name: RatioName, angle: TripleAngle): Expression {
 }
 
 function doesRatioUse(name: RatioName, side: SideName): boolean {
-  return TRIG_RATIOS[name].top === side || TRIG_RATIOS[name].bottom === side;
+  return (
+    TRIG_RATIOS[name].numeratorSide === side ||
+    TRIG_RATIOS[name].denominatorSide === side
+  );
 }
 
 function createFigure(
@@ -53,10 +56,10 @@ function createFigure(
   angle: TripleAngle,
   length: Expression,
 ): Diagram {
-  const top = movePoint([0, 0], angle, 1);
+  const apex = movePoint([0, 0], angle, 1);
   return {
     type: 'shape',
-    points: { A: [0, 0], B: top, C: [top[0], 0] },
+    points: { A: [0, 0], B: apex, C: [apex[0], 0] },
     polygons: [{ vertices: 'ABC' }],
     segments: [
       { ends: SIDE_ENDS[known], label: length },
@@ -107,8 +110,9 @@ export function generateSolveRightTriangles(
       given => math`${given} ${angle}° ≈ ${writeTripleRatio(given, angle)}`,
     ),
   );
-  const { top, bottom, en, zh } = TRIG_RATIOS[name];
-  const [operator, inverseOperator] = asked === top ? ['×', '÷'] : ['÷', '×'];
+  const { numeratorSide, denominatorSide, en, zh } = TRIG_RATIOS[name];
+  const [operator, inverseOperator] =
+    asked === numeratorSide ? ['×', '÷'] : ['÷', '×'];
   const ratio = writeTripleRatio(name, angle);
   const unknown = math`${SIDE_ENDS[asked]}`;
   const measure = toQuantity(length, UNITS.meter);
@@ -128,7 +132,7 @@ export function generateSolveRightTriangles(
       {
         en,
         zh,
-        equation: math`${name} ${angle}° = ${SIDE_ENDS[top]}/${SIDE_ENDS[bottom]}`,
+        equation: math`${name} ${angle}° = ${SIDE_ENDS[numeratorSide]}/${SIDE_ENDS[denominatorSide]}`,
       },
       {
         en: text`Solve for ${unknown}.`,

@@ -8,7 +8,6 @@ import {
 
 /** Chinese counts these with a measure word alone, as an answer line does. */
 export const COUNT_UNITS = {
-  book: defineNoun('book', '本', ''),
   kite: defineNoun('kite', '个', ''),
   member: defineNoun('member', '人', ''),
   page: defineNoun('page', '页', ''),

@@ -72,7 +72,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     range: [20, 70],
     places: 0,
     tell: (length, angle) => ({
-      en: text`A beacon is ${length} above the sea. From a boat, its angle of elevation is ${angle}. How far out is the boat?`,
+      en: text`A beacon is ${length} above the sea. From a boat, its angle of elevation is ${angle}. Find their horizontal distance.`,
       zh: text`灯塔的灯高出海面${length}，从小船上看灯的仰角是${angle}。求小船到灯塔的水平距离。`,
     }),
   },

@@ -17,6 +17,7 @@ import {
   type Value,
 } from '../../authoring';
 import { equateToValue } from '../fractions/calculations';
+import { writeFractionSum } from '../fractions/fractionSteps';
 import type { AmountRange } from './storyUnits';
 import { WORK_SITUATIONS, type WorkSituation } from './workSituations';
 
@@ -69,11 +70,11 @@ function createRateBar(
 }
 
 function explainJointRate(unit: Unit, times: SoloTimes): Step {
-  const [firstRate, secondRate] = times.map(time => toFraction(1, time));
+  const [firstRate, secondRate] = times.map(time => createRational(1, time));
   return {
     en: text`Call the whole ${1}. The two rates are ${firstRate} and ${secondRate} of it per ${unit.one}. Add the rates.`,
     zh: text`把总量看作单位“${1}”，效率分别是${firstRate}和${secondRate}，先求效率和。`,
-    equation: equateToValue(math`${firstRate} + ${secondRate}`),
+    equation: writeFractionSum(firstRate, '+', secondRate),
     diagram: createRateBar(times, secondRate),
   };
 }
@@ -125,7 +126,11 @@ function askSoloTime(situation: WorkSituation, times: SoloTimes): Problem {
       {
         en: text`Call the whole ${1}. Take the rate you know from the combined rate.`,
         zh: text`把总量看作单位“${1}”，用效率和减去已知的效率。`,
-        equation: equateToValue(math`1/${joint} - 1/${first}`),
+        equation: writeFractionSum(
+          createRational(1, joint),
+          '-',
+          createRational(1, first),
+        ),
         diagram: createRateBar(times, math`?`),
       },
       explainTime(1, second),
@@ -152,10 +157,7 @@ function askRemainingTime(
       situation.tellFirst(toQuantity(first, unit)),
       situation.tellSecond(toQuantity(second, unit)),
       situation.tellHeadStart(toQuantity(headStart, unit)),
-      {
-        en: `How many more ${unit.other} until it is finished?`,
-        zh: `还要多少${unit.measureWord ?? unit.zh}？`,
-      },
+      situation.remainingQuestion,
     ]),
     answer: createNumberAnswer(exact`${rest} × ${joint}`, { unit }),
     hint: {

@@ -17,6 +17,7 @@ export interface WorkSituation {
   tellTogether: (time: Expression) => Sentence;
   tellHeadStart: (time: Expression) => Sentence;
   togetherQuestion: Sentence;
+  remainingQuestion: Sentence;
   secondQuestion: Sentence;
 }
 
@@ -43,6 +44,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
     togetherQuestion: {
       en: 'How long do they take together?',
       zh: '两队合修，多少天能修完？',
+    },
+    remainingQuestion: {
+      en: 'How many more days do they need?',
+      zh: '还要多少天才能修完？',
     },
     secondQuestion: {
       en: 'How long would the second crew take alone?',
@@ -72,6 +77,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
       en: 'How long does it take with both open?',
       zh: '两管同时开，多少小时可以注满？',
     },
+    remainingQuestion: {
+      en: 'How many more hours does it take to fill the pool?',
+      zh: '还要多少小时才能注满？',
+    },
     secondQuestion: {
       en: 'How long would the narrow pipe take alone?',
       zh: '只开细水管，多少小时可以注满？',
@@ -99,6 +108,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
     togetherQuestion: {
       en: 'How long does it take if they share the job?',
       zh: '两台同时打印，要多少分钟？',
+    },
+    remainingQuestion: {
+      en: 'How many more minutes do they need?',
+      zh: '还要多少分钟才能打印完？',
     },
     secondQuestion: {
       en: 'How long would the old one take alone?',
@@ -128,6 +141,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
       en: 'How long do they take together?',
       zh: '两人一起包，要多少分钟？',
     },
+    remainingQuestion: {
+      en: 'How many more minutes do they need?',
+      zh: '还要多少分钟才能包完？',
+    },
     secondQuestion: {
       en: 'How long would Dad take alone?',
       zh: '爸爸一个人包要多少分钟？',
@@ -156,6 +173,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
       en: 'If they go together, how many trips does each make?',
       zh: '两辆车一起运，各运多少次能运完？',
     },
+    remainingQuestion: {
+      en: 'How many more trips does each truck make?',
+      zh: '还要各运多少次才能运完？',
+    },
     secondQuestion: {
       en: 'How many trips would the small truck need alone?',
       zh: '只用小卡车要运多少次？',
@@ -183,6 +204,10 @@ export const WORK_SITUATIONS: WorkSituation[] = [
     togetherQuestion: {
       en: 'How long will it feed both?',
       zh: '马和驴一起吃，可以吃多少天？',
+    },
+    remainingQuestion: {
+      en: 'How many more days does the hay last?',
+      zh: '还可以吃多少天？',
     },
     secondQuestion: {
       en: 'How long would it feed just the donkey?',

@@ -16,7 +16,11 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { createCalculation, equateToValue } from '../fractions/calculations';
+import {
+  createCalculation,
+  createFractionCalculation,
+  equateToValue,
+} from '../fractions/calculations';
 import { toNumber } from '../fractions/comparisons';
 import {
   pickFractionUpTo,
@@ -47,19 +51,13 @@ function explainSign(operands: readonly Value[]): Step {
   };
 }
 
-function askSignedResult(
-  form: string,
+function createSignedSolution(
   expression: Expression,
   operands: readonly Value[],
   magnitudeWork: Expression,
-): Problem {
+): Pick<Problem, 'hint' | 'steps' | 'slips'> {
   const result = toRational(expression);
   return {
-    ...createCalculation(
-      form,
-      expression,
-      result.denominator === 1 ? 'integer' : undefined,
-    ),
     hint: HINT,
     steps: [
       explainSign(operands),
@@ -86,24 +84,33 @@ function askProduct(
     random.pickInteger(2, limit),
   );
   const factors = pickSigns(random, magnitudes);
-  return askSignedResult(
-    factorCount === 2 ? 'product' : 'threeFactors',
-    joinValues(factors.map(bracketIfNegative), '×'),
-    factors,
-    equateToValue(joinValues(magnitudes, '×')),
-  );
+  const product = joinValues(factors.map(bracketIfNegative), '×');
+  return {
+    ...createCalculation(
+      factorCount === 2 ? 'product' : 'threeFactors',
+      product,
+    ),
+    ...createSignedSolution(
+      product,
+      factors,
+      equateToValue(joinValues(magnitudes, '×')),
+    ),
+  };
 }
 
 function askQuotient(random: Random, limit: number): Problem {
   const divisor = random.pickInteger(2, limit);
   const magnitudes = [divisor * random.pickInteger(2, limit), divisor];
   const operands = pickSigns(random, magnitudes);
-  return askSignedResult(
-    'quotient',
-    joinValues(operands.map(bracketIfNegative), '÷'),
-    operands,
-    equateToValue(joinValues(magnitudes, '÷')),
-  );
+  const quotient = joinValues(operands.map(bracketIfNegative), '÷');
+  return {
+    ...createCalculation('quotient', quotient, 'integer'),
+    ...createSignedSolution(
+      quotient,
+      operands,
+      equateToValue(joinValues(magnitudes, '÷')),
+    ),
+  };
 }
 
 function askFractionChain(random: Random): Problem {
@@ -123,16 +130,17 @@ function askFractionChain(random: Random): Problem {
     },
   );
   const operands = pickSigns(random, [first, second, third]);
-  const problem = askSignedResult(
-    'fractionChain',
-    math`${bracketIfNegative(operands[0])} × ${operands[1]} ÷ ${operands[2]}`,
+  const chain = math`${bracketIfNegative(operands[0])} × ${operands[1]} ÷ ${operands[2]}`;
+  const solution = createSignedSolution(
+    chain,
     operands,
     math`${first} × ${second} ÷ ${third} = ${first} × ${second} × ${invertRational(third)} = ${exact`${first} × ${second} ÷ ${third}`}`,
   );
   return {
-    ...problem,
+    ...createFractionCalculation('fractionChain', chain),
+    ...solution,
     slips: {
-      ...problem.slips,
+      ...solution.slips,
       multipliedWithoutInverting: toRational(joinValues(operands, '×')),
     },
   };

@@ -12,7 +12,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { createOriginMark, DEGREE_CELSIUS } from './signedNumbers';
+import { DEGREE_CELSIUS } from './signedNumbers';
 
 interface Params {
   limit: number;
@@ -141,7 +141,7 @@ function askPointValue(random: Random, limit: number): Problem {
       maximum: 3 * step,
       step,
       labels: [0, step, 2 * step].map(at => ({ at, label: at })),
-      marks: [{ at: value, label: math`A` }, createOriginMark()],
+      marks: [{ at: value, label: math`A` }],
     },
     answer: createNumberAnswer(value),
     hint: {

@@ -20,7 +20,6 @@ import {
 } from '../fractions/comparisons';
 import { explainRenaming } from '../fractions/fractionSteps';
 import {
-  createOriginMark,
   negateNumber,
   pickMagnitudes,
   type SignedParams,
@@ -120,7 +119,7 @@ function askFromNumberLine(random: Random): Problem {
       en: text`The numbers ${math`a`} and ${math`b`} are shown on the number line. Which of these is the ${side.en}?`,
       zh: text`有理数${math`a`}、${math`b`}在数轴上的位置如图所示，下面哪个数${side.zh}？`,
     },
-    diagram: { ...line, marks: [...givenMarks, createOriginMark()] },
+    diagram: { ...line, marks: givenMarks },
     answer: createChoiceAnswer(
       label,
       allMarks.map(mark => mark.label),

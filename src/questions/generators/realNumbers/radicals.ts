@@ -11,7 +11,7 @@ import {
 export const SQUARE_FREE_RADICANDS = [2, 3, 5, 6, 7, 10];
 
 /** The number `coefficient` × √`radicand`. */
-export interface Radical {
+interface Radical {
   coefficient: number;
   radicand: number;
 }

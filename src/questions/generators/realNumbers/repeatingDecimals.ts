@@ -31,7 +31,7 @@ interface Params {
 
 /** The digits after the decimal point: those before the repeating block, and the block. */
 interface Expansion {
-  lead: string;
+  prefix: string;
   cycle: string;
 }
 
@@ -51,7 +51,10 @@ function expandFraction({ numerator, denominator }: Rational): Expansion {
     remainder = (remainder * 10) % denominator;
   }
   const cycleStart = remainders.indexOf(remainder);
-  return { lead: digits.slice(0, cycleStart), cycle: digits.slice(cycleStart) };
+  return {
+    prefix: digits.slice(0, cycleStart),
+    cycle: digits.slice(cycleStart),
+  };
 }
 
 function writeFiniteDecimal(digits: string): Expression {
@@ -125,11 +128,11 @@ function pickShortCycleFraction(random: Random): Rational {
 
 function askRepeatingNotation(random: Random): Problem {
   const fraction = pickShortCycleFraction(random);
-  const { lead, cycle } = expandFraction(fraction);
-  const repeating = toRepeatingDecimal(`0.${lead}`, cycle);
-  const digits = lead + cycle;
+  const { prefix, cycle } = expandFraction(fraction);
+  const repeating = toRepeatingDecimal(`0.${prefix}`, cycle);
+  const digits = prefix + cycle;
   const misplacedCycle =
-    lead === ''
+    prefix === ''
       ? toRepeatingDecimal(`0.${digits.slice(0, -1) || '0'}`, digits.slice(-1))
       : toRepeatingDecimal('0.', digits);
   const cycleDigits = toDigitString(cycle);

@@ -133,9 +133,14 @@ function askStandardForm(number: Scientific): Problem {
 }
 
 function askProduct(random: Random): Problem {
-  const [left, right] = [1, random.pickSign()].map(sign => ({
+  // The result's exponent is one more than the sum. Nobody writes 35 as 3.5 × 10¹.
+  const exponents = random.pickWhere(
+    () => [1, random.pickSign()].map(sign => sign * random.pickInteger(2, 7)),
+    ([first, second]) => Math.abs(first + second + 1) > 1,
+  );
+  const [left, right] = exponents.map(exponent => ({
     coefficient: toExpression(random.pickInteger(4, 9)),
-    exponent: sign * random.pickInteger(2, 7),
+    exponent,
   }));
   const product = exact`${left.coefficient} × ${right.coefficient}`;
   const exponentSum = left.exponent + right.exponent;

@@ -1,4 +1,3 @@
-import type { NumberLineMark } from '../../../figures/diagrams/common/numberLine';
 import {
   algebra,
   createBoxesAnswer,
@@ -98,9 +97,4 @@ export function createOppositesAnswer(magnitude: Value): KeypadAnswer {
     layout: math`□, □`,
     isAnyOrder: true,
   });
-}
-
-/** A mark, unlike a tick label, has its position stated in a number line's description. */
-export function createOriginMark(): NumberLineMark {
-  return { at: 0, label: math`O`, color: 'chalk' };
 }

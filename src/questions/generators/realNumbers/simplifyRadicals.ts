@@ -75,7 +75,7 @@ function askSimplestForm(value: number, multiplier: number): Problem {
 function askRationalized(random: Random): Problem {
   const [numerator, denominator] = random.pickWhere(
     () => random.pickMany([1, ...SQUARE_FREE_RADICANDS], 2),
-    ([top, bottom]) => bottom > 1 && findGcd(top, bottom) === 1,
+    ([first, second]) => second > 1 && findGcd(first, second) === 1,
   );
   const radicand = numerator * denominator;
   return {

@@ -13,7 +13,7 @@ import {
   type Step,
 } from '../../authoring';
 import { explainFinalSum } from '../fractions/calculations';
-import { CALCULATE_PROMPT } from '../fractions/prompts';
+import { CALCULATE_PROMPT, excludeMixedNumbers } from '../fractions/prompts';
 import {
   COMPLEMENTS,
   explainRatioValue,
@@ -98,7 +98,7 @@ function askExpression(random: Random): Problem {
   const product = writeSquareRoot(getSquaredProduct(factors));
   return {
     form: 'expression',
-    prompt: CALCULATE_PROMPT,
+    prompt: excludeMixedNumbers(CALCULATE_PROMPT),
     display: math`${joinValues(factors.map(writeRatio), '×')} ${operator} ${writeRatio(term)}`,
     answer: createNumberAnswer(
       exact`${product} ${operator} ${writeRatioValue(term)}`,

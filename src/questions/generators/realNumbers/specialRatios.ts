@@ -28,20 +28,20 @@ const SQUARED_SIDES = {
 };
 export const TRIG_RATIOS = {
   sin: {
-    top: 'opposite',
-    bottom: 'hypotenuse',
+    numeratorSide: 'opposite',
+    denominatorSide: 'hypotenuse',
     en: 'Sine is the opposite side over the hypotenuse.',
     zh: '正弦等于对边比斜边。',
   },
   cos: {
-    top: 'adjacent',
-    bottom: 'hypotenuse',
+    numeratorSide: 'adjacent',
+    denominatorSide: 'hypotenuse',
     en: 'Cosine is the adjacent side over the hypotenuse.',
     zh: '余弦等于邻边比斜边。',
   },
   tan: {
-    top: 'opposite',
-    bottom: 'adjacent',
+    numeratorSide: 'opposite',
+    denominatorSide: 'adjacent',
     en: 'Tangent is the opposite side over the adjacent side.',
     zh: '正切等于对边比邻边。',
   },
@@ -62,10 +62,10 @@ export function writeRatio({ name, angle }: SpecialRatio): Expression {
 }
 
 export function getSquaredValue({ name, angle }: SpecialRatio): Rational {
-  const { top, bottom } = TRIG_RATIOS[name];
+  const { numeratorSide, denominatorSide } = TRIG_RATIOS[name];
   return createRational(
-    SQUARED_SIDES[angle][top],
-    SQUARED_SIDES[angle][bottom],
+    SQUARED_SIDES[angle][numeratorSide],
+    SQUARED_SIDES[angle][denominatorSide],
   );
 }
 

@@ -11,6 +11,7 @@ import {
 } from '../../authoring';
 import {
   createCalculation,
+  createFractionCalculation,
   equateToValue,
   explainFinalSum,
 } from '../fractions/calculations';
@@ -57,7 +58,7 @@ function askFractionPower(random: Random): Problem {
   const exponent = random.pickInteger(2, 3);
   const reciprocal = invertRational(base);
   return {
-    ...createCalculation('fractionBase', math`${base}^${-exponent}`),
+    ...createFractionCalculation('fractionBase', math`${base}^${-exponent}`),
     hint: RULE,
     steps: [
       {
@@ -82,7 +83,7 @@ function askWithZeroPower(random: Random): Problem {
   const negativePower = math`${base}^${-exponent}`;
   const operator = random.pickOne(['+', '-']);
   return {
-    ...createCalculation(
+    ...createFractionCalculation(
       'zeroExponent',
       math`${zeroPower} ${operator} ${negativePower}`,
     ),
