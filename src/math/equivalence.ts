@@ -76,6 +76,14 @@ function sampleValue(node: Expression, point: SamplePoint): number {
     }
     case 'suffix':
       return sampleValue(node.operand, point) / (node.symbol === '%' ? 100 : 1);
+    case 'sequence':
+      return sumNumbers(
+        node.items.map(item =>
+          item.kind === 'quantity'
+            ? sampleValue(item.operand, point) * (item.unit.baseAmount ?? NaN)
+            : NaN,
+        ),
+      );
     default:
       return NaN;
   }

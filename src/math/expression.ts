@@ -18,6 +18,8 @@ export interface Unit {
   symbol?: string;
   /** Written in Chinese between the number and the noun. */
   measureWord?: string;
+  /** Its size in the smallest unit of its kind, such as 60 for a minute or 100 for a dollar. */
+  baseAmount?: number;
 }
 
 type ExpressionContent =
@@ -51,7 +53,12 @@ type ExpressionContent =
   /** Side by side, as "2 h 15 min". */
   | { kind: 'sequence'; items: Expression[] }
   | { kind: 'remainder'; quotient: Expression; remainder: Expression }
-  | { kind: 'quantity'; operand: Expression; unit: Unit }
+  | {
+      kind: 'quantity';
+      operand: Expression;
+      unit: Unit;
+      isUnitBracketed?: boolean;
+    }
   | { kind: 'money'; cents: number; currency: Currency; isDecimal: boolean }
   | { kind: 'time'; hour: number; minute: number; isDigital: boolean }
   | { kind: 'ordinal'; position: number }

@@ -85,6 +85,17 @@ function getMaxCopyCount(
   return Math.max(1, countAlike(distractors.map(toChoice), choice));
 }
 
+/** Options that only name lettered parts of the figure read best as A, B, C, D. */
+function sortIfLettered(choices: Choice[]): Choice[] {
+  const getLetter = (choice: Choice) =>
+    choice.kind === 'text' ? formatLine(choice.sentence.en, 'en') : '';
+  return choices.every(choice => /^[A-Z]$/.test(getLetter(choice)))
+    ? [...choices].sort((left, right) =>
+        getLetter(left) < getLetter(right) ? -1 : 1,
+      )
+    : choices;
+}
+
 export function buildChoiceAnswer(
   draft: RepeatableDraft,
   slipContents: readonly ChoiceContent[],
@@ -101,7 +112,7 @@ export function buildChoiceAnswer(
       offeredChoices.push(choice);
     }
   }
-  const choices = random.shuffleItems(offeredChoices);
+  const choices = sortIfLettered(random.shuffleItems(offeredChoices));
   return {
     kind: 'choice',
     choices,

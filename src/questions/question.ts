@@ -54,7 +54,7 @@ function buildAnswer(
     : answer;
 }
 
-/** Keeps the slips that can be entered and that differ from the answer and from each other. */
+/** Drops the slips that equal the answer or an earlier slip, or that are not among the options. */
 function buildSlips(answer: Answer, slipEntries: SlipEntry[]): Slip[] {
   const slips: Slip[] = [];
   for (const [id, result] of slipEntries) {

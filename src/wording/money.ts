@@ -4,19 +4,19 @@ import type { Currency, Language } from '../types/language';
 import { groupDigits } from './numerals';
 
 interface MoneyUnit extends Unit {
-  cents: number;
+  baseAmount: number;
 }
 
 /** Each currency's units, the main unit first. */
 export const MONEY_UNITS: Record<Currency, MoneyUnit[]> = {
   CNY: [
-    { cents: 100, one: 'yuan', other: 'yuan', zh: '元' },
-    { cents: 10, one: 'jiao', other: 'jiao', zh: '角' },
-    { cents: 1, one: 'fen', other: 'fen', zh: '分' },
+    { baseAmount: 100, one: 'yuan', other: 'yuan', zh: '元' },
+    { baseAmount: 10, one: 'jiao', other: 'jiao', zh: '角' },
+    { baseAmount: 1, one: 'fen', other: 'fen', zh: '分' },
   ],
   USD: [
-    { cents: 100, one: 'dollar', other: 'dollars', zh: '美元' },
-    { cents: 1, one: 'cent', other: 'cents', zh: '美分' },
+    { baseAmount: 100, one: 'dollar', other: 'dollars', zh: '美元' },
+    { baseAmount: 1, one: 'cent', other: 'cents', zh: '美分' },
   ],
 };
 
@@ -31,8 +31,8 @@ export function expandMoney(
     return toQuantity(createDecimal(cents, 2), units[0]);
   }
   const quantities = units.flatMap((unit, index) => {
-    const remainder = index === 0 ? cents : cents % units[index - 1].cents;
-    const count = Math.floor(remainder / unit.cents);
+    const remainder = index === 0 ? cents : cents % units[index - 1].baseAmount;
+    const count = Math.floor(remainder / unit.baseAmount);
     return count === 0 ? [] : [toQuantity(count, unit)];
   });
   return toSequence(...quantities);

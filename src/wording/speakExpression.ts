@@ -173,9 +173,12 @@ function speakQuantity(
   language: Language,
 ): string {
   const amount = speakExpression(operand, language);
-  return language === 'en'
-    ? `${amount} ${getEnglishUnitName(operand, unit)}`
-    : `${amount === '二' ? '两' : amount} ${getChineseUnitName(unit)}`;
+  if (language === 'en') {
+    return `${amount === 'what' ? 'how many' : amount} ${getEnglishUnitName(operand, unit)}`;
+  }
+  // Without a pause, 4000克 sounds like 4千克.
+  const pause = amount.endsWith('千') && /^[克米]$/.test(unit.zh) ? '，' : ' ';
+  return (amount === '二' ? '两' : amount) + pause + getChineseUnitName(unit);
 }
 
 function speakTime(

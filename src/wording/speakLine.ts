@@ -5,7 +5,7 @@ import { speakExpression } from './speakExpression';
 import { listParts, type Line } from './text';
 
 const MEASURE_WORD_START =
-  /^\s*(?:[个只条张本支根块颗朵辆架件份组排行列层次倍位名人天周岁米元角步格段盒袋箱杯瓶碗盘棵种对双把头匹枚页票场局圈堆束捆筐台艘座粒片面边道项笔套节顶克吨升秒万亿千]|年(?!级)|小[时格段]|大格|分钟|厘米|分米|毫[米升]|平方|立方|美[元分])/;
+  /^\s*(?:[个只条张本支根块颗朵辆架件份组排行列层倍位名人天周岁米元角步格段盒袋箱杯瓶碗盘棵种对双把头匹枚页票场局圈堆束捆筐台艘座粒片面边道项笔套节顶克吨升秒万亿千]|年(?!级)|次(?![方幂项])|小[时格段]|大格|分钟|厘米|分米|毫[米升]|平方|立方|美[元分])/;
 
 /** "the exterior angle ∠ACD" says "angle" once. */
 const REPEATED_SHAPE_NAME =

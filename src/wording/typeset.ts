@@ -9,7 +9,11 @@ import { spellEnglishOrdinal } from './englishNumbers';
 import { expandMoney, formatWithCurrencySign } from './money';
 import { formatDigits, groupDigits } from './numerals';
 import { listParts, type Line } from './text';
-import { getChineseUnitName, getEnglishUnitName } from './units';
+import {
+  bracketResultUnit,
+  getChineseUnitName,
+  getEnglishUnitName,
+} from './units';
 
 type RunContent =
   | {
@@ -81,9 +85,12 @@ function formatTime(
 }
 
 function formatUnit(
-  { operand, unit }: ExpressionOf<'quantity'>,
+  { operand, unit, isUnitBracketed }: ExpressionOf<'quantity'>,
   context: Context,
 ): string {
+  if (isUnitBracketed) {
+    return `（${unit.measureWord ?? unit.zh}）`;
+  }
   if (unit.symbol && (context.language === 'en' || context.usesUnitSymbols)) {
     return NO_BREAK_SPACE + unit.symbol;
   }
@@ -195,7 +202,11 @@ function typesetContent(node: Expression, context: Context): Run[] {
         ...(index === 0
           ? []
           : typesetRelationSign(node.signs[index - 1], language)),
-        ...typesetChild(item),
+        ...typesetChild(
+          language === 'zh' && index === node.signs.length
+            ? bracketResultUnit(node.items)
+            : item,
+        ),
       ]);
     case 'list':
       return joinChildren(node.items, () =>

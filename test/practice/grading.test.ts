@@ -1,6 +1,12 @@
 import { decimal, exact, math } from '../../src/math/notation';
 import { Random } from '../../src/math/random';
-import { BOX, createMixedNumber, toRemainder } from '../../src/math/values';
+import {
+  BOX,
+  createMixedNumber,
+  toQuantity,
+  toRemainder,
+  toSequence,
+} from '../../src/math/values';
 import { describeResponse } from '../../src/practice/describeResponse';
 import { gradeResponse } from '../../src/practice/grading';
 import { applyKey } from '../../src/practice/keypadEntry';
@@ -11,6 +17,7 @@ import {
   createTimeAnswer,
 } from '../../src/questions/answers';
 import { speakLine } from '../../src/wording/speakLine';
+import { UNITS } from '../../src/wording/units';
 
 const ANSWERS = {
   '3/8 + 3/8': createNumberAnswer(exact`3/8 + 3/8`),
@@ -27,6 +34,12 @@ const ANSWERS = {
   '√72': createBoxesAnswer([6, 2], { layout: math`□sqrt(□)` }),
   '18 : 24': createBoxesAnswer([3, 4], { layout: math`□ : □` }),
   '23 ÷ 4': createBoxesAnswer([5, 3], { layout: toRemainder(BOX, BOX) }),
+  '145 minutes': createBoxesAnswer([2, 25], {
+    layout: toSequence(
+      toQuantity(BOX, UNITS.hour),
+      toQuantity(BOX, UNITS.minute),
+    ),
+  }),
   'two roots': createBoxesAnswer([-3, 4], {
     layout: math`x_1 = □, x_2 = □`,
     isAnyOrder: true,
@@ -63,6 +76,7 @@ test.each([
   ['18 : 24', '6 8', 'equivalentForm'],
   ['18 : 24', '0 0', 'wrong'],
   ['23 ÷ 4', '3 5', 'wrong'],
+  ['145 minutes', '1 85', 'equivalentForm'],
   ['two roots', '4 -3', 'correct'],
   ['two roots', '4 4', 'wrong'],
 ])('%s answered %j is %s', (name, entries, expected) => {

@@ -12,6 +12,7 @@ import { integerInEnglish } from '../../src/wording/englishNumbers';
 import { formatLine } from '../../src/wording/plainText';
 import { speakLine } from '../../src/wording/speakLine';
 import { text } from '../../src/wording/text';
+import { UNITS } from '../../src/wording/units';
 import { createWordLine } from '../../src/wording/wordLine';
 
 test.each([
@@ -44,6 +45,9 @@ test.each([
   ['thirty percent', '百分之三十', math`30%`],
   ['two apples', '两个苹果', toQuantity(2, OBJECTS.apple)],
   ["two o'clock", '两点', toTime(2, 0)],
+  ['how many meters', '几米', toQuantity(math`□`, UNITS.meter)],
+  ['four thousand grams', '四千，克', toQuantity(4000, UNITS.gram)],
+  ['zero comma negative two', '零逗号负二', math`(0, -2)`],
   ['second', '第二', toOrdinal(2)],
   ['one dollar five cents', '一美元五美分', toMoney(105, 'USD')],
   ['two yuan two jiao', '两元两角', toMoney(220, 'CNY')],
@@ -87,4 +91,10 @@ test('a word line keeps signs and percents, and leaves out exponents', () => {
   expect(createWordLine(math`-1.5x^2 + 30%`)).toBe(
     'negative one point five · thirty percent',
   );
+});
+
+test('Chinese brackets the unit of a result', () => {
+  expect(
+    formatLine(math`180 + 50 = ${toQuantity(230, UNITS.minute)}`, 'zh'),
+  ).toBe('180 + 50 = 230（分钟）');
 });

@@ -10,7 +10,7 @@ import { SceneView } from '../board/SceneView';
 import { ChalkText } from '../common/ChalkText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import type { ChoiceLayout } from './choiceLayout';
+import { TILE_INSET, type ChoiceLayout } from './choiceLayout';
 
 interface ChoiceTileProps {
   choice: Choice;
@@ -35,6 +35,7 @@ export function ChoiceTile({
   const spokenName = speakLine(line, language);
   const scene = layout.scenes[index];
   const listHeight = isShort ? TOUCH_SIZE.standard : touchSize;
+  const textHeight = layout.fontSize > 20 ? touchSize * 1.3 : listHeight;
   return (
     <Touchable
       role="radio"
@@ -45,7 +46,12 @@ export function ChoiceTile({
       style={[
         styles.tile,
         isSelected && (isAnswered ? styles.correct : styles.selected),
-        { minHeight: layout.fontSize > 20 ? touchSize * 1.3 : listHeight },
+        {
+          minHeight: Math.max(
+            textHeight,
+            (layout.pictureHeight ?? 0) * layout.pictureScale + TILE_INSET,
+          ),
+        },
       ]}
     >
       {scene ? (

@@ -11,10 +11,12 @@ export interface ChoiceLayout {
   fontSize: number;
   /** Pictures share one scale, so that their sizes can be compared. */
   pictureScale: number;
+  /** The tallest picture's height before scaling, which every tile takes. */
+  pictureHeight?: number;
   scenes: (Scene | undefined)[];
 }
 
-const TILE_INSET = 16;
+export const TILE_INSET = 16;
 const MAX_PICTURE_SCALE = 1.5;
 const LIST_FONT_SIZE = 16;
 
@@ -59,12 +61,13 @@ function arrangePictures(
   scenes: Scene[],
   display: Display,
   maxHeight: number,
-): Pick<ChoiceLayout, 'columnCount' | 'pictureScale'> {
+): Pick<ChoiceLayout, 'columnCount' | 'pictureScale' | 'pictureHeight'> {
   const width = Math.max(...scenes.map(scene => getSceneSize(scene).width));
   const height = Math.max(...scenes.map(scene => getSceneSize(scene).height));
   return [scenes.length, 2, 1]
     .map(columnCount => ({
       columnCount,
+      pictureHeight: height,
       pictureScale: Math.min(
         MAX_PICTURE_SCALE * display.typeScale,
         getTileContentWidth(display, columnCount) / width,
@@ -92,7 +95,7 @@ export function arrangeChoices(
   if (pictures.length === 0) {
     return { ...arrangeText(choices, display), pictureScale: 1, scenes };
   }
-  const portraitShare = hasDiagram ? 0.31 : 0.44;
+  const portraitShare = hasDiagram ? 0.31 : 0.46;
   const maxHeight =
     display.height * (display.isLandscape ? 0.56 : portraitShare);
   return {

@@ -55,7 +55,10 @@ export function createTwoUnitAnswer(
   const coinUnit = getCoinUnit(currency);
   const [values, ...alternatives] = createRange(0, Math.floor(cents / 100))
     .reverse()
-    .map(mainCount => [mainCount, (cents - mainCount * 100) / coinUnit.cents]);
+    .map(mainCount => [
+      mainCount,
+      (cents - mainCount * 100) / coinUnit.baseAmount,
+    ]);
   return createBoxesAnswer(values, {
     layout: toSequence(
       toQuantity(BOX, getMainUnit(currency)),
@@ -75,5 +78,5 @@ export function toNamedUnits(cents: number, currency: Currency): Expression {
 
 export function toCoinUnits(cents: number, currency: Currency): Expression {
   const unit = getCoinUnit(currency);
-  return toQuantity(cents / unit.cents, unit);
+  return toQuantity(cents / unit.baseAmount, unit);
 }

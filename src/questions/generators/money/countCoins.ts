@@ -77,7 +77,7 @@ function askUnitTotal(
   return {
     ...askTotal(pieces, currency),
     form,
-    answer: createNumberAnswer(sumNumbers(pieces) / unit.cents, { unit }),
+    answer: createNumberAnswer(sumNumbers(pieces) / unit.baseAmount, { unit }),
     slips: { countedPiecesNotValue: pieces.length },
   };
 }

@@ -158,7 +158,7 @@ function askPriceFromChange(random: Random, sale: Sale): Problem {
     toMoney(paidCents, currency),
     toMoney(paidCents - cents, currency),
   ];
-  const price = toQuantity(cents / unit.cents, unit);
+  const price = toQuantity(cents / unit.baseAmount, unit);
   return {
     form: 'priceFromChange',
     identity: `${paidCents}:${cents}`,
@@ -166,7 +166,7 @@ function askPriceFromChange(random: Random, sale: Sale): Problem {
       en: text`${name} pays ${paid} for ${addArticle(noun.one)} and gets ${change} back. How many ${unit.other} does it cost?`,
       zh: text`${name}买${noun.zh}，付了${paid}，找回${change}。${noun.zh}的价钱是多少${unit.zh}？`,
     },
-    answer: createNumberAnswer(cents / unit.cents, { unit }),
+    answer: createNumberAnswer(cents / unit.baseAmount, { unit }),
     hint: {
       en: 'The price and the change together make the amount paid.',
       zh: '花的钱和找回的钱合起来，就是付的钱。',
@@ -182,7 +182,7 @@ function askPriceFromChange(random: Random, sale: Sale): Problem {
         zh: text`${noun.zh}的价钱是${price}。`,
       },
     ],
-    slips: { addedWholeAndPart: (2 * paidCents - cents) / unit.cents },
+    slips: { addedWholeAndPart: (2 * paidCents - cents) / unit.baseAmount },
   };
 }
 

@@ -47,7 +47,7 @@ function pickMixedAmount(random: Random, currency: Currency): number {
       random.pickInteger(
         100,
         MAX_MIXED_AMOUNT[currency],
-        getCoinUnit(currency).cents,
+        getCoinUnit(currency).baseAmount,
       ),
     cents => cents % 100 > 0,
   );
@@ -141,11 +141,12 @@ function askCoinUnits(random: Random, currency: Currency): Problem {
       en: text`How many ${unit.other} are in ${mixed}?`,
       zh: text`${mixed}是多少${unit.zh}？`,
     },
-    answer: createNumberAnswer(cents / unit.cents, { unit }),
+    answer: createNumberAnswer(cents / unit.baseAmount, { unit }),
     hint: describeRate(currency),
     steps: explainConversion(cents, currency),
     slips: {
-      ignoredMoneyUnit: Math.floor(cents / 100) + (cents % 100) / unit.cents,
+      ignoredMoneyUnit:
+        Math.floor(cents / 100) + (cents % 100) / unit.baseAmount,
     },
   };
 }
@@ -173,7 +174,8 @@ function askComparison(random: Random, currency: Currency): Problem {
   const left = pickMixedAmount(random, currency);
   const unit = getCoinUnit(currency);
   const right =
-    left + random.pickInteger(-1, 1) * random.pickInteger(1, 9) * unit.cents;
+    left +
+    random.pickInteger(-1, 1) * random.pickInteger(1, 9) * unit.baseAmount;
   const [mixed, coins] = [
     toNamedUnits(left, currency),
     toCoinUnits(right, currency),

@@ -41,7 +41,9 @@ function pickItem(
   currency: Currency,
 ): PricedItem {
   const cents = random.pickWhere(
-    () => random.pickInteger(MIN_PRICE, maxPrice) * getCoinUnit(currency).cents,
+    () =>
+      random.pickInteger(MIN_PRICE, maxPrice) *
+      getCoinUnit(currency).baseAmount,
     candidate => {
       const { length } = listFewestPieces(
         candidate,
@@ -55,7 +57,7 @@ function pickItem(
 
 function askPrice(random: Random, params: Params, currency: Currency): Problem {
   const item = pickItem(random, params, currency);
-  const onesCents = item.cents % (10 * getCoinUnit(currency).cents);
+  const onesCents = item.cents % (10 * getCoinUnit(currency).baseAmount);
   return {
     ...askPayingForOne(item, COIN_UNIT_DENOMINATIONS[currency], currency),
     hint: HINT,
@@ -152,7 +154,7 @@ function askTwoPrices(
   ];
   const items = random.pickMany(SMALL_GOODS, 2).map((noun, index) => ({
     noun,
-    cents: prices[index] * getCoinUnit(currency).cents,
+    cents: prices[index] * getCoinUnit(currency).baseAmount,
   }));
   return askPayingForTwo(items, COIN_UNIT_DENOMINATIONS[currency], currency);
 }

@@ -113,12 +113,12 @@ export function generatePayWithOnes(
   const context = random.pickOne<PaymentContext>([
     {
       goods: LOW_PRICE_GOODS,
-      pieceCents: getCoinUnit(currency).cents,
+      pieceCents: getCoinUnit(currency).baseAmount,
       currency,
     },
     {
       goods: currency === 'USD' ? TOYS : SMALL_GOODS,
-      pieceCents: getMainUnit(currency).cents,
+      pieceCents: getMainUnit(currency).baseAmount,
       currency,
     },
   ]);

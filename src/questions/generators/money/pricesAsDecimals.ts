@@ -66,7 +66,7 @@ function explainDecimal(cents: number, currency: Currency): Step[] {
     {
       en: `Think of each smaller unit as part of one ${main.one}.`,
       zh: `先想较小的单位是多少${main.zh}。`,
-      equation: smallUnits.map(unit => toEquation(unit.cents)),
+      equation: smallUnits.map(unit => toEquation(unit.baseAmount)),
     },
     {
       en: `Write the part that is less than one ${main.one} after the point.`,
@@ -175,7 +175,10 @@ export function generatePricesAsDecimals(
   const isEasyToCount = (cents: number) =>
     listFewestPieces(cents, ALL_DENOMINATIONS[currency]).length <=
     MAX_PIECE_COUNT;
-  const centsStep = Math.max(params.centsStep, getCoinUnit(currency).cents);
+  const centsStep = Math.max(
+    params.centsStep,
+    getCoinUnit(currency).baseAmount,
+  );
   return random.pickOne([
     () => askDecimal(pickCents(random, params, 0), currency),
     () =>
