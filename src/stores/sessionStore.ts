@@ -79,15 +79,17 @@ export function createSessionStore(
 
     submitResponse(response) {
       const previous = get().session;
-      const now = new Date();
+
       const session =
-        previous && submitToSession(previous, response, now.getTime());
+        previous && submitToSession(previous, response, Date.now());
       if (!session || session === previous) {
         return;
       }
       set({ session });
       if (getCurrentRound(session).status !== 'answering') {
-        trackWrite(repository.recordAttempt(createAttemptRecord(session, now)));
+        trackWrite(
+          repository.recordAttempt(createAttemptRecord(session, new Date())),
+        );
       }
       if (isSessionFinished(session)) {
         set({ newStickers: findNewStickers(session) });

@@ -33,10 +33,9 @@ export function AnswerControls({
     const isDigitsOnly = compareGrades(getTopic(topicId).gradeId, 'G2') <= 0;
     return (
       <Keypad
-        onKeyPress={pressKey}
+        onKeyPress={key => !isAnswered && pressKey(key)}
         action={checkButton}
         isDigitsOnly={isDigitsOnly}
-        isDisabled={isAnswered}
       />
     );
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { KeypadKey } from '../../practice/keypadEntry';
 import { KEY_GAP } from '../layout/boardMetrics';
 import { KeypadButton } from './KeypadButton';
@@ -35,6 +36,7 @@ export function Keypad({
   const rows = KEY_ROWS[isShort ? 'short' : 'tall'][
     isDigitsOnly ? 'digitsOnly' : 'full'
   ].map(row => row.split(' '));
+  const pressKey = useStableCallback(onKeyPress);
   const keyWidth = `${100 / rows[0].length}%` as const;
   const minHeight =
     (isLandscape && !isTablet ? TOUCH_SIZE.standard : touchSize) + KEY_GAP;
@@ -46,7 +48,7 @@ export function Keypad({
             <View key={key} style={[styles.cell, { width: keyWidth }]}>
               <KeypadButton
                 keypadKey={key}
-                onPress={onKeyPress}
+                onPress={pressKey}
                 isDisabled={isDisabled}
               />
             </View>

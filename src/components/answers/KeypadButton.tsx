@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -20,7 +21,7 @@ const KEY_NAMES: Partial<Record<KeypadKey, MessageKey>> = {
   '/': 'keypad.fractionBar',
 };
 
-export function KeypadButton({
+export const KeypadButton = memo(function KeypadButton({
   keypadKey,
   onPress,
   isDisabled,
@@ -58,7 +59,7 @@ export function KeypadButton({
       {renderFace()}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: {

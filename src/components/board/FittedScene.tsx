@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSceneSize, type Scene } from '../../figures/scene';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { getBoardContentWidth } from '../layout/boardMetrics';
 import { SceneView } from './SceneView';
 
 interface FittedSceneProps {
@@ -23,14 +24,19 @@ export function FittedScene({
   isFlexible,
   renderOverlay,
 }: FittedSceneProps) {
-  const { isTablet, typeScale } = useDisplay();
-  const [area, handleLayout] = useMeasuredSize();
+  const display = useDisplay();
+  const { isTablet, typeScale } = display;
+  const [area, measuredViewProps] = useMeasuredSize();
   const { width, height } = getSceneSize(scene);
   const scaleLimit = isFlexible
     ? MAX_SCALES[isTablet ? 'tablet' : 'phone']
     : typeScale;
   const maxHeight =
-    height * Math.min(scaleLimit, (area?.width ?? width) / width);
+    height *
+    Math.min(
+      scaleLimit,
+      (area?.width ?? getBoardContentWidth(display)) / width,
+    );
   const sizing = isFlexible
     ? { minHeight: Math.min(maxHeight, height * MIN_SCALE), maxHeight }
     : { height: maxHeight };
@@ -38,7 +44,7 @@ export function FittedScene({
   return (
     <View
       testID="diagram-area"
-      onLayout={handleLayout}
+      {...measuredViewProps}
       style={[styles.area, isFlexible && styles.flexible, sizing]}
     >
       {scale !== undefined && (

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { ResponseContext } from '../../hooks/useResponse';
 import { selectTryToExplain } from '../../practice/round';
 import type { ResponseStore } from '../../stores/responseStore';
@@ -6,6 +7,7 @@ import { BoardScroll } from '../board/BoardScroll';
 import { Button } from '../common/Button';
 import { PulsingPointer } from '../feedback/PulsingPointer';
 import { BoardLayout } from '../layout/BoardLayout';
+import { KEY_GAP } from '../layout/boardMetrics';
 import { QuestionBoard, type QuestionBoardProps } from './QuestionBoard';
 import { WorkedSolution } from './WorkedSolution';
 
@@ -28,40 +30,41 @@ export function QuestionView({
   ...boardProps
 }: QuestionViewProps) {
   const { question, status } = boardProps.round;
-  if (status === 'revealed') {
-    return (
-      <BoardLayout
-        board={
-          <BoardScroll>
-            <WorkedSolution
-              question={question}
-              wrongTry={selectTryToExplain(boardProps.round)}
-            />
-          </BoardScroll>
-        }
-        controls={
-          <Button
-            variant="main"
-            icon="arrow-right"
-            label={nextLabel}
-            onPress={onNext}
-          />
-        }
-      />
-    );
-  }
+  const isRevealed = status === 'revealed';
   return (
     <ResponseContext value={responseStore}>
       <BoardLayout
-        board={<QuestionBoard key={question.id} {...boardProps} />}
+        board={
+          isRevealed ? (
+            <BoardScroll>
+              <WorkedSolution
+                question={question}
+                wrongTry={selectTryToExplain(boardProps.round)}
+              />
+            </BoardScroll>
+          ) : (
+            <QuestionBoard key={question.id} {...boardProps} />
+          )
+        }
         controls={
           <>
-            <AnswerControls
-              question={question}
-              isAnswered={status === 'correct'}
-              showsNumberWords={boardProps.showsNumberWords}
-              onCheck={onCheck}
-            />
+            {/* Hidden instead of unmounted, so that the next question reuses the keys. */}
+            <View style={isRevealed ? styles.hidden : styles.input}>
+              <AnswerControls
+                question={question}
+                isAnswered={status !== 'answering'}
+                showsNumberWords={boardProps.showsNumberWords}
+                onCheck={onCheck}
+              />
+            </View>
+            {isRevealed && (
+              <Button
+                variant="main"
+                icon="arrow-right"
+                label={nextLabel}
+                onPress={onNext}
+              />
+            )}
             {showsPointer && <PulsingPointer />}
           </>
         }
@@ -69,3 +72,8 @@ export function QuestionView({
     </ResponseContext>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { gap: KEY_GAP },
+  hidden: { display: 'none' },
+});
