@@ -1,10 +1,10 @@
 import { areFillingsEquivalent, haveEqualValue } from '../math/equivalence';
 import { countBoxes, listNodes, type Value } from '../math/expression';
 import { substituteBoxes } from '../math/fillBoxes';
-import { sumNumbers } from '../math/integers';
+import { createRange, sumNumbers } from '../math/integers';
 import { parseNumber } from '../math/parseNumber';
-import type { Rational } from '../math/rational';
-import { toExpression } from '../math/values';
+import { areRationalsEqual, type Rational } from '../math/rational';
+import { toExpression, toRational } from '../math/values';
 import type { Answer, KeypadAnswer, NumberForm } from '../questions/answers';
 import {
   areValueListsEqual,
@@ -21,6 +21,7 @@ export type NudgeReason =
   | 'incompleteNumber'
   | 'zeroDenominator'
   | 'missingNumberOnly'
+  | 'mixedNumber'
   | 'equivalentForm'
   | 'noChoice'
   | 'noTime'
@@ -106,6 +107,31 @@ function isWholeFractionInBox(
   );
 }
 
+/** True for 11/12 typed to mean 1 1/12, which one box cannot hold. */
+function isRunTogetherMixedNumber(
+  { values }: KeypadAnswer,
+  entries: readonly string[],
+): boolean {
+  const [, sign, digits = '', denominator] =
+    /^(-?)(\d+)\/(\d+)$/.exec(entries[0]) ?? [];
+  return (
+    entries.length === 1 &&
+    createRange(1, digits.length - 1).some(wholeLength => {
+      const numerator = digits.slice(wholeLength);
+      const value = parseNumber(
+        `${sign}${digits.slice(0, wholeLength)} ${numerator}/${denominator}`,
+      );
+      const isProper =
+        Number(numerator) > 0 && Number(numerator) < Number(denominator);
+      return (
+        isProper &&
+        value !== null &&
+        areRationalsEqual(value, toRational(values[0]))
+      );
+    })
+  );
+}
+
 /** The verdict on entries whose values differ from the expected ones but that are not wrong. */
 function gradeEquivalentEntries(
   answer: KeypadAnswer,
@@ -115,6 +141,9 @@ function gradeEquivalentEntries(
   const { layout, equivalents = 'nudge' } = answer;
   if (isWholeFractionInBox(answer, entries, values[0])) {
     return { kind: 'nudge', reason: 'missingNumberOnly' };
+  }
+  if (isRunTogetherMixedNumber(answer, entries)) {
+    return { kind: 'nudge', reason: 'mixedNumber' };
   }
   const isEquivalent =
     equivalents !== 'reject' &&

@@ -133,9 +133,11 @@ function speakOperation(
   language: Language,
 ): string {
   const isBracketedFactor =
-    operator === '' && right.kind === 'group' && right.operand.kind !== 'list';
-  const operatorWords =
-    SPOKEN_SYMBOLS[isBracketedFactor ? '×' : operator][language];
+    right.kind === 'group' && right.operand.kind !== 'list';
+  const needsTimes =
+    operator === '' &&
+    (isBracketedFactor || (right.kind === 'root' && language === 'en'));
+  const operatorWords = SPOKEN_SYMBOLS[needsTimes ? '×' : operator][language];
   return `${speakExpression(left, language)} ${operatorWords} ${speakExpression(right, language)}`;
 }
 

@@ -22,6 +22,7 @@ import { UNITS } from '../../src/wording/units';
 const ANSWERS = {
   '3/8 + 3/8': createNumberAnswer(exact`3/8 + 3/8`),
   '0.1 + 0.2': createNumberAnswer(decimal`0.1 + 0.2`),
+  '1/4 + 5/6': createNumberAnswer(exact`1/4 + 5/6`),
   'a third': createNumberAnswer(exact`1/3`),
   'a third to two places': createNumberAnswer(exact`1/3`, { places: 2 }),
   '1.005 to two places': createNumberAnswer(exact`1.005`, { places: 2 }),
@@ -63,6 +64,8 @@ test.each([
   ['3/8 + 3/8', '3/', 'incompleteNumber'],
   ['3/8 + 3/8', '1/0', 'zeroDenominator'],
   ['0.1 + 0.2', '0.3', 'correct'],
+  ['1/4 + 5/6', '11/12', 'mixedNumber'],
+  ['1/4 + 5/6', '17/12', 'wrong'],
   ['a third', '0.33', 'wrong'],
   ['a third to two places', '0.333', 'correct'],
   ['1.005 to two places', '1.01', 'correct'],
