@@ -43,6 +43,6 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
 
 export function findDevelopmentSources(sourcePaths: string[]): string[] {
   return sourcePaths.filter(sourcePath =>
-    /^(dev|test|scripts)\//.test(sourcePath),
+    /^(bench|dev|test|scripts)\//.test(sourcePath),
   );
 }

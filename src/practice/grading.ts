@@ -15,7 +15,7 @@ import type { Question } from '../questions/question';
 import type { SlipId } from '../questions/slips';
 import type { Response } from '../types/records';
 
-export type NudgeReason =
+type NudgeReason =
   | NumberForm
   | 'emptyBox'
   | 'incompleteNumber'

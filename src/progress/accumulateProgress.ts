@@ -3,7 +3,7 @@ import { countFirstTryCorrect, countStars } from './sessionLog';
 
 export const EMPTY_PROGRESS: Progress = { topics: {}, days: {} };
 
-export const TREND_LENGTH = 10;
+const TREND_LENGTH = 10;
 
 function accumulateTopic(
   previous: TopicProgress | undefined,

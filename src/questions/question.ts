@@ -19,7 +19,7 @@ export interface QuestionRecipe extends GeneratorContext {
   seed: number;
 }
 
-export interface Slip {
+interface Slip {
   id: SlipId;
   values: Rational[];
 }

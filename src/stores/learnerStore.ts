@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { EMPTY_PROGRESS } from '../progress/accumulateProgress';
 import { createLearner, type LearnerDetails } from '../progress/learners';
 import { createUuid } from '../services/randomValues';
 import type { Services } from '../services/Services';
@@ -78,9 +79,15 @@ export function createLearnerStore(
         get().learners,
         new Date(),
       );
-      set({ learners: [...get().learners, learner] });
+      set({
+        learners: [...get().learners, learner],
+        activeLearnerId: learner.id,
+        progressByLearnerId: {
+          ...get().progressByLearnerId,
+          [learner.id]: EMPTY_PROGRESS,
+        },
+      });
       trackWrite(repository.saveLearner(learner));
-      get().selectLearner(learner.id);
     },
 
     updateLearner(learnerId, changes) {

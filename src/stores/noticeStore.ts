@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '../services/Services';
 import type { StorageProblem } from '../storage/Repository';
 
-export type Notice = StorageProblem | 'saveFailed';
+type Notice = StorageProblem | 'saveFailed';
 
 export interface NoticeState {
   notices: Notice[];

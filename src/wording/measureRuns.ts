@@ -33,7 +33,7 @@ function getCharacterWidth(character: string): number {
   return character < '\u2200' || '−≠≤≥≈'.includes(character) ? 0.64 : 1;
 }
 
-export function measureText(text: string, fontSize: number): number {
+function measureText(text: string, fontSize: number): number {
   let width = 0;
   for (const character of text) {
     width += getCharacterWidth(character);

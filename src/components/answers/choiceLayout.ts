@@ -38,13 +38,14 @@ function arrangeText(
         : 0,
     ),
   );
+  const gridColumnCount = choices.length === 4 ? 2 : choices.length;
   const candidates = [
     ...[32, 24].map(fontSize => ({
-      columnCount: choices.length,
+      columnCount: display.isLandscape ? gridColumnCount : choices.length,
       fontSize,
     })),
     ...[20, 16].map(fontSize => ({
-      columnCount: choices.length === 4 ? 2 : choices.length,
+      columnCount: gridColumnCount,
       fontSize,
     })),
   ];

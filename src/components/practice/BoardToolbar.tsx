@@ -3,6 +3,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import type { ScratchpadStore } from '../../stores/scratchpadStore';
 import { ChalkText } from '../common/ChalkText';
 import { RoundButton } from '../common/RoundButton';
+import { ToolButton } from './ToolButton';
 
 interface BoardToolbarProps {
   /** Replaces the tools once the question is answered correctly. */
@@ -31,25 +32,27 @@ export function BoardToolbar({
       {praise === undefined ? (
         <View style={styles.tools}>
           {onShowExample && (
-            <RoundButton
-              isBare
+            <ToolButton
               icon="lightbulb-on-outline"
-              color="dim"
               label={translate('practice.example')}
               onPress={onShowExample}
             />
           )}
-          <RoundButton
-            isBare={!isScratchpadOpen}
-            icon="draw"
-            color={isScratchpadOpen ? 'lilac' : 'dim'}
-            label={translate(
-              isScratchpadOpen ? 'scratchpad.close' : 'scratchpad.open',
-            )}
-            onPress={onToggleScratchpad}
-          />
+          {!isScratchpadOpen && (
+            <ToolButton
+              icon="draw"
+              label={translate('scratchpad.open')}
+              onPress={onToggleScratchpad}
+            />
+          )}
           {isScratchpadOpen && (
             <>
+              <RoundButton
+                icon="draw"
+                color="lilac"
+                label={translate('scratchpad.close')}
+                onPress={onToggleScratchpad}
+              />
               <RoundButton
                 isBare
                 icon="undo"

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useDisplay } from '../../hooks/useDisplay';
 import { ResponseContext } from '../../hooks/useResponse';
 import { selectTryToExplain } from '../../practice/round';
 import type { ResponseStore } from '../../stores/responseStore';
 import { AnswerControls } from '../answers/AnswerControls';
 import { BoardScroll } from '../board/BoardScroll';
+import { Chalkboard } from '../board/Chalkboard';
+import { StepList } from '../board/StepList';
 import { Button } from '../common/Button';
 import { PulsingPointer } from '../feedback/PulsingPointer';
 import { BoardLayout } from '../layout/BoardLayout';
@@ -30,6 +33,7 @@ export function QuestionView({
   ...boardProps
 }: QuestionViewProps) {
   const { question, status } = boardProps.round;
+  const { isLandscape } = useDisplay();
   const isRevealed = status === 'revealed';
   return (
     <ResponseContext value={responseStore}>
@@ -40,6 +44,7 @@ export function QuestionView({
               <WorkedSolution
                 question={question}
                 wrongTry={selectTryToExplain(boardProps.round)}
+                omitsSteps={isLandscape}
               />
             </BoardScroll>
           ) : (
@@ -57,6 +62,13 @@ export function QuestionView({
                 onCheck={onCheck}
               />
             </View>
+            {isRevealed && isLandscape && (
+              <Chalkboard style={styles.stepBoard}>
+                <BoardScroll>
+                  <StepList steps={question.steps} />
+                </BoardScroll>
+              </Chalkboard>
+            )}
             {isRevealed && (
               <Button
                 variant="main"
@@ -75,5 +87,6 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   input: { gap: KEY_GAP },
+  stepBoard: { flexGrow: 1, height: 0 },
   hidden: { display: 'none' },
 });

@@ -13,10 +13,16 @@ import { RevealedAnswer } from './RevealedAnswer';
 interface WorkedSolutionProps {
   question: Question;
   wrongTry?: Try;
+  /** For a layout that shows the steps beside this. */
+  omitsSteps?: boolean;
 }
 
 /** A missed question: what was answered, the right answer and the steps. */
-export function WorkedSolution({ question, wrongTry }: WorkedSolutionProps) {
+export function WorkedSolution({
+  question,
+  wrongTry,
+  omitsSteps,
+}: WorkedSolutionProps) {
   const { language, translate } = useDisplay();
   return (
     <>
@@ -40,7 +46,7 @@ export function WorkedSolution({ question, wrongTry }: WorkedSolutionProps) {
           )}
         </FeedbackNote>
       )}
-      <StepList steps={question.steps} />
+      {!omitsSteps && <StepList steps={question.steps} />}
     </>
   );
 }

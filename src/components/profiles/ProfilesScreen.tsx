@@ -10,7 +10,7 @@ import { LearnerCard } from './LearnerCard';
 import { Wordmark } from './Wordmark';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
-  const { language, translate, typeScale } = useDisplay();
+  const { language, translate, typeScale, isLandscape } = useDisplay();
   const learners = useLearnerStore(state => state.learners);
   const selectLearner = useLearnerStore(state => state.selectLearner);
   const setGuestLanguage = useLearnerStore(state => state.setGuestLanguage);
@@ -24,50 +24,67 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   }
 
   return (
-    <Screen>
-      <View style={[styles.languages, { minWidth: 150 * typeScale }]}>
-        <LanguageOptions language={language} onSelect={setGuestLanguage} />
-      </View>
-      <FlatList
-        data={learners}
-        initialNumToRender={6}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <>
+    <Screen isFullWidth={isLandscape}>
+      <View style={styles.panes}>
+        {isLandscape && (
+          <View style={styles.brand}>
             <Wordmark />
-            <ChalkText size={19} isCentered>
-              {translate(
-                learners.length > 0
-                  ? 'profiles.question'
-                  : 'profiles.emptyTitle',
-              )}
-            </ChalkText>
-          </>
-        }
-        ListEmptyComponent={
-          <ChalkText size={15} color="dim" isCentered style={styles.message}>
-            {translate('profiles.emptyMessage')}
-          </ChalkText>
-        }
-        renderItem={({ item }) => (
-          <LearnerCard
-            learner={item}
-            onOpen={() => openLearner(item.id, 'Home')}
-            onEdit={() => openLearner(item.id, 'EditLearner')}
-          />
+          </View>
         )}
-      />
-      <Button
-        variant="main"
-        icon="plus"
-        label={translate('profiles.add')}
-        onPress={() => navigation.navigate('AddLearner')}
-      />
+        <View style={styles.learners}>
+          <View style={[styles.languages, { minWidth: 150 * typeScale }]}>
+            <LanguageOptions language={language} onSelect={setGuestLanguage} />
+          </View>
+          <FlatList
+            data={learners}
+            initialNumToRender={6}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              <>
+                {!isLandscape && <Wordmark />}
+                <ChalkText size={19} isCentered>
+                  {translate(
+                    learners.length > 0
+                      ? 'profiles.question'
+                      : 'profiles.emptyTitle',
+                  )}
+                </ChalkText>
+              </>
+            }
+            ListEmptyComponent={
+              <ChalkText
+                size={15}
+                color="dim"
+                isCentered
+                style={styles.message}
+              >
+                {translate('profiles.emptyMessage')}
+              </ChalkText>
+            }
+            renderItem={({ item }) => (
+              <LearnerCard
+                learner={item}
+                onOpen={() => openLearner(item.id, 'Home')}
+                onEdit={() => openLearner(item.id, 'EditLearner')}
+              />
+            )}
+          />
+          <Button
+            variant="main"
+            icon="plus"
+            label={translate('profiles.add')}
+            onPress={() => navigation.navigate('AddLearner')}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: 12 },
+  brand: { flex: 4, justifyContent: 'center' },
+  learners: { flex: 5, gap: 8 },
   languages: { alignSelf: 'flex-end' },
   list: { flexGrow: 1, justifyContent: 'center', gap: 8 },
   message: { paddingHorizontal: 16, paddingBottom: 32 },
