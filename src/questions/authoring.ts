@@ -25,6 +25,7 @@ export { UNITS } from '../wording/units';
 export * from './answers';
 export type { GeneratorContext, Problem, Step } from './problem';
 export * from './props/countingUnits';
+export * from './props/levels';
 export * from './props/nouns';
 export * from './props/people';
 export * from './props/prompts';

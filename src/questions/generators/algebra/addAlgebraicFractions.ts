@@ -6,12 +6,12 @@ import {
   exact,
   findLcm,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 import {
   addPolynomials,
   hasSmallCoefficients,

@@ -3,6 +3,7 @@ import {
   BOX,
   createBoxesAnswer,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -11,7 +12,7 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { pickDistinctMagnitudes, pickForLevel } from './pickers';
+import { pickDistinctMagnitudes } from './pickers';
 import {
   addPolynomials,
   joinTerms,

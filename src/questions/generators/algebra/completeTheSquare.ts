@@ -2,6 +2,7 @@ import {
   algebra,
   createBoxesAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -9,7 +10,6 @@ import {
   type Step,
 } from '../../authoring';
 import { describeOperation } from './equationSteps';
-import { pickForLevel } from './pickers';
 import { writePolynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {

@@ -7,6 +7,7 @@ import {
   findGcd,
   findLcm,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -19,7 +20,7 @@ import {
   type LinearEquation,
 } from './equationSteps';
 import { explainExpanding } from './expansionSteps';
-import { pickDistinctMagnitudes, pickForLevel } from './pickers';
+import { pickDistinctMagnitudes } from './pickers';
 import {
   scalePolynomial,
   writePolynomial,

@@ -4,6 +4,7 @@ import {
   createChoiceAnswer,
   createRange,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -11,7 +12,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 import { pickBinomial, writePolynomial } from './polynomials';
 import { SIMPLIFY_PROMPT } from './prompts';
 

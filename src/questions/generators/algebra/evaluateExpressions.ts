@@ -8,6 +8,7 @@ import {
   createRange,
   exact,
   math,
+  pickForLevel,
   text,
   toRational,
   type Bilingual,
@@ -17,7 +18,6 @@ import {
   type Random,
 } from '../../authoring';
 import { describeBindings } from './equationSteps';
-import { pickForLevel } from './pickers';
 
 interface Params {
   maxValue: number;

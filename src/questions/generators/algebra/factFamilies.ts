@@ -6,6 +6,7 @@ import {
   createRange,
   joinAsList,
   math,
+  pickForLevel,
   text,
   type ChalkColor,
   type Diagram,
@@ -16,7 +17,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 
 interface Params {
   maxPart: number;

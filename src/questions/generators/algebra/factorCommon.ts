@@ -4,12 +4,12 @@ import {
   createBoxesAnswer,
   createChoiceAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 import {
   hasSmallCoefficients,
   joinTerms,

@@ -1,13 +1,13 @@
 import {
   createBoxesAnswer,
   math,
+  pickForLevel,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
 import { createFactorsAnswer, pickOrderedFactorPair } from './factorPairs';
-import { pickForLevel } from './pickers';
 import {
   hasSmallCoefficients,
   multiplyPolynomials,

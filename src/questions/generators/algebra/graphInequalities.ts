@@ -2,6 +2,7 @@ import {
   capitalizeText,
   createChoiceAnswer,
   math,
+  pickForLevel,
   text,
   toQuantity,
   toSymbol,
@@ -21,7 +22,6 @@ import {
   writeRay,
   type Ray,
 } from './inequalities';
-import { pickForLevel } from './pickers';
 
 interface Params {
   minBoundary: number;

@@ -4,6 +4,7 @@ import {
   clampNumber,
   createChoiceAnswer,
   createRange,
+  pickForLevel,
   text,
   toQuantity,
   type ChoiceContent,
@@ -12,7 +13,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 
 interface Params {
   maxHeight: number;

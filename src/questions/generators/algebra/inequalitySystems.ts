@@ -6,6 +6,7 @@ import {
   createRange,
   joinSentences,
   math,
+  pickForLevel,
   text,
   toList,
   toSystem,
@@ -30,7 +31,6 @@ import {
   writeRay,
   type Ray,
 } from './inequalities';
-import { pickForLevel } from './pickers';
 import { addNegativeNote, NO_SOLUTION } from './prompts';
 
 interface InequalitySystem {

@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   toDecimal,
   type Currency,
@@ -12,7 +13,6 @@ import {
 } from '../../authoring';
 import { askStoryExpression, explainStory } from './expressionStories';
 import { pickLetterStory } from './letterStories';
-import { pickForLevel } from './pickers';
 
 function askExpression(random: Random, currency: Currency): Problem {
   return askStoryExpression(pickLetterStory(random, currency));

@@ -3,6 +3,7 @@ import { substituteVariables } from '../../../math/substituteVariables';
 import {
   createChoiceAnswer,
   createNumberAnswer,
+  pickForLevel,
   text,
   toExpression,
   toRational,
@@ -31,7 +32,6 @@ import {
   writeRay,
   type Ray,
 } from './inequalities';
-import { pickForLevel } from './pickers';
 
 function explainSolving(inequality: LinearEquation, ray: Ray): Step[] {
   const x = ray.boundary + getDirection(ray);

@@ -4,6 +4,7 @@ import {
   joinValues,
   math,
   MISSING_NUMBER_PROMPT,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -11,7 +12,6 @@ import {
   type Value,
 } from '../../authoring';
 import { explainFilledBox } from './missingNumbers';
-import { pickForLevel } from './pickers';
 
 interface Params {
   minTotal: number;

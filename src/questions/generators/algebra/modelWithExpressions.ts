@@ -5,6 +5,7 @@ import {
   defineNoun,
   math,
   MONEY_UNITS,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -14,7 +15,6 @@ import {
   type Random,
 } from '../../authoring';
 import { askStoryExpression, type Story } from './expressionStories';
-import { pickForLevel } from './pickers';
 
 function createPercentStory(random: Random): Story {
   const percent = random.pickInteger(5, 40, 5);

@@ -5,6 +5,7 @@ import {
   decimal,
   exact,
   math,
+  pickForLevel,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -19,7 +20,6 @@ import {
   writeLinearEquation,
   type LinearEquation,
 } from './equationSteps';
-import { pickForLevel } from './pickers';
 import { SOLVE_PROMPT } from './prompts';
 
 interface Params {

@@ -1,20 +1,4 @@
-import {
-  createRange,
-  type GeneratorContext,
-  type Random,
-} from '../../authoring';
-
-/** One of `basic` at the easy level, and one of `basic` or `advanced` at the full level. */
-export function pickForLevel<const Basic, const Advanced>(
-  random: Random,
-  level: GeneratorContext['level'],
-  basic: readonly Basic[],
-  advanced: readonly Advanced[],
-): Basic | Advanced {
-  return random.pickOne<Basic | Advanced>(
-    level === 'easy' ? basic : [...basic, ...advanced],
-  );
-}
+import { createRange, type Random } from '../../authoring';
 
 /** An integer from -limit to limit other than −1, 0 and 1. */
 export function pickMultiplier(random: Random, limit: number): number {

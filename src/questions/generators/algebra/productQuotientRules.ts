@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type Bilingual,
   type GeneratorContext,
@@ -9,7 +10,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 
 interface Params {
   scales: number[];

@@ -3,6 +3,7 @@ import {
   createRational,
   math,
   negateRational,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -13,7 +14,7 @@ import {
 } from '../../authoring';
 import { describeOperation } from './equationSteps';
 import { pickOrderedFactorPair } from './factorPairs';
-import { pickForLevel, pickMultiplier } from './pickers';
+import { pickMultiplier } from './pickers';
 import {
   multiplyPolynomials,
   writePolynomial,

@@ -3,13 +3,13 @@ import {
   createRational,
   exact,
   math,
+  pickForLevel,
   type GeneratorContext,
   type Problem,
   type Random,
   type Rational,
 } from '../../authoring';
 import { describeOperation } from './equationSteps';
-import { pickForLevel } from './pickers';
 import { writePolynomial } from './polynomials';
 import { SOLVE_PROMPT } from './prompts';
 import { explainSquareRoots, poseRoots, writeRoots } from './quadraticRoots';

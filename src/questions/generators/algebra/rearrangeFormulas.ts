@@ -2,6 +2,7 @@ import {
   algebra,
   createChoiceAnswer,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -11,7 +12,7 @@ import {
   type Step,
 } from '../../authoring';
 import { describeOperation } from './equationSteps';
-import { pickForLevel, pickMultiplier } from './pickers';
+import { pickMultiplier } from './pickers';
 
 interface Rearrangement {
   form: string;

@@ -7,6 +7,7 @@ import {
   ANIMALS,
   createChoiceAnswer,
   OBJECTS,
+  pickForLevel,
   text,
   type ChalkColor,
   type Diagram,
@@ -15,7 +16,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 
 interface Params {
   /** Each repeating unit as motif indexes: [0, 0, 1] is the pattern AAB. */

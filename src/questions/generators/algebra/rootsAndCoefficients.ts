@@ -6,6 +6,7 @@ import {
   exact,
   math,
   negateRational,
+  pickForLevel,
   text,
   toRational,
   type GeneratorContext,
@@ -14,7 +15,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickDistinctMagnitudes, pickForLevel } from './pickers';
+import { pickDistinctMagnitudes } from './pickers';
 import type { Polynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {

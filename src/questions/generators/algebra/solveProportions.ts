@@ -7,6 +7,7 @@ import {
   findGcd,
   joinValues,
   math,
+  pickForLevel,
   toExpression,
   toFraction,
   type Expression,
@@ -20,7 +21,6 @@ import {
   writeLinearEquation,
   type LinearEquation,
 } from './equationSteps';
-import { pickForLevel } from './pickers';
 
 interface Params {
   maxScale: number;

@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   findLcm,
   math,
+  pickForLevel,
   text,
   toSystem,
   type Expression,
@@ -19,7 +20,7 @@ import {
   type LinearEquation,
 } from './equationSteps';
 import { poseSystem, type SystemParams } from './linearSystems';
-import { pickDistinctMagnitudes, pickForLevel } from './pickers';
+import { pickDistinctMagnitudes } from './pickers';
 import { addPolynomials, pickBinomial, scalePolynomial } from './polynomials';
 
 /** [a, b, c] is ax + by = c. */

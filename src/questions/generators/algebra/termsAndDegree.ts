@@ -5,6 +5,7 @@ import {
   joinAsList,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toList,
@@ -13,11 +14,7 @@ import {
   type Random,
 } from '../../authoring';
 import { explainIsolating } from './equationSteps';
-import {
-  pickDistinctMagnitudes,
-  pickForLevel,
-  pickMultiplier,
-} from './pickers';
+import { pickDistinctMagnitudes, pickMultiplier } from './pickers';
 import {
   joinTerms,
   listTerms,

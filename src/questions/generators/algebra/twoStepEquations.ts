@@ -4,6 +4,7 @@ import {
   createRational,
   exact,
   math,
+  pickForLevel,
   toRational,
   type Expression,
   type GeneratorContext,
@@ -12,7 +13,6 @@ import {
 } from '../../authoring';
 import { askBalance } from './equationBalance';
 import { explainLinearEquation, type LinearSide } from './equationSteps';
-import { pickForLevel } from './pickers';
 import { writePolynomial } from './polynomials';
 import { SOLVE_PROMPT } from './prompts';
 

@@ -6,6 +6,7 @@ import {
   createRange,
   createRational,
   math,
+  pickForLevel,
   text,
   toList,
   type GeneratorContext,
@@ -18,7 +19,6 @@ import {
   writeLinearEquation,
   type LinearEquation,
 } from './equationSteps';
-import { pickForLevel } from './pickers';
 import { SOLVE_PROMPT } from './prompts';
 
 interface Params {

@@ -1,6 +1,7 @@
 import {
   createChoiceAnswer,
   math,
+  pickForLevel,
   text,
   toFloat,
   toRational,
@@ -12,7 +13,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForLevel } from './pickers';
 
 interface Params {
   maxFactor: number;

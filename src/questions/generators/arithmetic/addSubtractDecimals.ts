@@ -12,7 +12,7 @@ import {
   pickAdditiveOperator,
   pickNonRoundNumber,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { DECIMAL_STORIES } from './forms/decimalStories';
 import { solveInColumns } from './methods/columnSums';
 import { countPlaces, removeDecimalPoint } from './placeValue';
@@ -70,8 +70,7 @@ export function generateAddSubtractDecimals(
       ...columns.slips,
     },
   };
-  return pickForm(
-    random,
+  return random.pickOne(
     listStandardForms(random, worked, DECIMAL_STORIES, context),
-  );
+  )();
 }

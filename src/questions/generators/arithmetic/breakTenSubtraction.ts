@@ -11,7 +11,7 @@ import {
   type AdditiveCalculation,
   type WorkedCalculation,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 
 interface Params {
@@ -105,7 +105,7 @@ export function generateBreakTenSubtraction(
     }),
     ({ left, right }) => left - right < 10,
   );
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(
       random,
       solveByBreakingTen(calculation),
@@ -113,5 +113,5 @@ export function generateBreakTenSubtraction(
       context,
     ),
     () => askRestOfTen(calculation),
-  ]);
+  ])();
 }

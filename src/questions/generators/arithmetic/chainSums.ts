@@ -3,6 +3,7 @@ import {
   math,
   MISSING_NUMBER_PROMPT,
   omitChineseNoun,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -179,11 +180,10 @@ export function generateChainSums(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const harderForms = level === 'full' ? [askMissingLastNumber] : [];
-  return random.pickOne([
-    askChainResult,
-    askChainResult,
-    askChainStory,
-    ...harderForms,
-  ])(pickChain(random, params), random);
+  return pickForLevel(
+    random,
+    level,
+    [askChainResult, askChainResult, askChainStory],
+    [askMissingLastNumber],
+  )(pickChain(random, params), random);
 }

@@ -22,7 +22,7 @@ import {
   type AdditiveOperator,
   type NumberRange,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 import { askMissingDigit } from './forms/missingDigit';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
@@ -117,12 +117,12 @@ export function generateColumnAddSubtract(
   const calculation = pickColumnSum(random, params.operator, params);
   const stories =
     params.maxTotal <= 100 ? SMALL_NUMBER_STORIES : LARGE_NUMBER_STORIES;
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(random, solveInColumns(calculation), stories, context),
     ...(context.level === 'full'
       ? [() => askMissingDigit(random, calculation)]
       : []),
-  ]);
+  ])();
 }
 
 export function generateAddSubtractLarge(
@@ -135,7 +135,7 @@ export function generateAddSubtractLarge(
     pickAdditiveOperator(random),
     params,
   );
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(
       random,
       solveInColumns(calculation),
@@ -143,5 +143,5 @@ export function generateAddSubtractLarge(
       context,
     ),
     () => askCheck(random, calculation),
-  ]);
+  ])();
 }

@@ -19,7 +19,7 @@ import {
   type NumberRange,
   type WorkedCalculation,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { DECIMAL_STORIES } from './forms/decimalStories';
 import {
   createDivisionSetup,
@@ -165,10 +165,9 @@ export function generateDecimalDividedByWhole(
 ): Problem {
   const [dividend, divisor] = pickDivision(random, params);
   const worked = solveWithWholeDivisor(dividend, removeDecimalPoint(divisor));
-  return pickForm(
-    random,
+  return random.pickOne(
     listStandardForms(random, worked, DECIMAL_STORIES, context),
-  );
+  )();
 }
 
 export function generateDivideByDecimal(
@@ -177,8 +176,8 @@ export function generateDivideByDecimal(
   context: GeneratorContext,
 ): Problem {
   const worked = solveWithDecimalDivisor(...pickDivision(random, params));
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(random, worked, DECIMAL_STORIES, context),
     () => askScaledDividend(worked),
-  ]);
+  ])();
 }

@@ -3,6 +3,7 @@ import {
   math,
   MISSING_NUMBER_PROMPT,
   OBJECTS,
+  pickForLevel,
   text,
   toQuantity,
   toRemainder,
@@ -145,13 +146,10 @@ export function generateDivisionWithRemainder(
     random.pickInteger(2, maxQuotient),
     random.pickInteger(1, divisor - 1),
   );
-  const harderForms =
-    level === 'full' ? [askDividend, askLargestRemainder] : [];
-  return random.pickOne([
-    askDivision,
-    askDivision,
-    askDivision,
-    askPackingStory,
-    ...harderForms,
-  ])(division, random);
+  return pickForLevel(
+    random,
+    level,
+    [askDivision, askDivision, askDivision, askPackingStory],
+    [askDividend, askLargestRemainder],
+  )(division, random);
 }

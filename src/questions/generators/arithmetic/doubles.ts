@@ -13,7 +13,6 @@ import {
   askFromKnownFact,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { createAddendGrids } from './methods/pictures';
@@ -123,11 +122,11 @@ export function generateDoubles(
   const smaller = random.pickInteger(2, maxAddend - 1);
   const [addend, neighbor] = random.shuffleItems([smaller, smaller + 1]);
   const nearDouble = solveNearDouble(addend, neighbor);
-  return pickForm(random, [
+  return random.pickOne([
     () => askDouble(addend),
     () => askResult(nearDouble),
     () => askFromKnownFact(nearDouble, createDouble(addend)),
     () => askStory(random, nearDouble, SMALL_NUMBER_STORIES),
     () => askDoubledNumber(addend),
-  ]);
+  ])();
 }

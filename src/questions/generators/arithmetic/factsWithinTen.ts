@@ -1,4 +1,5 @@
 import {
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -18,7 +19,6 @@ import {
   askMissingOperand,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { countFromStartingNumber, explainCounting } from './methods/counting';
@@ -124,11 +124,15 @@ export function generateFactsWithinTen(
   if (random.pickBoolean(ZERO_FACT_PROBABILITY)) {
     return askZeroFact(random, fact);
   }
-  return pickForm(random, [
-    () => askResult(solveFact(fact)),
-    () => askResult(solveFact(fact)),
-    () => askStory(random, solveFact(fact), SMALL_NUMBER_STORIES),
-    () => askMatchingCalculation(random, pickFact),
-    ...(level === 'full' ? [() => askMissingStart(fact)] : []),
-  ]);
+  return pickForLevel(
+    random,
+    level,
+    [
+      () => askResult(solveFact(fact)),
+      () => askResult(solveFact(fact)),
+      () => askStory(random, solveFact(fact), SMALL_NUMBER_STORIES),
+      () => askMatchingCalculation(random, pickFact),
+    ],
+    [() => askMissingStart(fact)],
+  )();
 }

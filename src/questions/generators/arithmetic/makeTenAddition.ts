@@ -14,7 +14,6 @@ import {
   askMatchingCalculation,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { createAddendGrids } from './methods/pictures';
@@ -112,11 +111,11 @@ export function generateMakeTenAddition(
 ): Problem {
   const calculation = pickSumOverTen(random, params);
   const worked = solveByMakingTen(calculation);
-  return pickForm(random, [
+  return random.pickOne([
     () => askResult(worked),
     () => askResult(worked),
     () => askAmountOverTen(calculation),
     () => askStory(random, worked, SMALL_NUMBER_STORIES),
     () => askMatchingCalculation(random, () => pickSumOverTen(random, params)),
-  ]);
+  ])();
 }

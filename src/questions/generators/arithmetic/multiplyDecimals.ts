@@ -17,7 +17,6 @@ import {
   askFromKnownFact,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { DECIMAL_STORIES } from './forms/decimalStories';
 import {
@@ -92,10 +91,10 @@ export function generateMultiplyDecimals(
     createDecimal(pickNonRoundNumber(random, multiplicandRange), leftPlaces),
     createDecimal(pickNonRoundNumber(random, multiplierRange), rightPlaces),
   );
-  return pickForm(random, [
+  return random.pickOne([
     () => askResult(worked),
     () => askResult(worked),
     () => askStory(random, worked, DECIMAL_STORIES),
     () => askPointPosition(worked),
-  ]);
+  ])();
 }

@@ -11,7 +11,6 @@ import {
   type Random,
   type Value,
 } from '../../authoring';
-import { pickForm } from './forms/calculationForms';
 import {
   pickShortcut,
   type Shortcut,
@@ -179,12 +178,12 @@ export function generateOperationLaws(
   { shortcutKinds }: Params,
 ): Problem {
   const askAnyShortcut = () => askShortcut(pickShortcut(random, shortcutKinds));
-  return pickForm(random, [
+  return random.pickOne([
     askAnyShortcut,
     askAnyShortcut,
     askAnyShortcut,
     askAnyShortcut,
     () => askLawName(random),
     () => askLawCompletion(random),
-  ]);
+  ])();
 }

@@ -8,7 +8,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms/calculationForms';
 import { askExpressionValue, ORDER_HINT } from './forms/expressionForms';
 import {
   explainEvaluation,
@@ -133,11 +132,11 @@ export function generateOrderOfOperations(
   params: Params,
 ): Problem {
   const askValue = () => askExpressionValue(pickExpression(random, params));
-  return pickForm(random, [
+  return random.pickOne([
     askValue,
     askValue,
     askValue,
     () => askFirstOperation(random, params),
     () => askBracketPosition(random, params),
-  ]);
+  ])();
 }

@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -93,10 +94,10 @@ export function generatePartnersOfTen(
   _params: unknown,
   { level }: GeneratorContext,
 ): Problem {
-  const unpicturedForms =
-    level === 'full' ? [askFoldedFingers, askPairThatMakesTen] : [];
-  return random.pickOne([askEmptyCells, askMissingPartner, ...unpicturedForms])(
-    random.pickInteger(1, 9),
+  return pickForLevel(
     random,
-  );
+    level,
+    [askEmptyCells, askMissingPartner],
+    [askFoldedFingers, askPairThatMakesTen],
+  )(random.pickInteger(1, 9), random);
 }

@@ -22,7 +22,6 @@ import {
   askMissingOperand,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 
@@ -163,7 +162,7 @@ export function generateRoundNumberProducts(
     right,
   };
   const worked = solveFromBasicFact(fact, random.pickOne(zeroCounts));
-  return pickForm(random, [
+  return random.pickOne([
     () => askResult(worked),
     () => askResult(worked),
     () => askStory(random, worked, LARGE_NUMBER_STORIES),
@@ -171,5 +170,5 @@ export function generateRoundNumberProducts(
     ...(operator === '÷' && level === 'full'
       ? [() => askMissingOperand(worked)]
       : []),
-  ]);
+  ])();
 }

@@ -16,7 +16,7 @@ import {
   type AdditiveCalculation,
   type WorkedCalculation,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { createOperandBlocks } from './methods/pictures';
@@ -100,7 +100,7 @@ export function generateRoundNumberSums(
     maxCount,
   );
   const stories = exponent === 1 ? SMALL_NUMBER_STORIES : LARGE_NUMBER_STORIES;
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(
       random,
       solveInUnits(unitFact, exponent),
@@ -108,5 +108,5 @@ export function generateRoundNumberSums(
       context,
     ),
     () => askUnitCount(unitFact, exponent),
-  ]);
+  ])();
 }

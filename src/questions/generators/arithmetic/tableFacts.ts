@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   math,
   MISSING_NUMBER_PROMPT,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -14,7 +15,6 @@ import {
   askMissingOperand,
   askResult,
   askStory,
-  pickForm,
 } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { solveDivisionFact, solveTimesFact } from './methods/timesTables';
@@ -98,7 +98,7 @@ export function generateTimesTables(random: Random, params: Params): Problem {
         ? { type: 'array', rowCount: count, columnCount: size }
         : undefined,
     });
-  return pickForm(random, [
+  return random.pickOne([
     askProduct,
     askProduct,
     askProduct,
@@ -109,7 +109,7 @@ export function generateTimesTables(random: Random, params: Params): Problem {
       askMatchingCalculation(random, () =>
         solveTimesFact(...pickFactors(random, params)),
       ),
-  ]);
+  ])();
 }
 
 export function generateDivisionFacts(
@@ -121,16 +121,15 @@ export function generateDivisionFacts(
     const [divisor, quotient] = pickFactors(random, params);
     return solveDivisionFact(divisor * quotient, divisor);
   };
-  return pickForm(random, [
-    () => askResult(pickDivision()),
-    () => askResult(pickDivision()),
-    () => askStory(random, pickDivision(), SMALL_NUMBER_STORIES),
-    () => askMatchingCalculation(random, pickDivision),
-    ...(level === 'full'
-      ? [
-          () =>
-            askMissingOperand(solveTimesFact(...pickFactors(random, params))),
-        ]
-      : []),
-  ]);
+  return pickForLevel(
+    random,
+    level,
+    [
+      () => askResult(pickDivision()),
+      () => askResult(pickDivision()),
+      () => askStory(random, pickDivision(), SMALL_NUMBER_STORIES),
+      () => askMatchingCalculation(random, pickDivision),
+    ],
+    [() => askMissingOperand(solveTimesFact(...pickFactors(random, params)))],
+  )();
 }

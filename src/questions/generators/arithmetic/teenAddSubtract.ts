@@ -14,7 +14,7 @@ import {
   type AdditiveCalculation,
   type WorkedCalculation,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 
 interface Params {
@@ -103,8 +103,7 @@ export function generateTeenAddSubtract(
         combineParts(10, operator, random.pickInteger(1, maxOnes)),
       )
     : solveFromOnesFact(pickCalculationWithin(random, operator, maxOnes));
-  return pickForm(
-    random,
+  return random.pickOne(
     listStandardForms(random, worked, SMALL_NUMBER_STORIES, context),
-  );
+  )();
 }

@@ -15,7 +15,7 @@ import {
   type AdditiveOperator,
   type WorkedCalculation,
 } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { SMALL_NUMBER_STORIES } from './forms/smallNumberStories';
 import { createOperandBlocks } from './methods/pictures';
 
@@ -135,8 +135,7 @@ export function generateTwoDigitMentalSums(
       ? solveWithTens(calculation)
       : solveWithOnes(calculation);
   const worked = { ...method, diagram: createOperandBlocks(calculation) };
-  return pickForm(
-    random,
+  return random.pickOne(
     listStandardForms(random, worked, SMALL_NUMBER_STORIES, context),
-  );
+  )();
 }

@@ -4,6 +4,7 @@ import {
   math,
   OBJECTS,
   omitChineseNoun,
+  pickForLevel,
   pickPeople,
   text,
   toQuantity,
@@ -13,7 +14,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms/calculationForms';
 import { askExpressionValue } from './forms/expressionForms';
 
 interface Params {
@@ -194,16 +194,14 @@ export function generateTwoOperationExpressions(
     askExpressionValue(random.pickOne(listPlainExpressions(operands)));
   const askBracketedValue = () =>
     askExpressionValue(random.pickOne(listBracketedExpressions(operands)));
-  return pickForm(random, [
-    askPlainValue,
-    askPlainValue,
-    () => askTwoStepStory(random, operands),
-    ...(level === 'full'
-      ? [
-          askBracketedValue,
-          askBracketedValue,
-          () => askCombinedExpression(random, operands),
-        ]
-      : []),
-  ]);
+  return pickForLevel(
+    random,
+    level,
+    [askPlainValue, askPlainValue, () => askTwoStepStory(random, operands)],
+    [
+      askBracketedValue,
+      askBracketedValue,
+      () => askCombinedExpression(random, operands),
+    ],
+  )();
 }

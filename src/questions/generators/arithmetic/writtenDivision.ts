@@ -11,7 +11,7 @@ import {
   type Step,
 } from '../../authoring';
 import { toColoredOperation, type NumberRange } from './calculation';
-import { listStandardForms, pickForm } from './forms/calculationForms';
+import { listStandardForms } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 import {
   askQuotientAndRemainder,
@@ -127,7 +127,7 @@ export function generateWrittenDivision(
     quotient,
     random.pickInteger(1, divisor - 1),
   );
-  return pickForm(random, [
+  return random.pickOne([
     ...listStandardForms(random, worked, LARGE_NUMBER_STORIES, context),
     () => askLongRemainder(division),
     () => askLongRemainder(division),
@@ -135,5 +135,5 @@ export function generateWrittenDivision(
     ...(division.dividend >= 100
       ? [() => askFirstQuotientPlace(division)]
       : []),
-  ]);
+  ])();
 }

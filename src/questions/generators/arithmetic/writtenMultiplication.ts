@@ -9,7 +9,7 @@ import {
   type Random,
 } from '../../authoring';
 import { pickNonRoundNumber, type NumberRange } from './calculation';
-import { askResult, askStory, pickForm } from './forms/calculationForms';
+import { askResult, askStory } from './forms/calculationForms';
 import { LARGE_NUMBER_STORIES } from './forms/largeNumberStories';
 import { multiplyInColumns } from './methods/columnMultiplication';
 import { listColumnDigits } from './placeValue';
@@ -88,10 +88,10 @@ export function generateWrittenMultiplication(
     value => splitByPlaceValue(value).length > 1,
   );
   const worked = multiplyInColumns(multiplicand, multiplier);
-  return pickForm(random, [
+  return random.pickOne([
     () => askResult(worked),
     () => askResult(worked),
     () => askStory(random, worked, LARGE_NUMBER_STORIES),
     () => askPartialProduct(random, multiplicand, multiplier),
-  ]);
+  ])();
 }

@@ -2,6 +2,7 @@ import {
   createRange,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   UNITS,
@@ -9,7 +10,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult, createMeasureAnswer } from '../measurement/measures';
 import { toMinutes } from './clockTimes';
 
@@ -206,11 +206,11 @@ function askQueueOrder(random: Random): Problem {
 export function generateBestSchedule(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askOverlappingJobs, askPancakes],
     [askQueueOrder],
   )(random, params);

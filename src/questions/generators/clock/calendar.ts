@@ -5,6 +5,7 @@ import {
   defineNoun,
   joinValues,
   math,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -15,7 +16,6 @@ import {
   type Step,
 } from '../../authoring';
 import type { UnitPair } from '../measurement/conversions';
-import { pickForm } from '../measurement/forms';
 import { appendResult, createMeasureAnswer } from '../measurement/measures';
 import { askFromCompound } from '../measurement/mixedUnits';
 import {
@@ -185,11 +185,11 @@ function askCalendarUnits(random: Random): Problem {
 export function generateCalendar(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askWeekdayOfDate, askDateOfWeekday, askDaysInTwoMonths, askCalendarUnits],
     [askLeapYear, askDaysBetweenDates, askWeekdayNextMonth],
   )(random);

@@ -1,13 +1,13 @@
 import {
   capitalizeText,
   createChoiceAnswer,
+  pickForLevel,
   type Bilingual,
   type Diagram,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 
 const DAY_PARTS = [
   {
@@ -146,11 +146,11 @@ function askNextDayPart(random: Random): Problem {
 export function generateDayAndNight(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askNamedSky, askActivityTime],
     [askNextDayPart],
   )(random);

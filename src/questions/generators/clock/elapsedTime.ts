@@ -4,6 +4,7 @@ import {
   createRange,
   exact,
   math,
+  pickForLevel,
   pickPeople,
   text,
   toDigitalTime,
@@ -16,7 +17,6 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult, createMeasureAnswer } from '../measurement/measures';
 import { toCompound } from '../measurement/mixedUnits';
 import { toDigitalValue, toMinutes } from './clockTimes';
@@ -215,11 +215,11 @@ function askOvernightHours(random: Random): Problem {
 export function generateElapsedTime(
   random: Random,
   params: SpanParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askBetweenClocks, askActivityLength],
     [askJourneyLength, askOvernightHours],
   )(random, params);

@@ -1,4 +1,5 @@
 import {
+  pickForLevel,
   UNITS,
   type GeneratorContext,
   type Problem,
@@ -7,7 +8,6 @@ import {
 import { TIME_BENCHMARKS } from '../measurement/benchmarks';
 import { askEitherDirection, type UnitPair } from '../measurement/conversions';
 import { askEstimate } from '../measurement/estimates';
-import { pickForm } from '../measurement/forms';
 import {
   askExtremeMeasure,
   askFromCompound,
@@ -71,11 +71,11 @@ function askDurationEstimate(random: Random): Problem {
 export function generateHoursMinutesSeconds(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askConversion, askDurationEstimate],
     [askCompound, askComparison],
   )(random, params);

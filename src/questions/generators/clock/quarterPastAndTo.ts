@@ -7,6 +7,7 @@ import {
   createNumberAnswer,
   createTimeAnswer,
   math,
+  pickForLevel,
   text,
   toTime,
   UNITS,
@@ -16,7 +17,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult } from '../measurement/measures';
 import {
   addMinutes,
@@ -177,11 +177,11 @@ function askMinutesToHour(random: Random): Problem {
 export function generateQuarterPastAndTo(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askSetQuarter, askReadQuarter],
     [askSetMinutesTo, askMinutesToHour],
   )(random);

@@ -2,6 +2,7 @@ import type { ClockTime } from '../../../figures/diagrams/common/clock';
 import {
   createChoiceAnswer,
   createNumberAnswer,
+  pickForLevel,
   text,
   toTime,
   UNITS,
@@ -10,7 +11,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import {
   addMinutes,
   createClock,
@@ -190,11 +190,11 @@ function askMinutesPast(random: Random, params: ClockParams): Problem {
 export function generateOclock(
   random: Random,
   params: ClockParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askReadClock, askFindClock],
     [askAdjacentHour],
   )(random, params);
@@ -203,11 +203,11 @@ export function generateOclock(
 export function generateReadHalfHour(
   random: Random,
   params: ClockParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askReadClock, askFindClock],
     [askReadInWords],
   )(random, params);
@@ -216,11 +216,11 @@ export function generateReadHalfHour(
 export function generateReadFiveMinutes(
   random: Random,
   params: ClockParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askReadClock, askMinutesPast],
     [askFindClock],
   )(random, params);

@@ -2,6 +2,7 @@ import type { ClockTime } from '../../../figures/diagrams/common/clock';
 import {
   createTimeAnswer,
   math,
+  pickForLevel,
   pickPeople,
   text,
   toQuantity,
@@ -13,7 +14,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult } from '../measurement/measures';
 import {
   addMinutes,
@@ -176,11 +176,11 @@ function askSetLater(random: Random, params: ClockParams): Problem {
 export function generateSetTheClock(
   random: Random,
   params: ClockParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askSetFromDigits, askSetFromStory],
     [askSetFromWords, askSetLater],
   )(random, params);
@@ -189,11 +189,11 @@ export function generateSetTheClock(
 export function generateTimeToTheMinute(
   random: Random,
   params: ClockParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askSetFromDigits, askReadClock],
     [askSetFromWords, askSetLater],
   )(random, params);

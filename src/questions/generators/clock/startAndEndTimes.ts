@@ -1,6 +1,7 @@
 import {
   createTimeAnswer,
   math,
+  pickForLevel,
   pickPeople,
   text,
   toDigitalTime,
@@ -10,7 +11,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult } from '../measurement/measures';
 import {
   addMinutes,
@@ -158,11 +158,11 @@ function askLatestDeparture(random: Random, params: SpanParams): Problem {
 export function generateStartAndEndTimes(
   random: Random,
   params: SpanParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askEndTime, askStartTime],
     [askLatestDeparture],
   )(random, params);

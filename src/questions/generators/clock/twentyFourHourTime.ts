@@ -4,6 +4,7 @@ import {
   createRange,
   createTimeAnswer,
   math,
+  pickForLevel,
   text,
   toDigitalTime,
   type GeneratorContext,
@@ -12,7 +13,6 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickForm } from '../measurement/forms';
 import { appendResult } from '../measurement/measures';
 import {
   createClock,
@@ -191,11 +191,11 @@ function askFromClock(random: Random, params: Params): Problem {
 export function generateTwentyFourHourTime(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askSetClock, askToTwelveHour, askFromWords],
     [askFromClock],
   )(random, params);

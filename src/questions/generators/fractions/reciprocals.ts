@@ -7,6 +7,7 @@ import {
   joinSentences,
   math,
   MISSING_NUMBER_PROMPT,
+  pickForLevel,
   text,
   toRational,
   type GeneratorContext,
@@ -137,11 +138,11 @@ export function generateReciprocals(
   { maxDenominator }: DenominatorParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askOfFraction, askOfWholeNumber, askMissingFactor];
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askOfDecimal, askOfMixedNumber],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askOfFraction, askOfWholeNumber, askMissingFactor],
+    [askOfDecimal, askOfMixedNumber],
   );
   return askForm(random, maxDenominator);
 }

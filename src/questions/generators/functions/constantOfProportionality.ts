@@ -6,6 +6,7 @@ import {
   exact,
   invertRational,
   math,
+  pickForLevel,
   text,
   toFloat,
   toQuantity,
@@ -180,7 +181,10 @@ export function generateConstantOfProportionality(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromTable, askFromGraph];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askFromRate];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromTable, askFromGraph],
+    [askFromRate],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   createRational,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -190,10 +191,10 @@ export function generateDirectOrInverse(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askTableRelation];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askSituationRelation, askMissingValue];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askTableRelation],
+    [askSituationRelation, askMissingValue],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createBoxesAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   toSystem,
   type Expression,
@@ -188,7 +189,10 @@ export function generateEquationOfALine(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askIntercept, askFromGraph];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askFromPoints];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askIntercept, askFromGraph],
+    [askFromPoints],
+  )(random, params);
 }

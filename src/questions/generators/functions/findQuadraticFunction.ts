@@ -3,6 +3,7 @@ import {
   createBoxesAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   type GeneratorContext,
@@ -193,10 +194,10 @@ export function generateFindQuadraticFunction(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askLeadingCoefficient, askFromTwoPoints];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromGraph, askFromIntercepts];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askLeadingCoefficient, askFromTwoPoints],
+    [askFromGraph, askFromIntercepts],
+  )(random, params);
 }

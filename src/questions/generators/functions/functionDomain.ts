@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   joinSentences,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -167,8 +168,10 @@ export function generateFunctionDomain(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askRootDomain, askFractionDomain];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askRootDenominatorDomain];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askRootDomain, askFractionDomain],
+    [askRootDenominatorDomain],
+  )(random, params);
 }

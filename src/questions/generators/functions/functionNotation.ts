@@ -4,6 +4,7 @@ import {
   createRange,
   createRational,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toExpression,
@@ -155,7 +156,10 @@ export function generateFunctionNotation(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askLinearValue, askQuadraticValue];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askInput];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askLinearValue, askQuadraticValue],
+    [askInput],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createPointAnswer,
   math,
+  pickForLevel,
   text,
   toSystem,
   type GeneratorContext,
@@ -186,10 +187,10 @@ export function generateGraphicalSystems(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askSolution];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askIntersection, askInequality];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askSolution],
+    [askIntersection, askInequality],
+  )(random, params);
 }

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createRange,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   type Diagram,
@@ -174,10 +175,10 @@ export function generateIdentifyFunctions(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFunctionGraph, askConflictingPair];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askNonFunctionGraph, askNonFunctionEquation];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFunctionGraph, askConflictingPair],
+    [askNonFunctionGraph, askNonFunctionEquation],
+  )(random, params);
 }

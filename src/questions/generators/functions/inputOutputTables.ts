@@ -4,6 +4,7 @@ import {
   createRange,
   exact,
   math,
+  pickForLevel,
   text,
   type Bilingual,
   type Diagram,
@@ -192,7 +193,10 @@ export function generateInputOutputTables(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askOutput, askRule];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askInput];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askOutput, askRule],
+    [askInput],
+  )(random, params);
 }

@@ -6,6 +6,7 @@ import {
   createRational,
   listFactors,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   type CoordPlaneDiagram,
@@ -221,10 +222,10 @@ export function generateInverseProportionFunction(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askConstant, askPointOnGraph];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askMissingCoordinate, askFromArea];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askConstant, askPointOnGraph],
+    [askMissingCoordinate, askFromArea],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createPointAnswer,
   math,
+  pickForLevel,
   text,
   type Diagram,
   type GeneratorContext,
@@ -218,10 +219,10 @@ export function generateLinearGraphs(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askYIntercept, askSketch];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askXIntercept, askMissedQuadrant];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askYIntercept, askSketch],
+    [askXIntercept, askMissedQuadrant],
+  )(random, params);
 }

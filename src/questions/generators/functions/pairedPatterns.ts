@@ -7,6 +7,7 @@ import {
   defineNoun,
   joinSentences,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   toQuantity,
@@ -181,7 +182,10 @@ export function generatePairedPatterns(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askPoint, askMultiple];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askMatchingTerm];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPoint, askMultiple],
+    [askMatchingTerm],
+  )(random, params);
 }

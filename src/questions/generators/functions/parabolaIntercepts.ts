@@ -4,6 +4,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type Expression,
   type GeneratorContext,
@@ -191,10 +192,10 @@ export function generateParabolaIntercepts(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromFactors, askOtherIntercept];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromStandardForm, askInterceptCount];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromFactors, askOtherIntercept],
+    [askFromStandardForm, askInterceptCount],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   createPointAnswer,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   type Expression,
@@ -168,10 +169,10 @@ export function generateParabolaVertex(
   params: CoefficientParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromVertexForm, askAxis];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromStandardForm, askAxisFromPoints];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromVertexForm, askAxis],
+    [askFromStandardForm, askAxisFromPoints],
+  )(random, params);
 }

@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   math,
   omitChineseNoun,
+  pickForLevel,
   text,
   toOrdinal,
   toQuantity,
@@ -141,7 +142,10 @@ export function generatePatternRules(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askStickCount, askNumberTerm];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askFigureNumber];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askStickCount, askNumberTerm],
+    [askFigureNumber],
+  )(random, params);
 }

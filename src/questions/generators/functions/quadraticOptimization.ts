@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   listRectCorners,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -205,10 +206,10 @@ export function generateQuadraticOptimization(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askExtremeValue, askGreatestHeight, askGreatestProduct];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFencedArea, askMaximumOnInterval];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askExtremeValue, askGreatestHeight, askGreatestProduct],
+    [askFencedArea, askMaximumOnInterval],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createRange,
   createRational,
   math,
+  pickForLevel,
   text,
   toList,
   toOrdinal,
@@ -188,8 +189,10 @@ export function generateSequences(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askArithmeticTerm, askGeometricTerm];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askPosition, askDifference];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askArithmeticTerm, askGeometricTerm],
+    [askPosition, askDifference],
+  )(random, params);
 }

@@ -3,6 +3,7 @@ import {
   createPointAnswer,
   joinSentences,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type Diagram,
@@ -209,7 +210,10 @@ export function generateShiftParabolas(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askEquation, askNewVertex];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askShift];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askEquation, askNewVertex],
+    [askShift],
+  )(random, params);
 }

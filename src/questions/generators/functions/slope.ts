@@ -6,6 +6,7 @@ import {
   invertRational,
   math,
   negateRational,
+  pickForLevel,
   text,
   toCoordinates,
   type Diagram,
@@ -184,10 +185,10 @@ export function generateSlope(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromGraph, askFromPoints];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromTable, askMissingCoordinate];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromGraph, askFromPoints],
+    [askFromTable, askMissingCoordinate],
+  )(random, params);
 }

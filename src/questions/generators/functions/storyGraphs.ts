@@ -4,6 +4,7 @@ import {
   createRational,
   joinSentences,
   math,
+  pickForLevel,
   text,
   toOrdinal,
   toQuantity,
@@ -175,7 +176,10 @@ export function generateStoryGraphs(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askPause, askRisingRate];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askFallingRate];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPause, askRisingRate],
+    [askFallingRate],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createRange,
   joinSentences,
   math,
+  pickForLevel,
   pickPeople,
   text,
   toQuantity,
@@ -232,7 +233,10 @@ export function generateTwoVariableRules(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askStoryRule, askTableRule];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askCompletedRule];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askStoryRule, askTableRule],
+    [askCompletedRule],
+  )(random, params);
 }

@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   createRational,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -11,7 +12,6 @@ import {
   type Rational,
 } from '../../authoring';
 import { appendExactPiInstruction, createPiAnswer } from './circles';
-import { pickForm } from './forms';
 import { createMeasureAnswer } from './measures';
 import {
   calculateArcCoefficient,
@@ -160,11 +160,11 @@ function askRadius(random: Random, params: Params): Problem {
 export function generateArcsAndSectors(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askArcLength, askSectorArea],
     [askAngle, askRadius],
   )(random, params);

@@ -1,5 +1,6 @@
 import {
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -8,7 +9,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForm } from './forms';
 import { appendResult, CENTIMETERS, createMeasureAnswer } from './measures';
 import {
   calculatePerimeter,
@@ -178,11 +178,11 @@ function askRebentWire(random: Random, params: SideParams): Problem {
 export function generateRectangleMissingSide(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askLengthFromArea, askPerimeterFromArea, askSquareArea],
     [askAreaFromPerimeter, askRebentWire],
   )(random, params);

@@ -4,6 +4,7 @@ import {
   joinAsList,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toQuantity,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer, pickColor } from './measures';
 
 interface Params {
@@ -172,11 +172,11 @@ function askWithHalves(random: Random, params: Params): Problem {
 export function generateAreaByCounting(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askIrregularFigure, askRectangle],
     [askWithHalves],
   )(random, params);

@@ -1,4 +1,5 @@
 import {
+  pickForLevel,
   text,
   UNITS,
   type GeneratorContext,
@@ -8,7 +9,6 @@ import {
 import { AREA_BENCHMARKS } from './benchmarks';
 import { askEitherDirection, explainToLargeUnit } from './conversions';
 import { askEstimate } from './estimates';
-import { pickForm } from './forms';
 import { createMeasureAnswer, METERS, toQuantities } from './measures';
 import { askExtremeMeasure } from './mixedUnits';
 import { explainRectangleArea } from './rectangles';
@@ -76,11 +76,11 @@ function askFieldHectares(random: Random): Problem {
 export function generateAreaUnits(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askConversion, askAreaEstimate],
     [askConversion, askComparison, askFieldHectares],
   )(random, params);

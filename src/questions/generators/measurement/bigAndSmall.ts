@@ -5,12 +5,12 @@ import type {
 import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
+  pickForLevel,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
-import { pickForm } from './forms';
 import { pickColor } from './measures';
 
 const SIZES: SizeRank[] = [1, 2, 3, 4];
@@ -81,11 +81,11 @@ function askMiddleSize(random: Random): Problem {
 export function generateBigAndSmall(
   random: Random,
   params: ComparisonParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askExtremeSize],
     [askExtremeSize, askMiddleSize],
   )(random, params);

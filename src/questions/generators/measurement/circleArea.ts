@@ -6,6 +6,7 @@ import {
   math,
   movePoint,
   namePoints,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -27,7 +28,6 @@ import {
   RADIUS_STYLE,
   type RadiusParams,
 } from './circles';
-import { pickForm } from './forms';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 
@@ -212,11 +212,11 @@ function askSquareCorners(random: Random, params: RadiusParams): Problem {
 export function generateCircleArea(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askArea],
     [askFromCircumference, askRing, askSquareCorners],
   )(random, params);

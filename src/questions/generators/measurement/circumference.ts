@@ -1,5 +1,6 @@
 import {
   math,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -19,7 +20,6 @@ import {
   type RadiusParams,
 } from './circles';
 import { explainToLargeUnit } from './conversions';
-import { pickForm } from './forms';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import { appendResult, createMeasureAnswer, explainFormula } from './measures';
 import { M_TO_CM } from './unitPairs';
@@ -173,11 +173,11 @@ function askSemicircle(random: Random, params: RadiusParams): Problem {
 export function generateCircumference(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCircumference],
     [askFromCircumference, askWheelDistance, askSemicircle],
   )(random, params);

@@ -2,6 +2,7 @@ import {
   listRectCorners,
   math,
   namePoints,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -17,7 +18,6 @@ import {
   pickCutRectangle,
   restoreCorner,
 } from './cutRectangles';
-import { pickForm } from './forms';
 import {
   createMeasuredFigure,
   HEIGHT_STYLE,
@@ -213,11 +213,11 @@ function askSquareHole(random: Random, params: SideParams): Problem {
 export function generateCompositeArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askLShape, askHouse],
     [askSlicedCorner, askSquareHole],
   )(random, params);

@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   UNITS,
   type Diagram,
@@ -14,7 +15,6 @@ import {
   createPiAnswer,
   type RadiusParams,
 } from './circles';
-import { pickForm } from './forms';
 import {
   appendResult,
   CENTIMETERS,
@@ -214,11 +214,11 @@ function askRolledSector(random: Random): Problem {
 export function generateConeSurface(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCurvedSurface, askTotalSurface],
     [askFromHeight, askNetAngle, askRolledSector],
   )(random, params);

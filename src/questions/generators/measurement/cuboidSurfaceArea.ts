@@ -1,6 +1,7 @@
 import {
   joinValues,
   math,
+  pickForLevel,
   toDecimal,
   UNITS,
   type Expression,
@@ -15,7 +16,6 @@ import {
   pickCuboid,
   type Cuboid,
 } from './cuboids';
-import { pickForm } from './forms';
 import {
   appendResult,
   CENTIMETERS,
@@ -179,11 +179,11 @@ function askWrapper(random: Random, params: SideParams): Problem {
 export function generateCuboidSurfaceArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCuboid, askCube],
     [askOpenTank, askWrapper],
   )(random, params);

@@ -2,6 +2,7 @@ import {
   createDecimal,
   decimal,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -17,7 +18,6 @@ import {
   pickCuboid,
   type Cuboid,
 } from './cuboids';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 import { pickSquare, type SideParams } from './rectangles';
 import { explainPrismVolume } from './solids';
@@ -154,11 +154,11 @@ function askSubmergedStone(random: Random): Problem {
 export function generateCuboidVolume(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCuboid, askCube],
     [askMissingHeight, askSubmergedStone],
   )(random, params);

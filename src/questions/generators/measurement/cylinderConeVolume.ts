@@ -1,5 +1,6 @@
 import {
   math,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -15,7 +16,6 @@ import {
   getGivenLength,
   type RadiusParams,
 } from './circles';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer } from './measures';
 import {
   createCircularSolidFigure,
@@ -166,11 +166,11 @@ function askConeHeight(random: Random): Problem {
 export function generateCylinderConeVolume(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCylinder, askCone],
     [askCarvedCone, askConeHeight],
   )(random, params);

@@ -1,6 +1,7 @@
 import {
   joinSentences,
   math,
+  pickForLevel,
   toDecimal,
   type Expression,
   type GeneratorContext,
@@ -14,7 +15,6 @@ import {
   calculateCircumference,
   type RadiusParams,
 } from './circles';
-import { pickForm } from './forms';
 import { appendResult, CENTIMETERS, createMeasureAnswer } from './measures';
 import {
   createCircularSolidFigure,
@@ -139,11 +139,11 @@ function askOpenCan(random: Random, params: RadiusParams): Problem {
 export function generateCylinderSurfaceArea(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askCurvedSide, askClosedCylinder],
     [askOpenCan],
   )(random, params);

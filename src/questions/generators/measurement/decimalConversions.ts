@@ -5,6 +5,7 @@ import {
   defineNoun,
   math,
   MISSING_NUMBER_PROMPT,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -20,7 +21,6 @@ import {
   explainToLargeUnit,
 } from './conversions';
 import { askEstimate } from './estimates';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer } from './measures';
 import { explainToSmallUnit, toCompound } from './mixedUnits';
 import {
@@ -186,11 +186,11 @@ function askBottleCount(random: Random): Problem {
 export function generateConvertWithDecimals(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askMeasureConversion],
     [askCompoundToDecimal, askDecimalToCompound],
   )(random, params);
@@ -199,11 +199,11 @@ export function generateConvertWithDecimals(
 export function generateVolumeAndCapacityUnits(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askVolumeConversion, askVolumeEstimate],
     [askCapacityConversion, askBottleCount],
   )(random, params);

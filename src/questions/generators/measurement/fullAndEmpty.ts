@@ -4,12 +4,12 @@ import {
 } from '../../../figures/diagrams/measurement/container';
 import {
   createChoiceAnswer,
+  pickForLevel,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
-import { pickForm } from './forms';
 import { pickColor } from './measures';
 
 const EMPTY = {
@@ -163,11 +163,11 @@ function askExtremeCapacity(random: Random): Problem {
 export function generateFullAndEmpty(
   random: Random,
   params: ComparisonParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askFullOrEmpty, askExtremeAmount],
     [askHalfFull, askExtremeCapacity],
   )(random, params);

@@ -5,6 +5,7 @@ import {
   joinValues,
   math,
   OBJECTS,
+  pickForLevel,
   sumNumbers,
   toQuantity,
   UNITS,
@@ -16,7 +17,6 @@ import {
 import { GRAM_BENCHMARKS } from './benchmarks';
 import { askByRepeatedAddition } from './conversions';
 import { askEstimate } from './estimates';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer } from './measures';
 import { askExtremeMeasure, askFromCompound } from './mixedUnits';
 import { KG_TO_G } from './unitPairs';
@@ -158,11 +158,11 @@ function askComparison(random: Random): Problem {
 export function generateGramsAndKilograms(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askGramWeights, askMassEstimate, askWholeKilograms],
     [askMixedWeights, askWeightsOnBothPans, askComparison],
   )(random);

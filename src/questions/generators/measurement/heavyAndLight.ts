@@ -7,12 +7,12 @@ import {
   defineNoun,
   joinSentences,
   OBJECTS,
+  pickForLevel,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
 import { askExtremePicture } from './comparePictures';
-import { pickForm } from './forms';
 import { pickColors } from './measures';
 
 const FEATHER: PicturedNoun = {
@@ -166,11 +166,11 @@ function askRealWeight(random: Random): Problem {
 export function generateHeavyAndLight(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askFromBalance],
     [askLevelBalance, askRealWeight],
   )(random);

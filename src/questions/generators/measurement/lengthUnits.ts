@@ -1,5 +1,6 @@
 import { LONG_OBJECT_NAMES } from '../../../figures/diagrams/measurement/longObjects';
 import {
+  pickForLevel,
   pickPeople,
   text,
   toQuantity,
@@ -11,7 +12,6 @@ import {
 import { LENGTH_BENCHMARKS, METER_BENCHMARKS } from './benchmarks';
 import { askByRepeatedAddition, askEitherDirection } from './conversions';
 import { askEstimate } from './estimates';
-import { pickForm } from './forms';
 import { createMeasureAnswer, pickColor } from './measures';
 import {
   askExtremeMeasure,
@@ -141,11 +141,11 @@ function askDistanceLeft(random: Random): Problem {
 export function generateMetersAndCentimeters(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askMeterEstimate, askWholeMeters],
     [askMetersAndCentimeters, askRibbonLeft],
   )(random);
@@ -154,11 +154,11 @@ export function generateMetersAndCentimeters(
 export function generateMetricLength(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askMillimeterReading, askMetricConversion, askMetricEstimate],
     [askMetricComparison, askDistanceLeft],
   )(random);

@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   decimal,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -12,7 +13,6 @@ import {
   type Random,
 } from '../../authoring';
 import { explainToLargeUnit, type UnitPair } from './conversions';
-import { pickForm } from './forms';
 import { createCentimeterRuler } from './measuredObjects';
 import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 import { explainToSmallUnit } from './mixedUnits';
@@ -179,11 +179,11 @@ function askScale(random: Random, params: Params): Problem {
 export function generateMapScales(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askRealDistance, askFromRuler],
     [askMapDistance, askScale],
   )(random, params);

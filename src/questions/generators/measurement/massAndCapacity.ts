@@ -1,6 +1,7 @@
 import {
   defineNoun,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -11,7 +12,6 @@ import {
 import { TONNE_BENCHMARKS } from './benchmarks';
 import { explainToLargeUnit } from './conversions';
 import { askEstimate } from './estimates';
-import { pickForm } from './forms';
 import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 import { createMixedDifference } from './mixedUnits';
 import { L_TO_ML, TONNE_TO_KG } from './unitPairs';
@@ -141,11 +141,11 @@ function askMassEstimate(random: Random): Problem {
 export function generateMassAndCapacity(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askLoadLeft, askLiquidLeft, askMassEstimate],
     [askTotalTonnes, askBucketCount],
   )(random);

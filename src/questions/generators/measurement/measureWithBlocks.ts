@@ -7,13 +7,13 @@ import {
   createRange,
   defineNoun,
   joinAsList,
+  pickForLevel,
   text,
   toQuantity,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import {
   createDifferenceTask,
   pickObject,
@@ -93,11 +93,11 @@ function askDifference(random: Random, params: LengthParams): Problem {
 export function generateMeasureWithUnits(
   random: Random,
   params: LengthParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askMatchingRow, askLongerRow],
     [askDifference],
   )(random, params);

@@ -5,6 +5,7 @@ import {
 } from '../../../figures/diagrams/measurement/longObjects';
 import {
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import {
   createCentimeterRuler,
   createDifferenceTask,
@@ -89,11 +89,11 @@ function askDifference(random: Random, params: LengthParams): Problem {
 export function generateMeasureWithRuler(
   random: Random,
   params: LengthParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askFromZero, askDifference],
     [askFromOtherMark],
   )(random, params);

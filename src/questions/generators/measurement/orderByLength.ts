@@ -11,6 +11,7 @@ import {
   createRange,
   joinAsList,
   joinSentences,
+  pickForLevel,
   text,
   type Bilingual,
   type GeneratorContext,
@@ -18,7 +19,6 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { pickForm } from './forms';
 import { pickObjectType } from './measuredObjects';
 import { pickColors } from './measures';
 
@@ -188,11 +188,11 @@ function askOnGrid(random: Random): Problem {
 export function generateOrderByLength(
   random: Random,
   _params: unknown,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askOrder],
     [askFromClues, askOnGrid],
   )(random);

@@ -1,6 +1,7 @@
 import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
 import {
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -8,7 +9,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import {
   appendResult,
   CENTIMETERS,
@@ -149,11 +149,11 @@ function askSecondHeight(random: Random): Problem {
 export function generateParallelogramArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askArea],
     [askMissingMeasure, askSecondHeight],
   )(random, params);

@@ -1,6 +1,7 @@
 import {
   constructTriangleFromSides,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type GeneratorContext,
@@ -12,7 +13,6 @@ import {
   pickCutRectangle,
   restoreCorner,
 } from './cutRectangles';
-import { pickForm } from './forms';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import {
   createMeasureAnswer,
@@ -190,11 +190,11 @@ function askMissingWidth(random: Random, params: SideParams): Problem {
 export function generatePerimeter(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askRectangle, askSquare, askTriangle],
     [askLShape, askMissingWidth],
   )(random, params);

@@ -1,6 +1,7 @@
 import type { HorizontalPrism } from '../../../figures/diagrams/measurement/solid/solidDiagram';
 import {
   math,
+  pickForLevel,
   text,
   toDecimal,
   toQuantity,
@@ -8,19 +9,18 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import {
   appendResult,
   createMeasureAnswer,
   pickUnits,
   type UnitSystem,
 } from './measures';
-import { askLateralArea, askPrismSurfaceArea } from './prismSurfaceArea';
 import {
   calculateEndArea,
   explainEndArea,
   pickTriangularPrism,
 } from './prisms';
+import { askLateralArea, askPrismSurfaceArea } from './prismSurfaceArea';
 import type { SideParams } from './rectangles';
 import { createSolidFigure } from './solids';
 
@@ -116,11 +116,11 @@ function askMissingLength(random: Random, params: SideParams): Problem {
 export function generatePrismVolume(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askTriangularVolume, askLateralArea],
     [askTrapezoidalVolume, askMissingLength, askPrismSurfaceArea],
   )(random, params);

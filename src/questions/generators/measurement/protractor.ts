@@ -2,13 +2,13 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForm } from './forms';
 
 interface Params {
   angleStep: number;
@@ -152,11 +152,11 @@ function askPointForAngle(random: Random, params: Params): Problem {
 export function generateProtractor(
   random: Random,
   params: Params,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askFromZero],
     [askBetweenRays, askPointForAngle],
   )(random, params);

@@ -1,4 +1,5 @@
 import {
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -6,7 +7,6 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import { pickOrientation } from './measuredFigure';
 import {
   CENTIMETERS,
@@ -132,11 +132,11 @@ function askLargestSquare(random: Random, params: SideParams): Problem {
 export function generateRectangleArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askRectangle, askSquare],
     [askStory, askLargestSquare],
   )(random, params);

@@ -6,6 +6,7 @@ import {
   createMixedNumber,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   toFraction,
   toQuantity,
@@ -15,7 +16,6 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickForm } from './forms';
 import type { LengthParams } from './measuredObjects';
 import { appendResult, createMeasureAnswer, pickColor } from './measures';
 
@@ -184,11 +184,11 @@ function askSpaceCount(random: Random): Problem {
 export function generateRulerFractions(
   random: Random,
   params: LengthParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askPartOfInch, askMixedNumber],
     [askSpaceCount],
   )(random, params);

@@ -3,6 +3,7 @@ import {
   exact,
   joinSentences,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type GeneratorContext,
@@ -19,7 +20,6 @@ import {
   pickCircle,
   type RadiusParams,
 } from './circles';
-import { pickForm } from './forms';
 import { createMeasureAnswer } from './measures';
 import { createSolidFigure } from './solids';
 
@@ -151,11 +151,11 @@ function askRadius(random: Random, params: RadiusParams): Problem {
 export function generateSphereVolume(
   random: Random,
   params: RadiusParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askSphere],
     [askHemisphere, askRadius],
   )(random, params);

@@ -2,13 +2,13 @@ import {
   decimal,
   defineNoun,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import {
   appendResult,
   createMeasureAnswer,
@@ -149,11 +149,11 @@ function askLogPile(random: Random): Problem {
 export function generateTrapezoidArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askGeneralTrapezoid, askRightTrapezoid],
     [askMissingHeight, askLogPile],
   )(random, params);

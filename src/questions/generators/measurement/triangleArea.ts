@@ -2,13 +2,13 @@ import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/des
 import {
   decimal,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickForm } from './forms';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import {
   appendResult,
@@ -154,11 +154,11 @@ function askMissingMeasure(random: Random, params: SideParams): Problem {
 export function generateTriangleArea(
   random: Random,
   params: SideParams,
-  context: GeneratorContext,
+  { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
-    context,
+    level,
     [askInsideHeight, askRightTriangle],
     [askOutsideHeight, askMissingMeasure],
   )(random, params);

@@ -1,4 +1,9 @@
-import type { GeneratorContext, Problem, Random } from '../../authoring';
+import {
+  pickForLevel,
+  type GeneratorContext,
+  type Problem,
+  type Random,
+} from '../../authoring';
 import {
   askCatchUpAfterDelay,
   askCatchUpTime,
@@ -15,17 +20,16 @@ export function generateMeetingAndChasing(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askMeetingTime, askCatchUpTime];
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? easyForms
-      : [
-          ...easyForms,
-          askSecondSpeed,
-          askMeetingAfterHeadStart,
-          askCatchUpAfterDelay,
-          askLappingTime,
-        ],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askMeetingTime, askCatchUpTime],
+    [
+      askSecondSpeed,
+      askMeetingAfterHeadStart,
+      askCatchUpAfterDelay,
+      askLappingTime,
+    ],
   );
   return askForm(random);
 }

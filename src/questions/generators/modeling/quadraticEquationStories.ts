@@ -5,6 +5,7 @@ import {
   defineNoun,
   exact,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -134,11 +135,11 @@ export function generateQuadraticEquationStories(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askLawnWidth, askRowCount, askTeamCount];
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askGrowthRate, askPenDepth, askCornerCut],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askLawnWidth, askRowCount, askTeamCount],
+    [askGrowthRate, askPenDepth, askCornerCut],
   );
   return askForm(random);
 }

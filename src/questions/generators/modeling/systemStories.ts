@@ -4,6 +4,7 @@ import {
   createBoxesAnswer,
   createRange,
   math,
+  pickForLevel,
   text,
   toSystem,
   type Diagram,
@@ -106,20 +107,11 @@ export function generateSystemStories(
   _params: object,
   { level, currency }: GeneratorContext,
 ): Problem {
-  const easyPickers = [
-    pickTicketSituation,
-    pickBasketballSituation,
-    pickRiverSituation,
-  ];
-  const pickSituation = random.pickOne(
-    level === 'easy'
-      ? easyPickers
-      : [
-          ...easyPickers,
-          pickSnackSituation,
-          pickTruckSituation,
-          pickQuizSituation,
-        ],
+  const pickSituation = pickForLevel(
+    random,
+    level,
+    [pickTicketSituation, pickBasketballSituation, pickRiverSituation],
+    [pickSnackSituation, pickTruckSituation, pickQuizSituation],
   );
   const situation = pickSituation(random, currency);
   const { x, y } = situation.solution;

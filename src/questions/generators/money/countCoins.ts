@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
+  pickForLevel,
   sumNumbers,
   text,
   toMoney,
@@ -18,10 +19,10 @@ import {
   type MoneyUnit,
 } from './amounts';
 import {
+  COIN_UNIT_DENOMINATIONS,
   createCoinsPicture,
   createPilePicture,
   explainTotal,
-  COIN_UNIT_DENOMINATIONS,
   MAIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
@@ -166,9 +167,10 @@ export function generateCountCoins(
   params: Params,
   { currency, level }: GeneratorContext,
 ): Problem {
-  const forms =
-    level === 'easy'
-      ? [askCoins, askCoins, askNotes]
-      : [askCoins, askCoins, askNotes, askGreatestTotal];
-  return random.pickOne(forms)(random, params, currency);
+  return pickForLevel(
+    random,
+    level,
+    [askCoins, askCoins, askNotes],
+    [askGreatestTotal],
+  )(random, params, currency);
 }

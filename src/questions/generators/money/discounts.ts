@@ -2,6 +2,7 @@ import {
   exact,
   joinSentences,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -185,11 +186,12 @@ export function generateDiscounts(
   const offer = pickOffer(random, COSTLY_PRODUCTS, currency);
   const percentOff = random.pickOne(percentsOff);
   const saving = (offer.price * percentOff) / 100;
-  const forms =
-    level === 'easy'
-      ? [askSalePrice, askSaving]
-      : [askSalePrice, askSaving, askOriginalPrice, askPercentOff];
-  return random.pickOne(forms)({
+  return pickForLevel(
+    random,
+    level,
+    [askSalePrice, askSaving],
+    [askOriginalPrice, askPercentOff],
+  )({
     ...offer,
     percentOff,
     saving,

@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createMoneyAnswer,
   createRange,
+  pickForLevel,
   sumNumbers,
   text,
   toMoney,
@@ -15,11 +16,11 @@ import { getCoinUnit } from './amounts';
 import { SMALL_GOODS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';
 import {
+  COIN_UNIT_DENOMINATIONS,
   createMoneyEquation,
   createPilePicture,
   explainPaying,
   listFewestPieces,
-  COIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
 interface Params {
@@ -164,9 +165,10 @@ export function generatePayExactAmount(
   params: Params,
   { currency, level }: GeneratorContext,
 ): Problem {
-  const forms =
-    level === 'easy'
-      ? [askPrice, askPrice, askPile]
-      : [askPrice, askPrice, askPile, askRemainder, askTwoPrices];
-  return random.pickOne(forms)(random, params, currency);
+  return pickForLevel(
+    random,
+    level,
+    [askPrice, askPrice, askPile],
+    [askRemainder, askTwoPrices],
+  )(random, params, currency);
 }

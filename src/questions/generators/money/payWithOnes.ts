@@ -1,5 +1,6 @@
 import {
   createRange,
+  pickForLevel,
   text,
   toMoney,
   type CountableNoun,
@@ -14,7 +15,7 @@ import {
   pickNearbyCounts,
 } from '../wholeNumbers/counting';
 import { getCoinUnit, getMainUnit } from './amounts';
-import { SMALL_GOODS, TOYS, LOW_PRICE_GOODS } from './goods';
+import { LOW_PRICE_GOODS, SMALL_GOODS, TOYS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';
 import { createPilePicture, explainPaying } from './pieces';
 
@@ -122,9 +123,10 @@ export function generatePayWithOnes(
       currency,
     },
   ]);
-  const forms =
-    level === 'easy'
-      ? [askPrice, askPrice, askPile]
-      : [askPrice, askPrice, askPile, askTwoPrices];
-  return random.pickOne(forms)(random, context, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPrice, askPrice, askPile],
+    [askTwoPrices],
+  )(random, context, params);
 }

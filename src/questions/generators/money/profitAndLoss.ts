@@ -2,6 +2,7 @@ import {
   decimal,
   exact,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type Bilingual,
@@ -224,9 +225,10 @@ export function generateProfitAndLoss(
   if (level === 'full' && random.pickBoolean(0.3)) {
     return askCostBeforeMarkup(random, currency);
   }
-  const forms =
-    level === 'easy'
-      ? [askSellingPrice, askRate]
-      : [askSellingPrice, askRate, askCost, askCost];
-  return random.pickOne(forms)(pickTrade(random, params, currency));
+  return pickForLevel(
+    random,
+    level,
+    [askSellingPrice, askRate],
+    [askCost, askCost],
+  )(pickTrade(random, params, currency));
 }

@@ -3,6 +3,7 @@ import {
   createDecimal,
   math,
   omitChineseNoun,
+  pickForLevel,
   text,
   toPrice,
   toQuantity,
@@ -169,9 +170,10 @@ export function generateUnitRates(
   params: PackSetParams,
   { currency, level }: GeneratorContext,
 ): Problem {
-  const forms =
-    level === 'easy'
-      ? [askUnitPrice, askBestBuy]
-      : [askUnitPrice, askBestBuy, askSaving, askCostAtRate];
-  return random.pickOne(forms)(pickPackSet(random, params, currency));
+  return pickForLevel(
+    random,
+    level,
+    [askUnitPrice, askBestBuy],
+    [askSaving, askCostAtRate],
+  )(pickPackSet(random, params, currency));
 }

@@ -5,6 +5,7 @@ import {
   exact,
   findGcd,
   math,
+  pickForLevel,
   toFloat,
   type GeneratorContext,
   type Problem,
@@ -207,11 +208,11 @@ export function generateRadicalOperations(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askLikeRadicals, askLikeRadicals, askProduct, askQuotient];
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askConjugateProduct, askSquaredSum],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askLikeRadicals, askLikeRadicals, askProduct, askQuotient],
+    [askConjugateProduct, askSquaredSum],
   );
   return askForm(random, params);
 }

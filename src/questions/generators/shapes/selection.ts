@@ -1,17 +1,5 @@
 import type { PicturedNoun } from '../../../figures/diagrams/common/counters';
-import { Random, type Diagram, type GeneratorContext } from '../../authoring';
-
-/** Picks among `easyForms`, and at the full level among `harderForms` too. */
-export function pickForm<Form>(
-  random: Random,
-  level: GeneratorContext['level'],
-  easyForms: readonly Form[],
-  harderForms: readonly Form[],
-): Form {
-  return random.pickOne(
-    level === 'easy' ? easyForms : [...easyForms, ...harderForms],
-  );
-}
+import { Random, type Diagram } from '../../authoring';
 
 /** The items that are not in `excluded`, in random order. */
 export function pickOthers<Item>(

@@ -3,6 +3,7 @@ import {
   createRange,
   decimal,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -208,10 +209,11 @@ export function generateBoxPlots(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askPlotQuartile, askPlotSpread, askQuartile]
-      : [askPlotQuartile, askPlotSpread, askQuartile, askInterquartileRange],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askPlotQuartile, askPlotSpread, askQuartile],
+    [askInterquartileRange],
   );
   return askForm(random, random.pickOne(MEASUREMENTS), params);
 }

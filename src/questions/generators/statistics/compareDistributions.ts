@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -198,10 +199,11 @@ export function generateCompareDistributions(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askMedianGap, askWidestBox]
-      : [askMedianGap, askWidestBox, askMeanGap, askGapInDeviations],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askMedianGap, askWidestBox],
+    [askMeanGap, askGapInDeviations],
   );
   return askForm(random, random.pickOne(MEASUREMENTS));
 }

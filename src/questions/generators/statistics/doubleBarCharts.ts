@@ -1,5 +1,6 @@
 import {
   createNumberAnswer,
+  pickForLevel,
   sumNumbers,
   toList,
   type GeneratorContext,
@@ -99,10 +100,11 @@ export function generateDoubleBarCharts(
     random.pickOne(TIME_SERIES_CONTEXTS),
     step,
   );
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askSeriesGap, askPeriodTotal]
-      : [askSeriesGap, askPeriodTotal, askSeriesTotal, askWidestGap],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askSeriesGap, askPeriodTotal],
+    [askSeriesTotal, askWidestGap],
   );
   return {
     ...askForm(random, data),

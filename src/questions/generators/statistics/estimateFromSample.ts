@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   decimal,
   math,
+  pickForLevel,
   text,
   toFraction,
   type GeneratorContext,
@@ -194,9 +195,10 @@ export function generateEstimateFromSample(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askFromStory]
-      : [askFromStory, askFromTable, askRecapture],
+  return pickForLevel(
+    random,
+    level,
+    [askFromStory],
+    [askFromTable, askRecapture],
   )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createRational,
   decimal,
   math,
+  pickForLevel,
   text,
   toDecimal,
   type Bilingual,
@@ -196,9 +197,10 @@ export function generateExperimentalProbability(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askFromTrials, askFromTable]
-      : [askFromTrials, askFromTable, askBallCount],
+  return pickForLevel(
+    random,
+    level,
+    [askFromTrials, askFromTable],
+    [askBallCount],
   )(random, params);
 }

@@ -7,6 +7,7 @@ import {
   exact,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toFraction,
@@ -198,10 +199,11 @@ export function generateFractionLinePlots(
     random.pickMany(createRange(1, denominator - 1), 3),
   ).map((numerator, index) => ({ numerator, count: counts[index] }));
   const tickNumerators = createRange(0, denominator);
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askStackTotal, askSpread]
-      : [askStackTotal, askSpread, askTotal],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askStackTotal, askSpread],
+    [askTotal],
   );
   return {
     ...askForm(random, { ...context, denominator, stacks }),

@@ -3,6 +3,7 @@ import {
   createRange,
   decimal,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toList,
@@ -225,10 +226,11 @@ export function generateHistograms(
   const edges = createRange(0, BIN_COUNT).map(
     index => context.firstEdge + index * context.binWidth,
   );
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askCumulativeCount, askMissingFrequency]
-      : [askCumulativeCount, askMissingFrequency, askBinPercent],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askCumulativeCount, askMissingFrequency],
+    [askBinPercent],
   );
   return askForm(random, { ...context, edges, counts });
 }

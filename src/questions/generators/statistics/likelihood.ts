@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createRange,
   joinAsList,
+  pickForLevel,
   pickPeople,
   text,
   type CountableNoun,
@@ -208,9 +209,10 @@ export function generateLikelihood(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askExtremeOutcome, askChanceWord]
-      : [askExtremeOutcome, askChanceWord, askFairSpinner],
+  return pickForLevel(
+    random,
+    level,
+    [askExtremeOutcome, askChanceWord],
+    [askFairSpinner],
   )(random);
 }

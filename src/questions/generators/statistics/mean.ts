@@ -3,6 +3,7 @@ import {
   joinAsList,
   joinValues,
   math,
+  pickForLevel,
   pickPeople,
   sumNumbers,
   text,
@@ -207,9 +208,10 @@ export function generateMean(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askListMean, askChartMean]
-      : [askListMean, askChartMean, askTotal, askMissingScore],
+  return pickForLevel(
+    random,
+    level,
+    [askListMean, askChartMean],
+    [askTotal, askMissingScore],
   )(random, params);
 }

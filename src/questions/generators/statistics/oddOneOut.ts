@@ -5,6 +5,7 @@ import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
   OBJECTS,
+  pickForLevel,
   type ChalkColor,
   type Diagram,
   type GeneratorContext,
@@ -112,15 +113,11 @@ export function generateOddOneOut(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  const pickPuzzle = random.pickOne(
-    level === 'easy'
-      ? [pickKindPuzzle, pickSizePuzzle]
-      : [
-          pickKindPuzzle,
-          pickSizePuzzle,
-          pickDirectionPuzzle,
-          pickCategoryPuzzle,
-        ],
+  const pickPuzzle = pickForLevel(
+    random,
+    level,
+    [pickKindPuzzle, pickSizePuzzle],
+    [pickDirectionPuzzle, pickCategoryPuzzle],
   );
   const { form, odd, others, hint, reason } = pickPuzzle(
     random,

@@ -3,6 +3,7 @@ import {
   decimal,
   joinValues,
   math,
+  pickForLevel,
   text,
   type Diagram,
   type GeneratorContext,
@@ -192,10 +193,11 @@ export function generatePieCharts(
       [large, smallest, largest, small],
     ]),
   );
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askMissingPercent, askSectorCount]
-      : [askMissingPercent, askSectorCount, askTotal, askCentralAngle],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askMissingPercent, askSectorCount],
+    [askTotal, askCentralAngle],
   );
   return askForm({
     ...survey,

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -140,9 +141,10 @@ export function generateSamplingMethods(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askFairSample, askSurveyMethod]
-      : [askFairSample, askSurveyMethod, askSampleSize],
+  return pickForLevel(
+    random,
+    level,
+    [askFairSample, askSurveyMethod],
+    [askSampleSize],
   )(random);
 }

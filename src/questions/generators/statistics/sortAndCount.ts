@@ -3,6 +3,7 @@ import {
   createRange,
   joinAsList,
   OBJECTS,
+  pickForLevel,
   sumNumbers,
   text,
   type Bilingual,
@@ -90,10 +91,11 @@ export function generateSortAndCount(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const pickTask = random.pickOne(
-    level === 'easy'
-      ? [pickKindTask, pickSizeTask]
-      : [pickKindTask, pickSizeTask, pickCategoryTask],
+  const pickTask = pickForLevel(
+    random,
+    level,
+    [pickKindTask, pickSizeTask],
+    [pickCategoryTask],
   );
   const { form, targetName, measureWord, targets, others } = pickTask(
     random,

@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   joinAsList,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   toQuantity,
@@ -180,10 +181,11 @@ export function generateSortDataThreeGroups(
   { level }: GeneratorContext,
 ): Problem {
   const groups = pickGroups(random, random.pickMany(SYMBOLS, 3), 2, maxCount);
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askLargestGroup, askTableTotal]
-      : [askLargestGroup, askTableTotal, askDifference, askMissingGroup],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askLargestGroup, askTableTotal],
+    [askDifference, askMissingGroup],
   );
   const problem = askForm(random, groups);
   return { ...problem, identity: `${problem.form}:${listCounts(groups)}` };

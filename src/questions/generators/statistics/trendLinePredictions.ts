@@ -6,6 +6,7 @@ import {
   createRange,
   decimal,
   math,
+  pickForLevel,
   text,
   toQuantity,
   type Diagram,
@@ -211,10 +212,11 @@ export function generateTrendLinePredictions(
     slope: createDecimal(slopeTenths, 1),
     intercept: random.pickInteger(...intercepts),
   };
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askPrediction]
-      : [askPrediction, askInput, askPredictedChange],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askPrediction],
+    [askInput, askPredictedChange],
   );
   const problem = askForm(random, trend);
   return {

@@ -6,6 +6,7 @@ import {
   findGcd,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   type GeneratorContext,
@@ -245,9 +246,10 @@ export function generateWeightedMean(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return random.pickOne(
-    level === 'easy'
-      ? [askPercentWeights, askRatioWeights]
-      : [askPercentWeights, askRatioWeights, askFrequencyMean],
+  return pickForLevel(
+    random,
+    level,
+    [askPercentWeights, askRatioWeights],
+    [askFrequencyMean],
   )(random, params);
 }

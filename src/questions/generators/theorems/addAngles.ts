@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   joinValues,
   math,
+  pickForLevel,
   sumNumbers,
   text,
   type GeneratorContext,
@@ -207,10 +208,10 @@ export function generateAddAngles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askSum, askPartOfRightAngle, askPartOfStraightAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askThirdOnLine, askPartOfFullTurn];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askSum, askPartOfRightAngle, askPartOfStraightAngle],
+    [askThirdOnLine, askPartOfFullTurn],
+  )(random, params);
 }

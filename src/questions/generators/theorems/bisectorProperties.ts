@@ -6,6 +6,7 @@ import {
   intersectLines,
   math,
   movePoint,
+  pickForLevel,
   projectOntoLine,
   rotatePoint,
   text,
@@ -230,10 +231,10 @@ export function generateBisectorProperties(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askIsoscelesPerimeter, askDistanceToSide];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askPerimeterBySubstitution, askArea];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askIsoscelesPerimeter, askDistanceToSide],
+    [askPerimeterBySubstitution, askArea],
+  )(random, params);
 }

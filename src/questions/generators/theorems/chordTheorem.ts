@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -203,8 +204,10 @@ export function generateChordTheorem(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askChord, askDistance, askRadius];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askRadiusFromArcHeight];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askChord, askDistance, askRadius],
+    [askRadiusFromArcHeight],
+  )(random, params);
 }

@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -186,15 +187,10 @@ export function generateComplementarySupplementary(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askRelatedAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [
-          ...easyForms,
-          askOnLine,
-          askSupplementFromComplement,
-          askFromDifference,
-        ];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askRelatedAngle],
+    [askOnLine, askSupplementFromComplement, askFromDifference],
+  )(random, params);
 }

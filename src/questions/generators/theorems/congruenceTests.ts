@@ -2,6 +2,7 @@ import {
   constructTriangleFromAngles,
   createChoiceAnswer,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -196,10 +197,10 @@ export function generateCongruenceTests(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askCriterion];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askMissingCondition, askInsufficientCondition];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askCriterion],
+    [askMissingCondition, askInsufficientCondition],
+  )(random, params);
 }

@@ -5,6 +5,7 @@ import {
   createRange,
   math,
   namePoints,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -168,7 +169,10 @@ export function generateCongruentParts(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askMatchingSide, askMatchingAngle];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askOverlap];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askMatchingSide, askMatchingAngle],
+    [askOverlap],
+  )(random, params);
 }

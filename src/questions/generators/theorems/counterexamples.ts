@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createRange,
   math,
+  pickForLevel,
   text,
   toRemainder,
   type Expression,
@@ -153,10 +154,10 @@ export function generateCounterexamples(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askMultipleClaim, askAcuteSumClaim];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askSquareClaim, askOrderClaim];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askMultipleClaim, askAcuteSumClaim],
+    [askSquareClaim, askOrderClaim],
+  )(random, params);
 }

@@ -1,5 +1,6 @@
 import {
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -159,10 +160,10 @@ export function generateCyclicQuadrilaterals(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askOppositeAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromRatio, askFromCentralAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askOppositeAngle],
+    [askFromRatio, askFromCentralAngle],
+  )(random, params);
 }

@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   createPlane,
   math,
+  pickForLevel,
   text,
   toCoordinates,
   type CoordPlaneDiagram,
@@ -146,8 +147,10 @@ export function generateDistanceBetweenPoints(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askPlottedDistance, askFromCoordinates];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askRadicalDistance];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPlottedDistance, askFromCoordinates],
+    [askRadicalDistance],
+  )(random, params);
 }

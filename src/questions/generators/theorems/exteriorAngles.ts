@@ -2,6 +2,7 @@ import {
   constructTriangleFromAngles,
   interpolatePoints,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -134,8 +135,10 @@ export function generateExteriorAngles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askExteriorAngle];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askRemoteAngle, askVariable];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askExteriorAngle],
+    [askRemoteAngle, askVariable],
+  )(random, params);
 }

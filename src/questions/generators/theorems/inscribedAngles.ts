@@ -1,6 +1,7 @@
 import {
   createRational,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -187,10 +188,10 @@ export function generateInscribedAngles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askInscribedAngle, askCentralAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askSemicircleAngle, askSameArcAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askInscribedAngle, askCentralAngle],
+    [askSemicircleAngle, askSameArcAngle],
+  )(random, params);
 }

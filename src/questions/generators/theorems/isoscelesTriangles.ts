@@ -4,6 +4,7 @@ import {
   intersectLines,
   math,
   movePoint,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -164,10 +165,10 @@ export function generateIsoscelesTriangles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askBaseAngle, askApexAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askMedianAngle, askEquilateralAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askBaseAngle, askApexAngle],
+    [askMedianAngle, askEquilateralAngle],
+  )(random, params);
 }

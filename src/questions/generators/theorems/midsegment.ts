@@ -5,6 +5,7 @@ import {
   decimal,
   interpolatePoints,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -193,8 +194,10 @@ export function generateMidsegment(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askMidsegment, askThirdSide];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askInnerPerimeter, askAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askMidsegment, askThirdSide],
+    [askInnerPerimeter, askAngle],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   math,
   movePoint,
+  pickForLevel,
   text,
   type Bilingual,
   type GeneratorContext,
@@ -247,10 +248,10 @@ export function generateParallelLineAngles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askPairedAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askParallelCondition, askBend];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPairedAngle],
+    [askParallelCondition, askBend],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createRational,
   interpolatePoints,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Point,
@@ -237,8 +238,10 @@ export function generateParallelProportionalSegments(
   params: RatioParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askSidePart, askThreeParallels];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askParallelSide, askCrossing];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askSidePart, askThreeParallels],
+    [askParallelSide, askCrossing],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   constructTriangleFromSides,
   interpolatePoints,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -203,10 +204,10 @@ export function generateParallelogramProperties(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askConsecutiveAngle, askSideFromPerimeter];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askDiagonalTriangle, askBisectedSide, askCondition];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askConsecutiveAngle, askSideFromPerimeter],
+    [askDiagonalTriangle, askBisectedSide, askCondition],
+  )(random, params);
 }

@@ -8,6 +8,7 @@ import {
   listFactors,
   math,
   namePoints,
+  pickForLevel,
   sumNumbers,
   text,
   toQuantity,
@@ -240,10 +241,10 @@ export function generatePolygonAngles(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askAngleSum, askRegularAngle, askMissingAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askSidesFromSum, askSidesFromExterior];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askAngleSum, askRegularAngle, askMissingAngle],
+    [askSidesFromSum, askSidesFromExterior],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createRange,
   createRational,
   math,
+  pickForLevel,
   text,
   toList,
   type GeneratorContext,
@@ -157,7 +158,10 @@ export function generatePythagoreanConverse(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askSideSet, askRightAngle];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askArea];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askSideSet, askRightAngle],
+    [askArea],
+  )(random, params);
 }

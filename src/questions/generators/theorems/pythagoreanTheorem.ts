@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   decimal,
   math,
+  pickForLevel,
   text,
   toQuantity,
   UNITS,
@@ -161,10 +162,10 @@ export function generatePythagoreanTheorem(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askHypotenuse, askLeg];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askRadicalHypotenuse, askLadder];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askHypotenuse, askLeg],
+    [askRadicalHypotenuse, askLadder],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   createRational,
   exact,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -205,8 +206,10 @@ export function generateSimilarFigureRatios(
   params: RatioParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askSide, askPerimeter];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askArea, askSideFromAreas];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askSide, askPerimeter],
+    [askArea, askSideFromAreas],
+  )(random, params);
 }

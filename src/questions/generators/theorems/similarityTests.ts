@@ -7,6 +7,7 @@ import {
   createRange,
   createRational,
   math,
+  pickForLevel,
   text,
   toList,
   type GeneratorContext,
@@ -190,8 +191,10 @@ export function generateSimilarityTests(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askByAngles, askBySides];
-  const forms =
-    level === 'easy' ? easyForms : [...easyForms, askByIncludedAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askByAngles, askBySides],
+    [askByIncludedAngle],
+  )(random, params);
 }

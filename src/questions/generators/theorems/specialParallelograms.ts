@@ -5,6 +5,7 @@ import {
   intersectLines,
   math,
   movePoint,
+  pickForLevel,
   text,
   toRadians,
   type GeneratorContext,
@@ -215,10 +216,10 @@ export function generateSpecialParallelograms(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askRhombusSide, askRhombusArea, askRectangleHalfDiagonal];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askRectangleAngle, askSquareAngle];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askRhombusSide, askRhombusArea, askRectangleHalfDiagonal],
+    [askRectangleAngle, askSquareAngle],
+  )(random, params);
 }

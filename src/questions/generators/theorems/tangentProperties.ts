@@ -2,6 +2,7 @@ import {
   constructTriangleFromSides,
   interpolatePoints,
   math,
+  pickForLevel,
   text,
   toRadians,
   type GeneratorContext,
@@ -206,10 +207,10 @@ export function generateTangentProperties(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askTangentLength, askTangentAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askTwoTangentsAngle, askIncirclePerimeter];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askTangentLength, askTangentAngle],
+    [askTwoTangentsAngle, askIncirclePerimeter],
+  )(random, params);
 }

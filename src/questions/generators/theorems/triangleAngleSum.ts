@@ -1,6 +1,7 @@
 import {
   constructTriangleFromAngles,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -118,7 +119,10 @@ export function generateTriangleAngleSum(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askThirdAngle, askAcuteAngle];
-  const forms = level === 'easy' ? easyForms : [...easyForms, askEqualAngles];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askThirdAngle, askAcuteAngle],
+    [askEqualAngles],
+  )(random, params);
 }

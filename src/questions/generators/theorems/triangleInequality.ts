@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   toList,
   type GeneratorContext,
@@ -175,10 +176,10 @@ export function generateTriangleInequality(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askThirdSide, askSideSet];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askRange, askIsoscelesPerimeter];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askThirdSide, askSideSet],
+    [askRange, askIsoscelesPerimeter],
+  )(random, params);
 }

@@ -4,6 +4,7 @@ import {
   exact,
   invertRational,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -212,10 +213,10 @@ export function generateTrigRatios(
   params: LengthParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromThreeSides];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromTwoSides, askSideFromRatio];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromThreeSides],
+    [askFromTwoSides, askSideFromRatio],
+  )(random, params);
 }

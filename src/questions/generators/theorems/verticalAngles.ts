@@ -1,6 +1,7 @@
 import {
   createRange,
   math,
+  pickForLevel,
   text,
   type GeneratorContext,
   type Problem,
@@ -172,10 +173,10 @@ export function generateVerticalAngles(
   params: AngleParams,
   { level }: GeneratorContext,
 ): Problem {
-  const easyForms = [askFromOneAngle];
-  const forms =
-    level === 'easy'
-      ? easyForms
-      : [...easyForms, askFromPairSum, askWithPerpendicular, askVariable];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askFromOneAngle],
+    [askFromPairSum, askWithPerpendicular, askVariable],
+  )(random, params);
 }

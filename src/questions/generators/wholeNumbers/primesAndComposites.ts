@@ -7,6 +7,7 @@ import {
   listFactors,
   listPrimeFactors,
   math,
+  pickForLevel,
   text,
   toList,
   toRemainder,
@@ -190,9 +191,10 @@ export function generatePrimesAndComposites(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const forms =
-    level === 'easy'
-      ? [askPrime, askComposite]
-      : [askPrime, askComposite, askNextPrime, askPrimeAddends];
-  return random.pickOne(forms)(random, params);
+  return pickForLevel(
+    random,
+    level,
+    [askPrime, askComposite],
+    [askNextPrime, askPrimeAddends],
+  )(random, params);
 }

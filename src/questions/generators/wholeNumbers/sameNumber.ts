@@ -3,6 +3,7 @@ import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
   createRange,
+  pickForLevel,
   text,
   toQuantity,
   type CountableNoun,
@@ -129,9 +130,10 @@ export function generateSameNumber(
   params: CountRange,
   { level }: GeneratorContext,
 ): Problem {
-  const forms =
-    level === 'easy'
-      ? [askOneForEach, askSameAsDie]
-      : [askOneForEach, askSameAsDie, askShortfall];
-  return random.pickOne(forms)(random, pickCount(random, params));
+  return pickForLevel(
+    random,
+    level,
+    [askOneForEach, askSameAsDie],
+    [askShortfall],
+  )(random, pickCount(random, params));
 }

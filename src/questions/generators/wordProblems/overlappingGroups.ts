@@ -3,6 +3,7 @@ import {
   createRange,
   joinSentences,
   math,
+  pickForLevel,
   text,
   type Diagram,
   type GeneratorContext,
@@ -12,8 +13,8 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { CHILD } from './story';
 import { OVERLAP_SITUATIONS, type OverlapSituation } from './overlapSituations';
+import { CHILD } from './story';
 
 interface Params {
   maxRegionSize: number;
@@ -178,8 +179,11 @@ export function generateOverlappingGroups(
     createRange(2, maxRegionSize),
     4,
   );
-  const askForm = random.pickOne(
-    level === 'easy' ? [askUnion] : [askUnion, askOverlap, askNeither],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askUnion],
+    [askOverlap, askNeither],
   );
   return askForm({
     ...random.pickOne(OVERLAP_SITUATIONS),

@@ -4,6 +4,7 @@ import {
   createRange,
   joinAsList,
   math,
+  pickForLevel,
   pickPeople,
   text,
   toOrdinal,
@@ -185,15 +186,11 @@ export function generateQueueProblems(
   const aheadCount = random.pickInteger(2, maxGroupSize);
   const behindCount = random.pickInteger(2, maxGroupSize);
   const [person, otherPerson] = pickPeople(random, 2);
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askTotalFromNeighbors, askCountBetween]
-      : [
-          askTotalFromNeighbors,
-          askCountBetween,
-          askTotalFromPositions,
-          askCountBehind,
-        ],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askTotalFromNeighbors, askCountBetween],
+    [askTotalFromPositions, askCountBehind],
   );
   const problem = askForm({
     ...random.pickOne(QUEUE_SITUATIONS),

@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   math,
+  pickForLevel,
   text,
   type Diagram,
   type GeneratorContext,
@@ -168,10 +169,11 @@ export function generateTimesAsMany(
     random.pickInteger(3, maxFactor),
     random.pickInteger(2, maxFactor),
   ];
-  const askForm = random.pickOne(
-    level === 'easy'
-      ? [askMultiple, askLarger]
-      : [askMultiple, askLarger, askSmaller],
+  const askForm = pickForLevel(
+    random,
+    level,
+    [askMultiple, askLarger],
+    [askSmaller],
   );
   const problem = askForm(
     random.pickOne(MULTIPLE_SITUATIONS),

@@ -76,10 +76,6 @@ const INVERSE_FORMS = {
   },
 };
 
-export function pickForm(random: Random, builders: FormBuilder[]): Problem {
-  return random.pickOne(builders)();
-}
-
 /** The form rules out typing a division back as a fraction. */
 function createResultAnswer(
   calculation: Calculation,

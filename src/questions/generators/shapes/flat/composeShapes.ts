@@ -6,6 +6,7 @@ import {
   joinValues,
   listRectCorners,
   math,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -14,7 +15,6 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   fillOutline,
@@ -245,7 +245,7 @@ export function generateComposeShapes(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPieceCount, askTriangleCount],

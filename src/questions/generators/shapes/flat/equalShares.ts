@@ -1,6 +1,7 @@
 import {
   capitalizeText,
   createChoiceAnswer,
+  pickForLevel,
   Random,
   text,
   type Bilingual,
@@ -8,7 +9,7 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   createPartitionFigure,
@@ -139,7 +140,7 @@ export function generateEqualSharesOfShapes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askEqualPartition, askUnequalPartition],

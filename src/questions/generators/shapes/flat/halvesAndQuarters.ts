@@ -5,6 +5,7 @@ import {
   defineNoun,
   joinValues,
   math,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { askEqualPartition } from './equalShares';
 import {
   createPartitionFigure,
@@ -154,7 +154,7 @@ export function generateHalvesAndQuarters(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askCutShape, askShadedPicture],

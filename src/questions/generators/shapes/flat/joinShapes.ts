@@ -1,13 +1,13 @@
 import {
   addArticle,
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   FIGURE_SIZES,
@@ -188,7 +188,7 @@ export function generateJoinShapes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askWhole, askMissingPiece],

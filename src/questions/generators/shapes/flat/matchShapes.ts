@@ -1,12 +1,12 @@
 import {
   addArticle,
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createUnletteredFigure,
   FIGURE_SIZES,
@@ -135,7 +135,7 @@ export function generateMatchShapes(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askMatch, askHole],

@@ -2,12 +2,13 @@ import type { PicturedNoun } from '../../../../figures/diagrams/common/counters'
 import {
   createChoiceAnswer,
   defineNoun,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import { SHAPE_COLORS } from '../unletteredFigure';
 import { stateFeatures } from './basicShapes';
 import {
@@ -142,7 +143,7 @@ export function generateNameBasicShapes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askByName, askShapeOfObject],

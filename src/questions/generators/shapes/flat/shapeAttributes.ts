@@ -1,5 +1,6 @@
 import {
   createChoiceAnswer,
+  pickForLevel,
   pickPeople,
   Random,
   text,
@@ -7,8 +8,8 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
 import { askTruePolygon } from '../polygons/polygonNames';
+import { pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   BASIC_KINDS,
@@ -140,7 +141,7 @@ export function generateShapeAttributes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askRiddle, askAfterChange, askTrueTriangle],

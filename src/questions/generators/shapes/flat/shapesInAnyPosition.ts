@@ -1,11 +1,12 @@
 import {
   addArticle,
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   BASIC_KINDS,
@@ -153,7 +154,7 @@ export function generateFlatShapes(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askByName, askRotatedMatch],

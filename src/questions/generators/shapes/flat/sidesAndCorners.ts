@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   defineNoun,
   joinAsList,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -11,7 +12,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { SHAPE_COLORS } from '../unletteredFigure';
 import {
   createCountedFigure,
@@ -161,7 +161,7 @@ export function generateSidesAndCorners(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askCount, askCount, askSticks],

@@ -8,6 +8,7 @@ import {
   exact,
   joinSentences,
   math,
+  pickForLevel,
   Random,
   text,
   type CoordPlaneDiagram,
@@ -18,7 +19,6 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { explainOffset, explainReturnToCenter, pickCenter } from './centers';
 import {
   createMarkedPlane,
@@ -260,7 +260,7 @@ export function generateDilations(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askOriginImage, askOriginImage, askFactor],

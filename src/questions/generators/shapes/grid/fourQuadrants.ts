@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createPointAnswer,
   math,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -10,7 +11,6 @@ import {
   type Point,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createMarkedPlane,
   GRID_CELL,
@@ -141,7 +141,7 @@ export function generateFourQuadrants(
   params: GridParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPosition, askPosition, askQuadrant],

@@ -4,6 +4,7 @@ import {
   createPlane,
   createPointAnswer,
   createRange,
+  pickForLevel,
   pickPeople,
   Random,
   text,
@@ -12,7 +13,7 @@ import {
   type Point,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import {
   createPairAnswer,
   describeMove,
@@ -135,7 +136,7 @@ export function generateOrderedPairs(
   params: GridParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPosition],

@@ -4,6 +4,7 @@ import {
   decimal,
   joinAsList,
   math,
+  pickForLevel,
   Random,
   sumNumbers,
   text,
@@ -15,7 +16,6 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createMarkedPlane, toNamedPoint, type GridParams } from './gridPoints';
 
 /** An axis-aligned rectangle that surrounds the origin, with AB horizontal and BC vertical. */
@@ -237,7 +237,7 @@ export function generatePolygonsOnGrid(
   params: GridParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askDistance, askFourthVertex, askRectangleMeasure],

@@ -4,6 +4,7 @@ import {
   createPointAnswer,
   interpolatePoints,
   math,
+  pickForLevel,
   Random,
   text,
   type GeneratorContext,
@@ -12,7 +13,6 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createMarkedPlane,
   createPairAnswer,
@@ -211,7 +211,7 @@ export function generateReflectPoints(
   { limit }: GridParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askAxisImage, askAxisImage, askAxisCoordinates],

@@ -2,6 +2,7 @@ import {
   addPoints,
   createPointAnswer,
   math,
+  pickForLevel,
   Random,
   text,
   toCoordinates,
@@ -11,7 +12,6 @@ import {
   type Sentence,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { explainOffset, explainReturnToCenter, pickCenter } from './centers';
 import {
   createMarkedPlane,
@@ -172,7 +172,7 @@ export function generateRotatePoints(
     offset: pickGeneralPoint(random, limit),
     quarterTurns: random.pickOne([1, 1, 2, 3, 3]),
   };
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askOriginImage],

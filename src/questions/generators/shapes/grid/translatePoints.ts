@@ -2,6 +2,7 @@ import {
   addPoints,
   createPointAnswer,
   math,
+  pickForLevel,
   Random,
   text,
   toCoordinates,
@@ -11,7 +12,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createMarkedPlane,
   createPairAnswer,
@@ -173,7 +173,7 @@ export function generateTranslatePoints(
   params: GridParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askImage],

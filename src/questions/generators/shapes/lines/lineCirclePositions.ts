@@ -5,6 +5,7 @@ import {
   defineNoun,
   joinSentences,
   math,
+  pickForLevel,
   Random,
   text,
   toCoordinates,
@@ -13,7 +14,7 @@ import {
   type Problem,
   type Sentence,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import {
   CIRCLE_POSITIONS,
   createDistanceFigure,
@@ -217,7 +218,7 @@ export function generateLineCirclePositions(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPointPosition, askLinePosition],

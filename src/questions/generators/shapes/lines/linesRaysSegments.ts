@@ -8,13 +8,14 @@ import {
   joinAsList,
   joinValues,
   math,
+  pickForLevel,
   Random,
   sumNumbers,
   text,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 
 /** `extensions` says whether the figure continues past its first and its second point. */
 const FIGURE_KINDS = [
@@ -243,7 +244,7 @@ export function generateLinesRaysSegments(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askName, askFromClue],

@@ -3,13 +3,13 @@ import {
   createChoiceAnswer,
   math,
   namePoints,
+  pickForLevel,
   Random,
   text,
   type GeneratorContext,
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { toPoints } from '../flat/outlines';
 import { createUnletteredFigure, FIGURE_SIZES } from '../unletteredFigure';
 import {
@@ -237,7 +237,7 @@ export function generateParallelPerpendicular(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPair, askSide],

@@ -5,6 +5,7 @@ import {
   defineNoun,
   joinSentences,
   movePoint,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -14,7 +15,6 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import {
   createUnletteredFigure,
@@ -250,7 +250,7 @@ export function generateRightAcuteObtuse(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askKind, askPicture],

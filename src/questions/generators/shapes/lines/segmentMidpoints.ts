@@ -3,6 +3,7 @@ import {
   createRange,
   joinLines,
   math,
+  pickForLevel,
   Random,
   text,
   toSentence,
@@ -13,7 +14,6 @@ import {
   type Step,
   type Value,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 
 interface Params {
   maxPartLength: number;
@@ -207,7 +207,7 @@ export function generateSegmentMidpoints(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askWhole, askHalfOfRemainder],

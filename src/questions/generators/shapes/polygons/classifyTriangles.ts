@@ -7,6 +7,7 @@ import {
   joinAsList,
   joinSentences,
   math,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -17,7 +18,6 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   ANGLE_KIND_NAMES,
   ANGLE_KINDS,
@@ -248,7 +248,7 @@ export function generateClassifyTriangles(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askByAngles, askPicture, askBySides],

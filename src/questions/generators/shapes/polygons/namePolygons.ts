@@ -4,6 +4,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   pickPeople,
   Random,
   text,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createCountedFigure,
   createPolygonFigure,
@@ -149,7 +149,7 @@ export function generateNamePolygons(
   { sideCounts }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askName, askPicture],

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   math,
   namePoints,
+  pickForLevel,
   Random,
   text,
   type GeneratorContext,
@@ -9,7 +10,6 @@ import {
   type ShapeDiagram,
   type Value,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { pickTiltedFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import { toPoints } from '../flat/outlines';
@@ -197,7 +197,7 @@ export function generateParallelogramsTrapezoids(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askPicture, askParallelogramSide],

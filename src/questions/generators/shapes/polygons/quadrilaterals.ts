@@ -1,5 +1,6 @@
 import {
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type Bilingual,
   type Diagram,
@@ -8,7 +9,6 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import type { FlatKind } from '../flat/outlines';
@@ -150,7 +150,7 @@ export function generateQuadrilaterals(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askTrueQuadrilateral, askRectangleSide, askPictureFromClue],

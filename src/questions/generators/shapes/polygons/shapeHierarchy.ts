@@ -1,6 +1,7 @@
 import {
   createChoiceAnswer,
   joinAsList,
+  pickForLevel,
   Random,
   text,
   type Bilingual,
@@ -8,7 +9,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import {
   QUADRILATERAL_DEFINITIONS,
@@ -232,7 +232,7 @@ export function generateShapeHierarchy(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askFrequency, askFrequency, askExtraProperty],

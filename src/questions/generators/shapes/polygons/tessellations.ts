@@ -6,6 +6,7 @@ import {
   createRange,
   joinValues,
   math,
+  pickForLevel,
   Random,
   rotatePoint,
   sumNumbers,
@@ -14,7 +15,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createUnletteredFigure } from '../unletteredFigure';
 import { createTilesFigure, getCornerAngle, TILE_NAMES } from './regularTiles';
 
@@ -207,7 +207,7 @@ export function generateTessellations(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askTilesAtPoint, askTileChoice],

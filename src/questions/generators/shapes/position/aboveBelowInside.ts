@@ -11,13 +11,14 @@ import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
   OBJECTS,
+  pickForLevel,
   Random,
   type Bilingual,
   type GeneratorContext,
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../selection';
+import { toPicture } from '../selection';
 
 const CONTAINERS: readonly Landmark[] = ['box', 'hoop', 'house'];
 const FLYING_NOUNS = [
@@ -172,7 +173,7 @@ export function generateAboveBelowInside(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askAboveOrBelow, askContents],

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   math,
+  pickForLevel,
   Random,
   text,
   toQuantity,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type Sentence,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createBearingFigure,
   MAIN_HEADINGS,
@@ -182,7 +182,7 @@ export function generateBearingsAndDistance(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askBearing, askBearing, askDistance],

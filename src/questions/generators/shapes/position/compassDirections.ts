@@ -4,6 +4,7 @@ import {
   createChoiceAnswer,
   defineNoun,
   joinAsList,
+  pickForLevel,
   pickPeople,
   Random,
   text,
@@ -11,7 +12,6 @@ import {
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { getCompassPoint, getHeadingName } from './compass';
 
 const BUILDINGS: readonly [icon: IconName, en: string, zh: string][] = [
@@ -204,7 +204,7 @@ export function generateCompassDirections(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askBuilding, askDirection],

@@ -3,6 +3,7 @@ import {
   capitalizeText,
   createChoiceAnswer,
   OBJECTS,
+  pickForLevel,
   Random,
   type Bilingual,
   type Diagram,
@@ -11,9 +12,9 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../selection';
 import { createOutlineFigure } from '../flat/flatFigures';
 import { constructOutline } from '../flat/outlines';
+import { toPicture } from '../selection';
 
 interface Params {
   itemCount: number;
@@ -148,7 +149,7 @@ export function generateLeftAndRight(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askArrow, askEnd, askNeighbor],

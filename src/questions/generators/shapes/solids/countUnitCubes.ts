@@ -4,6 +4,7 @@ import {
   joinAsList,
   joinValues,
   math,
+  pickForLevel,
   Random,
   sumNumbers,
   text,
@@ -11,7 +12,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createHeightPlan,
   listViewHeights,
@@ -224,7 +224,7 @@ export function generateCountUnitCubes(
   params: StackParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askFromPicture, askFromPlan],

@@ -7,13 +7,14 @@ import {
   addArticle,
   createChoiceAnswer,
   joinSentences,
+  pickForLevel,
   Random,
   text,
   type Bilingual,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import {
   createSolidFigure,
   getKindName,
@@ -250,7 +251,7 @@ export function generateCrossSections(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askSection, askSection, askSpunSolid],

@@ -3,13 +3,13 @@ import {
   createNumberAnswer,
   joinValues,
   math,
+  pickForLevel,
   Random,
   sumNumbers,
   type Diagram,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import {
   createPatternFigure,
   createStackViewChoice,
@@ -120,7 +120,7 @@ export function generateCubeStackViews(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askView, askView, askSquareCount],

@@ -1,14 +1,15 @@
 import {
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
 import { BASIC_KINDS } from '../flat/basicShapes';
 import { createSmallOption, pickUprightFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import type { FlatKind } from '../flat/outlines';
+import { pickOthers } from '../selection';
 import { BASIC_SOLID_KINDS, BASIC_SOLIDS } from './basicSolids';
 import {
   createSolidFigure,
@@ -136,5 +137,10 @@ export function generateFlatOrSolid(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(random, level, [askSolid, askFlat], [askBaseFace])(random);
+  return pickForLevel(
+    random,
+    level,
+    [askSolid, askFlat],
+    [askBaseFace],
+  )(random);
 }

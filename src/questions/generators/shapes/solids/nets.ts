@@ -1,13 +1,13 @@
 import {
   createChoiceAnswer,
   math,
+  pickForLevel,
   Random,
   text,
   type GeneratorContext,
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createPatternFigure, mirrorRows } from './cubeStacks';
 import { createNetFigure, pickNet, type Net, type NetKind } from './netFigures';
 import { createSolidFigure, getKindName } from './solidCatalog';
@@ -234,7 +234,7 @@ export function generateNets(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askSolid, askNet],

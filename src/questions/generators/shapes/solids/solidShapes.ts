@@ -1,10 +1,11 @@
 import {
   createChoiceAnswer,
+  pickForLevel,
   Random,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, pickOthers } from '../selection';
+import { pickOthers } from '../selection';
 import {
   BASIC_SOLID_KINDS,
   BASIC_SOLIDS,
@@ -92,7 +93,7 @@ export function generateSolidShapes(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askByName, askLikeObject],

@@ -1,13 +1,13 @@
 import {
   createChoiceAnswer,
   joinSentences,
+  pickForLevel,
   Random,
   type Bilingual,
   type GeneratorContext,
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createUnletteredFigure } from '../unletteredFigure';
 import {
   createHeightPlan,
@@ -200,7 +200,7 @@ export function generateThreeViews(
   params: StackParams,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askSolid, askViewOfSolid, askViewOfStack],

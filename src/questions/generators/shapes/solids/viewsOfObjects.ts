@@ -2,13 +2,14 @@ import type { PictureBoxDiagram } from '../../../../figures/diagrams/shapes/pict
 import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
+  pickForLevel,
   pickPeople,
   Random,
   text,
   type GeneratorContext,
   type Problem,
 } from '../../../authoring';
-import { pickForm, toPicture } from '../selection';
+import { toPicture } from '../selection';
 import { createSolidFigure, getKindName } from './solidCatalog';
 import {
   createViewChoice,
@@ -150,7 +151,7 @@ export function generateViewsOfObjects(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askFaceSeen, askViewpoint, askViewOfSolid],

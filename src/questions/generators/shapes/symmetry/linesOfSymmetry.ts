@@ -7,6 +7,7 @@ import {
   findCentroid,
   measureDistance,
   movePoint,
+  pickForLevel,
   Random,
   rotatePoint,
   text,
@@ -16,7 +17,6 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import {
@@ -235,7 +235,7 @@ export function generateLinesOfSymmetry(
   params: Params,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askAxisCount, askAxis, askSymmetricShape],

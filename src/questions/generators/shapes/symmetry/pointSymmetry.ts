@@ -4,6 +4,7 @@ import {
   createPointAnswer,
   findCentroid,
   math,
+  pickForLevel,
   Random,
   rotatePoint,
   text,
@@ -11,7 +12,6 @@ import {
   type Problem,
   type Step,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createFlatFigure } from '../flat/flatFigures';
 import { constructOutline, type FlatKind } from '../flat/outlines';
 import { pickCenter } from '../grid/centers';
@@ -249,7 +249,7 @@ export function generatePointSymmetry(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askSymmetricFigure, askAsymmetricFigure, askOppositePoint],

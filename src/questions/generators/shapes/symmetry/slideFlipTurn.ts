@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   findBounds,
   joinSentences,
+  pickForLevel,
   Random,
   rotatePoint,
   wrapNumber,
@@ -12,7 +13,6 @@ import {
   type Problem,
   type ShapeDiagram,
 } from '../../../authoring';
-import { pickForm } from '../selection';
 import { createOutlineFigure } from '../flat/flatFigures';
 import { FLAT_SHAPES } from '../flat/flatShapes';
 import { constructOutline, type FlatKind } from '../flat/outlines';
@@ -242,7 +242,7 @@ export function generateSlideFlipTurn(
   _params: object,
   { level }: GeneratorContext,
 ): Problem {
-  return pickForm(
+  return pickForLevel(
     random,
     level,
     [askEverydayMotion, askPicturedMotion],
