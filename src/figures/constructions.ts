@@ -4,10 +4,9 @@ import {
   interpolatePoints,
   measureDirection,
   movePoint,
+  ORIGIN,
   type Point,
 } from './vectors';
-
-const ORIGIN: Point = [0, 0];
 
 export type Triangle = Record<'A' | 'B' | 'C', Point>;
 

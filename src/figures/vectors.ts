@@ -2,6 +2,8 @@ import { createRange } from '../math/integers';
 
 export type Point = readonly [x: number, y: number];
 
+export const ORIGIN: Point = [0, 0];
+
 export interface Rect {
   left: number;
   top: number;

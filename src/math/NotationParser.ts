@@ -4,7 +4,12 @@ import {
   createSigned,
   createSuffixed,
 } from './combine';
-import type { Expression, Operator, RelationSign } from './expression';
+import {
+  removeParentheses,
+  type Expression,
+  type Operator,
+  type RelationSign,
+} from './expression';
 import { createRational } from './rational';
 import { BOX, toDecimal, toWord } from './values';
 
@@ -51,11 +56,6 @@ function parseLiteral(token: string): Expression {
     createRational(Number(whole + fraction), 10 ** fraction.length),
     fraction.length,
   );
-}
-
-/** Brackets that only delimit a numerator, denominator, exponent or argument are not drawn. */
-function removeDelimiters(node: Expression): Expression {
-  return node.kind === 'group' && node.bracket === '(' ? node.operand : node;
 }
 
 /** A recursive-descent parser, with one method for each precedence level from the lowest. */
@@ -118,8 +118,8 @@ export class NotationParser {
       node = this.acceptToken(['/'])
         ? {
             kind: 'fraction',
-            numerator: removeDelimiters(node),
-            denominator: removeDelimiters(this.parsePower()),
+            numerator: removeParentheses(node),
+            denominator: removeParentheses(this.parsePower()),
           }
         : createOperation('', node, this.parsePower());
     }
@@ -131,7 +131,7 @@ export class NotationParser {
     const suffix = this.acceptToken(['%', '°'] as const);
     const base = suffix ? createSuffixed(suffix, atom) : atom;
     return this.acceptToken(['^'])
-      ? createPower(base, removeDelimiters(this.parseAtom()))
+      ? createPower(base, removeParentheses(this.parseAtom()))
       : base;
   }
 
@@ -157,19 +157,19 @@ export class NotationParser {
         return {
           kind: 'root',
           degree: 2,
-          operand: removeDelimiters(this.parseAtom()),
+          operand: removeParentheses(this.parseAtom()),
         };
       case 'cbrt':
         return {
           kind: 'root',
           degree: 3,
-          operand: removeDelimiters(this.parseAtom()),
+          operand: removeParentheses(this.parseAtom()),
         };
       case 'abs':
         return {
           kind: 'group',
           bracket: '|',
-          operand: removeDelimiters(this.parseAtom()),
+          operand: removeParentheses(this.parseAtom()),
         };
       case 'arc':
         return {

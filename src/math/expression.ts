@@ -169,3 +169,7 @@ export function readWholeNumber(node: Expression): number | null {
     ? node.value.numerator
     : null;
 }
+
+export function removeParentheses(node: Expression): Expression {
+  return node.kind === 'group' && node.bracket === '(' ? node.operand : node;
+}

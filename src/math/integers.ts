@@ -54,3 +54,11 @@ export function listPrimeFactors(value: number): number[] {
 export function listDigits(value: number): number[] {
   return [...String(Math.abs(value))].map(Number);
 }
+
+export function getDigit(value: number, exponent: number): number {
+  return Math.floor(value / 10 ** exponent) % 10;
+}
+
+export function multiplyNumbers(values: readonly number[]): number {
+  return values.reduce((product, value) => product * value, 1);
+}

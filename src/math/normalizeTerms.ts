@@ -2,17 +2,14 @@ import { createOperation, createPower, createSigned } from './combine';
 import {
   mapChildren,
   readWholeNumber,
+  removeParentheses,
   type Expression,
   type ExpressionOf,
 } from './expression';
 
-function removeBrackets(node: Expression): Expression {
-  return node.kind === 'group' && node.bracket === '(' ? node.operand : node;
-}
-
 /** The operand of a negative term, or null when the term is not negative. */
 function readNegatedTerm(node: Expression): Expression | null {
-  const term = removeBrackets(node);
+  const term = removeParentheses(node);
   if (term.kind !== 'signed' || term.sign !== '−') {
     return null;
   }
@@ -68,7 +65,7 @@ function normalizeNode(node: Expression): Expression {
         ? node.operand
         : createSigned(node.sign, node.operand);
     case 'group':
-      return node.operand.kind === 'variable' ? removeBrackets(node) : node;
+      return node.operand.kind === 'variable' ? removeParentheses(node) : node;
     default:
       return node;
   }

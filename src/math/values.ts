@@ -6,6 +6,7 @@ import {
   countDecimalPlaces,
   createRational,
   roundRational,
+  toFloat,
   type Rational,
 } from './rational';
 
@@ -38,6 +39,16 @@ export function toExpression(value: Value): Expression {
 
 export function toRational(value: Value): Rational {
   return evaluateExactly(toExpression(value));
+}
+
+export function toNumber(value: Value): number {
+  return typeof value === 'number' ? value : toFloat(toRational(value));
+}
+
+export function sortAscending<Item extends Value>(
+  values: readonly Item[],
+): Item[] {
+  return [...values].sort((left, right) => toNumber(left) - toNumber(right));
 }
 
 /** Written as given, without reducing. */

@@ -28,4 +28,6 @@ export * from './props/countingUnits';
 export * from './props/levels';
 export * from './props/nouns';
 export * from './props/people';
+export * from './props/percents';
 export * from './props/prompts';
+export * from './props/units';

@@ -69,3 +69,32 @@ export const COUNTABLE_NOUNS = [
   ...Object.values(ANIMALS).filter(noun => noun !== ANIMALS.bee),
   ...Object.values(OBJECTS),
 ];
+
+/** Chinese counts these with a measure word alone, as an answer line does. */
+export const COUNT_UNITS = {
+  bag: defineNoun('bag', '袋', ''),
+  coin: defineNoun('coin', '枚', ''),
+  kite: defineNoun('kite', '个', ''),
+  member: defineNoun('member', '人', ''),
+  page: defineNoun('page', '页', ''),
+  piece: defineNoun('piece', '块', ''),
+  row: defineNoun('row', '排', ''),
+  seat: defineNoun('seat', '个', ''),
+  sticker: defineNoun('sticker', '张', ''),
+  student: defineNoun('student', '人', ''),
+  tree: defineNoun('tree', '棵', ''),
+  visitor: defineNoun('visitor', '人', ''),
+};
+
+/** Nouns without an icon that several generators use. */
+export const STORY_NOUNS = {
+  book: defineNoun('book', '本', '书'),
+  boy: defineNoun('boy', '名', '男生'),
+  girl: defineNoun('girl', '名', '女生'),
+  ribbon: defineNoun('ribbon', '条', '彩带'),
+  shell: defineNoun('shell', '个', '贝壳'),
+  stick: defineNoun('stick', '根', '小棒'),
+  sticker: defineNoun('sticker', '张', '贴纸'),
+  ticket: defineNoun('ticket', '张', '门票'),
+  tree: defineNoun('tree', '棵', '树'),
+};

@@ -6,6 +6,7 @@ import { drawDot, drawGlyph } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import type { Point } from '../../vectors';
 import type { PicturedNoun } from '../common/counters';
+import { DOT } from '../common/dotNoun';
 
 /** Equal rows of dots, or of glyphs when `noun` is set. */
 export interface ArrayDiagram {
@@ -20,7 +21,6 @@ const MAX_WIDTH = 280;
 const MAX_HEIGHT = 130;
 const MAX_CELL_SIZE = 36;
 const ROW = { one: 'row', other: 'rows', measureWord: '行', zh: '' };
-const DOT = { one: 'dot', other: 'dots', measureWord: '个', zh: '圆点' };
 
 export function drawArray({
   rowCount,

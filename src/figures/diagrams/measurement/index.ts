@@ -4,8 +4,6 @@ import { describeLengths, drawLengths } from './lengths';
 import { describeProtractor, drawProtractor } from './protractor';
 import { describeRuler, drawRuler } from './ruler';
 import { describeSizedPicture, drawSizedPicture } from './sizedPicture';
-import { describeSolid } from './solid/describeSolid';
-import { drawSolid } from './solid/drawSolid';
 import { describeTallObject, drawTallObject } from './tallObject';
 import { describeUnitSquares, drawUnitSquares } from './unitSquares';
 
@@ -16,7 +14,6 @@ export const MEASUREMENT_RENDERERS = {
   lengths: { draw: drawLengths, describe: describeLengths },
   ruler: { draw: drawRuler, describe: describeRuler },
   sizedPicture: { draw: drawSizedPicture, describe: describeSizedPicture },
-  solid: { draw: drawSolid, describe: describeSolid },
   tallObject: { draw: drawTallObject, describe: describeTallObject },
   unitSquares: { draw: drawUnitSquares, describe: describeUnitSquares },
 };

@@ -3,7 +3,7 @@ import type { Language } from '../../../types/language';
 import { joinAsList, text, type Sentence } from '../../../wording/text';
 import { drawLabel, drawLine } from '../../draw';
 import { createScene, type Scene } from '../../scene';
-import { COLOR_NAMES } from '../wholeNumbers/colorNames';
+import { COLOR_NAMES } from '../common/colorNames';
 import { drawLongObject, getObjectName, type LongObject } from './longObjects';
 
 /** Objects one under another, for comparing lengths. */

@@ -8,7 +8,7 @@ import {
 } from '../../draw';
 import type { SceneElement } from '../../scene';
 import type { Point } from '../../vectors';
-import { COLOR_NAMES } from '../wholeNumbers/colorNames';
+import { COLOR_NAMES } from '../common/colorNames';
 
 export const LONG_OBJECT_NAMES = {
   pencil: { en: 'pencil', zh: '铅笔' },

@@ -3,7 +3,7 @@ import { drawGlyph, drawPolygon, fillPolygon } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import { findCentroid, type Point } from '../../vectors';
 import type { PicturedNoun } from '../common/counters';
-import { projectPolyhedron } from '../measurement/solid/polyhedra';
+import { projectPolyhedron } from '../common/solid/polyhedra';
 
 /** A box with a picture on each of its three visible faces. */
 export interface PictureBoxDiagram {

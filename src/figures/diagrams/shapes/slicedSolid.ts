@@ -8,15 +8,15 @@ import {
   interpolatePoints,
   type Point,
 } from '../../vectors';
-import { getSolidName } from '../measurement/solid/describeSolid';
-import { drawSolidElements } from '../measurement/solid/drawSolid';
-import { projectPolyhedron } from '../measurement/solid/polyhedra';
-import { projectRoundSolid } from '../measurement/solid/roundSolids';
+import { getSolidName } from '../common/solid/describeSolid';
+import { drawSolidElements } from '../common/solid/drawSolid';
+import { projectPolyhedron } from '../common/solid/polyhedra';
+import { projectRoundSolid } from '../common/solid/roundSolids';
 import type {
   RoundSolid,
   Solid,
   Wireframe,
-} from '../measurement/solid/solidDiagram';
+} from '../common/solid/solidDiagram';
 
 export type Cut = keyof typeof CUT_DESCRIPTIONS;
 

@@ -3,7 +3,8 @@ import { joinSentences, text, type Sentence } from '../../../wording/text';
 import { drawGlyph, drawPolygon, translateElements } from '../../draw';
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners } from '../../vectors';
-import { repeatNoun, type PicturedNoun } from '../common/counters';
+import { repeatNoun } from '../common/counters';
+import { DOT } from '../common/dotNoun';
 
 /** One or two dice, each showing 1 to 6 dots. */
 export interface DiceDiagram {
@@ -12,14 +13,6 @@ export interface DiceDiagram {
 }
 
 export const MAX_FACE = 6;
-
-export const DOT = {
-  icon: 'circle',
-  one: 'dot',
-  other: 'dots',
-  measureWord: '个',
-  zh: '圆点',
-} satisfies PicturedNoun;
 
 /** The occupied cells of a 3 × 3 grid, by face. */
 const DOT_CELLS: Record<number, number[]> = {

@@ -1,5 +1,4 @@
 import { describeAbacus, drawAbacus } from './abacus';
-import { describeBaseTen, drawBaseTen } from './baseTen';
 import { describeDice, drawDice } from './dice';
 import { describeDivisionLadder, drawDivisionLadder } from './divisionLadder';
 import { describeLineUp, drawLineUp } from './lineUp';
@@ -13,7 +12,6 @@ import { describeTenGrid, drawTenGrid } from './tenGrid';
 
 export const WHOLE_NUMBERS_RENDERERS = {
   abacus: { draw: drawAbacus, describe: describeAbacus },
-  baseTen: { draw: drawBaseTen, describe: describeBaseTen },
   dice: { draw: drawDice, describe: describeDice },
   divisionLadder: {
     draw: drawDivisionLadder,

@@ -14,9 +14,9 @@ import {
 } from '../../draw';
 import { createScene, type Scene, type SceneElement } from '../../scene';
 import { listRectCorners, type Point } from '../../vectors';
+import { COLOR_NAMES } from '../common/colorNames';
 import { drawCrossedOutCounter } from '../common/counters';
-import { COLOR_NAMES } from './colorNames';
-import { DOT } from './dice';
+import { DOT } from '../common/dotNoun';
 
 interface GridGroup {
   count: number;

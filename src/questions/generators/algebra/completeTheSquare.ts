@@ -9,7 +9,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { describeOperation } from './equationSteps';
+import { describeOperation } from '../../common/equationSteps';
 import { writePolynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {

@@ -16,7 +16,7 @@ import {
   REVERSED_SIGNS,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import { createRayOptions, writeRay, type Ray } from './inequalities';
 import { multiplyPolynomials, pickBinomial } from './polynomials';
 import {

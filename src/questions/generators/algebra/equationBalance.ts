@@ -10,7 +10,7 @@ import {
   explainLinearEquation,
   solveLinearEquation,
   writeLinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import type { Polynomial } from './polynomials';
 
 function listPanItems([coefficient, constant]: Polynomial): { label: Value }[] {

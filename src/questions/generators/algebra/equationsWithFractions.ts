@@ -18,7 +18,7 @@ import {
   explainLinearEquation,
   solveLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import { explainExpanding } from './expansionSteps';
 import { pickDistinctMagnitudes } from './pickers';
 import {

@@ -17,7 +17,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { describeBindings } from './equationSteps';
+import { describeBindings } from '../../common/equationSteps';
 
 interface Params {
   maxValue: number;

@@ -1,6 +1,9 @@
 import { listChildren, listNodes } from '../../../math/expression';
 import type { Expression, Step } from '../../authoring';
-import { writeLinearEquation, type LinearEquation } from './equationSteps';
+import {
+  writeLinearEquation,
+  type LinearEquation,
+} from '../../common/equationSteps';
 
 /** Shows `expanded` and then `combined`, or only one of them when there are no like terms to combine. */
 export function explainExpanding(

@@ -10,7 +10,10 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { REVERSED_SIGNS, type LinearEquation } from './equationSteps';
+import {
+  REVERSED_SIGNS,
+  type LinearEquation,
+} from '../../common/equationSteps';
 import { pickMultiplier } from './pickers';
 
 export const INEQUALITY_SIGNS = ['<', '≤', '>', '≥'] as const;

@@ -21,7 +21,7 @@ import {
   explainIsolating,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import {
   findNearestSolution,
   graphRays,

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createRange,
   math,
   MONEY_UNITS,
@@ -56,7 +57,7 @@ function createReadingStory(random: Random): LetterStory {
     },
     quantity: { en: 'the number of pages left', zh: '还没看的页数' },
     question: { en: 'how many pages are left?', zh: '还剩多少页没有看？' },
-    unit: { one: 'page', other: 'pages', zh: '页' },
+    unit: COUNT_UNITS.page,
     expression: math`${pageCount} - ${dayCount}x`,
     distractors: [math`${pageCount} - ${dayCount} - x`],
     slips: {
@@ -183,7 +184,7 @@ function createClubStory(random: Random): LetterStory {
       en: 'how many members does the choir have?',
       zh: '合唱队有多少人？',
     },
-    unit: { one: 'member', other: 'members', zh: '人' },
+    unit: COUNT_UNITS.member,
     expression: math`${multiple}x + ${extra}`,
     distractors: [math`${extra}x + ${multiple}`],
     slips: {

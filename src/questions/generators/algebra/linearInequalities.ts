@@ -17,7 +17,7 @@ import {
   explainIsolating,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import {
   explainEndpoint,
   findNearestSolution,

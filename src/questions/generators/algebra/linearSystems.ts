@@ -9,7 +9,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { describeBindings } from './equationSteps';
+import { describeBindings } from '../../common/equationSteps';
 
 export interface SystemParams {
   maxCoefficient: number;

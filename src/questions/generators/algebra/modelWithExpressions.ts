@@ -7,6 +7,7 @@ import {
   MONEY_UNITS,
   pickForLevel,
   text,
+  toPercent,
   toQuantity,
   UNITS,
   type Currency,
@@ -25,8 +26,8 @@ function createPercentStory(random: Random): Story {
   return {
     form: 'percentChange',
     situation: {
-      en: text`An orchard produced ${math`x`} tonnes of pears last year. This year it produced ${math`${percent}%`} ${isIncrease ? 'more' : 'less'}.`,
-      zh: text`某果园去年产梨${math`x`}吨，今年比去年${isIncrease ? '增产' : '减产'}${math`${percent}%`}。`,
+      en: text`An orchard produced ${math`x`} tonnes of pears last year. This year it produced ${toPercent(percent)} ${isIncrease ? 'more' : 'less'}.`,
+      zh: text`某果园去年产梨${math`x`}吨，今年比去年${isIncrease ? '增产' : '减产'}${toPercent(percent)}。`,
     },
     quantity: { en: 'this year’s crop in tonnes', zh: '今年产梨的吨数' },
     expression: writeScaled(100 + change),

@@ -12,14 +12,14 @@ import {
   type Random,
   type Value,
 } from '../../authoring';
-import { askBalance } from './equationBalance';
 import {
   describeOperation,
   explainCheck,
   explainLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
+import { askBalance } from './equationBalance';
 import { SOLVE_PROMPT } from './prompts';
 
 interface Params {

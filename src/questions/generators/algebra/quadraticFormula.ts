@@ -13,7 +13,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { describeOperation } from './equationSteps';
+import { describeOperation } from '../../common/equationSteps';
 import { pickFactorPair } from './factorPairs';
 import { multiplyPolynomials, type Polynomial } from './polynomials';
 import { addNegativeNote } from './prompts';

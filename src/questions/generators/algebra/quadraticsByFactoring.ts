@@ -12,7 +12,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { describeOperation } from './equationSteps';
+import { describeOperation } from '../../common/equationSteps';
 import { pickOrderedFactorPair } from './factorPairs';
 import { pickMultiplier } from './pickers';
 import {

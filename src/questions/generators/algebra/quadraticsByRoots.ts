@@ -9,7 +9,7 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { describeOperation } from './equationSteps';
+import { describeOperation } from '../../common/equationSteps';
 import { writePolynomial } from './polynomials';
 import { SOLVE_PROMPT } from './prompts';
 import { explainSquareRoots, poseRoots, writeRoots } from './quadraticRoots';

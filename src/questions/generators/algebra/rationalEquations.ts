@@ -20,7 +20,7 @@ import {
   explainLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import { explainExpanding } from './expansionSteps';
 import { pickDistinctMagnitudes } from './pickers';
 import { hasSmallCoefficients, writeProduct } from './polynomials';

@@ -11,7 +11,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { describeOperation } from './equationSteps';
+import { describeOperation } from '../../common/equationSteps';
 import { pickMultiplier } from './pickers';
 
 interface Rearrangement {

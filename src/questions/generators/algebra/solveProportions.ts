@@ -20,7 +20,7 @@ import {
   explainIsolating,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 
 interface Params {
   maxScale: number;

@@ -18,7 +18,7 @@ import {
   explainIsolating,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
 import { poseSystem, type SystemParams } from './linearSystems';
 import { pickDistinctMagnitudes } from './pickers';
 import { addPolynomials, pickBinomial, scalePolynomial } from './polynomials';

@@ -13,7 +13,10 @@ import {
   type Rational,
   type Step,
 } from '../../authoring';
-import { explainIsolating, type LinearEquation } from './equationSteps';
+import {
+  explainIsolating,
+  type LinearEquation,
+} from '../../common/equationSteps';
 import { explainExpanding } from './expansionSteps';
 import { poseSystem, type SystemParams } from './linearSystems';
 import { pickDistinctMagnitudes } from './pickers';

@@ -13,7 +13,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { explainIsolating } from './equationSteps';
+import { explainIsolating } from '../../common/equationSteps';
 import { pickDistinctMagnitudes, pickMultiplier } from './pickers';
 import {
   joinTerms,

@@ -11,8 +11,11 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import {
+  explainLinearEquation,
+  type LinearSide,
+} from '../../common/equationSteps';
 import { askBalance } from './equationBalance';
-import { explainLinearEquation, type LinearSide } from './equationSteps';
 import { writePolynomial } from './polynomials';
 import { SOLVE_PROMPT } from './prompts';
 

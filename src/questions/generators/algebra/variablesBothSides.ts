@@ -13,12 +13,12 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { askBalance } from './equationBalance';
 import {
   explainLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-} from './equationSteps';
+} from '../../common/equationSteps';
+import { askBalance } from './equationBalance';
 import { SOLVE_PROMPT } from './prompts';
 
 interface Params {

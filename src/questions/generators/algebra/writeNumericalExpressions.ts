@@ -3,7 +3,7 @@ import {
   math,
   pickForLevel,
   text,
-  toFloat,
+  toNumber,
   toRational,
   type ChoiceContent,
   type Expression,
@@ -143,7 +143,7 @@ function listVariants(calculation: Calculation): Calculation[] {
 
 function hasDistinctVariants(calculation: Calculation): boolean {
   const values = listVariants(calculation).map(variant =>
-    toFloat(toRational(writeCalculation(variant))),
+    toNumber(writeCalculation(variant)),
   );
   return new Set(values).size === values.length;
 }

@@ -1,7 +1,6 @@
 import {
   createDecimal,
-  toFloat,
-  toRational,
+  toNumber,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -44,9 +43,7 @@ export function generateAddSubtractDecimals(
   const placePair = random.pickOne(placePairs);
   const [left, right] = random.pickWhere(
     () => placePair.map(places => pickDecimal(random, maximum, places)),
-    ([first, second]) =>
-      operator === '+' ||
-      toFloat(toRational(first)) > toFloat(toRational(second)),
+    ([first, second]) => operator === '+' || toNumber(first) > toNumber(second),
   );
   const columns = solveInColumns({ left, operator, right });
   const rightAlignedResult = calculateInteger({

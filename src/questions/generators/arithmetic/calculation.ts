@@ -2,8 +2,7 @@ import {
   applyColor,
   decimal,
   math,
-  toFloat,
-  toRational,
+  toNumber,
   type Expression,
   type Problem,
   type Random,
@@ -46,7 +45,7 @@ export function calculateResult({
 }
 
 export function calculateInteger(calculation: Calculation): number {
-  return toFloat(toRational(calculateResult(calculation)));
+  return toNumber(calculateResult(calculation));
 }
 
 export function toOperation({

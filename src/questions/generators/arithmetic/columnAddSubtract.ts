@@ -3,8 +3,7 @@ import {
   math,
   pickPeople,
   text,
-  toFloat,
-  toRational,
+  toNumber,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -73,7 +72,7 @@ function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
   ];
   // When one part is twice the other, their difference also equals an operand.
   const equalsOperand = (option: Expression) =>
-    [left, right].includes(toFloat(toRational(option)));
+    [left, right].includes(toNumber(option));
   return {
     form: 'chooseCheck',
     prompt: {

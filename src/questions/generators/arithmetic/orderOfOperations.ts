@@ -2,7 +2,7 @@ import {
   createChoiceAnswer,
   math,
   text,
-  toFloat,
+  toNumber,
   toRational,
   type Expression,
   type Problem,
@@ -64,8 +64,8 @@ function listAdjacentPairs(expression: Expression): Expression[] {
 
 function haveDistinctValues(expressions: Expression[]): boolean {
   return (
-    new Set(expressions.map(expression => toFloat(toRational(expression))))
-      .size === expressions.length
+    new Set(expressions.map(expression => toNumber(expression))).size ===
+    expressions.length
   );
 }
 

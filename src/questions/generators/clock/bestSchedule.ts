@@ -3,6 +3,7 @@ import {
   joinValues,
   math,
   pickForLevel,
+  sortAscending,
   sumNumbers,
   text,
   UNITS,
@@ -10,7 +11,10 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { appendResult, createMeasureAnswer } from '../measurement/measures';
+import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
 import { toMinutes } from './clockTimes';
 
 interface Params {
@@ -158,9 +162,7 @@ function askPancakes(random: Random, { maxPancakeCount }: Params): Problem {
 
 function askQueueOrder(random: Random): Problem {
   const times = random.pickMany(createRange(2, 9), 3);
-  const [shortest, middle, longest] = [...times].sort(
-    (left, right) => left - right,
-  );
+  const [shortest, middle, longest] = sortAscending(times);
   const total = joinValues(
     [shortest, shortest + middle, sumNumbers(times)],
     '+',

@@ -15,9 +15,12 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import type { UnitPair } from '../measurement/conversions';
-import { appendResult, createMeasureAnswer } from '../measurement/measures';
-import { askFromCompound } from '../measurement/mixedUnits';
+import type { UnitPair } from '../../common/measures/conversions';
+import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import { askFromCompound } from '../../common/measures/mixedUnits';
 import {
   countDaysInMonth,
   describeDate,

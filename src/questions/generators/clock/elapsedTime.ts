@@ -17,8 +17,11 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { appendResult, createMeasureAnswer } from '../measurement/measures';
-import { toCompound } from '../measurement/mixedUnits';
+import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import { toCompound } from '../../common/measures/mixedUnits';
 import { toDigitalValue, toMinutes } from './clockTimes';
 import { HOURS_TO_MINUTES } from './hoursMinutesSeconds';
 import {

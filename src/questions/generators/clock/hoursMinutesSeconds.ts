@@ -5,14 +5,17 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { TIME_BENCHMARKS } from '../measurement/benchmarks';
-import { askEitherDirection, type UnitPair } from '../measurement/conversions';
-import { askEstimate } from '../measurement/estimates';
+import {
+  askEitherDirection,
+  type UnitPair,
+} from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
 import {
   askExtremeMeasure,
   askFromCompound,
   askToCompound,
-} from '../measurement/mixedUnits';
+} from '../../common/measures/mixedUnits';
+import { TIME_BENCHMARKS } from './timeBenchmarks';
 
 interface Params {
   maxCount: number;

@@ -14,7 +14,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { appendResult } from '../measurement/measures';
+import { appendResult } from '../../common/measures/measures';
 import {
   addMinutes,
   describeTimePast,

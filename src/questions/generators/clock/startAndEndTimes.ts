@@ -11,7 +11,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { appendResult } from '../measurement/measures';
+import { appendResult } from '../../common/measures/measures';
 import {
   addMinutes,
   createClock,

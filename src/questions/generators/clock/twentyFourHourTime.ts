@@ -13,7 +13,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { appendResult } from '../measurement/measures';
+import { appendResult } from '../../common/measures/measures';
 import {
   createClock,
   explainReading,

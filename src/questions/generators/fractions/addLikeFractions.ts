@@ -11,10 +11,10 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import type { SumOperator } from './calculations';
-import { createFractionModel } from './fractionDiagrams';
-import { explainLikeSum } from './fractionSteps';
-import type { DenominatorParams } from './pickFractions';
+import type { SumOperator } from '../../common/fractions/calculations';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
+import { explainLikeSum } from '../../common/fractions/fractionSteps';
+import type { DenominatorParams } from '../../common/fractions/pickFractions';
 
 const HINT = {
   en: 'The parts are all the same size, so just work out how many parts there are.',

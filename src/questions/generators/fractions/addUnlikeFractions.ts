@@ -9,15 +9,15 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import type { SumOperator } from './calculations';
-import { createFractionModel } from './fractionDiagrams';
-import { explainFractionSum } from './fractionSteps';
-import { listFractionSumSlips } from './fractionSumSlips';
+import type { SumOperator } from '../../common/fractions/calculations';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
+import { explainFractionSum } from '../../common/fractions/fractionSteps';
+import { listFractionSumSlips } from '../../common/fractions/fractionSumSlips';
 import {
   pickUnlikeFractions,
   type UnlikeFractionParams,
-} from './pickFractions';
-import { excludeMixedNumbers } from './prompts';
+} from '../../common/fractions/pickFractions';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 const HINT = {
   en: 'The parts are different sizes. Rename the fractions with a common denominator first.',

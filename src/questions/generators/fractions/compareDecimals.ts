@@ -3,6 +3,7 @@ import {
   createChoiceAnswer,
   createDecimal,
   exact,
+  getDigit,
   getPlaceName,
   math,
   text,
@@ -18,8 +19,8 @@ import {
   findExtreme,
   toComparison,
   toSignOption,
-} from './comparisons';
-import { pickSignificantDigits } from './pickFractions';
+} from '../../common/comparisons';
+import { pickSignificantDigits } from '../../common/fractions/pickFractions';
 
 interface Params {
   maxPlaces: number;
@@ -76,13 +77,11 @@ function explainPadding(decimals: WrittenDecimal[]): Step {
   };
 }
 
-function getDigit(
+function getDecimalDigit(
   { fractionDigits, places }: WrittenDecimal,
   place: number,
 ): number {
-  return place > places
-    ? 0
-    : Math.floor(fractionDigits / 10 ** (places - place)) % 10;
+  return place > places ? 0 : getDigit(fractionDigits, places - place);
 }
 
 function explainDecidingPlace(
@@ -91,7 +90,8 @@ function explainDecidingPlace(
 ): Step {
   const equation = toComparison(left.value, right.value);
   const place = [1, 2, 3].find(
-    candidate => getDigit(left, candidate) !== getDigit(right, candidate),
+    candidate =>
+      getDecimalDigit(left, candidate) !== getDecimalDigit(right, candidate),
   );
   if (place === undefined) {
     return {
@@ -100,7 +100,10 @@ function explainDecidingPlace(
       equation,
     };
   }
-  const digits = toComparison(getDigit(left, place), getDigit(right, place));
+  const digits = toComparison(
+    getDecimalDigit(left, place),
+    getDecimalDigit(right, place),
+  );
   const name = getPlaceName(-place);
   return {
     en: text`From the left, the digits first differ in the ${name.en} place: ${digits}.`,

@@ -4,16 +4,19 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { writeFraction } from './calculations';
 import {
   createExtremeQuestion,
   createSignQuestion,
   findExtreme,
   toComparison,
   toSignOption,
-} from './comparisons';
-import { createFractionModel } from './fractionDiagrams';
-import type { DenominatorParams, FractionTerms } from './pickFractions';
+} from '../../common/comparisons';
+import { writeFraction } from '../../common/fractions/calculations';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
+import type {
+  DenominatorParams,
+  FractionTerms,
+} from '../../common/fractions/pickFractions';
 
 const RULES = {
   sameDenominator: {

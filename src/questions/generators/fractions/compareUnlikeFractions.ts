@@ -10,22 +10,25 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { writeFraction } from './calculations';
 import {
   createExtremeQuestion,
   createSignQuestion,
   findExtreme,
   toComparison,
   toSignOption,
-} from './comparisons';
-import { createFractionModel } from './fractionDiagrams';
-import { explainRenaming, findCommonDenominator } from './fractionSteps';
+} from '../../common/comparisons';
+import { writeFraction } from '../../common/fractions/calculations';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
+import {
+  explainRenaming,
+  findCommonDenominator,
+} from '../../common/fractions/fractionSteps';
 import {
   pickFractionUpTo,
   pickUnlikeFractions,
   type FractionTerms,
   type UnlikeFractionParams,
-} from './pickFractions';
+} from '../../common/fractions/pickFractions';
 
 const HINT = {
   en: 'Rename the fractions with a common denominator, then compare the numerators.',

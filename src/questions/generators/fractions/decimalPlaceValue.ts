@@ -14,8 +14,8 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
+import { pickSignificantDigits } from '../../common/fractions/pickFractions';
 import { createDecimalPlaceTable } from './decimalDiagrams';
-import { pickSignificantDigits } from './pickFractions';
 
 interface Params {
   maxPlaces: number;

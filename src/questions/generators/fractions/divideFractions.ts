@@ -14,13 +14,13 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { explainFractionQuotient } from './fractionSteps';
+import { explainFractionQuotient } from '../../common/fractions/fractionSteps';
 import {
   pickFractionUpTo,
   pickNonUnitFraction,
   type DenominatorParams,
-} from './pickFractions';
-import { excludeMixedNumbers } from './prompts';
+} from '../../common/fractions/pickFractions';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 function askQuotient(dividend: Rational, divisor: Rational): Problem {
   return {

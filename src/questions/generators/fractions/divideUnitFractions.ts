@@ -1,8 +1,8 @@
 import {
   applyColor,
+  COUNT_UNITS,
   createNumberAnswer,
   createRational,
-  defineNoun,
   exact,
   math,
   text,
@@ -12,8 +12,11 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createFractionModel, createImproperModel } from './fractionDiagrams';
-import type { DenominatorParams } from './pickFractions';
+import {
+  createFractionModel,
+  createImproperModel,
+} from '../../common/fractions/fractionDiagrams';
+import type { DenominatorParams } from '../../common/fractions/pickFractions';
 
 interface Params extends DenominatorParams {
   maxWhole: number;
@@ -120,7 +123,7 @@ function askPackingStory(unit: Rational, whole: number): Problem {
     },
     display: undefined,
     answer: createNumberAnswer(whole * unit.denominator, {
-      unit: defineNoun('bag', '袋', ''),
+      unit: COUNT_UNITS.bag,
     }),
   };
 }

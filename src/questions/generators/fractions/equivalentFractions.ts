@@ -10,12 +10,12 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createFractionModel } from './fractionDiagrams';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
 import {
   pickFractionUpTo,
   type DenominatorParams,
   type FractionTerms,
-} from './pickFractions';
+} from '../../common/fractions/pickFractions';
 
 interface Params extends DenominatorParams {
   maxFactor: number;

@@ -17,9 +17,12 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { createRepeatedPies } from './fractionDiagrams';
-import { pickNonUnitFraction, type DenominatorParams } from './pickFractions';
-import { excludeMixedNumbers } from './prompts';
+import { createRepeatedPies } from '../../common/fractions/fractionDiagrams';
+import {
+  pickNonUnitFraction,
+  type DenominatorParams,
+} from '../../common/fractions/pickFractions';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 interface SharingStory {
   unit: Unit;

@@ -14,10 +14,13 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createRepeatedPies } from './fractionDiagrams';
-import { explainFractionProduct } from './fractionSteps';
-import { pickProperFraction, type DenominatorParams } from './pickFractions';
-import { excludeMixedNumbers } from './prompts';
+import { createRepeatedPies } from '../../common/fractions/fractionDiagrams';
+import { explainFractionProduct } from '../../common/fractions/fractionSteps';
+import {
+  pickProperFraction,
+  type DenominatorParams,
+} from '../../common/fractions/pickFractions';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 interface Params extends DenominatorParams {
   maxWhole: number;

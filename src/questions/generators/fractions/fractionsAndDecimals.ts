@@ -14,14 +14,17 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { writeFraction } from './calculations';
-import { createSignQuestion, toComparison } from './comparisons';
+import { createSignQuestion, toComparison } from '../../common/comparisons';
+import { writeFraction } from '../../common/fractions/calculations';
 import {
   explainFractionAsDecimal,
   explainLowestTerms,
   explainReducing,
-} from './fractionSteps';
-import { pickProperFraction, type FractionTerms } from './pickFractions';
+} from '../../common/fractions/fractionSteps';
+import {
+  pickProperFraction,
+  type FractionTerms,
+} from '../../common/fractions/pickFractions';
 
 interface Params {
   denominators: number[];

@@ -7,6 +7,7 @@ import {
   createChoiceAnswer,
   createRange,
   math,
+  sortAscending,
   text,
   toFraction,
   type Expression,
@@ -15,7 +16,10 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import type { DenominatorParams, FractionTerms } from './pickFractions';
+import type {
+  DenominatorParams,
+  FractionTerms,
+} from '../../common/fractions/pickFractions';
 
 const POINT_NAMES = ['A', 'B', 'C', 'D'];
 const HINT = {
@@ -93,9 +97,9 @@ function askPointValue(fraction: FractionTerms): Problem {
 }
 
 function askMatchingPoint(random: Random, denominator: number): Problem {
-  const numerators = random
-    .pickMany(createRange(1, denominator - 1), POINT_NAMES.length)
-    .sort((left, right) => left - right);
+  const numerators = sortAscending(
+    random.pickMany(createRange(1, denominator - 1), POINT_NAMES.length),
+  );
   const names = POINT_NAMES.map(name => math`${name}`);
   const numerator = random.pickOne(numerators);
   const name = names[numerators.indexOf(numerator)];

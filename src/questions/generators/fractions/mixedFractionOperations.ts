@@ -8,13 +8,19 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createFractionCalculation, equateToValue } from './calculations';
-import { findCommonDenominator, writeFractionSum } from './fractionSteps';
+import {
+  createFractionCalculation,
+  equateToValue,
+} from '../../common/fractions/calculations';
+import {
+  findCommonDenominator,
+  writeFractionSum,
+} from '../../common/fractions/fractionSteps';
 import {
   pickProperFraction,
   pickUnlikeFractions,
   type UnlikeFractionParams,
-} from './pickFractions';
+} from '../../common/fractions/pickFractions';
 
 const MAX_RESULT_TERM = 36;
 const ORDER_HINT = {

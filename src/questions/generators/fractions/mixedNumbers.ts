@@ -12,12 +12,12 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createImproperModel } from './fractionDiagrams';
+import { createImproperModel } from '../../common/fractions/fractionDiagrams';
 import {
   pickFractionUpTo,
   type DenominatorParams,
   type FractionTerms,
-} from './pickFractions';
+} from '../../common/fractions/pickFractions';
 
 interface Params extends DenominatorParams {
   maxWhole: number;

@@ -15,8 +15,8 @@ import {
   createSignQuestion,
   findComparisonSign,
   toComparison,
-} from './comparisons';
-import { pickProperFraction } from './pickFractions';
+} from '../../common/comparisons';
+import { pickProperFraction } from '../../common/fractions/pickFractions';
 
 interface Params {
   hasDecimals: boolean;

@@ -4,6 +4,7 @@ import {
   createRange,
   exact,
   math,
+  sortAscending,
   text,
   toFraction,
   toQuantity,
@@ -13,9 +14,11 @@ import {
   type Rational,
   type Sentence,
 } from '../../authoring';
-import { sortAscending } from './comparisons';
-import { explainFractionProduct } from './fractionSteps';
-import { pickProperFraction, type DenominatorParams } from './pickFractions';
+import { explainFractionProduct } from '../../common/fractions/fractionSteps';
+import {
+  pickProperFraction,
+  type DenominatorParams,
+} from '../../common/fractions/pickFractions';
 
 const MAX_PICTURED_ROW_COUNT = 8;
 

@@ -8,8 +8,11 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { createFractionModel } from './fractionDiagrams';
-import type { DenominatorParams, FractionTerms } from './pickFractions';
+import { createFractionModel } from '../../common/fractions/fractionDiagrams';
+import type {
+  DenominatorParams,
+  FractionTerms,
+} from '../../common/fractions/pickFractions';
 
 function explainNaming(
   { numerator, denominator }: FractionTerms,

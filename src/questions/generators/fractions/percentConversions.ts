@@ -14,9 +14,12 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { toPercent } from './calculations';
-import { explainFractionAsDecimal, explainReducing } from './fractionSteps';
-import { pickProperFraction } from './pickFractions';
+import { convertToPercent } from '../../common/fractions/calculations';
+import {
+  explainFractionAsDecimal,
+  explainReducing,
+} from '../../common/fractions/fractionSteps';
+import { pickProperFraction } from '../../common/fractions/pickFractions';
 
 interface Params {
   denominators: number[];
@@ -43,7 +46,7 @@ function createPercentSolution(
       {
         en: 'Move the decimal point two places to the right and add the percent sign.',
         zh: '把小数点向右移动两位，再添上百分号。',
-        equation: math`${toDecimal(value)} = ${toPercent(value)}`,
+        equation: math`${toDecimal(value)} = ${convertToPercent(value)}`,
       },
     ],
   };

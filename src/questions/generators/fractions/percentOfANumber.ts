@@ -1,10 +1,12 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   createRange,
   createRational,
   math,
   text,
   toDecimal,
+  toPercent,
   toQuantity,
   toRational,
   UNITS,
@@ -15,7 +17,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { createShareBar } from './fractionDiagrams';
+import { createShareBar } from '../../common/fractions/fractionDiagrams';
 
 interface Params {
   percents: number[];
@@ -35,14 +37,14 @@ interface Story {
 
 const STORIES: Story[] = [
   {
-    unit: { one: 'page', other: 'pages', zh: '页' },
+    unit: COUNT_UNITS.page,
     tell: (whole, percent) => ({
       en: text`A book has ${whole} pages, and ${percent} of them have pictures. How many pages have pictures?`,
       zh: text`一本书有${whole}页，其中${percent}有插图。有插图的有多少页？`,
     }),
   },
   {
-    unit: { one: 'student', other: 'students', zh: '人' },
+    unit: COUNT_UNITS.student,
     tell: (whole, percent) => ({
       en: text`Of ${whole} students, ${percent} walk to school. How many walk to school?`,
       zh: text`${whole}名学生中，有${percent}步行上学。步行上学的有多少人？`,
@@ -58,7 +60,7 @@ const STORIES: Story[] = [
 ];
 
 function askPart({ percent, whole, part }: Portion): Problem {
-  const rate = math`${percent}%`;
+  const rate = toPercent(percent);
   return {
     form: 'findPart',
     prompt: {
@@ -96,7 +98,7 @@ function askPartInStory(portion: Portion, { unit, tell }: Story): Problem {
   return {
     ...askPart(portion),
     form: 'findPartInStory',
-    prompt: tell(portion.whole, math`${portion.percent}%`),
+    prompt: tell(portion.whole, toPercent(portion.percent)),
     answer: createNumberAnswer(portion.part, { unit, form: 'integer' }),
   };
 }

@@ -13,9 +13,9 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { pickSignificantDigits } from '../../common/fractions/pickFractions';
+import { CALCULATE_PROMPT, PLACE } from '../../common/fractions/prompts';
 import { createDecimalPlaceTable } from './decimalDiagrams';
-import { pickSignificantDigits } from './pickFractions';
-import { CALCULATE_PROMPT, PLACE } from './prompts';
 
 interface Params {
   maxShift: number;

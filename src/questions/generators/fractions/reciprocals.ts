@@ -17,9 +17,12 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { writeFraction } from './calculations';
-import { pickFractionUpTo, type DenominatorParams } from './pickFractions';
-import { excludeMixedNumbers } from './prompts';
+import { writeFraction } from '../../common/fractions/calculations';
+import {
+  pickFractionUpTo,
+  type DenominatorParams,
+} from '../../common/fractions/pickFractions';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 const HINT = {
   en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',

@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createDecimal,
   createNumberAnswer,
+  getDigit,
   getPlaceName,
   math,
   text,
@@ -12,8 +13,9 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickSignificantDigits } from './pickFractions';
-import { PLACE } from './prompts';
+import { pickSignificantDigits } from '../../common/fractions/pickFractions';
+import { PLACE } from '../../common/fractions/prompts';
+import { describeRoundingRule } from '../../common/rounding';
 
 interface Params {
   maxPlaces: number;
@@ -40,18 +42,12 @@ function explainRounding(
 ): Step[] {
   const value = createDecimal(digits, givenPlaces);
   const keptDigits = Math.floor(digits / 10 ** (givenPlaces - places));
-  const nextDigit = Math.floor(digits / 10 ** (givenPlaces - places - 1)) % 10;
+  const nextDigit = getDigit(digits, givenPlaces - places - 1);
   const [lower, upper] = [keptDigits, keptDigits + 1].map(count =>
     toDecimal(createDecimal(count, places), places),
   );
   const place = getPlaceName(-(places + 1));
-  const decision =
-    nextDigit >= 5
-      ? {
-          en: text`${5} or more, so round up`,
-          zh: text`满${5}，向前一位进${1}`,
-        }
-      : { en: text`less than ${5}, so round down`, zh: text`小于${5}，舍去` };
+  const decision = describeRoundingRule(nextDigit);
   return [
     {
       en: text`${value} lies between ${lower} and ${upper}.`,

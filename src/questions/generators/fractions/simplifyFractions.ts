@@ -16,12 +16,15 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { explainLowestTerms, explainReducing } from './fractionSteps';
+import {
+  explainLowestTerms,
+  explainReducing,
+} from '../../common/fractions/fractionSteps';
 import {
   pickFractionUpTo,
   pickProperFraction,
   type DenominatorParams,
-} from './pickFractions';
+} from '../../common/fractions/pickFractions';
 
 interface Params extends DenominatorParams {
   factors: number[];

@@ -17,9 +17,12 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { createUnitParts } from './fractionDiagrams';
-import { findCommonDenominator } from './fractionSteps';
-import { pickFractionUpTo, pickUnlikeFractions } from './pickFractions';
+import { createUnitParts } from '../../common/fractions/fractionDiagrams';
+import { findCommonDenominator } from '../../common/fractions/fractionSteps';
+import {
+  pickFractionUpTo,
+  pickUnlikeFractions,
+} from '../../common/fractions/pickFractions';
 
 interface Params {
   maxTerm: number;

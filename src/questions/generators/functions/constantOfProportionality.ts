@@ -7,8 +7,8 @@ import {
   invertRational,
   math,
   pickForLevel,
+  sortAscending,
   text,
-  toFloat,
   toQuantity,
   UNITS,
   type GeneratorContext,
@@ -106,9 +106,7 @@ function solveFromPair([x, y]: Point): Pick<
 
 function askFromTable(random: Random, params: Params): Problem {
   const { numerator, denominator } = pickConstant(random, params);
-  const scales = random
-    .pickMany(createRange(2, 8), 3)
-    .sort((left, right) => left - right);
+  const scales = sortAscending(random.pickMany(createRange(2, 8), 3));
   return {
     form: 'table',
     prompt: requestExactValue({
@@ -143,10 +141,13 @@ function askFromGraph(random: Random, params: Params): Problem {
 }
 
 function askFromRate(random: Random): Problem {
-  const [time, amount] = random
-    .pickMany(RATE_FRACTIONS, 2)
-    .map(([numerator, denominator]) => createRational(numerator, denominator))
-    .sort((left, right) => toFloat(left) - toFloat(right));
+  const [time, amount] = sortAscending(
+    random
+      .pickMany(RATE_FRACTIONS, 2)
+      .map(([numerator, denominator]) =>
+        createRational(numerator, denominator),
+      ),
+  );
   const { unit, subject, verbZh } = random.pickOne(RATE_STORIES);
   const constant = exact`${amount} ÷ ${time}`;
   return {

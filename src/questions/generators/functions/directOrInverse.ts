@@ -4,6 +4,7 @@ import {
   createRational,
   math,
   pickForLevel,
+  sortAscending,
   text,
   type GeneratorContext,
   type Problem,
@@ -44,9 +45,7 @@ const HINT = {
 };
 
 function pickColumns(random: Random, relation: Relation, maxConstant: number) {
-  const xValues = random
-    .pickMany([1, 2, 3, 4, 6, 12], 4)
-    .sort((left, right) => left - right);
+  const xValues = sortAscending(random.pickMany([1, 2, 3, 4, 6, 12], 4));
   const factor = random.pickInteger(2, maxConstant);
   const constant = {
     direct: factor,

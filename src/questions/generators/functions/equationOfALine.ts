@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   math,
   pickForLevel,
+  sortAscending,
   text,
   toSystem,
   type Expression,
@@ -86,9 +87,7 @@ function askFromPoints(
     intercept: random.pickNonZero(5),
   };
   const { slope, intercept } = line;
-  const [x1, x2] = random
-    .pickMany([-3, -2, -1, 1, 2, 3], 2)
-    .sort((left, right) => left - right);
+  const [x1, x2] = sortAscending(random.pickMany([-3, -2, -1, 1, 2, 3], 2));
   const [y1, y2] = [x1, x2].map(x => slope * x + intercept);
   const letter = createSlopeLetter();
   return {

@@ -5,6 +5,7 @@ import {
   exact,
   math,
   pickForLevel,
+  sortAscending,
   text,
   type Bilingual,
   type Diagram,
@@ -55,9 +56,9 @@ function pickTable(
 ): RuleTable {
   const operator = random.pickOne(['+', '-', '×', '×', '÷']);
   const operand = random.pickInteger(2, maxOperand);
-  const smaller = random
-    .pickMany(createRange(2, maxInput), EXAMPLE_COUNT + 1)
-    .sort((left, right) => left - right);
+  const smaller = sortAscending(
+    random.pickMany(createRange(2, maxInput), EXAMPLE_COUNT + 1),
+  );
   const larger = smaller.map(value =>
     operator === '+' || operator === '-' ? value + operand : value * operand,
   );

@@ -3,6 +3,7 @@ import {
   math,
   omitChineseNoun,
   pickForLevel,
+  STORY_NOUNS,
   text,
   toOrdinal,
   toQuantity,
@@ -10,19 +11,11 @@ import {
   type Problem,
   type Random,
   type Step,
-  type Unit,
 } from '../../authoring';
 
 interface Params {
   maxPosition: number;
 }
-
-const STICK: Unit = {
-  one: 'stick',
-  other: 'sticks',
-  measureWord: '根',
-  zh: '小棒',
-};
 
 const PATTERNS = [
   { shape: 'triangle', increase: 2 },
@@ -37,8 +30,8 @@ const STICK_HINT = {
 
 function explainGrowth(increase: number): Step {
   return {
-    en: text`Figure ${1} has ${toQuantity(increase + 1, STICK)}. Each new shape shares a side, so it adds only ${increase}.`,
-    zh: text`图${1}有${toQuantity(increase + 1, STICK)}。相邻图形共用一条边，每次只增加${toQuantity(increase, STICK)}。`,
+    en: text`Figure ${1} has ${toQuantity(increase + 1, STORY_NOUNS.stick)}. Each new shape shares a side, so it adds only ${increase}.`,
+    zh: text`图${1}有${toQuantity(increase + 1, STORY_NOUNS.stick)}。相邻图形共用一条边，每次只增加${toQuantity(increase, STORY_NOUNS.stick)}。`,
   };
 }
 
@@ -72,7 +65,7 @@ function askStickCount(random: Random, { maxPosition }: Params): Problem {
     },
     diagram: { type: 'stickPattern', shape },
     answer: createNumberAnswer(increase * position + 1, {
-      unit: omitChineseNoun(STICK),
+      unit: omitChineseNoun(STORY_NOUNS.stick),
     }),
     hint: STICK_HINT,
     steps: [
@@ -93,8 +86,8 @@ function askFigureNumber(random: Random, { maxPosition }: Params): Problem {
   return {
     form: 'figureNumber',
     prompt: {
-      en: text`The pattern continues. Which figure has ${toQuantity(total, STICK)}? Enter its number.`,
-      zh: text`照这样摆下去，第几个图形正好用${toQuantity(total, STICK)}？`,
+      en: text`The pattern continues. Which figure has ${toQuantity(total, STORY_NOUNS.stick)}? Enter its number.`,
+      zh: text`照这样摆下去，第几个图形正好用${toQuantity(total, STORY_NOUNS.stick)}？`,
     },
     diagram: { type: 'stickPattern', shape },
     answer: createNumberAnswer(position),

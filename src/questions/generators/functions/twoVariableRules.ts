@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createBoxesAnswer,
   createChoiceAnswer,
   createRange,
@@ -14,7 +15,6 @@ import {
   type Problem,
   type Random,
   type Sentence,
-  type Unit,
 } from '../../authoring';
 import { substituteInto } from './equationSteps';
 import { createValueTable, formatLinear } from './graphs';
@@ -30,8 +30,6 @@ interface Story {
   reversed: Expression;
 }
 
-const PAGE: Unit = { one: 'page', other: 'pages', zh: '页' };
-
 function listStories(random: Random, constant: number): Story[] {
   const [{ name }, { name: otherName }] = pickPeople(random, 2);
   const [sum, difference, product, quotient] = [
@@ -43,8 +41,8 @@ function listStories(random: Random, constant: number): Story[] {
   return [
     {
       situation: {
-        en: text`${name} reads ${toQuantity(constant, PAGE)} a day. That is ${math`y`} pages in ${math`x`} days.`,
-        zh: text`${name}每天读${toQuantity(constant, PAGE)}书，${math`x`}天一共读${math`y`}页。`,
+        en: text`${name} reads ${toQuantity(constant, COUNT_UNITS.page)} a day. That is ${math`y`} pages in ${math`x`} days.`,
+        zh: text`${name}每天读${toQuantity(constant, COUNT_UNITS.page)}书，${math`x`}天一共读${math`y`}页。`,
       },
       relation: {
         en: 'The total is the pages a day times the number of days.',

@@ -11,8 +11,8 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
+import { createMeasureAnswer } from '../../common/measures/measures';
 import { appendExactPiInstruction, createPiAnswer } from './circles';
-import { createMeasureAnswer } from './measures';
 import {
   calculateArcCoefficient,
   createSectorFigure,

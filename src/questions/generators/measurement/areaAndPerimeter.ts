@@ -9,7 +9,11 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { appendResult, CENTIMETERS, createMeasureAnswer } from './measures';
+import {
+  appendResult,
+  CENTIMETERS,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
 import {
   calculatePerimeter,
   createRectangleFigure,

@@ -13,7 +13,11 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { appendResult, createMeasureAnswer, pickColor } from './measures';
+import {
+  appendResult,
+  createMeasureAnswer,
+  pickColor,
+} from '../../common/measures/measures';
 
 interface Params {
   columnCount: number;

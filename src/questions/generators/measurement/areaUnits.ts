@@ -6,11 +6,18 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import {
+  askEitherDirection,
+  explainToLargeUnit,
+} from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
+import {
+  createMeasureAnswer,
+  METERS,
+  toQuantities,
+} from '../../common/measures/measures';
+import { askExtremeMeasure } from '../../common/measures/mixedUnits';
 import { AREA_BENCHMARKS } from './benchmarks';
-import { askEitherDirection, explainToLargeUnit } from './conversions';
-import { askEstimate } from './estimates';
-import { createMeasureAnswer, METERS, toQuantities } from './measures';
-import { askExtremeMeasure } from './mixedUnits';
 import { explainRectangleArea } from './rectangles';
 import {
   HECTARE_TO_SQUARE_M,

@@ -10,8 +10,8 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { pickColor } from '../../common/measures/measures';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
-import { pickColor } from './measures';
 
 const SIZES: SizeRank[] = [1, 2, 3, 4];
 

@@ -18,6 +18,11 @@ import {
   type Unit,
 } from '../../authoring';
 import {
+  appendResult,
+  createMeasureAnswer,
+  toQuantities,
+} from '../../common/measures/measures';
+import {
   appendPiValue,
   calculateCircleArea,
   calculateCircumference,
@@ -29,7 +34,6 @@ import {
   type RadiusParams,
 } from './circles';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
-import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 
 function explainArea(radius: number, unit: Unit): Step {
   return {

@@ -13,8 +13,12 @@ import {
   type Unit,
   type Value,
 } from '../../authoring';
+import {
+  appendResult,
+  pickUnits,
+  type UnitSystem,
+} from '../../common/measures/measures';
 import { createMeasuredFigure } from './measuredFigure';
-import { appendResult, pickUnits, type UnitSystem } from './measures';
 
 export interface RadiusParams {
   maxRadius: number;

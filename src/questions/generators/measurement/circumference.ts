@@ -10,6 +10,12 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
+import { explainToLargeUnit } from '../../common/measures/conversions';
+import {
+  appendResult,
+  createMeasureAnswer,
+  explainFormula,
+} from '../../common/measures/measures';
 import {
   appendPiValue,
   calculateCircleArea,
@@ -19,9 +25,7 @@ import {
   type Circle,
   type RadiusParams,
 } from './circles';
-import { explainToLargeUnit } from './conversions';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
-import { appendResult, createMeasureAnswer, explainFormula } from './measures';
 import { M_TO_CM } from './unitPairs';
 
 const HINT = {

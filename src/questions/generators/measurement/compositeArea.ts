@@ -14,6 +14,11 @@ import {
   type Unit,
 } from '../../authoring';
 import {
+  appendResult,
+  createMeasureAnswer,
+  pickUnits,
+} from '../../common/measures/measures';
+import {
   createCutFigure,
   pickCutRectangle,
   restoreCorner,
@@ -23,7 +28,6 @@ import {
   HEIGHT_STYLE,
   markRightAngles,
 } from './measuredFigure';
-import { appendResult, createMeasureAnswer, pickUnits } from './measures';
 import { explainRectangleArea, type SideParams } from './rectangles';
 
 const SUBTRACTION_HINT = {

@@ -11,16 +11,16 @@ import {
   type Step,
 } from '../../authoring';
 import {
-  appendExactPiInstruction,
-  createPiAnswer,
-  type RadiusParams,
-} from './circles';
-import {
   appendResult,
   CENTIMETERS,
   createMeasureAnswer,
   pickRightTriangle,
-} from './measures';
+} from '../../common/measures/measures';
+import {
+  appendExactPiInstruction,
+  createPiAnswer,
+  type RadiusParams,
+} from './circles';
 import { createCircularSolidFigure } from './roundSolids';
 import {
   createSectorFigure,

@@ -10,19 +10,19 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  appendResult,
+  CENTIMETERS,
+  createMeasureAnswer,
+  DECIMETERS,
+  explainFormula,
+} from '../../common/measures/measures';
+import {
   createCubeFigure,
   createCuboidFigure,
   explainBaseArea,
   pickCuboid,
   type Cuboid,
 } from './cuboids';
-import {
-  appendResult,
-  CENTIMETERS,
-  createMeasureAnswer,
-  DECIMETERS,
-  explainFormula,
-} from './measures';
 import { pickSquare, type SideParams } from './rectangles';
 
 function calculateWallArea({ length, width, height }: Cuboid): Expression {

@@ -12,13 +12,17 @@ import {
   type Step,
 } from '../../authoring';
 import {
+  appendResult,
+  createMeasureAnswer,
+  toQuantities,
+} from '../../common/measures/measures';
+import {
   createCubeFigure,
   createCuboidFigure,
   explainBaseArea,
   pickCuboid,
   type Cuboid,
 } from './cuboids';
-import { appendResult, createMeasureAnswer, toQuantities } from './measures';
 import { pickSquare, type SideParams } from './rectangles';
 import { explainPrismVolume } from './solids';
 

@@ -5,7 +5,11 @@ import {
   type Step,
   type Unit,
 } from '../../authoring';
-import { appendResult, pickUnits, type UnitSystem } from './measures';
+import {
+  appendResult,
+  pickUnits,
+  type UnitSystem,
+} from '../../common/measures/measures';
 import type { SideParams } from './rectangles';
 import { createSolidFigure } from './solids';
 

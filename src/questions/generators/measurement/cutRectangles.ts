@@ -1,6 +1,6 @@
 import type { ChalkColor, Random, ShapeDiagram } from '../../authoring';
+import { pickUnits } from '../../common/measures/measures';
 import { createMeasuredFigure, markRightAngles } from './measuredFigure';
-import { pickUnits } from './measures';
 import type { Rectangle, SideParams } from './rectangles';
 
 /** A rectangle with one corner removed, which leaves `top` of its length and `shortSide` of its width. */

@@ -10,13 +10,16 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import {
   appendPiValue,
   calculateCircleArea,
   calculateCircumference,
   getGivenLength,
   type RadiusParams,
 } from './circles';
-import { appendResult, createMeasureAnswer } from './measures';
 import {
   createCircularSolidFigure,
   explainCircularBase,

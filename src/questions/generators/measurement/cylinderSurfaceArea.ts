@@ -10,12 +10,16 @@ import {
   type Step,
 } from '../../authoring';
 import {
+  appendResult,
+  CENTIMETERS,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import {
   appendPiValue,
   calculateCircleArea,
   calculateCircumference,
   type RadiusParams,
 } from './circles';
-import { appendResult, CENTIMETERS, createMeasureAnswer } from './measures';
 import {
   createCircularSolidFigure,
   explainCircularBase,

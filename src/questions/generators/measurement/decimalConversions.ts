@@ -14,15 +14,21 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { CAPACITY_BENCHMARKS, VOLUME_BENCHMARKS } from './benchmarks';
 import {
   askEitherDirection,
   createRateHint,
   explainToLargeUnit,
-} from './conversions';
-import { askEstimate } from './estimates';
-import { appendResult, createMeasureAnswer } from './measures';
-import { explainToSmallUnit, toCompound } from './mixedUnits';
+} from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
+import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import {
+  explainToSmallUnit,
+  toCompound,
+} from '../../common/measures/mixedUnits';
+import { CAPACITY_BENCHMARKS, VOLUME_BENCHMARKS } from './benchmarks';
 import {
   CUBIC_DM_TO_CM,
   CUBIC_DM_TO_ML,

@@ -5,12 +5,13 @@ import {
 import {
   createChoiceAnswer,
   pickForLevel,
+  sortAscending,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
+import { pickColor } from '../../common/measures/measures';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
-import { pickColor } from './measures';
 
 const EMPTY = {
   form: 'empty',
@@ -96,9 +97,7 @@ function askExtremeAmount(
 ): Problem {
   const container = pickEmptyContainer(random);
   const { en, zh } = VESSELS[container.vessel];
-  const levels = random
-    .pickMany([1, 2, 3, 4], optionCount)
-    .sort((left, right) => left - right);
+  const levels = sortAscending(random.pickMany([1, 2, 3, 4], optionCount));
   return askExtremePicture(random, {
     pictures: levels.map(filledQuarters => ({ ...container, filledQuarters })),
     least: {

@@ -14,11 +14,17 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
+import { askByRepeatedAddition } from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
+import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import {
+  askExtremeMeasure,
+  askFromCompound,
+} from '../../common/measures/mixedUnits';
 import { GRAM_BENCHMARKS } from './benchmarks';
-import { askByRepeatedAddition } from './conversions';
-import { askEstimate } from './estimates';
-import { appendResult, createMeasureAnswer } from './measures';
-import { askExtremeMeasure, askFromCompound } from './mixedUnits';
 import { KG_TO_G } from './unitPairs';
 
 const LIGHT_FOODS = [OBJECTS.apple, OBJECTS.pear];

@@ -12,8 +12,8 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { pickColors } from '../../common/measures/measures';
 import { askExtremePicture } from './comparePictures';
-import { pickColors } from './measures';
 
 const FEATHER: PicturedNoun = {
   ...defineNoun('feather', '根', '羽毛'),

@@ -9,16 +9,19 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { LENGTH_BENCHMARKS, METER_BENCHMARKS } from './benchmarks';
-import { askByRepeatedAddition, askEitherDirection } from './conversions';
-import { askEstimate } from './estimates';
-import { createMeasureAnswer, pickColor } from './measures';
+import {
+  askByRepeatedAddition,
+  askEitherDirection,
+} from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
+import { createMeasureAnswer, pickColor } from '../../common/measures/measures';
 import {
   askExtremeMeasure,
   askFromCompound,
   createMixedDifference,
   toCompound,
-} from './mixedUnits';
+} from '../../common/measures/mixedUnits';
+import { LENGTH_BENCHMARKS, METER_BENCHMARKS } from './benchmarks';
 import { CM_TO_MM, DM_TO_CM, KM_TO_M, M_TO_CM, M_TO_DM } from './unitPairs';
 
 const METRIC_PAIRS = [CM_TO_MM, DM_TO_CM, M_TO_DM, KM_TO_M];

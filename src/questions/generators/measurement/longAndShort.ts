@@ -1,9 +1,9 @@
 import { LONG_OBJECT_NAMES } from '../../../figures/diagrams/measurement/longObjects';
 import { TALL_OBJECT_NAMES } from '../../../figures/diagrams/measurement/tallObject';
 import { createRange, type Problem, type Random } from '../../authoring';
+import { pickColors } from '../../common/measures/measures';
 import { askExtremePicture, type ComparisonParams } from './comparePictures';
 import { pickObjectType } from './measuredObjects';
-import { pickColors } from './measures';
 
 /** Ascending, and far enough apart to tell at a glance. */
 function pickLengths(

@@ -12,10 +12,17 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { explainToLargeUnit, type UnitPair } from './conversions';
+import {
+  explainToLargeUnit,
+  type UnitPair,
+} from '../../common/measures/conversions';
+import {
+  appendResult,
+  createMeasureAnswer,
+  toQuantities,
+} from '../../common/measures/measures';
+import { explainToSmallUnit } from '../../common/measures/mixedUnits';
 import { createCentimeterRuler } from './measuredObjects';
-import { appendResult, createMeasureAnswer, toQuantities } from './measures';
-import { explainToSmallUnit } from './mixedUnits';
 
 interface Params {
   /** The real centimeters that one map centimeter stands for. */

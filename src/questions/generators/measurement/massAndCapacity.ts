@@ -9,11 +9,15 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { explainToLargeUnit } from '../../common/measures/conversions';
+import { askEstimate } from '../../common/measures/estimates';
+import {
+  appendResult,
+  createMeasureAnswer,
+  toQuantities,
+} from '../../common/measures/measures';
+import { createMixedDifference } from '../../common/measures/mixedUnits';
 import { TONNE_BENCHMARKS } from './benchmarks';
-import { explainToLargeUnit } from './conversions';
-import { askEstimate } from './estimates';
-import { appendResult, createMeasureAnswer, toQuantities } from './measures';
-import { createMixedDifference } from './mixedUnits';
 import { L_TO_ML, TONNE_TO_KG } from './unitPairs';
 
 const CARRIERS = [

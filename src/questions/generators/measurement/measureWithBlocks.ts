@@ -14,13 +14,13 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
+import { createMeasureAnswer } from '../../common/measures/measures';
 import {
   createDifferenceTask,
   pickObject,
   pickObjectPair,
   type LengthParams,
 } from './measuredObjects';
-import { createMeasureAnswer } from './measures';
 
 const BLOCK = defineNoun('block', '个', '方块');
 

@@ -14,13 +14,16 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  appendResult,
+  createMeasureAnswer,
+} from '../../common/measures/measures';
+import {
   createCentimeterRuler,
   createDifferenceTask,
   pickObject,
   pickObjectPair,
   type LengthParams,
 } from './measuredObjects';
-import { appendResult, createMeasureAnswer } from './measures';
 
 function askRulerLength(object: LongObject): Problem {
   const { start, end } = object;

@@ -1,9 +1,9 @@
 import type { ShapeSegment } from '../../../figures/diagrams/common/shape/shapeDiagram';
-import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
 import {
   DIMENSION_NAMES,
   SLANTED_SIDE_NAME,
-} from '../../../figures/diagrams/measurement/solid/describeSolid';
+} from '../../../figures/diagrams/common/solid/describeSolid';
+import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
 import {
   applyColor,
   math,

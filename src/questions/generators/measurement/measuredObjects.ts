@@ -17,7 +17,7 @@ import {
   createMeasureAnswer,
   pickColor,
   pickColors,
-} from './measures';
+} from '../../common/measures/measures';
 
 export interface LengthParams {
   maxLength: number;

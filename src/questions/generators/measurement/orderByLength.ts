@@ -1,10 +1,10 @@
+import { COLOR_NAMES } from '../../../figures/diagrams/common/colorNames';
 import { LENGTHS_COLUMN_COUNT } from '../../../figures/diagrams/measurement/lengths';
 import {
   getObjectName,
   LONG_OBJECT_NAMES,
   type LongObject,
 } from '../../../figures/diagrams/measurement/longObjects';
-import { COLOR_NAMES } from '../../../figures/diagrams/wholeNumbers/colorNames';
 import {
   capitalizeText,
   createChoiceAnswer,
@@ -19,8 +19,8 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
+import { pickColors } from '../../common/measures/measures';
 import { pickObjectType } from './measuredObjects';
-import { pickColors } from './measures';
 
 const EXTREMES = [
   { en: 'longest', zh: '最长', index: 0 },

@@ -1,4 +1,4 @@
-import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
+import { DIMENSION_NAMES } from '../../../figures/diagrams/common/solid/describeSolid';
 import {
   math,
   pickForLevel,
@@ -16,7 +16,7 @@ import {
   explainFormula,
   pickUnits,
   toQuantities,
-} from './measures';
+} from '../../common/measures/measures';
 import type { SideParams } from './rectangles';
 import {
   createSlantedFigure,

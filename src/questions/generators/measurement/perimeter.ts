@@ -9,17 +9,17 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  createMeasureAnswer,
+  explainFormula,
+  pickUnits,
+  toQuantities,
+} from '../../common/measures/measures';
+import {
   createCutFigure,
   pickCutRectangle,
   restoreCorner,
 } from './cutRectangles';
 import { createMeasuredFigure, pickOrientation } from './measuredFigure';
-import {
-  createMeasureAnswer,
-  explainFormula,
-  pickUnits,
-  toQuantities,
-} from './measures';
 import {
   calculatePerimeter,
   createRectangleFigure,

@@ -11,7 +11,7 @@ import {
   createMeasureAnswer,
   pickRightTriangle,
   pickUnits,
-} from './measures';
+} from '../../common/measures/measures';
 import { explainEndArea, pickPrismLength } from './prisms';
 import type { SideParams } from './rectangles';
 import { createSolidFigure } from './solids';

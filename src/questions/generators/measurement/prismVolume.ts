@@ -1,4 +1,4 @@
-import type { HorizontalPrism } from '../../../figures/diagrams/measurement/solid/solidDiagram';
+import type { HorizontalPrism } from '../../../figures/diagrams/common/solid/solidDiagram';
 import {
   math,
   pickForLevel,
@@ -14,7 +14,7 @@ import {
   createMeasureAnswer,
   pickUnits,
   type UnitSystem,
-} from './measures';
+} from '../../common/measures/measures';
 import {
   calculateEndArea,
   explainEndArea,

@@ -1,6 +1,6 @@
-import type { HorizontalPrism } from '../../../figures/diagrams/measurement/solid/solidDiagram';
+import type { HorizontalPrism } from '../../../figures/diagrams/common/solid/solidDiagram';
 import { math, type Expression, type Random, type Step } from '../../authoring';
-import { appendResult, type UnitSystem } from './measures';
+import { appendResult, type UnitSystem } from '../../common/measures/measures';
 import type { SideParams } from './rectangles';
 
 export function pickPrismLength(random: Random, base: number): number {

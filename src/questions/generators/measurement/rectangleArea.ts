@@ -7,13 +7,13 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { pickOrientation } from './measuredFigure';
 import {
   CENTIMETERS,
   createMeasureAnswer,
   METERS,
   toQuantities,
-} from './measures';
+} from '../../common/measures/measures';
+import { pickOrientation } from './measuredFigure';
 import {
   calculatePerimeter,
   createRectangleFigure,

@@ -8,8 +8,12 @@ import {
   type ShapeDiagram,
   type Step,
 } from '../../authoring';
+import {
+  appendResult,
+  pickUnits,
+  type UnitSystem,
+} from '../../common/measures/measures';
 import { createMeasuredFigure, markRightAngles } from './measuredFigure';
-import { appendResult, pickUnits, type UnitSystem } from './measures';
 
 export interface SideParams {
   maxSide: number;

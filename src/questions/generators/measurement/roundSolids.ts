@@ -1,4 +1,5 @@
 import type { Diagram, Random, Step } from '../../authoring';
+import { appendResult } from '../../common/measures/measures';
 import {
   calculateCircleArea,
   explainRadius,
@@ -7,7 +8,6 @@ import {
   type Circle,
   type RadiusParams,
 } from './circles';
-import { appendResult } from './measures';
 import { createSolidFigure } from './solids';
 
 export interface CircularSolid extends Circle {

@@ -16,8 +16,12 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
+import {
+  appendResult,
+  createMeasureAnswer,
+  pickColor,
+} from '../../common/measures/measures';
 import type { LengthParams } from './measuredObjects';
-import { appendResult, createMeasureAnswer, pickColor } from './measures';
 
 const HINT = {
   en: 'Count the equal spaces in one inch. That tells you what fraction each space is.',

@@ -1,5 +1,9 @@
 import type { Bilingual, Random, ShapeDiagram } from '../../authoring';
 import {
+  pickRightTriangle,
+  type UnitSystem,
+} from '../../common/measures/measures';
+import {
   createMeasuredFigure,
   HEIGHT_STYLE,
   markRightAngles,
@@ -7,7 +11,6 @@ import {
   type Measure,
   type MeasuredFigure,
 } from './measuredFigure';
-import { pickRightTriangle, type UnitSystem } from './measures';
 import type { SideParams } from './rectangles';
 
 /** A figure between two parallels: a triangle when `topBase` is 0, and a parallelogram when it equals `base`. */

@@ -2,10 +2,10 @@ import type {
   Dimension,
   Solid,
   SolidDiagram,
-} from '../../../figures/diagrams/measurement/solid/solidDiagram';
+} from '../../../figures/diagrams/common/solid/solidDiagram';
 import { math, type Step, type Unit, type Value } from '../../authoring';
+import { appendResult } from '../../common/measures/measures';
 import { toMeasureLabel } from './measuredFigure';
-import { appendResult } from './measures';
 
 /** `amounts` are the dimensions to label. Null marks the unknown. */
 export function createSolidFigure(

@@ -12,6 +12,7 @@ import {
   type Rational,
   type Step,
 } from '../../authoring';
+import { createMeasureAnswer } from '../../common/measures/measures';
 import {
   appendExactPiInstruction,
   createPiAnswer,
@@ -20,7 +21,6 @@ import {
   pickCircle,
   type RadiusParams,
 } from './circles';
-import { createMeasureAnswer } from './measures';
 import { createSolidFigure } from './solids';
 
 const HINT = {

@@ -14,7 +14,7 @@ import {
   createMeasureAnswer,
   explainFormula,
   pickUnits,
-} from './measures';
+} from '../../common/measures/measures';
 import type { SideParams } from './rectangles';
 import {
   createSlantedFigure,

@@ -1,4 +1,4 @@
-import { DIMENSION_NAMES } from '../../../figures/diagrams/measurement/solid/describeSolid';
+import { DIMENSION_NAMES } from '../../../figures/diagrams/common/solid/describeSolid';
 import {
   decimal,
   math,
@@ -9,14 +9,14 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import {
   appendResult,
   createMeasureAnswer,
   pickRightTriangle,
   pickUnits,
   toQuantities,
-} from './measures';
+} from '../../common/measures/measures';
+import { createMeasuredFigure, pickOrientation } from './measuredFigure';
 import type { SideParams } from './rectangles';
 import {
   constructSlantedFigure,

@@ -1,5 +1,5 @@
 import { UNITS, type Unit } from '../../authoring';
-import type { UnitPair } from './conversions';
+import type { UnitPair } from '../../common/measures/conversions';
 
 function definePair(
   large: Unit,

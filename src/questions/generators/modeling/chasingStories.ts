@@ -4,6 +4,7 @@ import {
   joinSentences,
   math,
   pickPeople,
+  SPEED_UNITS,
   text,
   toQuantity,
   UNITS,
@@ -12,7 +13,7 @@ import {
   type Sentence,
   type Value,
 } from '../../authoring';
-import { explainJourney, METERS_PER_MINUTE } from './journeys';
+import { explainJourney } from './journeys';
 
 interface Chase {
   slowSpeed: number;
@@ -84,7 +85,7 @@ export function askCatchUpTime(random: Random): Problem {
   return {
     form: 'catchUp',
     prompt: {
-      en: text`${leader} is ${gap} ahead on a path and walks on at ${toQuantity(slowSpeed, METERS_PER_MINUTE)}. ${chaser} follows at ${toQuantity(fastSpeed, METERS_PER_MINUTE)}. How many minutes does ${chaser} take to catch up?`,
+      en: text`${leader} is ${gap} ahead on a path and walks on at ${toQuantity(slowSpeed, SPEED_UNITS.meterPerMinute)}. ${chaser} follows at ${toQuantity(fastSpeed, SPEED_UNITS.meterPerMinute)}. How many minutes does ${chaser} take to catch up?`,
       zh: text`${leader}在${chaser}前方${gap}处，两人同时同向而行。${leader}每分钟走${slowSpeed}米，${chaser}每分钟走${fastSpeed}米。${chaser}多少分钟后能追上？`,
     },
     ...createChaseSolution(
@@ -120,7 +121,7 @@ export function askCatchUpAfterDelay(random: Random): Problem {
     ...solution,
     form: 'catchUpAfterDelay',
     prompt: {
-      en: text`${name} walks to school at ${toQuantity(slowSpeed, METERS_PER_MINUTE)} but forgets ${possessive} lunch. Dad leaves home ${toQuantity(delay, UNITS.minute)} later and bikes the same way at ${toQuantity(fastSpeed, METERS_PER_MINUTE)}. How long does Dad ride before he catches up?`,
+      en: text`${name} walks to school at ${toQuantity(slowSpeed, SPEED_UNITS.meterPerMinute)} but forgets ${possessive} lunch. Dad leaves home ${toQuantity(delay, UNITS.minute)} later and bikes the same way at ${toQuantity(fastSpeed, SPEED_UNITS.meterPerMinute)}. How long does Dad ride before he catches up?`,
       zh: text`${name}步行上学，每分钟走${slowSpeed}米。${delay}分钟后，爸爸发现${pronounZh}忘带午饭，从家骑车沿原路去追，每分钟骑${fastSpeed}米。爸爸骑多少分钟能追上？`,
     },
     slips: {
@@ -143,7 +144,7 @@ export function askLappingTime(random: Random): Problem {
   return {
     form: 'lapping',
     prompt: {
-      en: text`One lap of a track is ${lap}. ${faster} and ${slower} start together and run the same way, at ${toQuantity(fastSpeed, METERS_PER_MINUTE)} and ${toQuantity(slowSpeed, METERS_PER_MINUTE)}. After how many minutes is ${faster} a full lap ahead?`,
+      en: text`One lap of a track is ${lap}. ${faster} and ${slower} start together and run the same way, at ${toQuantity(fastSpeed, SPEED_UNITS.meterPerMinute)} and ${toQuantity(slowSpeed, SPEED_UNITS.meterPerMinute)}. After how many minutes is ${faster} a full lap ahead?`,
       zh: text`环形跑道一圈长${lap}。${faster}和${slower}同时同地同向起跑，每分钟分别跑${fastSpeed}米和${slowSpeed}米。多少分钟后${faster}第一次追上${slower}？`,
     },
     ...createChaseSolution(

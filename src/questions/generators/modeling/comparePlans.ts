@@ -5,6 +5,7 @@ import {
   exact,
   joinSentences,
   math,
+  sortAscending,
   text,
   toQuantity,
   toRational,
@@ -18,9 +19,8 @@ import {
   explainLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-} from '../algebra/equationSteps';
-import { equateToValue } from '../fractions/calculations';
-import { sortAscending } from '../fractions/comparisons';
+} from '../../common/equationSteps';
+import { equateToValue } from '../../common/fractions/calculations';
 import {
   createCostChart,
   createCostEquation,

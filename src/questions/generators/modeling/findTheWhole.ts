@@ -17,12 +17,12 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { toPercent } from '../fractions/calculations';
-import { createShareBar } from '../fractions/fractionDiagrams';
+import { convertToPercent } from '../../common/fractions/calculations';
+import { createShareBar } from '../../common/fractions/fractionDiagrams';
 import {
   pickNonUnitFraction,
   type DenominatorParams,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import { pickMultiple } from './storyUnits';
 import {
   UNKNOWN_WHOLE_SITUATIONS,
@@ -76,7 +76,7 @@ function askFromRest(
 ): Problem {
   const restFraction = exact`1 - ${share}`;
   const restShare =
-    share.kind === 'fraction' ? restFraction : toPercent(restFraction);
+    share.kind === 'fraction' ? restFraction : convertToPercent(restFraction);
   const rest = exact`${whole} × ${restFraction}`;
   return {
     form: 'fromRest',

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   text,
   UNITS,
   type Expression,
@@ -6,7 +7,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { COUNT_UNITS, type AmountRange } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 export interface FractionChangeSituation {
   unit: Unit;

@@ -14,12 +14,12 @@ import {
   type Step,
   type Unit,
 } from '../../authoring';
-import { equateToValue } from '../fractions/calculations';
-import { createUnitParts } from '../fractions/fractionDiagrams';
+import { equateToValue } from '../../common/fractions/calculations';
+import { createUnitParts } from '../../common/fractions/fractionDiagrams';
 import {
   pickFractionUpTo,
   type DenominatorParams,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import {
   FRACTION_CHANGE_SITUATIONS,
   type FractionChangeSituation,

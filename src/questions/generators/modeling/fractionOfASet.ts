@@ -17,7 +17,7 @@ import {
 import {
   pickFractionUpTo,
   type DenominatorParams,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import { SET_STORIES, type SetStory } from './fractionOfSetStories';
 
 interface Params extends DenominatorParams {

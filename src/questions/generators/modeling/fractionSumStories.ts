@@ -17,12 +17,12 @@ import {
 import {
   explainFractionSum,
   writeFractionSum,
-} from '../fractions/fractionSteps';
-import { listFractionSumSlips } from '../fractions/fractionSumSlips';
+} from '../../common/fractions/fractionSteps';
+import { listFractionSumSlips } from '../../common/fractions/fractionSumSlips';
 import {
   pickUnlikeFractions,
   type UnlikeFractionParams,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import { SUM_SITUATIONS, type SumSituation } from './fractionSumSituations';
 
 function attachUnit({ unit }: SumSituation, fraction: Rational): Value {

@@ -1,5 +1,6 @@
 import {
   defineNoun,
+  SPEED_UNITS,
   text,
   UNITS,
   type Bilingual,
@@ -7,7 +8,6 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { KILOMETERS_PER_HOUR } from './journeys';
 
 export interface InverseSituation {
   /** The letters of the independent and the dependent quantity. */
@@ -58,7 +58,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
       { en: 'speed', zh: '速度' },
       { en: 'time', zh: '时间' },
     ],
-    inputUnit: KILOMETERS_PER_HOUR,
+    inputUnit: SPEED_UNITS.kilometerPerHour,
     outputUnit: UNITS.hour,
     inputs: [40, 50, 60, 75, 80, 90, 100],
     products: [180, 240, 300, 360, 400],

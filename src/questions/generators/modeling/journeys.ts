@@ -1,24 +1,10 @@
 import type { BarPart } from '../../../figures/diagrams/common/barModel';
-import type { Diagram, Expression, Step, Unit, Value } from '../../authoring';
+import type { Diagram, Expression, Step, Value } from '../../authoring';
 import {
   explainLinearEquation,
   writeLinearEquation,
   type LinearEquation,
-} from '../algebra/equationSteps';
-
-export const METERS_PER_MINUTE: Unit = {
-  one: 'meter per minute',
-  other: 'meters per minute',
-  zh: '米每分',
-  symbol: 'm/min',
-};
-
-export const KILOMETERS_PER_HOUR: Unit = {
-  one: 'kilometer per hour',
-  other: 'kilometers per hour',
-  zh: '千米每小时',
-  symbol: 'km/h',
-};
+} from '../../common/equationSteps';
 
 /** Sets up `equation` from `relation`, then solves and checks it. */
 export function explainJourney(

@@ -4,6 +4,7 @@ import {
   createRational,
   math,
   pickPeople,
+  SPEED_UNITS,
   sumNumbers,
   text,
   toQuantity,
@@ -11,12 +12,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import {
-  createMeetingBar,
-  explainJourney,
-  KILOMETERS_PER_HOUR,
-  METERS_PER_MINUTE,
-} from './journeys';
+import { createMeetingBar, explainJourney } from './journeys';
 
 const HINT = {
   en: 'When they meet, their two distances add up to the whole distance.',
@@ -27,7 +23,7 @@ export function askMeetingTime(random: Random): Problem {
   const [first, second] = pickPeople(random, 2).map(({ name }) => name);
   const speeds = random.pickMany(createRange(50, 80, 5), 2);
   const [firstSpeed, secondSpeed] = speeds.map(speed =>
-    toQuantity(speed, METERS_PER_MINUTE),
+    toQuantity(speed, SPEED_UNITS.meterPerMinute),
   );
   const time = random.pickInteger(4, 15);
   const distance = sumNumbers(speeds) * time;
@@ -76,7 +72,7 @@ export function askSecondSpeed(random: Random): Problem {
   return {
     form: 'meetingSpeed',
     prompt: {
-      en: text`A bus and a car leave two cities ${gap} apart at the same time and drive toward each other. They meet after ${duration}. The bus goes ${toQuantity(busSpeed, KILOMETERS_PER_HOUR)}. How far does the car go each hour?`,
+      en: text`A bus and a car leave two cities ${gap} apart at the same time and drive toward each other. They meet after ${duration}. The bus goes ${toQuantity(busSpeed, SPEED_UNITS.kilometerPerHour)}. How far does the car go each hour?`,
       zh: text`两城相距${gap}，客车和轿车同时从两城相对开出，${duration}后相遇。客车每小时行${busSpeed}千米，轿车每小时行多少千米？`,
     },
     answer: createNumberAnswer(carSpeed, { unit: UNITS.kilometer }),
@@ -111,7 +107,7 @@ export function askMeetingAfterHeadStart(random: Random): Problem {
   return {
     form: 'meetingAfterHeadStart',
     prompt: {
-      en: text`Two stations are ${gap} apart. A freight train leaves one at ${toQuantity(slowSpeed, KILOMETERS_PER_HOUR)}. After ${toQuantity(1, UNITS.hour)}, an express leaves the other at ${toQuantity(fastSpeed, KILOMETERS_PER_HOUR)} to meet it. How long does the express travel before they meet?`,
+      en: text`Two stations are ${gap} apart. A freight train leaves one at ${toQuantity(slowSpeed, SPEED_UNITS.kilometerPerHour)}. After ${toQuantity(1, UNITS.hour)}, an express leaves the other at ${toQuantity(fastSpeed, SPEED_UNITS.kilometerPerHour)} to meet it. How long does the express travel before they meet?`,
       zh: text`两站相距${gap}。慢车从甲站开往乙站，每小时行${slowSpeed}千米；${1}小时后快车从乙站相向开出，每小时行${fastSpeed}千米。快车开出多少小时后两车相遇？`,
     },
     answer: createNumberAnswer(time, { unit: UNITS.hour }),

@@ -8,6 +8,7 @@ import {
   findLcm,
   math,
   text,
+  toPercent,
   toQuantity,
   type Diagram,
   type GeneratorContext,
@@ -15,8 +16,8 @@ import {
   type Random,
   type Value,
 } from '../../authoring';
-import { explainLinearEquation } from '../algebra/equationSteps';
-import { toPercent } from '../fractions/calculations';
+import { explainLinearEquation } from '../../common/equationSteps';
+import { convertToPercent } from '../../common/fractions/calculations';
 import {
   listPercentChangeSituations,
   type PercentChangeSituation,
@@ -99,7 +100,7 @@ function askOriginalAmount(
   change: Change,
 ): Problem {
   const { before, after } = change;
-  const rate = math`${change.percent}%`;
+  const rate = toPercent(change.percent);
   const [operator, inverseOperator] = isIncrease ? ['+', '-'] : ['-', '+'];
   const multiplier = decimal`1 ${operator} ${rate}`;
   const equation = math`(1 ${operator} ${rate})x = ${after}`;
@@ -114,8 +115,8 @@ function askOriginalAmount(
     },
     steps: [
       {
-        en: text`Let the original amount be ${math`x`}. The new amount is ${toPercent(multiplier)} of it, or ${math`${multiplier}x`}.`,
-        zh: text`设原来的量为${math`x`}，现在的量是它的${toPercent(multiplier)}，即${math`${multiplier}x`}。`,
+        en: text`Let the original amount be ${math`x`}. The new amount is ${convertToPercent(multiplier)} of it, or ${math`${multiplier}x`}.`,
+        zh: text`设原来的量为${math`x`}，现在的量是它的${convertToPercent(multiplier)}，即${math`${multiplier}x`}。`,
         equation,
       },
       ...explainLinearEquation(

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   text,
   UNITS,
   type Currency,
@@ -6,7 +7,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { COUNT_UNITS, getMainMoneyUnit, type AmountRange } from './storyUnits';
+import { getMainMoneyUnit, type AmountRange } from './storyUnits';
 
 export interface PercentChangeSituation {
   unit: Unit;

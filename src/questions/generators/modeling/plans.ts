@@ -11,7 +11,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import type { LinearEquation } from '../algebra/equationSteps';
+import type { LinearEquation } from '../../common/equationSteps';
 import { PLAN_SITUATIONS, type PlanSituation } from './planSituations';
 import { getMainMoneyUnit } from './storyUnits';
 

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createDecimal,
   createNumberAnswer,
   decimal,
@@ -66,7 +67,7 @@ function askRowCount(random: Random): Problem {
       en: text`A hall has ${rowCount * rowLength} chairs in equal rows. The number of chairs in a row is ${excess} more than the number of rows. How many rows are there?`,
       zh: text`礼堂里有${rowCount * rowLength}把椅子，每排同样多，每排的椅子数比排数多${excess}。一共有多少排？`,
     },
-    answer: createNumberAnswer(rowCount, { unit: defineNoun('row', '排', '') }),
+    answer: createNumberAnswer(rowCount, { unit: COUNT_UNITS.row }),
     hint: QUADRATIC_STORY_HINT,
     steps: explainQuadraticStory({
       setup: {

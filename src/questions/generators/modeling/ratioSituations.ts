@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   text,
   UNITS,
   type Bilingual,
@@ -6,7 +7,6 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { COUNT_UNITS } from './storyUnits';
 
 export interface RatioSituation {
   unit: Unit;

@@ -16,8 +16,8 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { equateToValue } from '../fractions/calculations';
-import { createUnitParts } from '../fractions/fractionDiagrams';
+import { equateToValue } from '../../common/fractions/calculations';
+import { createUnitParts } from '../../common/fractions/fractionDiagrams';
 import { RATIO_SITUATIONS, type RatioSituation } from './ratioSituations';
 
 interface Params {

@@ -20,7 +20,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { TRIG_RATIOS, type RatioName } from '../realNumbers/specialRatios';
+import { TRIG_RATIOS, type RatioName } from '../../common/trigRatios';
 import { pickMultiple } from './storyUnits';
 import {
   TRIG_SITUATIONS,

@@ -2,6 +2,7 @@ import {
   createRange,
   math,
   pickPeople,
+  SPEED_UNITS,
   text,
   toMoney,
   toQuantity,
@@ -10,7 +11,6 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { KILOMETERS_PER_HOUR } from './journeys';
 import { getMainMoneyUnit } from './storyUnits';
 
 export interface SystemSituation {
@@ -73,7 +73,7 @@ export function pickRiverSituation(random: Random): SystemSituation {
     firstCoefficient: 1,
     secondCoefficients: [1, -1],
     prompt: {
-      en: text`A boat goes ${toQuantity(x + y, KILOMETERS_PER_HOUR)} downstream and ${toQuantity(x - y, KILOMETERS_PER_HOUR)} upstream. Find its speed in still water, ${math`x`}, and the speed of the current, ${math`y`}.`,
+      en: text`A boat goes ${toQuantity(x + y, SPEED_UNITS.kilometerPerHour)} downstream and ${toQuantity(x - y, SPEED_UNITS.kilometerPerHour)} upstream. Find its speed in still water, ${math`x`}, and the speed of the current, ${math`y`}.`,
       zh: text`一艘船顺流每小时行${x + y}千米，逆流每小时行${x - y}千米。设船在静水中每小时行${math`x`}千米，水每小时流${math`y`}千米，求${math`x`}和${math`y`}。`,
     },
   };

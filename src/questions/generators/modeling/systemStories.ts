@@ -18,7 +18,7 @@ import {
   explainIsolating,
   writeLinearEquation,
   type LinearEquation,
-} from '../algebra/equationSteps';
+} from '../../common/equationSteps';
 import {
   pickBasketballSituation,
   pickQuizSituation,

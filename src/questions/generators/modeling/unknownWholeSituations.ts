@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   text,
   UNITS,
   type Expression,
@@ -6,7 +7,7 @@ import {
   type Unit,
   type Value,
 } from '../../authoring';
-import { COUNT_UNITS, type AmountRange } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 export interface UnknownWholeSituation {
   unit: Unit;

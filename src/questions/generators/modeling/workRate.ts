@@ -16,8 +16,8 @@ import {
   type Unit,
   type Value,
 } from '../../authoring';
-import { equateToValue } from '../fractions/calculations';
-import { writeFractionSum } from '../fractions/fractionSteps';
+import { equateToValue } from '../../common/fractions/calculations';
+import { writeFractionSum } from '../../common/fractions/fractionSteps';
 import type { AmountRange } from './storyUnits';
 import { WORK_SITUATIONS, type WorkSituation } from './workSituations';
 

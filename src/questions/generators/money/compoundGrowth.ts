@@ -6,6 +6,7 @@ import {
   joinSentences,
   math,
   text,
+  toPercent,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -15,7 +16,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { pickYearlyChange, type YearlyChange } from './growthStories';
-import { createPercentAnswer, toPercent } from './percents';
+import { createPercentAnswer } from './percents';
 
 function explainFactor({ percent, operator, factor }: YearlyChange): Step {
   return {

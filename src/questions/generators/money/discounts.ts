@@ -4,6 +4,7 @@ import {
   math,
   pickForLevel,
   text,
+  toPercent,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -12,7 +13,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import { createPercentAnswer, describeDiscount, toPercent } from './percents';
+import { createPercentAnswer, describeDiscount } from './percents';
 
 interface Params {
   percentsOff: number[];

@@ -1,6 +1,7 @@
 import {
   defineNoun,
   OBJECTS,
+  STORY_NOUNS,
   type CountableNoun,
   type Currency,
   type Random,
@@ -15,7 +16,7 @@ export interface Product {
 
 /** Sold for a few cents or jiao. */
 export const LOW_PRICE_GOODS: CountableNoun[] = [
-  { ...defineNoun('sticker', '张', '贴纸'), icon: 'sticker-emoji' },
+  { ...STORY_NOUNS.sticker, icon: 'sticker-emoji' },
   { ...defineNoun('candy', '颗', '糖果', 'candies'), icon: 'candy' },
   { ...defineNoun('paper clip', '个', '回形针'), icon: 'paperclip' },
 ];
@@ -42,7 +43,7 @@ export const TOYS: CountableNoun[] = [
 
 export const EVERYDAY_PRODUCTS: Product[] = [
   {
-    noun: defineNoun('ticket', '张', '门票'),
+    noun: STORY_NOUNS.ticket,
     prices: { USD: [8, 25, 1], CNY: [15, 60, 5] },
   },
   {

@@ -1,6 +1,7 @@
 import { isNote } from '../../../figures/diagrams/common/coins';
 import {
   applyColor,
+  COUNT_UNITS,
   createNumberAnswer,
   defineNoun,
   math,
@@ -17,9 +18,9 @@ import {
 } from '../../authoring';
 import {
   createSignAnswer,
-  findSign,
+  findComparisonSign,
   SIGN_PROMPT,
-} from '../wholeNumbers/comparisonSigns';
+} from '../../common/comparisons';
 import {
   createTwoUnitAnswer,
   getCoinUnit,
@@ -104,7 +105,7 @@ function askExchange(
   ];
   const kind = isNote(small, currency)
     ? defineNoun('bill', '张', '')
-    : defineNoun('coin', '枚', '');
+    : COUNT_UNITS.coin;
   return {
     form: 'exchangePiece',
     prompt: {
@@ -194,7 +195,7 @@ function askComparison(random: Random, currency: Currency): Problem {
       {
         en: 'Now the units match, so compare the numbers.',
         zh: '单位相同了，再比大小。',
-        equation: math`${toCoinUnits(left, currency)} ${findSign(left, right)} ${coins}`,
+        equation: math`${toCoinUnits(left, currency)} ${findComparisonSign(left, right)} ${coins}`,
       },
     ],
     slips: { ignoredMoneyUnit: toSymbol('<') },

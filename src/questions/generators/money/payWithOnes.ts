@@ -13,7 +13,7 @@ import {
 import {
   createPictureOptions,
   pickNearbyCounts,
-} from '../wholeNumbers/counting';
+} from '../../common/countOptions';
 import { getCoinUnit, getMainUnit } from './amounts';
 import { LOW_PRICE_GOODS, SMALL_GOODS, TOYS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';

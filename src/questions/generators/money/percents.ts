@@ -3,15 +3,11 @@ import {
   createNumberAnswer,
   math,
   text,
-  type Expression,
+  toPercent,
   type KeypadAnswer,
   type Sentence,
   type Value,
 } from '../../authoring';
-
-export function toPercent(percent: Value): Expression {
-  return math`${percent}%`;
-}
 
 export function createPercentAnswer(percent: Value): KeypadAnswer {
   return createNumberAnswer(percent, { layout: math`□%` });

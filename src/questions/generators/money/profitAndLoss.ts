@@ -4,6 +4,7 @@ import {
   math,
   pickForLevel,
   text,
+  toPercent,
   toQuantity,
   type Bilingual,
   type Currency,
@@ -16,7 +17,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, getMainUnit, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import { createPercentAnswer, describeDiscount, toPercent } from './percents';
+import { createPercentAnswer, describeDiscount } from './percents';
 
 interface Params {
   /** Of the cost. A negative percent is a loss. */

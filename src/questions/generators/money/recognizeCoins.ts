@@ -1,7 +1,7 @@
 import {
+  COUNT_UNITS,
   createChoiceAnswer,
   createRange,
-  defineNoun,
   listDigits,
   text,
   toMoney,
@@ -13,7 +13,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { pickNumeralOptions } from '../wholeNumbers/counting';
+import { pickNumeralOptions } from '../../common/countOptions';
 import { createCoinsPicture } from './pieces';
 
 const COINS: Record<Currency, number[]> = {
@@ -26,7 +26,6 @@ const US_COIN_NAMES: Record<number, string> = {
   10: 'dime',
   25: 'quarter',
 };
-const COIN = defineNoun('coin', '枚', '');
 const READING_HINTS: Record<Currency, Sentence> = {
   USD: {
     en: 'Look at the number on each coin.',
@@ -166,8 +165,8 @@ function askCoinCount(random: Random, currency: Currency): Problem {
     steps: [
       explainCoin(target, currency),
       {
-        en: text`There are ${toQuantity(count, COIN)} like it.`,
-        zh: text`这样的硬币有${toQuantity(count, COIN)}。`,
+        en: text`There are ${toQuantity(count, COUNT_UNITS.coin)} like it.`,
+        zh: text`这样的硬币有${toQuantity(count, COUNT_UNITS.coin)}。`,
         diagram: createCoinsPicture(matches, currency),
       },
     ],

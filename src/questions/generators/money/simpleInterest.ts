@@ -5,6 +5,7 @@ import {
   joinSentences,
   math,
   text,
+  toPercent,
   toQuantity,
   UNITS,
   type Bilingual,
@@ -17,7 +18,7 @@ import {
   type Step,
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
-import { createPercentAnswer, toPercent } from './percents';
+import { createPercentAnswer } from './percents';
 
 interface Params {
   /** Yearly rates in hundredths of a percent: 275 is 2.75%. */

@@ -5,6 +5,7 @@ import {
   joinSentences,
   math,
   text,
+  toPercent,
   toPrice,
   type Bilingual,
   type Currency,
@@ -16,7 +17,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer } from './goods';
-import { createPercentAnswer, toPercent } from './percents';
+import { createPercentAnswer } from './percents';
 
 interface Params {
   taxPercents: number[];

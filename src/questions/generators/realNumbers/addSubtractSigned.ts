@@ -6,8 +6,10 @@ import {
   exact,
   joinValues,
   math,
+  sortAscending,
   sumNumbers,
   text,
+  toNumber,
   toQuantity,
   type Diagram,
   type GeneratorContext,
@@ -20,9 +22,8 @@ import {
   createCalculation,
   equateToValue,
   type SumOperator,
-} from '../fractions/calculations';
-import { sortAscending, toNumber } from '../fractions/comparisons';
-import { CALCULATE_PROMPT } from '../fractions/prompts';
+} from '../../common/fractions/calculations';
+import { CALCULATE_PROMPT } from '../../common/fractions/prompts';
 import {
   DEGREE_CELSIUS,
   negateNumber,

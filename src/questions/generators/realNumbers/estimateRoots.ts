@@ -8,12 +8,13 @@ import {
   decimal,
   math,
   text,
+  toNumber,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
-import { toComparison, toNumber } from '../fractions/comparisons';
+import { toComparison } from '../../common/comparisons';
 
 interface Params {
   maxRoot: number;

@@ -8,6 +8,7 @@ import {
   math,
   negateRational,
   text,
+  toNumber,
   toRational,
   type Expression,
   type GeneratorContext,
@@ -20,12 +21,11 @@ import {
   createCalculation,
   createFractionCalculation,
   equateToValue,
-} from '../fractions/calculations';
-import { toNumber } from '../fractions/comparisons';
+} from '../../common/fractions/calculations';
 import {
   pickFractionUpTo,
   pickNonUnitFraction,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import { bracketIfNegative, pickSigns } from './signedNumbers';
 
 interface Params {

@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   createRange,
   math,
+  SCORE_UNIT,
   text,
   toQuantity,
   UNITS,
@@ -23,8 +24,6 @@ interface OppositePair {
   positive: (amount: Expression) => Sentence;
   negative: (amount: Expression) => Sentence;
 }
-
-const POINT: Unit = { one: 'point', other: 'points', zh: '分' };
 const OPPOSITE_PAIRS: OppositePair[] = [
   {
     unit: UNITS.meter,
@@ -60,7 +59,7 @@ const OPPOSITE_PAIRS: OppositePair[] = [
     }),
   },
   {
-    unit: POINT,
+    unit: SCORE_UNIT,
     positive: amount => ({
       en: text`winning ${amount}`,
       zh: text`比赛中得${amount}`,
@@ -173,7 +172,7 @@ function askDifferenceFromStandard(random: Random): Problem {
       en: text`Scores are compared with the average of ${standard}, so ${standard + excess} is recorded as ${math`+${excess}`}. How is a score of ${score} recorded?`,
       zh: text`以平均分${standard}分为标准，${standard + excess}分记作${math`+${excess}`}分。${score}分应记作多少分？`,
     },
-    answer: createNumberAnswer(-shortfall, { unit: POINT }),
+    answer: createNumberAnswer(-shortfall, { unit: SCORE_UNIT }),
     hint: {
       en: 'How far is the score from the average? Is it above or below?',
       zh: '这个分数和平均分相差多少？是高于还是低于平均分？',

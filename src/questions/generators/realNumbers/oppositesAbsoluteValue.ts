@@ -15,7 +15,7 @@ import {
   createCalculation,
   equateToValue,
   explainFinalSum,
-} from '../fractions/calculations';
+} from '../../common/fractions/calculations';
 import {
   createOppositesAnswer,
   negateNumber,

@@ -5,6 +5,7 @@ import {
   math,
   text,
   toExpression,
+  toNumber,
   toRational,
   type GeneratorContext,
   type Problem,
@@ -15,10 +16,9 @@ import {
   createSignQuestion,
   findExtreme,
   toComparison,
-  toNumber,
   toSignOption,
-} from '../fractions/comparisons';
-import { explainRenaming } from '../fractions/fractionSteps';
+} from '../../common/comparisons';
+import { explainRenaming } from '../../common/fractions/fractionSteps';
 import {
   negateNumber,
   pickMagnitudes,

@@ -11,8 +11,8 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { equateToValue } from '../fractions/calculations';
-import { CALCULATE_PROMPT } from '../fractions/prompts';
+import { equateToValue } from '../../common/fractions/calculations';
+import { CALCULATE_PROMPT } from '../../common/fractions/prompts';
 import {
   createRadicalAnswer,
   simplifyRadical,

@@ -14,8 +14,8 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { equateToValue } from '../fractions/calculations';
-import { pickProperFraction } from '../fractions/pickFractions';
+import { equateToValue } from '../../common/fractions/calculations';
+import { pickProperFraction } from '../../common/fractions/pickFractions';
 import { pickNonSquare } from './radicals';
 
 interface Params {

@@ -18,11 +18,11 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { explainReducing } from '../fractions/fractionSteps';
+import { explainReducing } from '../../common/fractions/fractionSteps';
 import {
   pickProperFraction,
   pickSignificantDigits,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 
 interface Params {
   terminatingDenominators: number[];

@@ -17,8 +17,8 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { pickSignificantDigits } from '../fractions/pickFractions';
-import { PLACE } from '../fractions/prompts';
+import { pickSignificantDigits } from '../../common/fractions/pickFractions';
+import { PLACE } from '../../common/fractions/prompts';
 
 interface Params {
   maxExponent: number;

@@ -5,17 +5,17 @@ import {
   createRange,
   math,
   toExpression,
+  toNumber,
   type Expression,
   type KeypadAnswer,
   type Random,
   type Unit,
   type Value,
 } from '../../authoring';
-import { toNumber } from '../fractions/comparisons';
 import {
   pickFractionUpTo,
   pickSignificantDigits,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 
 type NumberKind = 'integer' | 'decimal' | 'fraction';
 

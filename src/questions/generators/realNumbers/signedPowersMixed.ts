@@ -11,7 +11,7 @@ import {
   createCalculation,
   equateToValue,
   explainFinalSum,
-} from '../fractions/calculations';
+} from '../../common/fractions/calculations';
 import { pickPower, writePowerValue, type Power } from './powers';
 
 interface Params {

@@ -12,8 +12,11 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { explainFinalSum } from '../fractions/calculations';
-import { CALCULATE_PROMPT, excludeMixedNumbers } from '../fractions/prompts';
+import { explainFinalSum } from '../../common/fractions/calculations';
+import {
+  CALCULATE_PROMPT,
+  excludeMixedNumbers,
+} from '../../common/fractions/prompts';
 import {
   COMPLEMENTS,
   explainRatioValue,

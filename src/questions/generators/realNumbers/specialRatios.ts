@@ -9,6 +9,7 @@ import {
   type Rational,
   type Step,
 } from '../../authoring';
+import { TRIG_RATIOS, type RatioName } from '../../common/trigRatios';
 import { simplifyRadical, writeRadical } from './radicals';
 
 export const SPECIAL_ANGLES = [30, 45, 60] as const;
@@ -26,29 +27,7 @@ const SQUARED_SIDES = {
   45: { opposite: 1, adjacent: 1, hypotenuse: 2 },
   60: { opposite: 3, adjacent: 1, hypotenuse: 4 },
 };
-export const TRIG_RATIOS = {
-  sin: {
-    numeratorSide: 'opposite',
-    denominatorSide: 'hypotenuse',
-    en: 'Sine is the opposite side over the hypotenuse.',
-    zh: '正弦等于对边比斜边。',
-  },
-  cos: {
-    numeratorSide: 'adjacent',
-    denominatorSide: 'hypotenuse',
-    en: 'Cosine is the adjacent side over the hypotenuse.',
-    zh: '余弦等于邻边比斜边。',
-  },
-  tan: {
-    numeratorSide: 'opposite',
-    denominatorSide: 'adjacent',
-    en: 'Tangent is the opposite side over the adjacent side.',
-    zh: '正切等于对边比邻边。',
-  },
-} as const;
 export const COMPLEMENTS = { 30: 60, 45: 45, 60: 30 } as const;
-
-export type RatioName = keyof typeof TRIG_RATIOS;
 
 export function pickSpecialRatio(random: Random): SpecialRatio {
   return {

@@ -19,11 +19,11 @@ import {
   equateToValue,
   explainFinalSum,
   type SumOperator,
-} from '../fractions/calculations';
+} from '../../common/fractions/calculations';
 import {
   pickFractionUpTo,
   pickSignificantDigits,
-} from '../fractions/pickFractions';
+} from '../../common/fractions/pickFractions';
 import { writePowerValue } from './powers';
 import { createOppositesAnswer, negateNumber } from './signedNumbers';
 

@@ -14,7 +14,7 @@ import {
   createCalculation,
   equateToValue,
   explainFinalSum,
-} from '../fractions/calculations';
+} from '../../common/fractions/calculations';
 import {
   expandPower,
   MISSING_EXPONENT_PROMPT,

@@ -14,8 +14,8 @@ import {
   createFractionCalculation,
   equateToValue,
   explainFinalSum,
-} from '../fractions/calculations';
-import { pickFractionUpTo } from '../fractions/pickFractions';
+} from '../../common/fractions/calculations';
+import { pickFractionUpTo } from '../../common/fractions/pickFractions';
 import {
   expandPower,
   MISSING_EXPONENT_PROMPT,

@@ -4,13 +4,14 @@ import {
   decimal,
   math,
   pickForLevel,
+  sortAscending,
   text,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
-import { createGapEquation, explainSorting, sortAscending } from './dataSets';
+import { createGapEquation, explainSorting } from './dataSets';
 import { createBoxPlot, pickSummary } from './fiveNumberSummary';
 import {
   createDataPrompt,

@@ -3,6 +3,7 @@ import {
   createRange,
   defineNoun,
   math,
+  STORY_NOUNS,
   sumNumbers,
   text,
   toQuantity,
@@ -53,8 +54,8 @@ const MATCHING_STORIES: MatchingStory[] = [
   },
   {
     nouns: [
-      { ...defineNoun('boy', '名', '男生'), icon: 'face-man' },
-      { ...defineNoun('girl', '名', '女生'), icon: 'face-woman' },
+      { ...STORY_NOUNS.boy, icon: 'face-man' },
+      { ...STORY_NOUNS.girl, icon: 'face-woman' },
     ],
     tell: (boys, girls) => ({
       en: text`${boys} and ${girls} want to host a show. How many boy-and-girl pairs are possible?`,

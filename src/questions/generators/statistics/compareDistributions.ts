@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   math,
   pickForLevel,
+  sortAscending,
   text,
   type GeneratorContext,
   type Problem,
@@ -15,7 +16,6 @@ import {
   findMaxIndex,
   hasUniqueMaximum,
   pickDeviations,
-  sortAscending,
 } from './dataSets';
 import { createBoxPlot, pickSummary } from './fiveNumberSummary';
 import { createDotPlot, MEASUREMENTS, type Measurement } from './measurements';

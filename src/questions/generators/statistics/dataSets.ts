@@ -3,16 +3,13 @@ import {
   decimal,
   joinValues,
   math,
+  sortAscending,
   sumNumbers,
   toList,
   type Expression,
   type Random,
   type Step,
 } from '../../authoring';
-
-export function sortAscending(values: readonly number[]): number[] {
-  return [...values].sort((left, right) => left - right);
-}
 
 export function pickIntegers(
   random: Random,

@@ -1,10 +1,10 @@
 import {
   createRange,
+  sortAscending,
   type Diagram,
   type Random,
   type Sentence,
 } from '../../authoring';
-import { sortAscending } from './dataSets';
 import type { Measurement } from './measurements';
 
 const AXIS = { minimum: 10, maximum: 55, step: 5 };

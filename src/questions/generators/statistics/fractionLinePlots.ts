@@ -8,6 +8,8 @@ import {
   joinValues,
   math,
   pickForLevel,
+  sortAscending,
+  STORY_NOUNS,
   sumNumbers,
   text,
   toFraction,
@@ -19,8 +21,7 @@ import {
   type Random,
   type Unit,
 } from '../../authoring';
-import { explainReducing } from '../fractions/fractionSteps';
-import { sortAscending } from './dataSets';
+import { explainReducing } from '../../common/fractions/fractionSteps';
 import { createDotKey } from './measurements';
 
 interface Params {
@@ -46,7 +47,7 @@ const CONTEXTS: PlotContext[] = [
     unit: UNITS.liter,
   },
   {
-    noun: defineNoun('ribbon', '条', '彩带'),
+    noun: STORY_NOUNS.ribbon,
     measure: { en: 'length', zh: '长度' },
     unit: UNITS.meter,
   },

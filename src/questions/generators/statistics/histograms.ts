@@ -1,9 +1,12 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   createRange,
   decimal,
   math,
   pickForLevel,
+  SCORE_UNIT,
+  sortAscending,
   sumNumbers,
   text,
   toList,
@@ -20,9 +23,7 @@ import {
   createGapEquation,
   createSumEquation,
   pickPartition,
-  sortAscending,
 } from './dataSets';
-import { STUDENT } from './surveys';
 
 interface Params {
   totals: number[];
@@ -53,7 +54,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Science quiz results', zh: '科学测验成绩' },
     axisTitle: { en: 'Quiz score (points)', zh: '测验成绩（分）' },
-    unit: { one: 'point', other: 'points', zh: '分' },
+    unit: SCORE_UNIT,
     firstEdge: 50,
     binWidth: 10,
   },
@@ -118,7 +119,9 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
       zh: text`每组含最小值，不含最大值。${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
     },
     diagram: createHistogram(data),
-    answer: createNumberAnswer(sumNumbers(selected), { unit: STUDENT }),
+    answer: createNumberAnswer(sumNumbers(selected), {
+      unit: COUNT_UNITS.student,
+    }),
     hint: {
       en: 'Find that value on the horizontal axis. Which side of it do you need?',
       zh: '先在横轴上找到这个数，想一想要的是它哪一边的几组。',
@@ -186,7 +189,9 @@ function askMissingFrequency(random: Random, data: HistogramData): Problem {
       zh: text`这是${total}名学生的频数分布直方图，缺少的一组有多少人？`,
     },
     diagram: createHistogram(data, missingIndex),
-    answer: createNumberAnswer(data.counts[missingIndex], { unit: STUDENT }),
+    answer: createNumberAnswer(data.counts[missingIndex], {
+      unit: COUNT_UNITS.student,
+    }),
     hint: {
       en: 'Every student is counted in exactly one bar.',
       zh: '各组的频数之和等于总人数。',

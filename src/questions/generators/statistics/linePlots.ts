@@ -4,6 +4,7 @@ import {
   defineNoun,
   joinAsList,
   omitChineseNoun,
+  STORY_NOUNS,
   sumNumbers,
   text,
   toQuantity,
@@ -35,8 +36,8 @@ interface LengthData {
 const MEASURED_OBJECTS = [
   { noun: defineNoun('leaf', '片', '树叶', 'leaves'), minLength: 4 },
   { noun: defineNoun('pencil', '支', '铅笔'), minLength: 9 },
-  { noun: defineNoun('ribbon', '条', '彩带'), minLength: 15 },
-  { noun: defineNoun('shell', '个', '贝壳'), minLength: 2 },
+  { noun: STORY_NOUNS.ribbon, minLength: 15 },
+  { noun: STORY_NOUNS.shell, minLength: 2 },
   { noun: defineNoun('pea pod', '个', '豆荚'), minLength: 5 },
   { noun: defineNoun('carrot', '根', '胡萝卜'), minLength: 12 },
 ];

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   joinAsList,
   joinValues,
@@ -18,7 +19,6 @@ import {
 } from '../../authoring';
 import { createSumEquation, pickDeviations } from './dataSets';
 import { createDataPrompt, MEASUREMENTS } from './measurements';
-import { STUDENT } from './surveys';
 import { TIME_SERIES_CONTEXTS } from './timeSeries';
 
 interface Params {
@@ -38,7 +38,7 @@ const TOTAL_STORIES: {
     }),
   },
   {
-    unit: STUDENT,
+    unit: COUNT_UNITS.student,
     tell: (count, mean) => ({
       en: text`${count} buses carry a mean of ${mean} each. How many students do they carry in all?`,
       zh: text`${count}辆校车平均每辆坐${mean}，一共坐了多少人？`,

@@ -2,6 +2,7 @@ import {
   createRange,
   defineNoun,
   joinAsList,
+  SCORE_UNIT,
   text,
   UNITS,
   type Bilingual,
@@ -45,7 +46,7 @@ export const MEASUREMENTS: Measurement[] = [
       zh: '篮球队几场比赛的得分（单位：分）',
     },
     axisTitle: { en: 'Points per game', zh: '每场得分（分）' },
-    unit: { one: 'point', other: 'points', zh: '分' },
+    unit: SCORE_UNIT,
   },
   {
     title: { en: 'Fitness test results', zh: '体能测试成绩' },

@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   createRange,
+  sortAscending,
   sumNumbers,
   text,
   toList,
@@ -13,7 +14,6 @@ import {
   expandCounts,
   explainSorting,
   pickIntegers,
-  sortAscending,
 } from './dataSets';
 import {
   createDataPrompt,

@@ -1,20 +1,22 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   decimal,
   joinValues,
   math,
   pickForLevel,
+  sortAscending,
   text,
+  toPercent,
   type Diagram,
   type GeneratorContext,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
-import { pickPartition, sortAscending } from './dataSets';
+import { pickPartition } from './dataSets';
 import {
   pickSurvey,
-  STUDENT,
   toHeading,
   type Survey,
   type SurveyEntry,
@@ -51,8 +53,8 @@ function createChart(
 
 function explainSector({ name, count }: SurveyEntry): Step {
   return {
-    en: text`The sector for ${name.en} is ${math`${count}%`} of the whole.`,
-    zh: text`选${name.zh}的人数占总人数的${math`${count}%`}。`,
+    en: text`The sector for ${name.en} is ${toPercent(count)} of the whole.`,
+    zh: text`选${name.zh}的人数占总人数的${toPercent(count)}。`,
   };
 }
 
@@ -60,7 +62,7 @@ function askMissingPercent(data: PieData): Problem {
   const { entries, target } = data;
   const knownPercents = entries
     .filter(entry => entry !== target)
-    .map(({ count }) => math`${count}%`);
+    .map(({ count }) => toPercent(count));
   const knownTotal = 100 - target.count;
   return {
     form: 'missingPercent',
@@ -100,7 +102,7 @@ function askSectorCount(data: PieData): Problem {
       zh: text`一共调查了${total}人，选${target.name.zh}的有多少人？`,
     },
     diagram: createChart(data),
-    answer: createNumberAnswer(studentCount, { unit: STUDENT }),
+    answer: createNumberAnswer(studentCount, { unit: COUNT_UNITS.student }),
     hint: {
       en: 'Find the percent for that sector, and take that percent of the total.',
       zh: '求一个数的百分之几是多少，用乘法。',
@@ -127,7 +129,7 @@ function askTotal(data: PieData): Problem {
       zh: text`选${target.name.zh}的有${studentCount}人，一共调查了多少人？`,
     },
     diagram: createChart(data),
-    answer: createNumberAnswer(total, { unit: STUDENT }),
+    answer: createNumberAnswer(total, { unit: COUNT_UNITS.student }),
     hint: {
       en: 'You know a part and its percent. Work back to the whole.',
       zh: '已知一个数的百分之几是多少，求这个数，用除法。',

@@ -5,6 +5,7 @@ import {
   createRange,
   math,
   namePoints,
+  sortAscending,
   sumNumbers,
   text,
   type GeneratorContext,
@@ -13,7 +14,6 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { sortAscending } from './dataSets';
 import {
   SCATTER_CONTEXTS,
   type Association,

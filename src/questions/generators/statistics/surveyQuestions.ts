@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   joinLines,
   OBJECTS,
@@ -14,7 +15,7 @@ import {
 } from '../../authoring';
 import { createSumEquation, explainComparing } from './dataSets';
 import { listCounts } from './sortingProps';
-import { STUDENT, toHeading, type Survey, type SurveyEntry } from './surveys';
+import { toHeading, type Survey, type SurveyEntry } from './surveys';
 
 /** One way of showing a survey, with the method for reading it. */
 export interface SurveyChart {
@@ -60,13 +61,14 @@ export function createSurveyPictureGraph(
       symbol: OBJECTS.star,
       symbolCount: count / scale,
     })),
-    symbolValue: toQuantity(scale, STUDENT),
+    symbolValue: toQuantity(scale, COUNT_UNITS.student),
   };
 }
 
 export function explainCounts(entries: SurveyEntry[]): Step {
   const english = entries.map(
-    ({ name, count }) => text`${toQuantity(count, STUDENT)} chose ${name.en}`,
+    ({ name, count }) =>
+      text`${toQuantity(count, COUNT_UNITS.student)} chose ${name.en}`,
   );
   const chinese = entries.map(
     ({ name, count }) => text`选${name.zh}的有${count}人`,
@@ -85,7 +87,7 @@ function askCount(random: Random, chart: SurveyChart): SurveyQuestion {
       en: `How many students chose ${entry.name.en}?`,
       zh: `选${entry.name.zh}的有多少人？`,
     },
-    answer: createNumberAnswer(entry.count, { unit: STUDENT }),
+    answer: createNumberAnswer(entry.count, { unit: COUNT_UNITS.student }),
     steps: chart.explainReading([entry]),
     slips: {
       ...chart.listMisreadings?.(readCount => readCount(entry.count)),
@@ -104,7 +106,7 @@ function askDifference(random: Random, chart: SurveyChart): SurveyQuestion {
       zh: `选${first.name.zh}的比选${second.name.zh}的${isMore ? '多' : '少'}几人？`,
     },
     answer: createNumberAnswer(Math.abs(first.count - second.count), {
-      unit: STUDENT,
+      unit: COUNT_UNITS.student,
     }),
     steps: [
       ...chart.explainReading([first, second]),
@@ -126,7 +128,9 @@ function solveTotal(
 ): Pick<Problem, 'answer' | 'steps' | 'slips'> {
   const counts = listCounts(entries);
   return {
-    answer: createNumberAnswer(sumNumbers(counts), { unit: STUDENT }),
+    answer: createNumberAnswer(sumNumbers(counts), {
+      unit: COUNT_UNITS.student,
+    }),
     steps: [
       ...chart.explainReading(entries),
       {

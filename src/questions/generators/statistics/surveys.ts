@@ -1,9 +1,4 @@
-import {
-  capitalizeText,
-  type Bilingual,
-  type Random,
-  type Unit,
-} from '../../authoring';
+import { capitalizeText, type Bilingual, type Random } from '../../authoring';
 
 export interface SurveyEntry {
   name: Bilingual;
@@ -14,8 +9,6 @@ export interface Survey {
   title: Bilingual;
   entries: SurveyEntry[];
 }
-
-export const STUDENT: Unit = { one: 'student', other: 'students', zh: '人' };
 
 const SURVEY_SUBJECTS = [
   {

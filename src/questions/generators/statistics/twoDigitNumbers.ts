@@ -2,6 +2,7 @@ import {
   createNumberAnswer,
   createRange,
   joinAsList,
+  sortAscending,
   text,
   toList,
   type Problem,
@@ -9,7 +10,7 @@ import {
   type Sentence,
   type Step,
 } from '../../authoring';
-import { createSumEquation, sortAscending } from './dataSets';
+import { createSumEquation } from './dataSets';
 
 export const LISTING_HINT = {
   en: 'Choose a tens digit and try each other digit in the ones place. Then change the tens digit.',

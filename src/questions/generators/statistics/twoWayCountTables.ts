@@ -1,4 +1,5 @@
 import {
+  COUNT_UNITS,
   createChoiceAnswer,
   createNumberAnswer,
   sumNumbers,
@@ -17,7 +18,7 @@ import {
   hasUniqueMaximum,
   pickIntegers,
 } from './dataSets';
-import { pickSurvey, STUDENT, toHeading } from './surveys';
+import { pickSurvey, toHeading } from './surveys';
 
 interface Params {
   maxCount: number;
@@ -56,7 +57,9 @@ function askRowTotal(random: Random, columns: Column[]): Problem {
       en: `Each student voted once. How many ${en} voted?`,
       zh: `每人只选一项，参加调查的${zh}一共有多少人？`,
     },
-    answer: createNumberAnswer(sumNumbers(counts), { unit: STUDENT }),
+    answer: createNumberAnswer(sumNumbers(counts), {
+      unit: COUNT_UNITS.student,
+    }),
     hint: {
       en: `Use every number in the row for ${en}.`,
       zh: `${zh}这一行的每个数都要用到。`,
@@ -89,7 +92,7 @@ function askColumnTotal(random: Random, columns: Column[]): Problem {
       en: `How many students in all chose ${name.en}?`,
       zh: `选${name.zh}的一共有多少人？`,
     },
-    answer: createNumberAnswer(boys + girls, { unit: STUDENT }),
+    answer: createNumberAnswer(boys + girls, { unit: COUNT_UNITS.student }),
     hint: COLUMN_HINT,
     steps: [
       explainColumn(column),
@@ -116,7 +119,9 @@ function askColumnGap(random: Random, columns: Column[]): Problem {
       en: `How many more ${larger.en} than ${smaller.en} chose ${name.en}?`,
       zh: `选${name.zh}的${larger.zh}比${smaller.zh}多几人？`,
     },
-    answer: createNumberAnswer(Math.abs(boys - girls), { unit: STUDENT }),
+    answer: createNumberAnswer(Math.abs(boys - girls), {
+      unit: COUNT_UNITS.student,
+    }),
     hint: COLUMN_HINT,
     steps: [explainColumn(column), explainComparing(boys, girls)],
     slips: {

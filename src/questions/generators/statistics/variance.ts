@@ -7,6 +7,7 @@ import {
   joinValues,
   math,
   pickPeople,
+  sortAscending,
   sumNumbers,
   text,
   type GeneratorContext,
@@ -14,12 +15,7 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import {
-  createMeanEquation,
-  findMaxIndex,
-  pickDeviations,
-  sortAscending,
-} from './dataSets';
+import { createMeanEquation, findMaxIndex, pickDeviations } from './dataSets';
 import { createDataPrompt, createDotPlot, MEASUREMENTS } from './measurements';
 
 interface Params {

@@ -1,5 +1,6 @@
 import {
   math,
+  sortAscending,
   toWord,
   type Bilingual,
   type Expression,
@@ -83,12 +84,12 @@ export function classifyParts(partIndexes: number[]): Criterion {
 }
 
 export function pickParts(random: Random, criterion: Criterion): number[] {
-  return random
-    .pickWhere(
+  return sortAscending(
+    random.pickWhere(
       () => random.pickMany(PART_INDEXES, 3),
       partIndexes => classifyParts(partIndexes) === criterion,
-    )
-    .sort((left, right) => left - right);
+    ),
+  );
 }
 
 /** "AB = DE" or "∠A = ∠D". */

@@ -3,6 +3,7 @@ import {
   createRange,
   findBounds,
   namePoints,
+  sortAscending,
   type Point,
   type Random,
   type ShapeDiagram,
@@ -12,10 +13,7 @@ import {
 /** Three different lengths, ascending, of a triangle that is wide enough to label. */
 export function pickScaleneSides(random: Random, maxLength: number): number[] {
   return random.pickWhere(
-    () =>
-      random
-        .pickMany(createRange(3, maxLength), 3)
-        .sort((left, right) => left - right),
+    () => sortAscending(random.pickMany(createRange(3, maxLength), 3)),
     ([short, middle, long]) =>
       4 * (short + middle) >= 5 * long && 2 * short >= long,
   );

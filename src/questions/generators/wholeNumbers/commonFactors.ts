@@ -2,11 +2,11 @@ import {
   createRange,
   findGcd,
   listPrimeFactors,
+  sortAscending,
   text,
   type Random,
   type Step,
 } from '../../authoring';
-import { sortAscending } from './numberLists';
 
 export interface PairParams {
   maxValue: number;

@@ -5,6 +5,7 @@ import {
   joinLines,
   joinValues,
   math,
+  sortAscending,
   text,
   toSymbol,
   type GeneratorContext,
@@ -12,13 +13,16 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { createSignAnswer, findSign, SIGN_PROMPT } from './comparisonSigns';
+import {
+  createSignAnswer,
+  findComparisonSign,
+  SIGN_PROMPT,
+} from '../../common/comparisons';
 import {
   askExtremeNumber,
   COMPARISON_HINT,
   explainComparison,
 } from './comparisons';
-import { sortAscending } from './numberLists';
 import { concatenateNumbers, getDigitValue, listPlaces } from './places';
 
 interface Params {
@@ -65,7 +69,9 @@ function askSign(random: Random, params: Params): Problem {
         zh: text`符号的开口朝着较大的数${Math.max(left, right)}。`,
       },
     ],
-    slips: { reversedComparisonSign: toSymbol(findSign(right, left)) },
+    slips: {
+      reversedComparisonSign: toSymbol(findComparisonSign(right, left)),
+    },
   };
 }
 
@@ -94,7 +100,9 @@ function askSignWithSum(random: Random, params: Params): Problem {
       },
       explainComparison(left, right),
     ],
-    slips: { reversedComparisonSign: toSymbol(findSign(right, left)) },
+    slips: {
+      reversedComparisonSign: toSymbol(findComparisonSign(right, left)),
+    },
   };
 }
 

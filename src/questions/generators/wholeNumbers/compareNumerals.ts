@@ -1,13 +1,13 @@
 import {
   createChoiceAnswer,
   createRange,
+  sortAscending,
   text,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
 import { describeExtreme } from './comparisons';
-import { sortAscending } from './numberLists';
 
 interface Params {
   maxValue: number;

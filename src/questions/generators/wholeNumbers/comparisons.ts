@@ -1,6 +1,7 @@
 import {
   createChoiceAnswer,
   createRange,
+  getDigit,
   getPlaceName,
   listDigits,
   math,
@@ -9,8 +10,8 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { findSign } from './comparisonSigns';
-import { concatenateNumbers, getDigit, listPlaces } from './places';
+import { findComparisonSign } from '../../common/comparisons';
+import { concatenateNumbers, listPlaces } from './places';
 
 interface Extreme extends Pick<Problem, 'form' | 'prompt' | 'answer'> {
   target: number;
@@ -41,7 +42,7 @@ export function pickRearrangements(
 
 export function explainComparison(left: number, right: number): Step {
   const [leftPlaces, rightPlaces] = [listPlaces(left), listPlaces(right)];
-  const equation = math`${left} ${findSign(left, right)} ${right}`;
+  const equation = math`${left} ${findComparisonSign(left, right)} ${right}`;
   if (leftPlaces.length !== rightPlaces.length) {
     const greater = Math.max(left, right);
     return {

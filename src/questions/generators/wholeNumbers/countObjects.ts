@@ -1,4 +1,4 @@
-import { DOT } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
 import {
   ANIMALS,
   COUNTABLE_NOUNS,
@@ -14,6 +14,7 @@ import {
   type Step,
   type Unit,
 } from '../../authoring';
+import { pickNumeralOptions } from '../../common/countOptions';
 import {
   COUNTER_COLORS,
   createTeenGrid,
@@ -21,7 +22,6 @@ import {
   explainCountingOn,
   listCountingSlips,
   pickCount,
-  pickNumeralOptions,
   pickScatteredPicture,
   type CountRange,
 } from './counting';

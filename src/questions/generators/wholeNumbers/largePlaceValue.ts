@@ -2,6 +2,7 @@ import {
   COUNTING_UNIT_NAMES,
   createChoiceAnswer,
   createNumberAnswer,
+  getDigit,
   getPlaceName,
   math,
   text,
@@ -11,17 +12,16 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickNearbyCounts } from './counting';
+import { pickNearbyCounts } from '../../common/countOptions';
 import { toDigitwiseNumber } from './numberNames';
-import { askDigitValue } from './placeValueForms';
 import {
   createPlaceTable,
   explainDigitPlace,
-  getDigit,
   pickDistinctDigitNumber,
   pickHighPlace,
   type PlaceDigit,
 } from './places';
+import { askDigitValue } from './placeValueForms';
 
 interface Params {
   digitCounts: number[];

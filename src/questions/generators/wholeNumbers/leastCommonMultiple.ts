@@ -6,6 +6,7 @@ import {
   joinValues,
   listPrimeFactors,
   math,
+  sortAscending,
   text,
   type Problem,
   type Random,
@@ -16,7 +17,6 @@ import {
   pickRelatedPair,
   type PairParams,
 } from './commonFactors';
-import { sortAscending } from './numberLists';
 import { askPairStory, COMMON_MULTIPLE_STORIES } from './pairStories';
 
 interface Params extends PairParams {

@@ -2,6 +2,7 @@ import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
   createRange,
+  sortAscending,
   text,
   toList,
   toQuantity,
@@ -20,7 +21,6 @@ import {
   MATCHING_PAIRS,
   ROW_COLORS,
 } from './matching';
-import { sortAscending } from './numberLists';
 
 function askExtremeGroup(
   random: Random,

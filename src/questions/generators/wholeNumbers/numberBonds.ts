@@ -1,4 +1,5 @@
-import { DOT, MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
+import { MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
 import {
   createChoiceAnswer,
   createNumberAnswer,

@@ -7,14 +7,6 @@ import {
   type Value,
 } from '../../authoring';
 
-export function sortAscending(values: readonly number[]): number[] {
-  return [...values].sort((left, right) => left - right);
-}
-
-export function multiplyNumbers(values: readonly number[]): number {
-  return values.reduce((product, value) => product * value, 1);
-}
-
 /** One candidate that passes `isCorrect`, then three that do not. */
 export function pickOptions(
   random: Random,

@@ -1,4 +1,4 @@
-import { DOT } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
 import {
   applyColor,
   COUNTABLE_NOUNS,
@@ -8,12 +8,14 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  createPictureOptions,
+  pickNearbyCounts,
+} from '../../common/countOptions';
+import {
   COUNTER_COLORS,
   createGroupPicture,
-  createPictureOptions,
   explainCounting,
   pickCount,
-  pickNearbyCounts,
   type CountRange,
 } from './counting';
 import { MATCHING_PAIRS } from './matching';

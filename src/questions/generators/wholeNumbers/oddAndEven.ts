@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   createRange,
   defineNoun,
+  getDigit,
   OBJECTS,
   text,
   toList,
@@ -15,7 +16,6 @@ import {
 import { createGroupPicture } from './counting';
 import { createMatchedRows } from './matching';
 import { pickOptions } from './numberLists';
-import { getDigit } from './places';
 
 interface Params {
   maxValue: number;

@@ -1,8 +1,10 @@
 import {
+  COUNT_UNITS,
   createNumberAnswer,
   defineNoun,
   OBJECTS,
   omitChineseNoun,
+  STORY_NOUNS,
   text,
   toQuantity,
   UNITS,
@@ -21,7 +23,6 @@ interface PairStory {
 }
 
 const COOKIE = omitChineseNoun(OBJECTS.cookie);
-const STUDENT = defineNoun('student', '人', '');
 
 export const COMMON_FACTOR_STORIES: PairStory[] = [
   {
@@ -36,7 +37,7 @@ export const COMMON_FACTOR_STORIES: PairStory[] = [
   {
     form: 'mostBags',
     operandUnits: [OBJECTS.apple, OBJECTS.pear],
-    answerUnit: defineNoun('bag', '袋', ''),
+    answerUnit: COUNT_UNITS.bag,
     describeOperands: (first, second) => ({
       en: text`${first} and ${second} are packed into identical bags with no fruit left over. What is the greatest possible number of bags?`,
       zh: text`把${first}和${second}装袋，每袋苹果同样多，梨也同样多，正好装完。最多能装多少袋？`,
@@ -65,11 +66,8 @@ export const COMMON_FACTOR_STORIES: PairStory[] = [
   },
   {
     form: 'longestRows',
-    operandUnits: [
-      defineNoun('boy', '名', '男生'),
-      defineNoun('girl', '名', '女生'),
-    ],
-    answerUnit: STUDENT,
+    operandUnits: [STORY_NOUNS.boy, STORY_NOUNS.girl],
+    answerUnit: COUNT_UNITS.student,
     describeOperands: (first, second) => ({
       en: text`${first} and ${second} stand in rows of the same size, with boys and girls in separate rows. What is the greatest number of students a row can have?`,
       zh: text`${first}和${second}分别站成若干排，每排的人数都相同。每排最多有多少人？`,
@@ -78,7 +76,7 @@ export const COMMON_FACTOR_STORIES: PairStory[] = [
   {
     form: 'mostPrizeWinners',
     operandUnits: [defineNoun('notebook', '本', '练习本'), OBJECTS.pencil],
-    answerUnit: STUDENT,
+    answerUnit: COUNT_UNITS.student,
     describeOperands: (first, second) => ({
       en: text`Some students share ${first} equally and ${second} equally, with none left over. What is the greatest possible number of students?`,
       zh: text`把${first}和${second}分别平均分给一些同学，都正好分完。最多能分给多少人？`,
@@ -134,8 +132,8 @@ export const COMMON_MULTIPLE_STORIES: PairStory[] = [
   },
   {
     form: 'fewestStudents',
-    operandUnits: [STUDENT, STUDENT],
-    answerUnit: STUDENT,
+    operandUnits: [COUNT_UNITS.student, COUNT_UNITS.student],
+    answerUnit: COUNT_UNITS.student,
     describeOperands: (first, second) => ({
       en: text`The school band can march in rows of ${first} or in rows of ${second} with no one left over. What is the least number of students it could have?`,
       zh: text`学校鼓号队排队，每排站${first}或每排站${second}，都正好站完。鼓号队至少有多少人？`,

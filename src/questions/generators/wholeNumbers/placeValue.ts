@@ -1,4 +1,4 @@
-import { toBlockNumber } from '../../../figures/diagrams/wholeNumbers/baseTen';
+import { toBlockNumber } from '../../../figures/diagrams/common/baseTen';
 import {
   createNumberAnswer,
   listDigits,
@@ -9,11 +9,6 @@ import {
   type Random,
 } from '../../authoring';
 import {
-  askComposedNumber,
-  askDigitValue,
-  askPlaceDigits,
-} from './placeValueForms';
-import {
   describePlaces,
   dropZeros,
   explainWritingDigits,
@@ -21,6 +16,11 @@ import {
   pickNumberWithZeros,
   reverseDigits,
 } from './places';
+import {
+  askComposedNumber,
+  askDigitValue,
+  askPlaceDigits,
+} from './placeValueForms';
 
 interface Params {
   digitCount: number;

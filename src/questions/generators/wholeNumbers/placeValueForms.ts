@@ -1,4 +1,4 @@
-import { toBlockNumber } from '../../../figures/diagrams/wholeNumbers/baseTen';
+import { toBlockNumber } from '../../../figures/diagrams/common/baseTen';
 import {
   BOX,
   createBoxesAnswer,

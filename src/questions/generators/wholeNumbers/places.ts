@@ -29,10 +29,6 @@ export function toCountingUnits(count: Value, exponent: number): Expression {
   return toQuantity(count, getCountingUnit(exponent));
 }
 
-export function getDigit(value: number, exponent: number): number {
-  return Math.floor(value / 10 ** exponent) % 10;
-}
-
 export function getDigitValue({ digit, exponent }: PlaceDigit): number {
   return digit * 10 ** exponent;
 }

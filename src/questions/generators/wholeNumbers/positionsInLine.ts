@@ -12,7 +12,8 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { COUNTER_COLORS, pickNearbyCounts } from './counting';
+import { pickNearbyCounts } from '../../common/countOptions';
+import { COUNTER_COLORS } from './counting';
 
 interface Params {
   minLength: number;

@@ -6,13 +6,14 @@ import {
   createRange,
   joinValues,
   math,
+  multiplyNumbers,
+  sortAscending,
   text,
   type Expression,
   type Problem,
   type Random,
   type Step,
 } from '../../authoring';
-import { multiplyNumbers, sortAscending } from './numberLists';
 
 interface Params {
   maxValue: number;

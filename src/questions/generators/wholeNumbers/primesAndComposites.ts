@@ -8,6 +8,7 @@ import {
   listPrimeFactors,
   math,
   pickForLevel,
+  sortAscending,
   text,
   toList,
   toRemainder,
@@ -17,7 +18,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { pickOptions, sortAscending } from './numberLists';
+import { pickOptions } from './numberLists';
 
 interface Params {
   maxValue: number;

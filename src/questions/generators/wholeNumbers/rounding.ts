@@ -3,16 +3,17 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
+  getDigit,
   getPlaceName,
   math,
+  sortAscending,
   text,
   type Problem,
   type Random,
   type Sentence,
   type Step,
 } from '../../authoring';
-import { sortAscending } from './numberLists';
-import { getDigit } from './places';
+import { describeRoundingRule } from '../../common/rounding';
 
 export const WAN_EXPONENT = 4;
 
@@ -60,13 +61,7 @@ export function explainRounding(value: number, exponent: number): Step[] {
   const digit = getDigit(value, exponent - 1);
   const place = getPlaceName(exponent - 1);
   const step = 10 ** (exponent - 1);
-  const rule =
-    digit >= 5
-      ? {
-          en: text`${5} or more, so round up`,
-          zh: text`满${5}，向前一位进${1}`,
-        }
-      : { en: text`less than ${5}, so round down`, zh: text`小于${5}，舍去` };
+  const rule = describeRoundingRule(digit);
   return [
     {
       en: text`${value} is between ${lower} and ${upper}.`,

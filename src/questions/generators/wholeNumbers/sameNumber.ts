@@ -1,4 +1,4 @@
-import { DOT } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
 import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
@@ -13,12 +13,10 @@ import {
   type Step,
 } from '../../authoring';
 import {
-  createGroupPicture,
   createPictureOptions,
-  pickCount,
   pickNearbyCounts,
-  type CountRange,
-} from './counting';
+} from '../../common/countOptions';
+import { createGroupPicture, pickCount, type CountRange } from './counting';
 import {
   createMatchedRows,
   explainMatching,

@@ -1,4 +1,5 @@
-import { DOT, MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
+import { MAX_FACE } from '../../../figures/diagrams/wholeNumbers/dice';
 import {
   text,
   toQuantity,
@@ -10,12 +11,10 @@ import {
 } from '../../authoring';
 import {
   createPictureOptions,
-  explainCountingOn,
-  pickCount,
   pickNearbyCounts,
   pickNumeralOptions,
-  type CountRange,
-} from './counting';
+} from '../../common/countOptions';
+import { explainCountingOn, pickCount, type CountRange } from './counting';
 
 const DOT_PATTERNS: Record<number, Bilingual> = {
   1: { en: 'One dot sits alone in the middle.', zh: '只有中间一个圆点。' },

@@ -1,6 +1,7 @@
 import {
   defineNoun,
   joinSentences,
+  STORY_NOUNS,
   text,
   toWord,
   type Sentence,
@@ -34,7 +35,7 @@ export const LARGE_CHANGES: ChangeSituation[] = [
     }),
   },
   {
-    noun: defineNoun('book', '本', '书'),
+    noun: STORY_NOUNS.book,
     tellStart: amount => ({
       en: text`The class shelf held ${amount}.`,
       zh: text`图书角有${amount}。`,
@@ -64,7 +65,7 @@ export const LARGE_CHANGES: ChangeSituation[] = [
     }),
   },
   {
-    noun: defineNoun('sticker', '张', '贴纸'),
+    noun: STORY_NOUNS.sticker,
     tellStart: amount => ({
       en: text`An album held ${amount}.`,
       zh: text`贴纸册里有${amount}。`,

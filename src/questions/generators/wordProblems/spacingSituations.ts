@@ -1,5 +1,6 @@
 import {
   defineNoun,
+  STORY_NOUNS,
   text,
   UNITS,
   type Bilingual,
@@ -17,7 +18,7 @@ export interface SpacingSituation {
 
 export const SPACING_SITUATIONS: SpacingSituation[] = [
   {
-    noun: { ...defineNoun('tree', '棵', '树'), icon: 'pine-tree' },
+    noun: { ...STORY_NOUNS.tree, icon: 'pine-tree' },
     verbZh: '栽',
     line: { en: 'path', zh: '小路' },
     loop: { en: 'pond', zh: '池塘' },

@@ -1,4 +1,4 @@
-import { UNITS, type Bilingual, type Unit } from '../../authoring';
+import { SPEED_UNITS, UNITS, type Bilingual, type Unit } from '../../authoring';
 
 export interface Traveler {
   subject: Bilingual;
@@ -11,34 +11,19 @@ export interface Traveler {
 const PER_HOUR = {
   distance: UNITS.kilometer,
   time: UNITS.hour,
-  speed: {
-    one: 'kilometer per hour',
-    other: 'kilometers per hour',
-    zh: '千米每时',
-    symbol: 'km/h',
-  },
+  speed: SPEED_UNITS.kilometerPerHour,
 };
 
 const PER_MINUTE = {
   distance: UNITS.meter,
   time: UNITS.minute,
-  speed: {
-    one: 'meter per minute',
-    other: 'meters per minute',
-    zh: '米每分',
-    symbol: 'm/min',
-  },
+  speed: SPEED_UNITS.meterPerMinute,
 };
 
 const PER_SECOND = {
   distance: UNITS.meter,
   time: UNITS.second,
-  speed: {
-    one: 'meter per second',
-    other: 'meters per second',
-    zh: '米每秒',
-    symbol: 'm/s',
-  },
+  speed: SPEED_UNITS.meterPerSecond,
 };
 
 export const TRAVELERS: Traveler[] = [

@@ -1,20 +1,17 @@
 import {
   defineNoun,
   omitChineseNoun,
+  STORY_NOUNS,
   text,
   toQuantity,
   UNITS,
 } from '../../../authoring';
 import { REASONS, type StorySet } from './story';
-
-const BOOK = defineNoun('book', '本', '书');
 const VISITOR = defineNoun('visitor', '名', '游客');
-const TREE = defineNoun('tree', '棵', '树');
 const PAPER_CLIP = defineNoun('paper clip', '枚', '回形针');
 const TOY = defineNoun('toy', '个', '玩具');
 const CRAYON = defineNoun('crayon', '支', '蜡笔');
 const SCHOOL = defineNoun('school', '所', '学校');
-const TICKET = defineNoun('ticket', '张', '门票');
 const EGG = defineNoun('egg', '个', '鸡蛋');
 const FULL_BOX = defineNoun('box', '盒', '', 'boxes');
 
@@ -30,11 +27,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(BOOK),
+      unit: omitChineseNoun(STORY_NOUNS.book),
       reason: REASONS.join,
       createPrompt: (left, right) => ({
-        en: text`A library has ${toQuantity(left, BOOK)} and buys ${right} more. How many books does it have now?`,
-        zh: text`图书馆原有${toQuantity(left, BOOK)}，又买来${right}本。现在有多少本？`,
+        en: text`A library has ${toQuantity(left, STORY_NOUNS.book)} and buys ${right} more. How many books does it have now?`,
+        zh: text`图书馆原有${toQuantity(left, STORY_NOUNS.book)}，又买来${right}本。现在有多少本？`,
       }),
     },
     {
@@ -46,11 +43,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(TREE),
+      unit: omitChineseNoun(STORY_NOUNS.tree),
       reason: REASONS.join,
       createPrompt: (left, right) => ({
-        en: text`A town planted ${toQuantity(left, TREE)} last year and ${right} this year. How many trees is that in all?`,
-        zh: text`小镇去年种了${toQuantity(left, TREE)}，今年种了${right}棵。两年一共种了多少棵？`,
+        en: text`A town planted ${toQuantity(left, STORY_NOUNS.tree)} last year and ${right} this year. How many trees is that in all?`,
+        zh: text`小镇去年种了${toQuantity(left, STORY_NOUNS.tree)}，今年种了${right}棵。两年一共种了多少棵？`,
       }),
     },
   ],
@@ -64,7 +61,7 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(TREE),
+      unit: omitChineseNoun(STORY_NOUNS.tree),
       reason: REASONS.compare,
       createPrompt: (left, right) => ({
         en: text`A forest has ${left} pine trees and ${right} poplar trees. How many more pines than poplars are there?`,
@@ -72,11 +69,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(TICKET),
+      unit: omitChineseNoun(STORY_NOUNS.ticket),
       reason: REASONS.takeAway,
       createPrompt: (left, right) => ({
-        en: text`A fair has ${toQuantity(left, TICKET)} and sells ${right} of them. How many are left?`,
-        zh: text`展览会共有${toQuantity(left, TICKET)}，已经卖出${right}张。还剩多少张？`,
+        en: text`A fair has ${toQuantity(left, STORY_NOUNS.ticket)} and sells ${right} of them. How many are left?`,
+        zh: text`展览会共有${toQuantity(left, STORY_NOUNS.ticket)}，已经卖出${right}张。还剩多少张？`,
       }),
     },
     {
@@ -106,11 +103,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(TREE),
+      unit: omitChineseNoun(STORY_NOUNS.tree),
       reason: REASONS.repeat,
       createPrompt: (left, right) => ({
-        en: text`A tree farm plants rows with ${toQuantity(left, TREE)} in each. How many trees are in ${right} rows?`,
-        zh: text`林场每行种${toQuantity(left, TREE)}，${right}行一共种多少棵？`,
+        en: text`A tree farm plants rows with ${toQuantity(left, STORY_NOUNS.tree)} in each. How many trees are in ${right} rows?`,
+        zh: text`林场每行种${toQuantity(left, STORY_NOUNS.tree)}，${right}行一共种多少棵？`,
       }),
     },
     {
@@ -124,11 +121,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
   ],
   '÷': [
     {
-      unit: omitChineseNoun(BOOK),
+      unit: omitChineseNoun(STORY_NOUNS.book),
       reason: REASONS.share,
       createPrompt: (left, right) => ({
-        en: text`A library shares ${toQuantity(left, BOOK)} equally among ${toQuantity(right, SCHOOL)}. How many does each school get?`,
-        zh: text`图书馆把${toQuantity(left, BOOK)}平均分给${toQuantity(right, SCHOOL)}，每所学校分到多少本？`,
+        en: text`A library shares ${toQuantity(left, STORY_NOUNS.book)} equally among ${toQuantity(right, SCHOOL)}. How many does each school get?`,
+        zh: text`图书馆把${toQuantity(left, STORY_NOUNS.book)}平均分给${toQuantity(right, SCHOOL)}，每所学校分到多少本？`,
       }),
     },
     {
@@ -140,11 +137,11 @@ export const LARGE_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(TREE),
+      unit: omitChineseNoun(STORY_NOUNS.tree),
       reason: REASONS.share,
       createPrompt: (left, right) => ({
-        en: text`A tree farm divides ${toQuantity(left, TREE)} equally among ${right} rows. How many are in each row?`,
-        zh: text`林场把${toQuantity(left, TREE)}平均种成${right}行，每行种多少棵？`,
+        en: text`A tree farm divides ${toQuantity(left, STORY_NOUNS.tree)} equally among ${right} rows. How many are in each row?`,
+        zh: text`林场把${toQuantity(left, STORY_NOUNS.tree)}平均种成${right}行，每行种多少棵？`,
       }),
     },
     {

@@ -1,48 +1,44 @@
 import {
   ANIMALS,
+  COUNT_UNITS,
   defineNoun,
   OBJECTS,
   omitChineseNoun,
+  STORY_NOUNS,
   text,
   toQuantity,
 } from '../../../authoring';
 import { REASONS, type StorySet } from './story';
-
-const STICKER = defineNoun('sticker', '张', '贴纸');
-const SHELL = defineNoun('shell', '个', '贝壳');
 const BEAD = defineNoun('bead', '颗', '珠子');
 const VASE = defineNoun('vase', '个', '花瓶');
 const FRIEND = defineNoun('friend', '个', '小朋友');
 const CHAIR = defineNoun('chair', '把', '椅子');
-const PAGE = defineNoun('page', '页', '');
-const ROW = defineNoun('row', '排', '');
-const BAG = defineNoun('bag', '袋', '');
 
 /** For whole numbers up to 100. */
 export const SMALL_NUMBER_STORIES: StorySet = {
   '+': [
     {
-      unit: omitChineseNoun(STICKER),
+      unit: omitChineseNoun(STORY_NOUNS.sticker),
       reason: REASONS.join,
       createPrompt: (left, right, [{ name, subject }]) => ({
-        en: text`${name} has ${toQuantity(left, STICKER)} and gets ${right} more. How many does ${subject} have now?`,
-        zh: text`${name}有${toQuantity(left, STICKER)}，又得到${right}张。现在有多少张？`,
+        en: text`${name} has ${toQuantity(left, STORY_NOUNS.sticker)} and gets ${right} more. How many does ${subject} have now?`,
+        zh: text`${name}有${toQuantity(left, STORY_NOUNS.sticker)}，又得到${right}张。现在有多少张？`,
       }),
     },
     {
-      unit: omitChineseNoun(SHELL),
+      unit: omitChineseNoun(STORY_NOUNS.shell),
       reason: REASONS.join,
       createPrompt: (left, right, [first, second]) => ({
-        en: text`${first.name} finds ${toQuantity(left, SHELL)} and ${second.name} finds ${right}. How many do they find in all?`,
-        zh: text`${first.name}捡了${toQuantity(left, SHELL)}，${second.name}捡了${right}个。两人一共捡了多少个？`,
+        en: text`${first.name} finds ${toQuantity(left, STORY_NOUNS.shell)} and ${second.name} finds ${right}. How many do they find in all?`,
+        zh: text`${first.name}捡了${toQuantity(left, STORY_NOUNS.shell)}，${second.name}捡了${right}个。两人一共捡了多少个？`,
       }),
     },
     {
-      unit: PAGE,
+      unit: COUNT_UNITS.page,
       reason: REASONS.join,
       createPrompt: (left, right, [{ name }]) => ({
-        en: text`${name} reads ${toQuantity(left, PAGE)} on Saturday and ${right} on Sunday. How many pages is that in all?`,
-        zh: text`${name}周六看了${toQuantity(left, PAGE)}书，周日看了${toQuantity(right, PAGE)}。两天一共看了多少页？`,
+        en: text`${name} reads ${toQuantity(left, COUNT_UNITS.page)} on Saturday and ${right} on Sunday. How many pages is that in all?`,
+        zh: text`${name}周六看了${toQuantity(left, COUNT_UNITS.page)}书，周日看了${toQuantity(right, COUNT_UNITS.page)}。两天一共看了多少页？`,
       }),
     },
     {
@@ -96,11 +92,11 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: omitChineseNoun(SHELL),
+      unit: omitChineseNoun(STORY_NOUNS.shell),
       reason: REASONS.compare,
       createPrompt: (left, right, [first, second]) => ({
-        en: text`${first.name} has ${toQuantity(left, SHELL)} and ${second.name} has ${right}. How many more does ${first.name} have than ${second.name}?`,
-        zh: text`${first.name}有${toQuantity(left, SHELL)}，${second.name}有${right}个。${first.name}比${second.name}多多少个？`,
+        en: text`${first.name} has ${toQuantity(left, STORY_NOUNS.shell)} and ${second.name} has ${right}. How many more does ${first.name} have than ${second.name}?`,
+        zh: text`${first.name}有${toQuantity(left, STORY_NOUNS.shell)}，${second.name}有${right}个。${first.name}比${second.name}多多少个？`,
       }),
     },
   ],
@@ -109,7 +105,7 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       unit: omitChineseNoun(OBJECTS.cookie),
       reason: REASONS.repeat,
       createPrompt: (left, right, [{ name }]) => ({
-        en: text`${name} buys ${toQuantity(left, BAG)} with ${toQuantity(right, OBJECTS.cookie)} in each. How many cookies is that?`,
+        en: text`${name} buys ${toQuantity(left, COUNT_UNITS.bag)} with ${toQuantity(right, OBJECTS.cookie)} in each. How many cookies is that?`,
         zh: text`${name}买了${left}袋饼干，每袋${right}块。一共有多少块？`,
       }),
     },
@@ -125,8 +121,8 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       unit: omitChineseNoun(CHAIR),
       reason: REASONS.repeat,
       createPrompt: (left, right) => ({
-        en: text`A hall has ${toQuantity(left, ROW)} with ${toQuantity(right, CHAIR)} in each. How many chairs are there?`,
-        zh: text`礼堂里摆了${toQuantity(left, ROW)}椅子，每排${right}把。一共有多少把？`,
+        en: text`A hall has ${toQuantity(left, COUNT_UNITS.row)} with ${toQuantity(right, CHAIR)} in each. How many chairs are there?`,
+        zh: text`礼堂里摆了${toQuantity(left, COUNT_UNITS.row)}椅子，每排${right}把。一共有多少把？`,
       }),
     },
     {
@@ -140,15 +136,15 @@ export const SMALL_NUMBER_STORIES: StorySet = {
   ],
   '÷': [
     {
-      unit: omitChineseNoun(STICKER),
+      unit: omitChineseNoun(STORY_NOUNS.sticker),
       reason: REASONS.share,
       createPrompt: (left, right) => ({
-        en: text`Share ${toQuantity(left, STICKER)} equally among ${toQuantity(right, FRIEND)}. How many does each friend get?`,
-        zh: text`把${toQuantity(left, STICKER)}平均分给${toQuantity(right, FRIEND)}，每人分到几张？`,
+        en: text`Share ${toQuantity(left, STORY_NOUNS.sticker)} equally among ${toQuantity(right, FRIEND)}. How many does each friend get?`,
+        zh: text`把${toQuantity(left, STORY_NOUNS.sticker)}平均分给${toQuantity(right, FRIEND)}，每人分到几张？`,
       }),
     },
     {
-      unit: BAG,
+      unit: COUNT_UNITS.bag,
       reason: REASONS.group,
       createPrompt: (left, right, [{ name, subject }]) => ({
         en: text`${name} packs ${toQuantity(left, OBJECTS.pear)}, with ${right} in each bag. How many bags does ${subject} fill?`,
@@ -164,7 +160,7 @@ export const SMALL_NUMBER_STORIES: StorySet = {
       }),
     },
     {
-      unit: ROW,
+      unit: COUNT_UNITS.row,
       reason: REASONS.group,
       createPrompt: (left, right) => ({
         en: text`Set out ${toQuantity(left, CHAIR)}, with ${right} in each row. How many rows do they fill?`,

@@ -1,5 +1,5 @@
+import { toBlockNumber } from '../../../../figures/diagrams/common/baseTen';
 import type { CounterGroup } from '../../../../figures/diagrams/common/counters';
-import { toBlockNumber } from '../../../../figures/diagrams/wholeNumbers/baseTen';
 import {
   createRange,
   joinAsList,

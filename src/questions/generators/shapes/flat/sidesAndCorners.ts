@@ -5,6 +5,7 @@ import {
   joinAsList,
   pickForLevel,
   Random,
+  STORY_NOUNS,
   text,
   toQuantity,
   type GeneratorContext,
@@ -35,7 +36,6 @@ const PART_NOUNS = {
   side: defineNoun('side', '条', '边'),
   corner: defineNoun('corner', '个', '角'),
 };
-const STICK = defineNoun('stick', '根', '小棒');
 const FAMILIAR_KINDS: readonly FlatKind[] = [
   'triangle',
   'rightTriangle',
@@ -118,7 +118,7 @@ function askCount(random: Random, params: Params): Problem {
 function askSticks(random: Random, params: Params): Problem {
   const { key, outline } = pickCountedShape(random, params);
   const counting = createCountingProblem(random, outline, 'side');
-  const sticks = toQuantity(outline.length, STICK);
+  const sticks = toQuantity(outline.length, STORY_NOUNS.stick);
   return {
     form: 'sticks',
     prompt: {

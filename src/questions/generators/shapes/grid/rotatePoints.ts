@@ -2,6 +2,7 @@ import {
   addPoints,
   createPointAnswer,
   math,
+  ORIGIN,
   pickForLevel,
   Random,
   text,
@@ -31,8 +32,6 @@ interface Rotation {
   offset: Point;
   quarterTurns: QuarterTurns;
 }
-
-const ORIGIN: Point = [0, 0];
 const IMAGE_RULES = { 1: '(-y, x)', 2: '(-x, -y)', 3: '(y, -x)' };
 
 function rotateOffset([x, y]: Point, quarterTurns: number): Point {

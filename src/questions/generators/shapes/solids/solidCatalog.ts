@@ -1,8 +1,8 @@
-import { getSolidName } from '../../../../figures/diagrams/measurement/solid/describeSolid';
+import { getSolidName } from '../../../../figures/diagrams/common/solid/describeSolid';
 import type {
   Solid,
   SolidDiagram,
-} from '../../../../figures/diagrams/measurement/solid/solidDiagram';
+} from '../../../../figures/diagrams/common/solid/solidDiagram';
 import { Random, type Bilingual, type ChalkColor } from '../../../authoring';
 import { SHAPE_COLORS } from '../unletteredFigure';
 

@@ -1,7 +1,5 @@
-import { listArcPoints, movePoint, type Point } from '../../../vectors';
+import { listArcPoints, movePoint, ORIGIN, type Point } from '../../../vectors';
 import type { RoundSolid, Wireframe } from './solidDiagram';
-
-const ORIGIN: Point = [0, 0];
 const ELLIPSE_RATIO = 0.32;
 /** Distances, in radii, at which a dimension bar clears a rim or the whole outline. */
 const RIM_BAR_RATIO = 0.48;

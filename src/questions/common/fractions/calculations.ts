@@ -3,6 +3,7 @@ import {
   decimal,
   math,
   toFraction,
+  toPercent,
   toRational,
   type Expression,
   type NumberForm,
@@ -11,7 +12,7 @@ import {
   type Value,
 } from '../../authoring';
 import type { FractionTerms } from './pickFractions';
-import { excludeMixedNumbers, CALCULATE_PROMPT } from './prompts';
+import { CALCULATE_PROMPT, excludeMixedNumbers } from './prompts';
 
 export type SumOperator = '+' | '-';
 
@@ -54,8 +55,8 @@ export function writeFraction({
   return toFraction(numerator, denominator);
 }
 
-export function toPercent(value: Value): Expression {
-  return math`${decimal`${value} × 100`}%`;
+export function convertToPercent(value: Value): Expression {
+  return toPercent(decimal`${value} × 100`);
 }
 
 /** The last step of a calculation whose two terms are known. */

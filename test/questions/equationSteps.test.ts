@@ -1,9 +1,9 @@
 import {
   explainIsolating,
   explainLinearEquation,
-} from '../../../src/questions/generators/algebra/equationSteps';
-import { getFullStep } from '../../../src/questions/questionText';
-import { formatLine } from '../../../src/wording/plainText';
+} from '../../src/questions/common/equationSteps';
+import { getFullStep } from '../../src/questions/questionText';
+import { formatLine } from '../../src/wording/plainText';
 
 function formatSteps(steps) {
   return steps.map(step => formatLine(getFullStep(step).en, 'en'));

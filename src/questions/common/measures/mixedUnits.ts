@@ -7,6 +7,7 @@ import {
   joinValues,
   math,
   MISSING_NUMBER_PROMPT,
+  sortAscending,
   text,
   toQuantity,
   toSequence,
@@ -134,9 +135,7 @@ export function askExtremeMeasure(
       (tenths, index) =>
         convertedAmount + ((index < belowCount ? -tenths : tenths) * rate) / 10,
     );
-  const ascending = [convertedAmount, ...others].sort(
-    (left, right) => left - right,
-  );
+  const ascending = sortAscending([convertedAmount, ...others]);
   const toOption = (amount: number) =>
     amount === convertedAmount
       ? toQuantity(largeCount, large)

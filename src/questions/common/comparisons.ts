@@ -4,21 +4,25 @@ import {
   exact,
   joinValues,
   math,
+  sortAscending,
   text,
-  toFloat,
-  toRational,
+  toNumber,
   toSymbol,
+  type ChoiceAnswerDraft,
   type Expression,
   type Problem,
   type Step,
   type Value,
-} from '../../authoring';
+} from '../authoring';
 
 type ComparisonSign = '<' | '=' | '>';
 
-export function toNumber(value: Value): number {
-  return toFloat(toRational(value));
-}
+const COMPARISON_SIGNS: ComparisonSign[] = ['<', '=', '>'];
+
+export const SIGN_PROMPT = {
+  en: 'Which sign goes in the circle?',
+  zh: '比一比，圆圈里应该填什么符号？',
+};
 
 export function findComparisonSign(left: Value, right: Value): ComparisonSign {
   const { numerator } = exact`${left} - ${right}`;
@@ -37,21 +41,21 @@ export function toSignOption(left: Value, right: Value): Expression {
   return toSymbol(findComparisonSign(left, right));
 }
 
+export function createSignAnswer(left: Value, right: Value): ChoiceAnswerDraft {
+  return createChoiceAnswer(
+    toSignOption(left, right),
+    COMPARISON_SIGNS.map(toSymbol),
+  );
+}
+
 export function createSignQuestion(
   left: Value,
   right: Value,
 ): Pick<Problem, 'prompt' | 'display' | 'answer'> {
   return {
-    prompt: {
-      en: 'Which sign belongs in the circle?',
-      zh: '比一比，圆圈里应该填哪个符号？',
-    },
+    prompt: SIGN_PROMPT,
     display: math`${applyColor(left, 'sky')} ○ ${applyColor(right, 'coral')}`,
-    answer: createChoiceAnswer(toSignOption(left, right), [
-      toSymbol('<'),
-      toSymbol('='),
-      toSymbol('>'),
-    ]),
+    answer: createSignAnswer(left, right),
   };
 }
 
@@ -65,10 +69,6 @@ export function findExtreme<Item>(
   return items[
     keys.indexOf(isGreatest ? Math.max(...keys) : Math.min(...keys))
   ];
-}
-
-export function sortAscending(values: readonly Value[]): Value[] {
-  return [...values].sort((left, right) => toNumber(left) - toNumber(right));
 }
 
 /** Asks for the greatest or least of distinct `values`. The steps follow `method` with the ordered list. */

@@ -15,8 +15,8 @@ import {
   measureDirection,
   type Point,
 } from '../../../vectors';
-import { createWedge, drawAngleMark } from '../../common/shape/angleMarks';
-import { placeSegmentLabel } from '../../common/shape/segmentMarks';
+import { createWedge, drawAngleMark } from '../shape/angleMarks';
+import { placeSegmentLabel } from '../shape/segmentMarks';
 import { projectPolyhedron } from './polyhedra';
 import { projectRoundSolid } from './roundSolids';
 import {

@@ -1,8 +1,8 @@
-import { isNumeral, listChildren } from '../../../math/expression';
+import { isNumeral, listChildren } from '../../math/expression';
 import {
   substituteVariables,
   type Bindings,
-} from '../../../math/substituteVariables';
+} from '../../math/substituteVariables';
 import {
   algebra,
   exact,
@@ -13,12 +13,13 @@ import {
   toDecimal,
   toExpression,
   toFloat,
+  toNumber,
   toRational,
   type Expression,
   type Sentence,
   type Step,
   type Value,
-} from '../../authoring';
+} from '../authoring';
 
 export type LinearSide = readonly [coefficient: Value, constant: Value];
 
@@ -47,10 +48,6 @@ export interface LinearEquation {
   isDecimal?: boolean;
   /** Before grade 7: collects the variable on the side where its coefficient stays positive. */
   avoidsNegatives?: boolean;
-}
-
-function toNumber(value: Value): number {
-  return toFloat(toRational(value));
 }
 
 function writeNumber(value: Value, isDecimal = false): Expression {
