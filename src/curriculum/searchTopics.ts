@@ -2,6 +2,7 @@ import { translateMessage } from '../i18n/translate';
 import type { Topic } from '../types/curriculum';
 import { LANGUAGES } from '../types/language';
 import { TOPICS } from './catalog';
+import { listPepUnitTitles } from './standards';
 
 let searchIndex: { topic: Topic; text: string }[] | undefined;
 
@@ -13,6 +14,11 @@ function normalizeText(text: string): string {
     .replace(/[\s'’‘"“”,、.。()\-\u200b]/g, '');
 }
 
+/** So that "multiplication" finds "multiply", and "adding" finds "addition". */
+function removeSuffix(word: string): string {
+  return word.replace(/^(.{3,}?)(ication|ition|sion|ion|ing|ies|s|y)$/, '$1');
+}
+
 function createSearchIndex() {
   return TOPICS.map(topic => {
     const modeNames = LANGUAGES.map(language =>
@@ -21,19 +27,25 @@ function createSearchIndex() {
     return {
       topic,
       text: normalizeText(
-        [topic.titleEn, topic.titleZh, ...modeNames].join('|'),
+        [
+          topic.titleEn,
+          topic.titleZh,
+          topic.id,
+          ...modeNames,
+          ...listPepUnitTitles(topic),
+        ].join('|'),
       ),
     };
   });
 }
 
-/** Searches titles and mode names in both languages: for the whole query, or else for all of its words. */
+/** Searches titles, mode names and textbook units in both languages: for the whole query, or else for all of its words. */
 export function searchTopics(query: string): Topic[] {
   const index = (searchIndex ??= createSearchIndex());
   const findTopics = (terms: string[]) =>
     index
       .filter(({ text }) =>
-        terms.every(term => text.includes(normalizeText(term))),
+        terms.every(term => text.includes(removeSuffix(normalizeText(term)))),
       )
       .map(({ topic }) => topic);
   const phraseMatches = findTopics([query]);

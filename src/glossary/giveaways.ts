@@ -9,10 +9,14 @@ import type { Term } from './glossary';
  */
 export function doesMeaningRevealAnswer(
   { meaning }: Term,
-  { answer }: Question,
+  { answer, prompt }: Question,
 ): boolean {
   const statedNumbers: string[] =
     `${meaning.en} ${meaning.zh}`.match(/\d+/g) ?? [];
+  // With no number in the prompt, a meaning's number is the very fact being asked for.
+  if (statedNumbers.length > 0 && !/\d/.test(formatLine(prompt.en, 'en'))) {
+    return true;
+  }
   if (answer.kind === 'choice') {
     const expression = readChoiceExpression(
       answer.choices[answer.correctIndex],

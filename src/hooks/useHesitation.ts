@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { HESITATION_DELAY_MS } from '../config/practice';
 import type { ResponseStore } from '../stores/responseStore';
 
-/** Calls `onHesitate` once if the input stays untouched. True from then until the learner touches it. */
+/** Calls `onHesitate` the first time that the input rests too long. True from then until it changes. */
 export function useHesitation(
   responseStore: ResponseStore,
   isEnabled: boolean,
@@ -10,31 +10,36 @@ export function useHesitation(
 ): boolean {
   const [latest, setLatest] = useState<{
     store: ResponseStore;
-    isHesitating: boolean;
+    isOver: boolean;
   }>();
-  const isWaiting = latest?.store !== responseStore;
-  const isHesitating = !isWaiting && latest.isHesitating;
-  const handleHesitation = useEffectEvent(onHesitate);
+  const hasHesitated = latest?.store === responseStore;
+  const handleHesitation = useEffectEvent(() => {
+    setLatest({ store: responseStore, isOver: false });
+    onHesitate();
+  });
 
   useEffect(() => {
-    if (!isEnabled || !(isWaiting || isHesitating)) {
-      return undefined;
+    if (hasHesitated) {
+      return responseStore.subscribe(() =>
+        setLatest(known =>
+          known?.isOver ? known : { store: responseStore, isOver: true },
+        ),
+      );
     }
-    function startHesitating() {
-      setLatest({ store: responseStore, isHesitating: true });
-      handleHesitation();
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout() {
+      clearTimeout(timeout);
+      timeout = isEnabled
+        ? setTimeout(() => handleHesitation(), HESITATION_DELAY_MS)
+        : undefined;
     }
-    const timeout = isWaiting
-      ? setTimeout(startHesitating, HESITATION_DELAY_MS)
-      : undefined;
-    const unsubscribe = responseStore.subscribe(() =>
-      setLatest({ store: responseStore, isHesitating: false }),
-    );
+    restartTimeout();
+    const unsubscribe = responseStore.subscribe(restartTimeout);
     return () => {
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [responseStore, isEnabled, isWaiting, isHesitating]);
+  }, [responseStore, isEnabled, hasHesitated]);
 
-  return isEnabled && isHesitating;
+  return isEnabled && hasHesitated && !latest.isOver;
 }

@@ -1,43 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getRetryFeedback, listSolutionSentences } from '../practice/feedback';
 import type { Round } from '../practice/round';
 import { speakPrompt } from '../questions/questionText';
 import { speakLine } from '../wording/speakLine';
 import { useDisplay } from './useDisplay';
+import { useRuntime } from './useRuntime';
 import { useSpeech } from './useSpeech';
 
-/** Speaks a round's prompt when it appears or the language changes, and the feedback on each check. */
-export function useRoundSpeech(round: Round, praise: string): void {
+/**
+ * Speaks a round when it appears, returns to view or changes language, and the feedback on each check.
+ * Returns the function that speaks it again.
+ */
+export function useRoundSpeech(round: Round, praise: string): () => void {
   const { language } = useDisplay();
-  const { queueSpeech, speakNow } = useSpeech();
+  const { voiceQueue } = useRuntime();
+  const { queueSpeech } = useSpeech();
+  const isFocused = useIsFocused();
   const spokenLanguage = useRef(language);
 
-  const speakFeedback = useEffectEvent(() => {
-    const retryFeedback = getRetryFeedback(round);
-    if (retryFeedback) {
-      speakNow(speakLine(retryFeedback[language], language));
-    } else if (round.status === 'correct') {
-      speakNow(speakLine(praise, language));
-    } else if (round.status === 'revealed') {
-      const [answer, ...steps] = listSolutionSentences(round.question).map(
-        sentence => speakLine(sentence[language], language),
-      );
-      speakNow(answer);
-      steps.forEach(step => queueSpeech(step));
+  function queueFeedback() {
+    const sentences =
+      round.status === 'revealed'
+        ? listSolutionSentences(round.question)
+        : [getRetryFeedback(round) ?? []].flat();
+    sentences.forEach(sentence =>
+      queueSpeech(speakLine(sentence[language], language)),
+    );
+    if (round.status === 'correct') {
+      queueSpeech(speakLine(praise, language), { outlastsScreen: true });
     }
-  });
+  }
 
-  const speakQuestion = useEffectEvent(() => {
-    // A new question waits behind the praise for the last one; a language switch interrupts.
-    const speak = spokenLanguage.current === language ? queueSpeech : speakNow;
-    spokenLanguage.current = language;
+  function queueRound() {
     if (round.status === 'answering') {
-      speak(speakPrompt(round.question, language));
-    } else {
-      speakFeedback();
+      queueSpeech(speakPrompt(round.question, language));
+    }
+    queueFeedback();
+  }
+
+  const speakOnShowing = useEffectEvent(() => {
+    // A new question waits behind the praise for the last one; a language switch interrupts.
+    if (spokenLanguage.current !== language) {
+      spokenLanguage.current = language;
+      voiceQueue.flush();
+    }
+    if (isFocused) {
+      queueRound();
     }
   });
+  const speakOnCheck = useEffectEvent(() => {
+    if (round.lastCheck) {
+      voiceQueue.flush();
+      queueFeedback();
+    }
+  });
+  useEffect(() => speakOnShowing(), [round.question, language, isFocused]);
+  useEffect(() => speakOnCheck(), [round.lastCheck]);
 
-  useEffect(() => speakQuestion(), [round.question, language]);
-  useEffect(() => speakFeedback(), [round.lastCheck]);
+  return () => {
+    voiceQueue.flush();
+    queueRound();
+  };
 }

@@ -1,31 +1,31 @@
 import { useMemo } from 'react';
-import type { Language } from '../types/language';
+import type { Utterance } from '../voice/VoiceQueue';
 import { useLearner } from './useLearner';
 import { useRuntime } from './useRuntime';
 
 export interface Speech {
   /** Speaks after whatever is being spoken. */
-  queueSpeech: (text: string, language?: Language) => void;
+  queueSpeech: (text: string, options?: Partial<Utterance>) => void;
   /** Interrupts whatever is being spoken. */
-  speakNow: (text: string, language?: Language) => void;
+  speakNow: (text: string) => void;
 }
 
 /** Speech with the learner's settings. A screen reader gets the lines instead, so nothing talks over it. */
 export function useSpeech(): Speech {
   const { voiceQueue, services } = useRuntime();
-  const { language: learnerLanguage, voiceOn, speechRate } = useLearner();
+  const { language, voiceOn, speechRate } = useLearner();
   return useMemo(() => {
-    function queueSpeech(text: string, language = learnerLanguage) {
+    function queueSpeech(text: string, options?: Partial<Utterance>) {
       if (services.screenReader.isEnabled()) {
         services.screenReader.announce(text);
       } else if (voiceOn) {
-        voiceQueue.enqueue({ text, language, rate: speechRate });
+        voiceQueue.enqueue({ text, language, rate: speechRate, ...options });
       }
     }
-    function speakNow(text: string, language?: Language) {
+    function speakNow(text: string) {
       voiceQueue.flush();
-      queueSpeech(text, language);
+      queueSpeech(text);
     }
     return { queueSpeech, speakNow };
-  }, [voiceQueue, services, learnerLanguage, voiceOn, speechRate]);
+  }, [voiceQueue, services, language, voiceOn, speechRate]);
 }

@@ -40,3 +40,20 @@ export function getRetryFeedback({
   }
   return undefined;
 }
+
+const UNFINISHED_REASONS = [
+  'emptyBox',
+  'incompleteNumber',
+  'noChoice',
+  'noTime',
+  'noMoney',
+  'noPoint',
+];
+
+/** Whether the last check asked the learner to finish the response, rather than to give another. */
+export function wasResponseUnfinished({ lastCheck }: Round): boolean {
+  return (
+    lastCheck?.verdict.kind === 'nudge' &&
+    UNFINISHED_REASONS.includes(lastCheck.verdict.reason)
+  );
+}

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_MS } from '../config/practice';
 import type { Question } from '../questions/question';
 import type { SlipId } from '../questions/slips';
 import { gradeResponse, type Verdict } from './grading';
@@ -17,7 +18,6 @@ export interface Round {
 }
 
 const MAX_TRIES = 2;
-const DOUBLE_TAP_MS = 500;
 
 export function startRound(question: Question): Round {
   return { question, status: 'answering', tries: [] };

@@ -35,6 +35,7 @@ export interface FrequentSlip {
 export interface Overview {
   totals: Totals;
   topicCount: number;
+  lastPracticedDate?: string;
   /** Most accurate first. */
   modes: ModeTotals[];
   strongestMode?: ModeTotals;
@@ -147,6 +148,10 @@ export function createOverview(progress: Progress, today: string): Overview {
   return {
     totals: sumTotals(topics),
     topicCount: topics.length,
+    lastPracticedDate: topics
+      .map(topic => topic.lastPracticedDate)
+      .sort()
+      .at(-1),
     modes,
     strongestMode: hasRanking ? rankedModes[0] : undefined,
     weakestMode: hasRanking ? rankedModes.at(-1) : undefined,

@@ -1,10 +1,13 @@
 import { compareGrades } from '../curriculum/catalog';
 import { MAX_SEED, Random } from '../math/random';
+import { toList } from '../math/values';
 import type { GradeId, Level, Topic } from '../types/curriculum';
 import type { Currency } from '../types/language';
 import { formatLine } from '../wording/plainText';
+import type { Sentence } from '../wording/text';
+import type { Step } from './problem';
 import { buildQuestion, getIdentity, type Question } from './question';
-import { describeAnswer } from './questionText';
+import { describeAnswer, getFullPrompt, getFullStep } from './questionText';
 
 export interface QuestionSource {
   topic: Topic;
@@ -63,6 +66,32 @@ export function pickNextQuestion(
   )[0].question;
 }
 
+function listNumbers(sentence: Sentence): string[] {
+  return formatLine(sentence.zh, 'zh').match(/\d+(\.\d+)?/g) ?? [];
+}
+
+function formatAnswer({ answer }: Question): string {
+  return formatLine(
+    answer.kind === 'keypad'
+      ? toList(answer.values)
+      : describeAnswer({ answer }).en,
+    'en',
+  );
+}
+
+/** True when `example` has the answer of `original`, or a step with all of its numbers, as 3 + 3 = 6 has. */
+function doesSolutionReveal(example: Question, original: Question): boolean {
+  const numbers = [getFullPrompt(original), describeAnswer(original)].flatMap(
+    listNumbers,
+  );
+  const hasAllNumbers = (step: Step) =>
+    numbers.every(number => listNumbers(getFullStep(step)).includes(number));
+  return (
+    formatAnswer(example) === formatAnswer(original) ||
+    (numbers.length > 2 && example.steps.some(hasAllNumbers))
+  );
+}
+
 /** Picks a different question, of the same form and with another answer where the topic has one. */
 export function pickSimilarQuestion(
   topic: Topic,
@@ -70,10 +99,9 @@ export function pickSimilarQuestion(
   seed: number,
 ): Question {
   const random = new Random(seed);
-  const formatAnswer = (question: Question) =>
-    formatLine(describeAnswer(question).en, 'en');
+
   const originalIdentity = getIdentity(original);
-  const originalAnswer = formatAnswer(original);
+
   const candidates: { question: Question; penalty: number }[] = [];
   for (let drawCount = 0; drawCount < MAX_DRAWS_PER_LEVEL; drawCount++) {
     const question = buildQuestion(topic, {
@@ -82,7 +110,7 @@ export function pickSimilarQuestion(
     });
     const penalty =
       (getIdentity(question) === originalIdentity ? 4 : 0) +
-      (formatAnswer(question) === originalAnswer ? 2 : 0) +
+      (doesSolutionReveal(question, original) ? 2 : 0) +
       (question.form === original.form ? 0 : 1);
     if (penalty === 0) {
       return question;

@@ -6,8 +6,8 @@ import type { Answer } from '../questions/answers';
 export interface ResponseState {
   response: Response;
   activeBoxIndex: number;
-  /** The next digit or sign replaces the active box's entry, as if it were selected. */
-  isEntrySelected: boolean;
+  /** Set while the active box's entry is selected: what the next digit is typed after, instead of the entry. */
+  replacement?: string;
   setResponse: (response: Response) => void;
   selectBox: (index: number) => void;
   pressKey: (key: KeypadKey) => void;
@@ -21,17 +21,22 @@ export function createResponseStore(answer: Answer): ResponseStore {
     response:
       answer.kind === 'keypad' ? { entries: answer.values.map(() => '') } : {},
     activeBoxIndex: 0,
-    isEntrySelected: false,
     setResponse: response => set({ response }),
-    selectBox: activeBoxIndex => set({ activeBoxIndex, isEntrySelected: true }),
+    selectBox: activeBoxIndex => set({ activeBoxIndex, replacement: '' }),
     pressKey: key =>
-      set(({ response, activeBoxIndex, isEntrySelected }) => {
+      set(({ response, activeBoxIndex, replacement }) => {
+        const isReplacing = replacement !== undefined && /[\d.]/.test(key);
         const entries = response.entries?.map((entry, index) =>
           index === activeBoxIndex
-            ? applyKey(isEntrySelected && /[\d.-]/.test(key) ? '' : entry, key)
+            ? applyKey(isReplacing ? replacement : entry, key)
             : entry,
         );
-        return { response: { entries }, isEntrySelected: false };
+        // Minus on a selected entry may correct its sign or start a new number, so it does both.
+        const staysSelected = replacement !== undefined && key === '-';
+        return {
+          response: { entries },
+          replacement: staysSelected ? applyKey(replacement, key) : undefined,
+        };
       }),
   }));
 }
@@ -42,4 +47,8 @@ export function findNextEmptyBox({
   activeBoxIndex,
 }: ResponseState): number {
   return entries[activeBoxIndex] ? entries.indexOf('') : -1;
+}
+
+export function isUntouched(store: ResponseStore): boolean {
+  return store.getState().response === store.getInitialState().response;
 }

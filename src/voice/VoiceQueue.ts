@@ -5,6 +5,8 @@ export interface Utterance {
   text: string;
   language: Language;
   rate: number;
+  /** Finishes even if its screen is left, as praise does when the summary opens. */
+  outlastsScreen?: boolean;
 }
 
 const TIMEOUT_BASE_MS = 3000;
@@ -14,7 +16,7 @@ const TIMEOUT_MS_PER_CHARACTER: Record<Language, number> = { en: 140, zh: 500 };
 /** Speaks one line at a time, and moves on after a timeout if the engine never reports the end. */
 export class VoiceQueue {
   private waiting: Utterance[] = [];
-  private current?: { timeout: ReturnType<typeof setTimeout> };
+  private current?: Utterance & { timeout: ReturnType<typeof setTimeout> };
 
   constructor(
     private readonly speaker: Speaker,
@@ -38,6 +40,14 @@ export class VoiceQueue {
     }
   }
 
+  flushOnLeavingScreen(): void {
+    if (this.current?.outlastsScreen) {
+      this.waiting = [];
+    } else {
+      this.flush();
+    }
+  }
+
   private speakNext(): void {
     const utterance = this.waiting.shift();
     if (!utterance) {
@@ -54,7 +64,7 @@ export class VoiceQueue {
     const timeoutMs =
       TIMEOUT_BASE_MS +
       (text.length * TIMEOUT_MS_PER_CHARACTER[language]) / rate;
-    const line = { timeout: setTimeout(finishLine, timeoutMs) };
+    const line = { ...utterance, timeout: setTimeout(finishLine, timeoutMs) };
     this.current = line;
     this.speaker
       .speak(text, language, rate)

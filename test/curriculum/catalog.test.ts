@@ -53,6 +53,8 @@ describe('search', () => {
   test.each([
     ['add fractions', 'add-unlike-fractions'],
     ['o’clock', 'oclock'],
+    ['multiplication', 'multiply-decimals'],
+    ['一元二次方程', 'discriminant'],
     ['异分母 fractions', 'add-unlike-fractions'],
   ])('for %j finds %s', (query, topicId) => {
     expect(searchTopics(query).map(({ id }) => id)).toContain(topicId);

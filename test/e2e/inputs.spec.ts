@@ -150,3 +150,33 @@ test('quitting saves the finished questions and not the open one', async ({
   await practice.quit();
   await waitForStoredSessions(page, [{ status: 'quit', total: 1 }]);
 });
+
+test('typing after a nudge about the form replaces the entry', async ({
+  app,
+  page,
+  practice,
+}) => {
+  app.seed = practice.findSeed(
+    'simplify-fractions',
+    ({ answer }) =>
+      answer.form === 'lowestTerms' && answer.values[0].kind === 'fraction',
+  );
+  await practice.open('simplify-fractions');
+  const [entry] = createCorrectResponse(practice.question.answer).entries;
+  await page.keyboard.type(`${entry.replace('/', '0/')}0\n`);
+  await expect(app.getByTestId('feedback')).toHaveText(
+    app.translate('nudge.lowestTerms'),
+  );
+  await practice.answerCorrectly();
+});
+
+test('leaving after the tenth question opens the summary', async ({
+  app,
+  practice,
+}) => {
+  await practice.open('count-to-5');
+  await practice.play(9);
+  await practice.missTwice();
+  await app.tapButton('practice.quit');
+  await expect(app.getButton('summary.retry')).toBeVisible();
+});

@@ -72,6 +72,7 @@ test.each([
     expect(
       doesMeaningRevealAnswer(getTerm('hexagon'), {
         answer: createNumberAnswer(value),
+        prompt: { en: 'A hexagon has sides of 5 cm.' },
       }),
     ).toBe(expected);
   },

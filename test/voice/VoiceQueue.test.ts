@@ -42,3 +42,17 @@ test('a flush stops the current line and drops the rest', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
   expect([speaker.stopCount, speaker.lines]).toEqual([1, ['first']]);
 });
+
+test('praise outlasts its screen, and the lines behind it do not', async () => {
+  queue.flush();
+  queue.enqueue({
+    text: 'praise',
+    language: 'en',
+    rate: 1,
+    outlastsScreen: true,
+  });
+  queue.enqueue({ text: 'prompt', language: 'en', rate: 1 });
+  queue.flushOnLeavingScreen();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([speaker.stopCount, speaker.lines]).toEqual([1, ['first', 'praise']]);
+});

@@ -40,7 +40,9 @@ export function AnswerBox({ index, font, isCorrect }: AnswerBoxProps) {
   const isActive =
     useResponse(state => state.activeBoxIndex === index) && !isCorrect;
   const isSelected =
-    useResponse(state => state.isEntrySelected) && isActive && entry !== '';
+    useResponse(state => state.replacement !== undefined) &&
+    isActive &&
+    /\d/.test(entry);
   const selectBox = useResponse(state => state.selectBox);
   const size =
     font.size * Math.sqrt(Math.min(1, FULL_SIZE_LENGTH / entry.length));

@@ -33,14 +33,8 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: COLORS.room },
 };
 
-/** A pass through the gate lasts only while one of these is on top. */
-const ADULT_ROUTES = [
-  'EditLearner',
-  'Progress',
-  'TopicProgress',
-  'Settings',
-  'About',
-];
+/** A pass through the gate ends on navigating to any other route. */
+const ADULT_ROUTES = ['EditLearner', 'Progress', 'TopicProgress'];
 
 function renderChildLayout({ children }: { children: ReactElement }) {
   return <LearnerScope>{children}</LearnerScope>;

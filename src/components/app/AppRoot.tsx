@@ -9,7 +9,7 @@ import { CrashScreen } from './CrashScreen';
 import { DisplayProvider } from './DisplayProvider';
 
 export function AppRoot() {
-  const { services, gateStore } = useRuntime();
+  const { services, gateStore, voiceQueue } = useRuntime();
   const status = useLearnerStore(state => state.status);
   const guestLanguage = useLearnerStore(state => state.guestLanguage);
   const loadLearners = useLearnerStore(state => state.loadLearners);
@@ -26,6 +26,8 @@ export function AppRoot() {
     () => gateStore.getState().revokePass(),
     [gateStore, isInForeground, restartCount],
   );
+
+  useEffect(() => voiceQueue.flush(), [voiceQueue, isInForeground]);
 
   return (
     <DisplayProvider language={guestLanguage}>

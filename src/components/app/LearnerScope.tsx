@@ -22,7 +22,7 @@ export function LearnerScope({ children, isForAdult }: LearnerScopeProps) {
   const isActive = useIsScreenActive();
   // Cleanups run before effects, so this stops the old screen's speech before the new screen speaks.
   useEffect(
-    () => (isActive ? () => voiceQueue.flush() : undefined),
+    () => (isActive ? () => voiceQueue.flushOnLeavingScreen() : undefined),
     [isActive, voiceQueue],
   );
   useEffect(() => {

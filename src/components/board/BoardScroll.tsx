@@ -9,12 +9,14 @@ interface BoardScrollProps {
   isCompact?: boolean;
   /** Keeps the newest content in view as the content grows. */
   followsEnd?: boolean;
+  minContentHeight?: number;
 }
 
 export function BoardScroll({
   children,
   isCompact,
   followsEnd,
+  minContentHeight,
 }: BoardScrollProps) {
   const { isShort, isTablet, isLandscape, typeScale } = useDisplay();
   const scrollView = useRef<ScrollView>(null);
@@ -35,7 +37,7 @@ export function BoardScroll({
       contentContainerStyle={[
         styles.content,
         isCompact ? styles.spread : styles.padded,
-        { gap },
+        { gap, minHeight: minContentHeight },
       ]}
     >
       {children}

@@ -11,6 +11,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes cancelling the yellow button, with icons for a child who cannot read. */
+  favorsCancel?: boolean;
   children?: ReactNode;
   onConfirm: () => void;
   onCancel: () => void;
@@ -22,11 +24,13 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  favorsCancel,
   children,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
   const { translate } = useDisplay();
+  const safeVariant = favorsCancel ? 'quiet' : 'main';
   return (
     <Dialog title={title} onClose={onCancel}>
       <ChalkText color="dim" isCentered>
@@ -35,12 +39,15 @@ export function ConfirmDialog({
       {children}
       <View style={styles.actions}>
         <Button
+          variant={favorsCancel ? 'main' : 'quiet'}
+          icon={favorsCancel ? 'play' : undefined}
           label={cancelLabel ?? translate('common.cancel')}
           onPress={onCancel}
           style={styles.action}
         />
         <Button
-          variant={isDestructive ? 'destructive' : 'main'}
+          variant={isDestructive ? 'destructive' : safeVariant}
+          icon={favorsCancel ? 'close' : undefined}
           label={confirmLabel}
           onPress={onConfirm}
           style={styles.action}

@@ -3,18 +3,35 @@ import { COLORS, RADII } from '../../config/theme';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 import { Icon } from '../common/Icon';
 
+interface PulsingPointerProps {
+  target: 'input' | 'check';
+}
+
+const SWEEP_DISTANCE = 220;
 const PULSE_TIMES = [0, 0.3, 0.55, 0.75, 0.89, 0.97, 1];
 
-export function PulsingPointer() {
+export function PulsingPointer({ target }: PulsingPointerProps) {
   const progress = useAnimatedProgress({ durationMs: 3000 });
   const scale = progress.interpolate({
     inputRange: PULSE_TIMES,
     outputRange: PULSE_TIMES.map((_, index) => (index % 2 === 0 ? 1 : 1.3)),
   });
+  // It sweeps along the input and then rests on Check, so that it favors no option.
+  const translateX = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [target === 'input' ? -SWEEP_DISTANCE : 0, 0],
+  });
+  const translateY = progress.interpolate({
+    inputRange: [0, 0.9, 1],
+    outputRange: target === 'input' ? [-40, -40, 0] : [0, 0, 0],
+  });
   return (
     <Animated.View
       testID="pointer"
-      style={[styles.pointer, { transform: [{ scale }] }]}
+      style={[
+        styles.pointer,
+        { transform: [{ translateX }, { translateY }, { scale }] },
+      ]}
     >
       <Icon name="hand-pointing-up" size={36} color="room" />
     </Animated.View>
@@ -22,11 +39,10 @@ export function PulsingPointer() {
 }
 
 const styles = StyleSheet.create({
-  // Centered under the input, so that it favors no option.
   pointer: {
     position: 'absolute',
-    bottom: 44,
-    alignSelf: 'center',
+    bottom: 10,
+    right: 12,
     padding: 4,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.chalk,

@@ -26,7 +26,7 @@ export function TermDialog({
 
   function speakTerm() {
     speakNow(term[language]);
-    queueSpeech(term[otherLanguage], otherLanguage);
+    queueSpeech(term[otherLanguage], { language: otherLanguage });
   }
   const speakOnOpening = useEffectEvent(speakTerm);
   useEffect(() => speakOnOpening(), [term]);

@@ -6,6 +6,7 @@ import {
   findNextUnpracticed,
   recommendTopic,
 } from '../../progress/recommendation';
+import { MAX_STARS } from '../../progress/sessionLog';
 import type { Progress } from '../../types/records';
 import { TopicTile } from './TopicTile';
 import { UpNextRow } from './UpNextRow';
@@ -20,6 +21,8 @@ export function HomeSuggestions({ progress }: HomeSuggestionsProps) {
   const lastTopic = lastTopicId === null ? undefined : findTopic(lastTopicId);
   const lastResult = lastTopic && progress.topics[lastTopic.id]?.trend.at(-1);
   const { topic: recommended, reason } = recommendTopic(grade, progress);
+  const { accuracy, stars } = progress.topics[recommended.id] ?? {};
+  const isMastered = accuracy === 1 || stars === MAX_STARS;
   const upNext = findNextUnpracticed(grade, progress);
   return (
     <>
@@ -43,11 +46,7 @@ export function HomeSuggestions({ progress }: HomeSuggestionsProps) {
           isAlone={!lastTopic}
           heading={translate('home.recommended')}
           topic={recommended}
-          note={translate(
-            progress.topics[recommended.id]?.accuracy === 1
-              ? 'home.mastered'
-              : `home.${reason}`,
-          )}
+          note={translate(isMastered ? 'home.mastered' : `home.${reason}`)}
         />
       </View>
       {upNext && upNext !== recommended && <UpNextRow topic={upNext} />}

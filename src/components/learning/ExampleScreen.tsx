@@ -23,6 +23,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { QuestionScope } from '../practice/QuestionScope';
 import { QuestionStatement } from '../practice/QuestionStatement';
+import { ReplayButton } from '../practice/ReplayButton';
 import { RevealedAnswer } from '../practice/RevealedAnswer';
 import { ExampleControls } from './ExampleControls';
 
@@ -68,7 +69,7 @@ export function ExampleScreen({ route }: ScreenProps<'Example'>) {
     revealResult,
   );
 
-  const speakFrame = useEffectEvent(() => {
+  function speakFrame() {
     const step = frame.steps.at(-1);
     const sentence = frame.showsAnswer
       ? stateAnswer(question)
@@ -80,8 +81,9 @@ export function ExampleScreen({ route }: ScreenProps<'Example'>) {
         ? praise + speakLine(sentence[language], language)
         : speakPrompt(question, language),
     );
-  });
-  useEffect(() => speakFrame(), [frame, language]);
+  }
+  const speakOnShowing = useEffectEvent(speakFrame);
+  useEffect(() => speakOnShowing(), [frame, language]);
 
   return (
     <Screen isFullWidth>
@@ -95,23 +97,26 @@ export function ExampleScreen({ route }: ScreenProps<'Example'>) {
         <ResponseContext value={responseStore}>
           <BoardLayout
             board={
-              <BoardScroll followsEnd={frameIndex > 0}>
-                <QuestionStatement question={question} />
-                <StepList
-                  steps={frame.steps}
-                  renderBox={frame.challenge && renderAnswerBox}
-                />
-                {noteKey && (
-                  <ChalkText
-                    size={14}
-                    color={verdictKind === 'correct' ? 'mint' : 'yellow'}
-                    isCentered
-                  >
-                    {translate(noteKey)}
-                  </ChalkText>
-                )}
-                {frame.showsAnswer && <RevealedAnswer question={question} />}
-              </BoardScroll>
+              <>
+                <ReplayButton onPress={speakFrame} />
+                <BoardScroll followsEnd={frameIndex > 0}>
+                  <QuestionStatement question={question} />
+                  <StepList
+                    steps={frame.steps}
+                    renderBox={frame.challenge && renderAnswerBox}
+                  />
+                  {noteKey && (
+                    <ChalkText
+                      size={14}
+                      color={verdictKind === 'correct' ? 'mint' : 'yellow'}
+                      isCentered
+                    >
+                      {translate(noteKey)}
+                    </ChalkText>
+                  )}
+                  {frame.showsAnswer && <RevealedAnswer question={question} />}
+                </BoardScroll>
+              </>
             }
             controls={
               <ExampleControls

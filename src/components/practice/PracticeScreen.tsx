@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useLearner } from '../../hooks/useLearner';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
+import { useSpeech } from '../../hooks/useSpeech';
 import { useVoiceAvailability } from '../../hooks/useVoiceAvailability';
 import {
   getCurrentRound,
@@ -19,13 +20,14 @@ import { PracticeHeader } from './PracticeHeader';
 import { RoundPlayer } from './RoundPlayer';
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
-  const { language, translate } = useDisplay();
+  const { language, translate, isYoung } = useDisplay();
+  const { speakNow } = useSpeech();
   const { voiceOn } = useLearner();
   const session = useSession();
   const { submitResponse, showNextQuestion, quitSession } =
     useRuntime().sessionStore.getState();
   const isFinished = isSessionFinished(session);
-  const leaving = useLeaveConfirmation(!isFinished);
+  const leaving = useLeaveConfirmation(true);
   const position = session.rounds.length;
   const { streak } = measureStreaks(listOutcomes(session));
 
@@ -38,9 +40,22 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
 
   function showSummary() {
     if (navigation.isFocused()) {
+      leaving.allowLeaving();
       navigation.replace('Summary');
     }
   }
+
+  const handleLeaveRequest = useEffectEvent(() => {
+    if (isFinished) {
+      showSummary();
+    } else if (isYoung) {
+      speakNow(translate('practice.quitTitle'));
+    }
+  });
+  useEffect(
+    () => (leaving.isAsking ? handleLeaveRequest() : undefined),
+    [leaving.isAsking],
+  );
 
   function confirmQuit() {
     quitSession();
@@ -62,8 +77,9 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
         onSubmit={submitResponse}
         onNext={isFinished ? showSummary : showNextQuestion}
       />
-      {leaving.isAsking && (
+      {leaving.isAsking && !isFinished && (
         <ConfirmDialog
+          favorsCancel
           title={translate('practice.quitTitle')}
           message={translate('practice.quitMessage')}
           confirmLabel={translate('practice.quit')}

@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useResponse } from '../../hooks/useResponse';
-import { getRetryFeedback } from '../../practice/feedback';
+import {
+  getRetryFeedback,
+  wasResponseUnfinished,
+} from '../../practice/feedback';
 import { isEntryFull, MAX_ENTRY_LENGTH } from '../../practice/keypadEntry';
 import type { Round } from '../../practice/round';
+import type { ResponseStore } from '../../stores/responseStore';
 import { createScratchpadStore } from '../../stores/scratchpadStore';
 import { BoardScroll } from '../board/BoardScroll';
 import { MathText } from '../board/MathText';
@@ -18,6 +22,7 @@ import { Scratchpad } from './Scratchpad';
 
 export interface QuestionBoardProps {
   round: Round;
+  responseStore: ResponseStore;
   /** Shown once the round is answered correctly. */
   praise: string;
   showsNumberWords: boolean;
@@ -29,6 +34,7 @@ export interface QuestionBoardProps {
 
 export function QuestionBoard({
   round,
+  responseStore,
   praise,
   showsNumberWords,
   showsBothLanguages,
@@ -36,20 +42,43 @@ export function QuestionBoard({
   onReplay,
   onShowExample,
 }: QuestionBoardProps) {
-  const { language, translate } = useDisplay();
+  const { language, translate, isLandscape } = useDisplay();
   const [scratchpad] = useState(createScratchpadStore);
   const [isScratchpadOpen, setScratchpadOpen] = useState(false);
+  const [inkedHeight, setInkedHeight] = useState<number>();
+  const content = useRef<View>(null);
+  const hasStaleNudge = useResponse(
+    ({ response }) =>
+      wasResponseUnfinished(round) && response !== round.lastCheck?.response,
+  );
   const isBoxFull = useResponse(({ response, activeBoxIndex }) =>
     isEntryFull(response.entries?.[activeBoxIndex] ?? ''),
   );
   const isCorrect = round.status === 'correct';
   const feedback =
-    getRetryFeedback(round)?.[language] ??
+    (hasStaleNudge ? undefined : getRetryFeedback(round)?.[language]) ??
     (isBoxFull && !isCorrect
       ? translate('keypad.full', { count: MAX_ENTRY_LENGTH })
       : undefined);
   const feedbackColor =
     round.lastCheck?.verdict.kind === 'wrong' ? 'coral' : 'sky';
+
+  function toggleScratchpad() {
+    // Holding the height keeps the question under the ink when feedback takes room from the board.
+    setInkedHeight(inkedHeight ?? content.current?.offsetHeight);
+    setScratchpadOpen(!isScratchpadOpen);
+  }
+
+  // The open scratchpad covers the answer boxes, so it closes when the learner starts to answer.
+  useEffect(
+    () =>
+      isScratchpadOpen
+        ? responseStore.subscribe(() => setScratchpadOpen(false))
+        : undefined,
+    [responseStore, isScratchpadOpen],
+  );
+  useEffect(() => setInkedHeight(undefined), [isLandscape]);
+
   return (
     <>
       <BoardToolbar
@@ -57,7 +86,7 @@ export function QuestionBoard({
         showsVoiceNote={showsVoiceNote}
         scratchpad={scratchpad}
         isScratchpadOpen={isScratchpadOpen}
-        onToggleScratchpad={() => setScratchpadOpen(!isScratchpadOpen)}
+        onToggleScratchpad={toggleScratchpad}
         onShowExample={onShowExample}
         onReplay={onReplay}
       />
@@ -65,18 +94,24 @@ export function QuestionBoard({
         playCount={round.tries.length - (isCorrect ? 1 : 0)}
         style={styles.content}
       >
-        <BoardScroll isCompact>
-          <QuestionBody
-            question={round.question}
-            isCorrect={isCorrect}
-            showsNumberWords={showsNumberWords}
-            showsBothLanguages={showsBothLanguages}
-          />
-        </BoardScroll>
-        <Scratchpad
-          store={scratchpad}
-          isOpen={isScratchpadOpen && !isCorrect}
-        />
+        <View ref={content} collapsable={false} style={styles.content}>
+          <BoardScroll
+            isCompact
+            minContentHeight={inkedHeight}
+            followsEnd={feedback !== undefined}
+          >
+            <QuestionBody
+              question={round.question}
+              isCorrect={isCorrect}
+              showsNumberWords={showsNumberWords}
+              showsBothLanguages={showsBothLanguages}
+            />
+            <Scratchpad
+              store={scratchpad}
+              isOpen={isScratchpadOpen && !isCorrect}
+            />
+          </BoardScroll>
+        </View>
       </Wobble>
       {feedback !== undefined && (
         <ScrollView alwaysBounceVertical={false} style={styles.feedback}>

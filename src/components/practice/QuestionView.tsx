@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { ResponseContext } from '../../hooks/useResponse';
 import { selectTryToExplain } from '../../practice/round';
-import type { ResponseStore } from '../../stores/responseStore';
+import { isUntouched } from '../../stores/responseStore';
 import { AnswerControls } from '../answers/AnswerControls';
 import { BoardScroll } from '../board/BoardScroll';
 import { Chalkboard } from '../board/Chalkboard';
@@ -12,10 +12,10 @@ import { PulsingPointer } from '../feedback/PulsingPointer';
 import { BoardLayout } from '../layout/BoardLayout';
 import { KEY_GAP } from '../layout/boardMetrics';
 import { QuestionBoard, type QuestionBoardProps } from './QuestionBoard';
+import { ReplayButton } from './ReplayButton';
 import { WorkedSolution } from './WorkedSolution';
 
 interface QuestionViewProps extends QuestionBoardProps {
-  responseStore: ResponseStore;
   /** Points at the input, for a young learner who hesitates. */
   showsPointer?: boolean;
   onCheck: () => void;
@@ -25,14 +25,14 @@ interface QuestionViewProps extends QuestionBoardProps {
 
 /** The board and controls of one round. */
 export function QuestionView({
-  responseStore,
   showsPointer,
   onCheck,
   nextLabel,
   onNext,
   ...boardProps
 }: QuestionViewProps) {
-  const { question, status } = boardProps.round;
+  const { round, responseStore, onReplay } = boardProps;
+  const { question, status } = round;
   const { isLandscape } = useDisplay();
   const isRevealed = status === 'revealed';
   return (
@@ -40,13 +40,16 @@ export function QuestionView({
       <BoardLayout
         board={
           isRevealed ? (
-            <BoardScroll>
-              <WorkedSolution
-                question={question}
-                wrongTry={selectTryToExplain(boardProps.round)}
-                omitsSteps={isLandscape}
-              />
-            </BoardScroll>
+            <>
+              <ReplayButton onPress={onReplay} />
+              <BoardScroll>
+                <WorkedSolution
+                  question={question}
+                  wrongTry={selectTryToExplain(round)}
+                  omitsSteps={isLandscape}
+                />
+              </BoardScroll>
+            </>
           ) : (
             <QuestionBoard key={question.id} {...boardProps} />
           )
@@ -77,7 +80,11 @@ export function QuestionView({
                 onPress={onNext}
               />
             )}
-            {showsPointer && <PulsingPointer />}
+            {showsPointer && (
+              <PulsingPointer
+                target={isUntouched(responseStore) ? 'input' : 'check'}
+              />
+            )}
           </>
         }
       />

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { NEXT_QUESTION_DELAY_MS } from '../../config/practice';
+import { useEffect, useRef, useState } from 'react';
+import { DOUBLE_TAP_MS, NEXT_QUESTION_DELAY_MS } from '../../config/practice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
@@ -8,10 +8,12 @@ import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLearner } from '../../hooks/useLearner';
 import { useResponseInput } from '../../hooks/useResponseInput';
 import { useRoundSpeech } from '../../hooks/useRoundSpeech';
-import { useSpeech } from '../../hooks/useSpeech';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useTimeout } from '../../hooks/useTimeout';
+import { wasResponseUnfinished } from '../../practice/feedback';
 import { isWithinDoubleTap, type Round } from '../../practice/round';
-import { speakPrompt } from '../../questions/questionText';
+
+import { isUntouched } from '../../stores/responseStore';
 import type { Response } from '../../types/records';
 import { QuestionScope } from './QuestionScope';
 import { QuestionView } from './QuestionView';
@@ -41,7 +43,9 @@ export function RoundPlayer({
   const { language, isYoung } = useDisplay();
   const { numberWords, bothLanguages } = useLearner();
   const navigation = useAppNavigation();
-  const { speakNow } = useSpeech();
+  const { voiceQueue } = useRuntime();
+  const replaySpeech = useRoundSpeech(round, praise);
+  const solutionLeftAt = useRef(0);
   const [openTermId, setOpenTermId] = useState<string>();
   const isRunning =
     useIsScreenActive() && !isPaused && openTermId === undefined;
@@ -50,17 +54,28 @@ export function RoundPlayer({
     isRunning && status === 'answering',
     onSubmit,
   );
-  const replayPrompt = () => speakNow(speakPrompt(question, language));
+
   const showsPointer = useHesitation(
     responseStore,
     isYoung && isRunning && tries.length === 0,
-    replayPrompt,
+    replaySpeech,
   );
 
   function leaveSolution() {
     // Next appears where Check was, so the second half of a double tap would skip the steps.
     if (!isWithinDoubleTap(round, Date.now())) {
+      solutionLeftAt.current = Date.now();
+      voiceQueue.flush();
       onNext();
+    }
+  }
+
+  function checkUnlessDoubleTap() {
+    const isDoubleTap =
+      Math.abs(Date.now() - solutionLeftAt.current) < DOUBLE_TAP_MS &&
+      isUntouched(responseStore);
+    if (!isDoubleTap) {
+      checkResponse();
     }
   }
 
@@ -69,7 +84,6 @@ export function RoundPlayer({
     navigation.navigate('Example', { topicId, seed, level, currency });
   }
 
-  useRoundSpeech(round, praise);
   useTimeout(onNext, NEXT_QUESTION_DELAY_MS, isRunning && status === 'correct');
   useHardwareKeys(key => {
     const isNextKey = key === 'enter' && isRunning && status === 'revealed';
@@ -78,12 +92,15 @@ export function RoundPlayer({
     }
     return isNextKey;
   });
+  const rejectedCheck = wasResponseUnfinished(round)
+    ? undefined
+    : round.lastCheck;
   useEffect(() => {
-    // After a miss the entry stays, and typing replaces it instead of adding to it.
-    if (tries.length > 0) {
-      responseStore.setState({ isEntrySelected: true });
+    // The entry stays, and typing replaces it instead of adding to it.
+    if (rejectedCheck) {
+      responseStore.setState({ replacement: '' });
     }
-  }, [responseStore, tries]);
+  }, [responseStore, rejectedCheck]);
 
   return (
     <QuestionScope
@@ -100,9 +117,9 @@ export function RoundPlayer({
         showsBothLanguages={bothLanguages}
         showsVoiceNote={showsVoiceNote}
         showsPointer={showsPointer}
-        onCheck={checkResponse}
+        onCheck={checkUnlessDoubleTap}
         onNext={leaveSolution}
-        onReplay={replayPrompt}
+        onReplay={replaySpeech}
         onShowExample={showExample}
       />
     </QuestionScope>

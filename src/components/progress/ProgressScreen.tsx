@@ -4,6 +4,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useLearner } from '../../hooks/useLearner';
 import { useLearnerStore } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
+import { formatRelativeDate } from '../../progress/formatDate';
 import { createOverview } from '../../progress/overview';
 import { EmptyState } from '../common/EmptyState';
 import { LoadFailure } from '../common/LoadFailure';
@@ -85,6 +86,16 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       <Screen>
         <ScreenHeader
           title={translate('progress.title', { name: learner.name })}
+          subtitle={
+            overview?.lastPracticedDate &&
+            translate('progress.lastPracticed', {
+              date: formatRelativeDate(
+                overview.lastPracticedDate,
+                today,
+                translate,
+              ),
+            })
+          }
         >
           {overview && overview.topicCount > 0 && (
             <RoundButton

@@ -11,6 +11,7 @@ import { isSignificant, listFrequentSlips } from '../../progress/overview';
 import { Button } from '../common/Button';
 import { ChalkText } from '../common/ChalkText';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { RoundButton } from '../common/RoundButton';
 import { Spinner } from '../common/Spinner';
 import { GateGuard } from '../gate/GateGuard';
 import { Screen } from '../layout/Screen';
@@ -71,7 +72,15 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
         <ScreenHeader
           title={title}
           subtitle={`${learner?.name} · ${translate(`grades.${topic.gradeId}`)}`}
-        />
+        >
+          {resetStatus !== 'running' && (
+            <RoundButton
+              icon="eraser"
+              label={translate('progress.reset')}
+              onPress={() => setResetStatus('confirming')}
+            />
+          )}
+        </ScreenHeader>
         {learner && topicProgress && resetStatus !== 'running' ? (
           <ScreenScroll>
             <TotalsTiles totals={topicProgress} />
@@ -99,11 +108,6 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
             />
             <StandardsCard topic={topic} />
             <RecentMisses learnerId={learnerId} topic={topic} />
-            <Button
-              icon="eraser"
-              label={translate('progress.reset')}
-              onPress={() => setResetStatus('confirming')}
-            />
           </ScreenScroll>
         ) : (
           <Spinner />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useLearner, useUpdateLearner } from '../../hooks/useLearner';
+import { useGateStore } from '../../hooks/useRuntime';
 import type { GradeId } from '../../types/curriculum';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,33 +22,35 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const learner = useLearner();
   const updateLearner = useUpdateLearner();
   const [gatedAction, setGatedAction] = useState<'grade' | 'delete'>();
-  const cancelGatedAction = () => setGatedAction(undefined);
+  const revokePass = useGateStore(state => state.revokePass);
+
+  function closeGatedAction() {
+    setGatedAction(undefined);
+    revokePass();
+  }
 
   function changeGrade(grade: GradeId) {
     updateLearner({ grade });
-    cancelGatedAction();
+    closeGatedAction();
   }
 
   const dialogs = {
     grade: (
       <Dialog
         title={translate('settings.changeGrade')}
-        onClose={cancelGatedAction}
+        onClose={closeGatedAction}
       >
         <GradePicker gradeId={learner.grade} onSelect={changeGrade} />
-        <Button
-          label={translate('common.cancel')}
-          onPress={cancelGatedAction}
-        />
+        <Button label={translate('common.cancel')} onPress={closeGatedAction} />
       </Dialog>
     ),
-    delete: <DeleteLearnerDialog onCancel={cancelGatedAction} />,
+    delete: <DeleteLearnerDialog onCancel={closeGatedAction} />,
   };
 
   return (
     <GateGuard
       purpose={gatedAction}
-      onCancel={cancelGatedAction}
+      onCancel={closeGatedAction}
       dialog={gatedAction && dialogs[gatedAction]}
     >
       <Screen>

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../config/practice';
 import {
   useAppNavigation,
   useStartPractice,
 } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useTimeout } from '../../hooks/useTimeout';
 import { findNextTopic } from '../../progress/recommendation';
 import type { Topic } from '../../types/curriculum';
 import { Button } from '../common/Button';
@@ -22,8 +25,11 @@ export function SummaryActions({ topic, missedCount }: SummaryActionsProps) {
   const navigation = useAppNavigation();
   const startPractice = useStartPractice();
   const nextTopic = findNextTopic(topic);
+  // These buttons appear under the finger that double-tapped to get here.
+  const [isReady, setReady] = useState(false);
+  useTimeout(() => setReady(true), DOUBLE_TAP_MS, true);
   return (
-    <>
+    <View style={[styles.actions, !isReady && styles.locked]}>
       {missedCount > 0 && (
         <PressableCard onPress={() => navigation.navigate('Review')}>
           <Icon
@@ -59,11 +65,13 @@ export function SummaryActions({ topic, missedCount }: SummaryActionsProps) {
           style={styles.half}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: KEY_GAP },
+  locked: { pointerEvents: 'none' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: KEY_GAP },
   flexible: { flex: 1 },
   half: { flexGrow: 1, minWidth: '40%' },

@@ -8,7 +8,11 @@ import { useSession } from '../../hooks/useSession';
 import { useSpeech } from '../../hooks/useSpeech';
 import { listOutcomes } from '../../practice/session';
 import { toPercent } from '../../progress/overview';
-import { countStars, measureStreaks } from '../../progress/sessionLog';
+import {
+  countFirstTryCorrect,
+  countStars,
+  measureStreaks,
+} from '../../progress/sessionLog';
 import { getTone } from '../../voice/praise';
 import { speakLine } from '../../wording/speakLine';
 import { BoardScroll } from '../board/BoardScroll';
@@ -32,8 +36,11 @@ export function SummaryScreen() {
   const outcomes = listOutcomes(session);
   const correctCount = outcomes.filter(({ correct }) => correct).length;
   const starCount = countStars(outcomes);
+  const firstTryCount = countFirstTryCorrect(outcomes);
+  // Second tries earn no stars, but a good score still deserves a good word.
+  const headlineIndex = Math.max(starCount, Math.floor(correctCount / 4));
   const headline = translate(
-    `summary.${getTone(session.learnerGrade)}.${HEADLINES[starCount]}`,
+    `summary.${getTone(session.learnerGrade)}.${HEADLINES[headlineIndex]}`,
   );
 
   const speakResult = useEffectEvent(() => {
@@ -46,6 +53,9 @@ export function SummaryScreen() {
         }),
         language,
       ),
+    );
+    newStickers.forEach(({ name }) =>
+      queueSpeech(translate('rewards.newSticker', { name: name[language] })),
     );
   });
   useEffect(() => speakResult(), []);
@@ -65,6 +75,11 @@ export function SummaryScreen() {
               </ChalkText>
             </View>
             <ScoreRing correctCount={correctCount} />
+            {firstTryCount < correctCount && (
+              <ChalkText size={13} color="dim">
+                {translate('summary.firstTry', { count: firstTryCount })}
+              </ChalkText>
+            )}
             {newStickers.map(sticker => (
               <NewSticker key={sticker.icon} sticker={sticker} />
             ))}

@@ -81,6 +81,7 @@ async function tourParentScreens({ app }, visit) {
   await visit('change-grade');
   await app.tapButton('common.cancel');
   await app.tapButton('deletion.action');
+  await app.passGate();
   await visit('delete');
   await app.tapButton('common.cancel');
   await app.tapButton('about.title');
