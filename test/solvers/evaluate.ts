@@ -163,3 +163,24 @@ export function collectNumbers(value) {
     ? [evaluate(value)]
     : Object.values(value).flatMap(collectNumbers);
 }
+
+/** The left side minus the right side. */
+export function evaluateResidual({ items: [left, right] }, bindings) {
+  return evaluate(left, bindings) - evaluate(right, bindings);
+}
+
+export function countBoxes(node) {
+  return collectNodes(node).filter(({ kind }) => kind === 'box').length;
+}
+
+export function isSymbol(node) {
+  return (
+    (node.kind === 'variable' && node.name !== 'π') || node.kind === 'geometry'
+  );
+}
+
+export function listSymbolNames(node) {
+  return [
+    ...new Set(collectNodes(node).filter(isSymbol).map(getSymbolName)),
+  ].sort();
+}

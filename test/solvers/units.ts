@@ -1,4 +1,4 @@
-import { evaluate } from './evaluate';
+import { collectNodes, evaluate } from './evaluate';
 
 // Base units: meter, square meter, liter, gram, minute, month and cent.
 const UNIT_SCALES = {
@@ -31,4 +31,8 @@ export function getUnitScale(unit) {
 
 export function evaluateInBaseUnits(node, bindings = {}) {
   return evaluate(node, { ...bindings, getUnitScale });
+}
+
+export function listQuantities(value) {
+  return collectNodes(value).filter(({ kind }) => kind === 'quantity');
 }

@@ -14,7 +14,7 @@ function addStep(equation) {
   return { steps: [...steps, { en: 'Check.', zh: '检验。', equation }] };
 }
 
-test('the unbroken question passes', () => {
+test('the unmodified question passes', () => {
   expect(checkQuestion(QUESTION)).toEqual([]);
 });
 

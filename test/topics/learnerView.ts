@@ -7,6 +7,37 @@ import { formatLine } from '../../src/wording/plainText';
 import { listParts } from '../../src/wording/text';
 import { collectNumbers, evaluate } from '../solvers/evaluate';
 
+// A power of two, so that scaling adds no rounding error.
+const SHAPE_SCALE = 2;
+
+function scalePoint(point) {
+  return point.map(coordinate => coordinate * SHAPE_SCALE);
+}
+
+/** A shape's coordinate unit is not visible, so it is changed to stop a solver from reading lengths from it. */
+function rescaleShape(diagram) {
+  if (diagram?.type !== 'shape') {
+    return diagram;
+  }
+  return {
+    ...diagram,
+    points: Object.fromEntries(
+      Object.entries(diagram.points).map(([name, point]) => [
+        name,
+        scalePoint(point),
+      ]),
+    ),
+    circles: diagram.circles?.map(circle => ({
+      ...circle,
+      radius: circle.radius * SHAPE_SCALE,
+    })),
+    regions: diagram.regions?.map(region => ({
+      ...region,
+      rings: region.rings.map(ring => ring.map(scalePoint)),
+    })),
+  };
+}
+
 function createChoiceView(choice) {
   const expression = readChoiceExpression(choice);
   const line = describeChoice(choice).en;
@@ -15,7 +46,7 @@ function createChoiceView(choice) {
     numbers: collectNumbers(line),
     expression,
     value: expression ? evaluate(expression) : NaN,
-    diagram: choice.diagram,
+    diagram: rescaleShape(choice.diagram),
   };
 }
 
@@ -36,7 +67,7 @@ export function createLearnerView({
     ),
     numbers: collectNumbers(prompt.en),
     display,
-    diagram,
+    diagram: rescaleShape(diagram),
     get diagramText() {
       return formatLine(describeDiagram(diagram).en, 'en');
     },

@@ -1,18 +1,21 @@
-import { evaluate, isClose, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { findCommonZero } from './linearSystems';
 import {
+  evaluate,
   evaluateResidual,
-  listSampleBindings,
-  listVariableNames,
-} from './sampling';
+  isClose,
+  isSatisfied,
+  listSymbolNames,
+} from '../evaluate';
+import { findCommonZero } from '../linearSystems';
+import { sumValues } from '../lists';
+import { findUnique, listIntegers } from '../search';
+import { listSampleBindings } from './sampling';
 
 function findLinearRoot(getResidual) {
   return findCommonZero([([x]) => getResidual(x)])[0];
 }
 
 function sumWeights(pan, x) {
-  return pan.reduce((sum, { label }) => sum + evaluate(label, { x }), 0);
+  return sumValues(pan.map(({ label }) => evaluate(label, { x })));
 }
 
 export function solveLinearEquation({ display, diagram, choices }) {
@@ -76,9 +79,9 @@ export function solveRationalEquation({ form, display, choices }) {
 }
 
 export function solveFormulaRearrangement({ display, values }) {
-  const [subject] = listVariableNames(values.at(-1));
+  const [subject] = listSymbolNames(values.at(-1));
   return ({ expression }) =>
-    listSampleBindings(listVariableNames(display)).every(bindings =>
+    listSampleBindings(listSymbolNames(display)).every(bindings =>
       isSatisfied(display, {
         ...bindings,
         [subject]: evaluate(expression, bindings),

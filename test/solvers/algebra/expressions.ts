@@ -1,12 +1,14 @@
-import { evaluate, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers, substituteNumbers } from '../search';
-import { countBoxes, fitBoxes } from './linearSystems';
-import { findLowestTerms, measureMonomial, solveMonomial } from './monomials';
 import {
-  areIdentical,
-  listSampleBindings,
-  listVariableNames,
-} from './sampling';
+  countBoxes,
+  evaluate,
+  isSatisfied,
+  listSymbolNames,
+} from '../evaluate';
+import { findLowestTerms } from '../integers';
+import { fitBoxes } from '../linearSystems';
+import { findUnique, listIntegers, substituteNumbers } from '../search';
+import { measureMonomial, solveMonomial } from './monomials';
+import { areIdentical, listSampleBindings } from './sampling';
 import { solveExpressionStory } from './stories';
 
 function isIdentity({ items: [left, right] }) {
@@ -22,7 +24,7 @@ export function solveIdentity({ display, layout, choices }) {
     display.kind === 'relation' ? display : { items: [display, layout] };
   const boxes = fitBoxes(
     equation,
-    listSampleBindings(listVariableNames(equation), countBoxes(equation)),
+    listSampleBindings(listSymbolNames(equation), countBoxes(equation)),
   );
   if (!isIdentity(substituteNumbers(equation, boxes))) {
     throw new Error(`The fitted boxes ${boxes} do not give an identity`);

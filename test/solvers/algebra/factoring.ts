@@ -1,8 +1,10 @@
+import { listSymbolNames } from '../evaluate';
+import { findLowestTerms } from '../integers';
 import { listIntegers, substituteNumbers } from '../search';
 import { solveIdentity } from './expressions';
-import { findLowestTerms, measureMonomial, measureTerms } from './monomials';
+import { measureMonomial, measureTerms } from './monomials';
 import { findRoots, measureParabola } from './quadratics';
-import { areIdentical, listVariableNames } from './sampling';
+import { areIdentical } from './sampling';
 
 function findCommonFactor(terms) {
   return {
@@ -31,7 +33,7 @@ export function solveCommonFactor(view) {
   const factor = findCommonFactor(terms);
   if (form === 'findCommonFactor') {
     return ({ expression }) => {
-      const option = measureMonomial(expression, listVariableNames(display));
+      const option = measureMonomial(expression, listSymbolNames(display));
       return (
         option.coefficient === factor.coefficient &&
         option.exponents.join() === factor.exponents.join()

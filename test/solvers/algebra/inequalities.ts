@@ -1,6 +1,11 @@
 import { compareValues, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers, substituteNumbers } from '../search';
-import { HALF_INTEGERS, listSolutions } from './sampling';
+import {
+  findByPhrase,
+  HALF_INTEGERS,
+  listIntegers,
+  substituteNumbers,
+} from '../search';
+import { listSolutions } from './sampling';
 
 const PHRASE_SIGNS = {
   'at least': '≥',
@@ -30,10 +35,7 @@ function isInQuestionSet({ text, display, diagram, numbers }, x) {
   if (diagram) {
     return isOnGraph(diagram, x);
   }
-  const phrase = findUnique(Object.keys(PHRASE_SIGNS), candidate =>
-    text.includes(candidate),
-  );
-  return compareValues(x, PHRASE_SIGNS[phrase], numbers[0]);
+  return compareValues(x, findByPhrase(PHRASE_SIGNS, text), numbers[0]);
 }
 
 function findIntervalBounds({ display, layout }) {

@@ -1,4 +1,5 @@
-import { collectNumbers, isClose, isSatisfied, evaluate } from '../evaluate';
+import { collectNumbers, evaluate, isClose, isSatisfied } from '../evaluate';
+import { listPermutations, sortAscending } from '../lists';
 import { searchBox, substituteNumbers } from '../search';
 
 export function solveMissingNumber({ display }) {
@@ -27,19 +28,7 @@ export function solvePictureEquation({ display, diagram }) {
 }
 
 function sortDescending(numbers) {
-  return [...numbers].sort((left, right) => right - left);
-}
-
-function listPermutations(items) {
-  if (items.length === 0) {
-    return [[]];
-  }
-  return items.flatMap((item, index) =>
-    listPermutations(items.filter((_, other) => other !== index)).map(rest => [
-      item,
-      ...rest,
-    ]),
-  );
+  return sortAscending(numbers).reverse();
 }
 
 export function solveFactFamily({ form, display, numbers }) {

@@ -1,7 +1,6 @@
 import { collectNumbers, evaluate } from '../evaluate';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-
-const sumNumbers = numbers => numbers.reduce((sum, number) => sum + number, 0);
 
 function listDifferences(terms) {
   return terms.slice(1).map((term, index) => term - terms[index]);
@@ -56,9 +55,9 @@ function extrapolateTerm(terms) {
 export function solveFigurateNumber({ form, display, diagram, numbers }) {
   if (form === 'oddSum') {
     const lastTerm = collectNumbers(display).at(-1);
-    return sumNumbers(listIntegers(1, lastTerm).filter(term => term % 2 === 1));
+    return sumValues(listIntegers(1, lastTerm).filter(term => term % 2 === 1));
   }
-  const dotCounts = diagram.figures.map(sumNumbers);
+  const dotCounts = diagram.figures.map(sumValues);
   while (dotCounts.length < numbers[0]) {
     dotCounts.push(extrapolateTerm(dotCounts));
   }

@@ -1,7 +1,6 @@
-import { evaluate, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { fitBoxes } from './linearSystems';
-import { evaluateResidual, HALF_INTEGERS } from './sampling';
+import { evaluate, evaluateResidual, isSatisfied } from '../evaluate';
+import { fitBoxes } from '../linearSystems';
+import { findUnique, HALF_INTEGERS, listIntegers } from '../search';
 
 /** Measures the parabola of an expression in x, or of an equation's residual, from three of its points. */
 export function measureParabola(node, bindings = {}) {

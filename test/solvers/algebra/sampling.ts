@@ -1,19 +1,5 @@
-import {
-  collectNodes,
-  evaluate,
-  getSymbolName,
-  isClose,
-  isSatisfied,
-} from '../evaluate';
+import { evaluate, isClose, isSatisfied, listSymbolNames } from '../evaluate';
 import { listIntegers } from '../search';
-
-export function listVariableNames(...nodes) {
-  const names = collectNodes(nodes)
-    .filter(({ kind }) => kind === 'variable' || kind === 'geometry')
-    .map(getSymbolName)
-    .filter(name => name !== 'π');
-  return [...new Set(names)].sort();
-}
 
 export function createBindings(names, getValue) {
   return Object.fromEntries(
@@ -31,18 +17,10 @@ export function listSampleBindings(names, sampleCount = 4) {
 }
 
 export function areIdentical(left, right) {
-  return listSampleBindings(listVariableNames(left, right)).every(bindings =>
+  return listSampleBindings(listSymbolNames([left, right])).every(bindings =>
     isClose(evaluate(left, bindings), evaluate(right, bindings)),
   );
 }
-
-/** The left side minus the right side. */
-export function evaluateResidual({ items: [left, right] }, bindings) {
-  return evaluate(left, bindings) - evaluate(right, bindings);
-}
-
-/** The multiples of 1/2, which tell apart any two intervals with integer bounds. */
-export const HALF_INTEGERS = listIntegers(-200, 200).map(value => value / 2);
 
 export function listSolutions(relation, candidates) {
   return candidates.filter(x => isSatisfied(relation, { x }));

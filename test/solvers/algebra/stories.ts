@@ -1,10 +1,6 @@
-import { evaluate, isClose } from '../evaluate';
-import { listIntegers } from '../search';
-import { createBindings, listVariableNames } from './sampling';
-
-function addRepeatedly(start, increment, count) {
-  return listIntegers(1, count).reduce(total => total + increment, start);
-}
+import { evaluate, isClose, listSymbolNames } from '../evaluate';
+import { addRepeatedly } from '../integers';
+import { createBindings } from './sampling';
 
 /** By form: the quantity asked for, from the letter's value, the story's numbers and its text. */
 const STORY_MODELS = {
@@ -51,7 +47,7 @@ export function solveExpressionStory({ form, text, choices }) {
       isClose(
         evaluate(
           expression,
-          createBindings(listVariableNames(expression), () => value),
+          createBindings(listSymbolNames(expression), () => value),
         ),
         model(value, numbers, text),
       ),

@@ -1,23 +1,15 @@
 import { collectNumbers } from '../evaluate';
+import { divideBySubtraction } from '../integers';
 import { findUnique, listIntegers } from '../search';
 
 const PLACE_NAMES = ['Ones', 'Tens', 'Hundreds', 'Thousands'];
-
-function divideBySubtraction(dividend, divisor) {
-  let [quotient, remainder] = [0, dividend];
-  while (remainder >= divisor) {
-    remainder -= divisor;
-    quotient += 1;
-  }
-  return [quotient, remainder];
-}
 
 export function solveQuotientAndRemainder({ display }) {
   const [dividend, divisor] = collectNumbers(display);
   return divideBySubtraction(dividend, divisor);
 }
 
-export function solveRemainderStory({ numbers: [total, groupSize] }) {
+export function solveDivisionStory({ numbers: [total, groupSize] }) {
   return divideBySubtraction(total, groupSize);
 }
 

@@ -1,26 +1,15 @@
-import { evaluate, isClose, isSatisfied } from '../evaluate';
+import { bisectInterval } from '../bisection';
+import { evaluateResidual, isClose, isSatisfied } from '../evaluate';
 
 const SEARCH_MAXIMUM = 1e7;
-const BISECTION_COUNT = 60;
 const DECIMAL_PLACE_COUNT = 6;
 
 /** Finds the box value by bisection, then confirms it by substitution. */
 function bisectBox(equation) {
-  const [left, right] = equation.items;
-  const getDifferenceSign = box =>
-    Math.sign(evaluate(left, { box }) - evaluate(right, { box }));
-  const upperSign = getDifferenceSign(SEARCH_MAXIMUM);
-  let [lowerBound, upperBound] = [0, SEARCH_MAXIMUM];
-  for (let iteration = 0; iteration < BISECTION_COUNT; iteration++) {
-    const midpoint = (lowerBound + upperBound) / 2;
-    if (getDifferenceSign(midpoint) === upperSign) {
-      upperBound = midpoint;
-    } else {
-      lowerBound = midpoint;
-    }
-  }
-  const box = Number(lowerBound.toFixed(DECIMAL_PLACE_COUNT));
-  if (upperSign === 0 || !isSatisfied(equation, { box })) {
+  const getResidual = box => evaluateResidual(equation, { box });
+  const root = bisectInterval(getResidual, 0, 0, SEARCH_MAXIMUM);
+  const box = Number(root.toFixed(DECIMAL_PLACE_COUNT));
+  if (getResidual(SEARCH_MAXIMUM) === 0 || !isSatisfied(equation, { box })) {
     throw new Error(`No unique box value in [0, ${SEARCH_MAXIMUM}]`);
   }
   return box;

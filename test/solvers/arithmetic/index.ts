@@ -1,4 +1,4 @@
-import { solveCalculation, solveCounters, solveJumps } from './forms';
+import { solveCalculation, solveCounters, solveJumps } from './topicSolvers';
 
 export const ARITHMETIC_SOLVERS = {
   'one-more': solveCounters,

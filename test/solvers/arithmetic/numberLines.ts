@@ -23,7 +23,7 @@ function simulateJumps({ start, direction, jumps }, missingSize = NaN) {
   }, start);
 }
 
-export function solveFinalLanding({ diagram, display }) {
+export function solveFinalPosition({ diagram, display }) {
   return verifyBoxes(display, [simulateJumps(diagram)]);
 }
 

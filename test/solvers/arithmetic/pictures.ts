@@ -1,13 +1,10 @@
 import { collectNumbers, isSatisfied } from '../evaluate';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers, substituteNumbers } from '../search';
-
-function sumNumbers(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}
 
 /** The counters or dots that are not crossed out. */
 function countRemaining({ groups }) {
-  return sumNumbers(
+  return sumValues(
     groups.map(({ count, crossedOutCount = 0 }) => count - crossedOutCount),
   );
 }
@@ -32,7 +29,7 @@ export function createOffsetSolver(offset) {
       countRemaining(diagram) + offset;
 }
 
-export function solvePictureEquation({ diagram, display }) {
+export function solvePictureBoxes({ diagram, display }) {
   const [first, second] = diagram.groups;
   const change = second?.count ?? first.crossedOutCount;
   return verifyBoxes(display, [change, countRemaining(diagram)]);
@@ -46,7 +43,7 @@ export function solveEmptyCells({ diagram, numbers: [target] }) {
 }
 
 export function solveArrayTotal({ diagram: { rowCount, columnCount } }) {
-  return sumNumbers(Array(rowCount).fill(columnCount));
+  return sumValues(Array(rowCount).fill(columnCount));
 }
 
 export function solveArrayEquation(view) {
@@ -64,7 +61,7 @@ export function solveRepeatedAddition({ display }) {
   return ({ expression, numbers, value }) =>
     expression.operator === '×' &&
     numbers.includes(addends.length) &&
-    value === sumNumbers(addends);
+    value === sumValues(addends);
 }
 
 export function solvePictureDivision({ diagram: { groups }, display }) {

@@ -1,10 +1,11 @@
-import { collectNodes, collectNumbers, evaluate } from '../evaluate';
+import { collectNumbers, evaluate } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
+import { listQuantities } from '../units';
 
 const UNIT_VALUES = { ten: 10, hundred: 100, thousand: 1000 };
 
-export function solveUnitCount({ display, layout }) {
-  const { unit } = collectNodes(layout).find(node => node.kind === 'quantity');
+export function solvePlaceUnitCount({ display, layout }) {
+  const [{ unit }] = listQuantities(layout);
   return findUnique(
     listIntegers(0, 100),
     count => count * UNIT_VALUES[unit.one] === evaluate(display),

@@ -1,4 +1,5 @@
 import { evaluate } from '../evaluate';
+import { addRepeatedly } from '../integers';
 import { findUnique } from '../search';
 
 // The operator comes from the story's wording, not from the form name.
@@ -28,7 +29,5 @@ export function solveChainStory({ text, numbers: [start, ...changes] }) {
 export function solveEqualGroupsStory({ text, numbers }) {
   const [start, groupCount, groupSize] = numbers;
   const change = text.includes('in all') ? groupSize : -groupSize;
-  return Array(groupCount)
-    .fill(change)
-    .reduce((count, step) => count + step, start);
+  return addRepeatedly(start, change, groupCount);
 }

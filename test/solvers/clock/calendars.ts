@@ -1,5 +1,5 @@
-import { solveUnits } from '../measurement/conversions';
-import { createFormSolver } from '../measurement/forms';
+import { solveUnitEquation } from '../conversions';
+import { createFormSolver } from '../forms';
 import { findUnique, listIntegers } from '../search';
 
 const MONTHS = [
@@ -88,7 +88,7 @@ export const solveCalendar = createFormSolver({
   dateOfWeekday: solveDateOfWeekday,
   daysBetweenDates: solveDaysBetween,
   daysInTwoMonths: solveDaysInMonths,
-  fromCompound: solveUnits,
+  fromCompound: solveUnitEquation,
   leapYear: () => choice => listDates(Number(choice.text), 1).length === 29,
   weekdayNextMonth: solveWeekday,
   weekdayOfDate: solveWeekday,

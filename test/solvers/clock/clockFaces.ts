@@ -1,4 +1,4 @@
-import { createFormSolver } from '../measurement/forms';
+import { createFormSolver } from '../forms';
 import { findUnique, listIntegers } from '../search';
 
 const MINUTES_PER_DIAL = 720;

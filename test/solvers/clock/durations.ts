@@ -1,5 +1,5 @@
-import { createFormSolver } from '../measurement/forms';
-import { searchInput } from '../measurement/numeric';
+import { createFormSolver } from '../forms';
+import { searchInput } from '../search';
 import {
   countDialMinutes,
   isSameOnDial,
@@ -12,7 +12,7 @@ function solveEarlierTime({ numbers: [end, duration] }) {
   return searchDial(time => isSameOnDial(time + duration, end));
 }
 
-function solveJourneyLength({ numbers: [start, end] }) {
+function solveJourneyDuration({ numbers: [start, end] }) {
   const minutes = searchInput(duration => start + duration, end, 1440);
   return [Math.floor(minutes / 60), minutes % 60];
 }
@@ -30,7 +30,7 @@ export const solveDuration = createFormSolver({
   betweenClocks: ({ diagram: { start, end } }) =>
     countDialMinutes(readDial(start), readDial(end)),
   endTime: solveLaterTime,
-  journeyLength: solveJourneyLength,
+  journeyLength: solveJourneyDuration,
   latestDeparture: solveEarlierTime,
   overnightHours: solveOvernightHours,
   startTime: solveEarlierTime,

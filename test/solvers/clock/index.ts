@@ -1,4 +1,5 @@
-import { solveUnits } from '../measurement/conversions';
+import { CONVERSION_SOLVERS } from '../conversions';
+import { createFormSolver } from '../forms';
 import { solveCalendar } from './calendars';
 import { solveClockFace } from './clockFaces';
 import { solveDayPart } from './dayParts';
@@ -15,7 +16,7 @@ export const CLOCK_SOLVERS = {
   'read-five-minutes': solveClockFace,
   'quarter-past-and-to': solveClockFace,
   'time-to-the-minute': solveClockFace,
-  'hours-minutes-seconds': solveUnits,
+  'hours-minutes-seconds': createFormSolver(CONVERSION_SOLVERS),
   calendar: solveCalendar,
   'twenty-four-hour-time': solveTwentyFourHour,
   'elapsed-time': solveDuration,

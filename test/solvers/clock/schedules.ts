@@ -1,6 +1,6 @@
 import { evaluate } from '../evaluate';
-import { createFormSolver } from '../measurement/forms';
-import { listPermutations, sumValues } from '../measurement/numeric';
+import { createFormSolver } from '../forms';
+import { listPermutations, sumValues } from '../lists';
 
 /** The second job runs unattended, and the jobs after the third must fit inside it. */
 function solveOverlappingJobs({ diagram }) {

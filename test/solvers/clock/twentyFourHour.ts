@@ -1,4 +1,4 @@
-import { createFormSolver } from '../measurement/forms';
+import { createFormSolver } from '../forms';
 import { isSameOnDial, parseTime, readDial, solveSetTime } from './clockFaces';
 
 const HOUR_RANGES = {

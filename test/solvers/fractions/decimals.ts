@@ -1,8 +1,14 @@
+import { findPositiveInput } from '../bisection';
 import { evaluate, isClose } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
-import { findPositiveInput, solveDisplayBox } from './equations';
+import { solveDisplayBox } from './equations';
 
-const PLACE_COUNTS = { whole: 0, tenth: 1, hundredth: 2, thousandth: 3 };
+const DECIMAL_PLACE_COUNTS = {
+  whole: 0,
+  tenth: 1,
+  hundredth: 2,
+  thousandth: 3,
+};
 
 /** The value for the answer box, which may carry a percent sign, of a hundredths grid or a conversion. */
 export function solveGridOrDisplay(view) {
@@ -24,20 +30,21 @@ export function solveDecimalPlaceValue(view) {
 }
 
 /** Rounds on the written digits, so that float error cannot decide a tie. */
-function roundByDigits(value, placeCount) {
+function roundByDigits(value, decimalPlaceCount) {
   const [whole, decimals] = value.toFixed(8).split('.');
-  const keptUnits = Number(whole + decimals.slice(0, placeCount));
-  const carry = Number(decimals[placeCount]) >= 5 ? 1 : 0;
-  return (keptUnits + carry) / 10 ** placeCount;
+  const truncatedUnits = Number(whole + decimals.slice(0, decimalPlaceCount));
+  const carry = Number(decimals[decimalPlaceCount]) >= 5 ? 1 : 0;
+  return (truncatedUnits + carry) / 10 ** decimalPlaceCount;
 }
 
 export function solveRounding({ text, numbers, display, choices }) {
-  const placeCount = PLACE_COUNTS[/nearest (\w+)/.exec(text)[1]];
+  const decimalPlaceCount = DECIMAL_PLACE_COUNTS[/nearest (\w+)/.exec(text)[1]];
   if (display) {
-    return roundByDigits(evaluate(display.items[0]), placeCount);
+    return roundByDigits(evaluate(display.items[0]), decimalPlaceCount);
   }
   const rounded = numbers.at(-1);
-  const isSource = value => isClose(roundByDigits(value, placeCount), rounded);
+  const isSource = value =>
+    isClose(roundByDigits(value, decimalPlaceCount), rounded);
   if (choices) {
     return ({ value }) => isSource(value);
   }

@@ -1,24 +1,7 @@
-import { evaluate, isClose, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers, substituteNumbers } from '../search';
-
-const BISECTION_COUNT = 120;
-const MAX_RATIO_TERM = 150;
-
-/** The positive input at which the monotonic function `compute` equals `target`, by bisection. */
-export function findPositiveInput(compute, target) {
-  let [low, high] = [1e-13, 1e9];
-  const isIncreasing = compute(low) < compute(high);
-  for (let count = 0; count < BISECTION_COUNT; count++) {
-    const middle = (low + high) / 2;
-    const isBelowTarget = compute(middle) < target;
-    [low, high] =
-      isBelowTarget === isIncreasing ? [middle, high] : [low, middle];
-  }
-  if (!isClose(compute(low), target)) {
-    throw new Error(`No positive input gives target ${target}`);
-  }
-  return low;
-}
+import { findPositiveInput } from '../bisection';
+import { evaluate, isSatisfied } from '../evaluate';
+import { findLowestTerms } from '../integers';
+import { findUnique, substituteNumbers } from '../search';
 
 export function solveDisplayBox({ display }) {
   const [left, right] = display.items;
@@ -26,14 +9,6 @@ export function solveDisplayBox({ display }) {
     box => evaluate(left, { box }) / evaluate(right, { box }),
     1,
   );
-}
-
-/** The least positive integers whose quotient is `value`. */
-export function findLowestTerms(value) {
-  const denominator = listIntegers(1, MAX_RATIO_TERM).find(candidate =>
-    isClose(value * candidate, Math.round(value * candidate)),
-  );
-  return [Math.round(value * denominator), denominator];
 }
 
 export function solveSimplestRatio({ display, numbers: [first, second] }) {

@@ -1,5 +1,5 @@
+import { solveComparison } from '../comparisons';
 import {
-  solveComparison,
   solveEquivalentFraction,
   solveFractionOrDecimal,
   solveLowestTerms,

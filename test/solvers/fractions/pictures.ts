@@ -1,9 +1,12 @@
-import { collectNodes, evaluate, isClose } from '../evaluate';
+import { evaluate, isClose } from '../evaluate';
+import { divideBySubtraction } from '../integers';
+import { sumValues } from '../lists';
+import { readMarkPositions } from '../numberLines';
 import { findUnique, listIntegers } from '../search';
 import { solveDisplayBox } from './equations';
 
 function countShadedParts({ wholes }) {
-  return wholes.reduce((sum, { shadedCount }) => sum + shadedCount, 0);
+  return sumValues(wholes.map(({ shadedCount }) => shadedCount));
 }
 
 function measureShadedAmount(diagram) {
@@ -16,13 +19,6 @@ export function solveShadedFraction({ text, numbers, diagram, choices }) {
   }
   const shadedAmount = measureShadedAmount(diagram);
   return text.includes('not shaded') ? 1 - shadedAmount : shadedAmount;
-}
-
-/** The position of each lettered point of a number line, keyed by its letter. */
-export function readMarkPositions({ marks }) {
-  return Object.fromEntries(
-    marks.map(({ at, label }) => [collectNodes(label)[0].name, evaluate(at)]),
-  );
 }
 
 export function solveNumberLinePoint({ numbers, diagram, choices }) {
@@ -39,14 +35,9 @@ export function solveNumberLinePoint({ numbers, diagram, choices }) {
   return [countSteps(positions.A), countSteps(1)];
 }
 
-/** Takes out one whole at a time and returns `[whole, numerator, denominator]`. */
+/** Returns `[whole, numerator, denominator]`. */
 function regroupParts(partCount, partsPerWhole) {
-  let [wholeCount, remainingCount] = [0, partCount];
-  while (remainingCount >= partsPerWhole) {
-    wholeCount += 1;
-    remainingCount -= partsPerWhole;
-  }
-  return [wholeCount, remainingCount, partsPerWhole];
+  return [...divideBySubtraction(partCount, partsPerWhole), partsPerWhole];
 }
 
 export function solveMixedNumber(view) {

@@ -1,5 +1,6 @@
+import { findPositiveInput } from '../bisection';
 import { evaluate } from '../evaluate';
-import { findPositiveInput, solveDisplayBox } from './equations';
+import { solveDisplayBox } from './equations';
 
 /** The answer is the factor that takes the second number of the story back to the first. */
 export function solveDivision(view) {

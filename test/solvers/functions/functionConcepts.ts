@@ -1,5 +1,5 @@
 import { evaluate, isSatisfied } from '../evaluate';
-import { listIntegers } from '../search';
+import { HALF_INTEGERS, listIntegers } from '../search';
 import {
   evaluatePoint,
   isOnGraph,
@@ -50,9 +50,8 @@ export function solveFunctionValue({ form, numbers: [given], display }) {
 }
 
 export function solveDomain({ display }) {
-  const inputs = listIntegers(-60, 60).map(index => index / 2);
   return ({ expression }) =>
-    inputs.every(
+    HALF_INTEGERS.every(
       x =>
         isSatisfied(expression, { x }) ===
         Number.isFinite(toFunction(display)(x)),

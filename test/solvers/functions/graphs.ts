@@ -1,18 +1,13 @@
 import { collectNodes, evaluate, isClose, isSatisfied } from '../evaluate';
+import { listCartesianProduct } from '../lists';
 import { findUnique, listIntegers } from '../search';
-
-/** Every list of `length` candidates, with repetition. */
-function listTuples(candidates, length) {
-  return length === 0
-    ? [[]]
-    : listTuples(candidates, length - 1).flatMap(tuple =>
-        candidates.map(candidate => [...tuple, candidate]),
-      );
-}
 
 /** The only list of `length` integers from −`limit` to `limit` that passes `predicate`. */
 export function searchIntegers(length, limit, predicate) {
-  return findUnique(listTuples(listIntegers(-limit, limit), length), predicate);
+  return findUnique(
+    listCartesianProduct(Array(length).fill(listIntegers(-limit, limit))),
+    predicate,
+  );
 }
 
 /** The function of x on the right side of an equation. */
@@ -69,6 +64,15 @@ function convertWordsToVariables(node) {
   );
 }
 
+/** One of two marked `points` is the vertex. Reflects the other across the parabola's axis. */
+function findMirrorPoint(points, parabola) {
+  const [axisX] = findUnique(points, ([x]) =>
+    isClose(parabola(x - 1), parabola(x + 1)),
+  );
+  const [otherX, otherY] = findUnique(points, ([x]) => x !== axisX);
+  return [2 * axisX - otherX, otherY];
+}
+
 // The search shrinks as the number of unknowns grows.
 const COEFFICIENT_LIMITS = { 1: 200, 2: 40, 3: 5 };
 
@@ -81,8 +85,8 @@ export function solveCoefficients(view) {
     .map(({ name }) => name);
   const [curve] = view.diagram?.curves ?? [];
   if (curve?.kind === 'parabola') {
-    // Two marked points fit two parabolas, so the drawn curve supplies a third.
-    points.push([10, readCurve(curve)(10)]);
+    // Two marked points fit two parabolas, so symmetry supplies a third.
+    points.push(findMirrorPoint(points, readCurve(curve)));
   }
   return searchIntegers(
     names.length,

@@ -10,7 +10,7 @@ import {
   toFunction,
 } from './graphs';
 
-const FRACTIONS = [
+const SLOPE_CANDIDATES = [
   ...new Set(
     listIntegers(1, 30).flatMap(denominator =>
       listIntegers(-60, 60).map(numerator => numerator / denominator),
@@ -27,7 +27,7 @@ const QUADRANT_SIGNS = {
 
 function searchSlope(points) {
   const [[x0, y0], ...others] = points.map(point => evaluatePoint(point));
-  return findUnique(FRACTIONS, slope =>
+  return findUnique(SLOPE_CANDIDATES, slope =>
     others.every(([x, y]) => isClose(y0 + slope * (x - x0), y)),
   );
 }

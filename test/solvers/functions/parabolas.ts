@@ -46,8 +46,9 @@ export function solveShift(view) {
     return searchVertex(translateGraph(readCurve(diagram.curves[0]), text));
   }
   if (form === 'equation') {
-    const moved = translateGraph(toFunction(display), text);
-    return ({ expression }) => areSameFunction(toFunction(expression), moved);
+    const translated = translateGraph(toFunction(display), text);
+    return ({ expression }) =>
+      areSameFunction(toFunction(expression), translated);
   }
   const [original, target] = listEquations(view).map(toFunction);
   return choice =>

@@ -16,15 +16,15 @@ function listArithmeticTerms(first, difference) {
   return listTerms(first, term => term + difference);
 }
 
-/** Continues `shown` by the one rule, adding or multiplying, that fits all of it. */
-function extendSequence(shown) {
-  const [first, second] = shown;
+/** Continues `givenTerms` by the one rule, adding or multiplying, that fits all of it. */
+function extendSequence(givenTerms) {
+  const [first, second] = givenTerms;
   return findUnique(
     [
       listArithmeticTerms(first, second - first),
       listTerms(first, term => (term * second) / first),
     ],
-    terms => shown.every((term, index) => term === terms[index]),
+    terms => givenTerms.every((term, index) => term === terms[index]),
   );
 }
 

@@ -1,5 +1,10 @@
-import { collectNodes, isClose } from '../evaluate';
-import { findUnique, listIntegers, substituteNumbers } from '../search';
+import { countBoxes, isClose } from '../evaluate';
+import {
+  findByPattern,
+  findUnique,
+  listIntegers,
+  substituteNumbers,
+} from '../search';
 import {
   areSameFunction,
   evaluatePoint,
@@ -9,7 +14,7 @@ import {
   toFunction,
 } from './graphs';
 
-const OPERATIONS = {
+const RULE_OPERATIONS = {
   Add: (x, amount) => x + amount,
   Subtract: (x, amount) => x - amount,
   'Multiply by': (x, amount) => x * amount,
@@ -17,10 +22,10 @@ const OPERATIONS = {
 };
 
 const STORY_OPERATIONS = [
-  [/older than|pears inside/, OPERATIONS.Add],
-  [/Cutting off/, OPERATIONS.Subtract],
-  [/a minute|a day/, OPERATIONS['Multiply by']],
-  [/shares .* equally/, OPERATIONS['Divide by']],
+  [/older than|pears inside/, RULE_OPERATIONS.Add],
+  [/Cutting off/, RULE_OPERATIONS.Subtract],
+  [/a minute|a day/, RULE_OPERATIONS['Multiply by']],
+  [/shares .* equally/, RULE_OPERATIONS['Divide by']],
 ];
 
 /** A numeric model of each situation, with an arbitrary value for what is fixed. */
@@ -36,10 +41,6 @@ const SITUATION_MODELS = [
   [/fixed price for each pen/, penCount => 3 * penCount],
 ];
 
-function findByPattern(entries, text) {
-  return findUnique(entries, ([pattern]) => pattern.test(text))[1];
-}
-
 /** The table's columns as numbers, with `unknown` in the "?" cell. */
 function readColumns(diagram, unknown = NaN) {
   return listColumns(diagram).map(column =>
@@ -54,12 +55,13 @@ function searchUnknownCell(diagram, predicate) {
 }
 
 export function solveInputOutputTable({ form, diagram }) {
-  const rules = Object.entries(OPERATIONS).flatMap(([name, operate]) =>
-    listIntegers(1, 50).map(amount => ({
-      text: `${name} ${amount}`,
-      fitsColumns: columns =>
-        columns.every(([x, y]) => operate(x, amount) === y),
-    })),
+  const rules = Object.entries(RULE_OPERATIONS).flatMap(
+    ([name, applyOperation]) =>
+      listIntegers(1, 50).map(amount => ({
+        text: `${name} ${amount}`,
+        fitsColumns: columns =>
+          columns.every(([x, y]) => applyOperation(x, amount) === y),
+      })),
   );
   const known = readColumns(diagram).filter(column => !column.includes(NaN));
   const rule = findUnique(rules, ({ fitsColumns }) => fitsColumns(known));
@@ -73,8 +75,7 @@ function fitsTable(equation, diagram) {
 }
 
 export function solveRuleBoxes({ layout, diagram }) {
-  const boxes = collectNodes(layout).filter(({ kind }) => kind === 'box');
-  return searchIntegers(boxes.length, 20, numbers =>
+  return searchIntegers(countBoxes(layout), 20, numbers =>
     fitsTable(substituteNumbers(layout, numbers), diagram),
   );
 }
@@ -87,9 +88,9 @@ export function solveTwoVariableRule(view) {
   if (form === 'table') {
     return ({ expression }) => fitsTable(expression, diagram);
   }
-  const operate = findByPattern(STORY_OPERATIONS, text);
+  const applyOperation = findByPattern(STORY_OPERATIONS, text);
   return ({ expression }) =>
-    areSameFunction(toFunction(expression), x => operate(x, numbers[0]));
+    areSameFunction(toFunction(expression), x => applyOperation(x, numbers[0]));
 }
 
 function classifyProportion(columns) {

@@ -1,8 +1,9 @@
 import { collectNumbers } from '../evaluate';
+import { createFormSolver } from '../forms';
+import { searchInput } from '../search';
 import { convertToAnswerUnit, listBaseAmounts } from './conversions';
-import { createFormSolver } from './forms';
-import { integratePolynomial, searchInput } from './numeric';
-import { measureArea } from './polygons';
+import { integratePolynomial } from './numeric';
+import { measurePolygonArea } from './polygons';
 
 /** Uses 3.14 where the prompt states it. Otherwise the result is the coefficient of π. */
 export function getCircumference(radius, { text }) {
@@ -63,7 +64,7 @@ export const solveCircleArea = createFormSolver({
   fromDiameter: solveDiskArea,
   fromRadius: solveDiskArea,
   ring: view => getDiskArea(view.numbers[0], view, view.numbers[1]),
-  squareCorners: view => measureArea(view.diagram) - solveDiskArea(view),
+  squareCorners: view => measurePolygonArea(view) - solveDiskArea(view),
 });
 
 function readTurnFraction({ diagram }) {

@@ -1,19 +1,7 @@
+import { acceptExtremeChoice, findExtremeItem } from '../comparisons';
+import { listPermutations } from '../lists';
 import { findUnique } from '../search';
-import { findMaximum, listPermutations } from './numeric';
-
-const MINIMUM_PATTERN = /smallest|shortest|lightest|least/;
 const FILLED_QUARTERS = { empty: 0, 'half full': 2, full: 4 };
-
-/** The item with the greatest or least value, whichever `text` asks for. */
-function findExtreme(text, items, getValue) {
-  const sign = MINIMUM_PATTERN.test(text) ? -1 : 1;
-  return findMaximum(items, item => sign * getValue(item));
-}
-
-export function matchExtreme({ text, choices }, getValue) {
-  const extreme = findExtreme(text, choices, getValue);
-  return choice => choice === extreme;
-}
 
 export function solveSize(view) {
   if (view.text.includes('middle-sized')) {
@@ -22,11 +10,11 @@ export function solveSize(view) {
       sizes.filter(size => size < diagram.size).length ===
       sizes.filter(size => size > diagram.size).length;
   }
-  return matchExtreme(view, ({ diagram }) => diagram.size);
+  return acceptExtremeChoice(view, ({ diagram }) => diagram.size);
 }
 
 export function solveLengthOrHeight(view) {
-  return matchExtreme(
+  return acceptExtremeChoice(
     view,
     ({ diagram: { height, objects } }) =>
       height ?? objects[0].end - objects[0].start,
@@ -40,7 +28,7 @@ export function solveContainer(view) {
   }
   return view.text.includes('can hold')
     ? solveSize(view)
-    : matchExtreme(view, ({ diagram }) => diagram.filledQuarters);
+    : acceptExtremeChoice(view, ({ diagram }) => diagram.filledQuarters);
 }
 
 function listColoredLengths({ diagram, diagramText }) {
@@ -60,7 +48,7 @@ export function solveLengthOrder(view) {
 }
 
 export function solveExtremeOnGrid(view) {
-  return findExtreme(
+  return findExtremeItem(
     view.text,
     listColoredLengths(view),
     ({ length }) => length,
@@ -80,7 +68,7 @@ export function solveLengthClues({ text, choices }) {
           (relation === 'longer'),
       ),
   );
-  return findExtreme(text, ascendingColors, color =>
+  return findExtremeItem(text, ascendingColors, color =>
     ascendingColors.indexOf(color),
   );
 }

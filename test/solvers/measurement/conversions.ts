@@ -1,16 +1,9 @@
-import { collectNodes, isClose } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { evaluateInBaseUnits, getUnitScale } from '../units';
-import { matchExtreme } from './comparisons';
-import { solveEstimate } from './estimates';
-import { createFormSolver } from './forms';
+import { CONVERSION_SOLVERS } from '../conversions';
+import { createFormSolver } from '../forms';
+import { searchInput } from '../search';
+import { evaluateInBaseUnits, getUnitScale, listQuantities } from '../units';
 import { measureObject, solveMillimeters } from './instruments';
-import { searchInput } from './numeric';
 import { solveUnknownMass } from './weights';
-
-function listQuantities(value) {
-  return collectNodes(value).filter(({ kind }) => kind === 'quantity');
-}
 
 /** The prompt's quantities, in base units. */
 export function listBaseAmounts({ values }) {
@@ -19,39 +12,6 @@ export function listBaseAmounts({ values }) {
 
 export function convertToAnswerUnit(baseAmount, { layout }) {
   return baseAmount / getUnitScale(listQuantities(layout)[0].unit);
-}
-
-/** Both sides are linear in the box, so two substitutions locate the root. */
-function solveUnitEquation({ display }) {
-  const [left, right] = display.items;
-  const getResidual = box =>
-    evaluateInBaseUnits(left, { box }) - evaluateInBaseUnits(right, { box });
-  return getResidual(0) / (getResidual(0) - getResidual(1));
-}
-
-function solveCompoundUnits({ display }) {
-  const [total, compound] = display.items;
-  const [largeScale, smallScale] = listQuantities(compound).map(({ unit }) =>
-    getUnitScale(unit),
-  );
-  const pairs = listIntegers(0, 24).flatMap(large =>
-    listIntegers(0, Math.round(largeScale / smallScale) - 1).map(small => [
-      large,
-      small,
-    ]),
-  );
-  return findUnique(pairs, ([large, small]) =>
-    isClose(
-      large * largeScale + small * smallScale,
-      evaluateInBaseUnits(total),
-    ),
-  );
-}
-
-function solveExtremeQuantity(view) {
-  return matchExtreme(view, ({ expression }) =>
-    evaluateInBaseUnits(expression),
-  );
 }
 
 function solveAmountLeft(view) {
@@ -82,25 +42,17 @@ export function solveRectangleStory(view) {
 }
 
 export const solveUnits = createFormSolver({
+  ...CONVERSION_SOLVERS,
   bottleCount: solveBottleCount,
   bucketCount: solveBucketCount,
-  compoundToDecimal: solveUnitEquation,
-  decimalToCompound: solveUnitEquation,
   distanceLeft: solveAmountLeft,
-  estimate: solveEstimate,
   fieldHectares: solveRectangleStory,
-  fromCompound: solveUnitEquation,
   gramWeights: solveUnknownMass,
-  greatest: solveExtremeQuantity,
-  least: solveExtremeQuantity,
   liquidLeft: solveAmountLeft,
   loadLeft: solveAmountLeft,
   mixedWeights: solveUnknownMass,
   readMillimeters: solveMillimeters,
   ribbonLeft: solveAmountLeft,
-  toCompound: solveCompoundUnits,
-  toLargeUnit: solveUnitEquation,
-  toSmallUnit: solveUnitEquation,
   totalTonnes: solveTotalMass,
   weightsOnBothPans: solveUnknownMass,
 });

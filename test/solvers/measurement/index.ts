@@ -1,3 +1,4 @@
+import { createFormSolver } from '../forms';
 import { solveCircleArea, solveCircumference, solveSector } from './circles';
 import {
   solveContainer,
@@ -8,7 +9,6 @@ import {
   solveSize,
 } from './comparisons';
 import { solveMapScale, solveUnits } from './conversions';
-import { createFormSolver } from './forms';
 import {
   solveInchParts,
   solveLengthDifference,

@@ -1,5 +1,5 @@
-import { findUnique, listIntegers } from '../search';
-import { searchInput } from './numeric';
+import { measureAngleBetween, rotatePoint } from '../geometry';
+import { findUnique, listIntegers, searchInput } from '../search';
 
 const PARTS_PER_INCH = { half: 2, quarter: 4 };
 
@@ -39,13 +39,11 @@ export function solveMixedInches({ diagram }) {
   return [whole, numerator, ticksPerUnit];
 }
 
-function measureAngle(firstDirection, secondDirection) {
-  const [first, second] = [firstDirection, secondDirection].map(
-    degrees => (degrees * Math.PI) / 180,
+function measureArmAngle(firstDirection, secondDirection) {
+  const arms = [firstDirection, secondDirection].map(degrees =>
+    rotatePoint([1, 0], degrees),
   );
-  const dotProduct =
-    Math.cos(first) * Math.cos(second) + Math.sin(first) * Math.sin(second);
-  return Math.round((Math.acos(dotProduct) * 180) / Math.PI);
+  return Math.round(measureAngleBetween(...arms));
 }
 
 export function solveProtractor({ numbers, diagram: { armDirections, dots } }) {
@@ -53,7 +51,7 @@ export function solveProtractor({ numbers, diagram: { armDirections, dots } }) {
   return dots
     ? findUnique(
         dots,
-        ({ direction }) => measureAngle(firstArm, direction) === numbers[0],
+        ({ direction }) => measureArmAngle(firstArm, direction) === numbers[0],
       ).name
-    : measureAngle(firstArm, secondArm);
+    : measureArmAngle(firstArm, secondArm);
 }

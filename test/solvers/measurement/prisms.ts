@@ -1,11 +1,8 @@
 import { evaluate } from '../evaluate';
-import { createFormSolver } from './forms';
-import {
-  assertClose,
-  integratePolynomial,
-  searchInput,
-  sumValues,
-} from './numeric';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
+import { searchInput } from '../search';
+import { assertClose, integratePolynomial } from './numeric';
 
 /** The labeled dimensions of a solid. One that is marked "?" is NaN. */
 export function readDimensions({ diagram }) {

@@ -1,6 +1,7 @@
+import { createFormSolver } from '../forms';
+import { searchInput } from '../search';
 import { getCircumference, getDiskArea, solveArcLength } from './circles';
-import { createFormSolver } from './forms';
-import { integratePolynomial, searchInput } from './numeric';
+import { integratePolynomial } from './numeric';
 import { countCoveredBases, readDimensions } from './prisms';
 
 function readRoundSolid(view) {

@@ -1,7 +1,7 @@
+import { acceptExtremeChoice } from '../comparisons';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
 import { evaluateInBaseUnits } from '../units';
-import { matchExtreme } from './comparisons';
-import { sumValues } from './numeric';
 
 const TYPICAL_GRAMS = {
   feather: 0.1,
@@ -27,7 +27,7 @@ function getTypicalGrams({ diagram: { noun } }) {
 }
 
 export function solveRealWeight(view) {
-  return matchExtreme(view, getTypicalGrams);
+  return acceptExtremeChoice(view, getTypicalGrams);
 }
 
 export function solveTiltedBalance({ text, diagram }) {

@@ -1,4 +1,5 @@
 import { isClose } from '../evaluate';
+import { listCartesianProduct } from '../lists';
 import { findUnique, listIntegers } from '../search';
 import { createIntegerSolver } from './conditions';
 
@@ -25,9 +26,8 @@ const SYSTEM_CONDITIONS = {
 
 export function solveSystemStory({ form, numbers }) {
   const values = listIntegers(0, MAX_UNKNOWN);
-  return findUnique(
-    values.flatMap(x => values.map(y => [x, y])),
-    ([x, y]) => SYSTEM_CONDITIONS[form](x, y, numbers),
+  return findUnique(listCartesianProduct([values, values]), ([x, y]) =>
+    SYSTEM_CONDITIONS[form](x, y, numbers),
   );
 }
 

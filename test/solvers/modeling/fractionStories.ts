@@ -1,5 +1,6 @@
+import { findPositiveInput } from '../bisection';
 import { isClose } from '../evaluate';
-import { findPositiveInput } from '../fractions/equations';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
 import { createIntegerSolver } from './conditions';
 
@@ -13,17 +14,17 @@ export function solveFractionOfSet(view) {
   if (view.form !== 'findFraction') {
     return solvePartOfSet(view);
   }
-  const total = view.diagram.groups.reduce((sum, { count }) => sum + count, 0);
+  const total = sumValues(view.diagram.groups.map(({ count }) => count));
   return view.numbers[0] / total;
 }
 
-export function solveFractionSum({ form, numbers: [first, second] }) {
-  const recoverFirst = {
+export function solveFractionSumStory({ form, numbers: [first, second] }) {
+  const computeFirstOperand = {
     total: total => total - second,
     difference: difference => second + difference,
     rest: rest => 1 - rest - second,
   }[form];
-  return findPositiveInput(recoverFirst, first);
+  return findPositiveInput(computeFirstOperand, first);
 }
 
 export const solveFractionChange = createIntegerSolver({
@@ -46,7 +47,7 @@ function isPercentChange(before, after, percent) {
   return isClose(before + (before * percent) / 100, after);
 }
 
-export const solvePercentChange = createIntegerSolver({
+export const solvePercentChangeStory = createIntegerSolver({
   percentIncrease: (percent, [before, after]) =>
     isPercentChange(before, after, percent),
   percentDecrease: (percent, [before, after]) =>
@@ -65,9 +66,7 @@ export function solveRatioShare({ form, text, numbers, diagram }) {
     terms[names.indexOf(findUnique(names, name => sentence.includes(name)))];
   const [givenSentence, question] = text.split('. ').slice(-2);
   const givenTerm =
-    form === 'shareFromTotal'
-      ? terms.reduce((sum, term) => sum + term)
-      : findTerm(givenSentence);
+    form === 'shareFromTotal' ? sumValues(terms) : findTerm(givenSentence);
   const partSize = findUnique(
     listIntegers(1, 500),
     size => size * givenTerm === numbers.at(-1),

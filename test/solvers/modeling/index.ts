@@ -2,14 +2,14 @@ import { solveQuadraticStory, solveSystemStory } from './equationStories';
 import {
   solveFractionChange,
   solveFractionOfSet,
-  solveFractionSum,
-  solvePercentChange,
+  solveFractionSumStory,
+  solvePercentChangeStory,
   solveRatioShare,
   solveWhole,
 } from './fractionStories';
 import {
-  solveInverseProportion,
-  solveMotion,
+  solveInverseProportionStory,
+  solveMotionStory,
   solvePlans,
   solveWorkRate,
 } from './rates';
@@ -17,16 +17,16 @@ import { solveRightTriangle } from './rightTriangles';
 
 export const MODELING_SOLVERS = {
   'fraction-of-a-set': solveFractionOfSet,
-  'fraction-sum-stories': solveFractionSum,
+  'fraction-sum-stories': solveFractionSumStory,
   'fraction-multiply-stories': solveFractionChange,
   'share-in-a-ratio': solveRatioShare,
   'find-the-whole': solveWhole,
   'work-rate': solveWorkRate,
-  'percent-change': solvePercentChange,
-  'meeting-and-chasing': solveMotion,
+  'percent-change': solvePercentChangeStory,
+  'meeting-and-chasing': solveMotionStory,
   'system-stories': solveSystemStory,
   'compare-plans': solvePlans,
   'quadratic-equation-stories': solveQuadraticStory,
-  'inverse-proportion-stories': solveInverseProportion,
+  'inverse-proportion-stories': solveInverseProportionStory,
   'solve-right-triangles': solveRightTriangle,
 };

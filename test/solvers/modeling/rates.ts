@@ -1,5 +1,5 @@
+import { findPositiveInput } from '../bisection';
 import { isClose } from '../evaluate';
-import { findPositiveInput } from '../fractions/equations';
 import { createIntegerSolver } from './conditions';
 
 export const solveWorkRate = createIntegerSolver({
@@ -11,7 +11,7 @@ export const solveWorkRate = createIntegerSolver({
 });
 
 /** Each condition compares the positions of the two travelers. */
-export const solveMotion = createIntegerSolver({
+export const solveMotionStory = createIntegerSolver({
   meetingTime: (time, [distance, firstSpeed, secondSpeed]) =>
     firstSpeed * time === distance - secondSpeed * time,
   meetingSpeed: (speed, [distance, time, otherSpeed]) =>
@@ -50,7 +50,7 @@ const solveInverseValue = createIntegerSolver({
     isClose(limit / knownOutput, knownInput / input),
 });
 
-export function solveInverseProportion(view) {
+export function solveInverseProportionStory(view) {
   const [input, output] = view.numbers;
   return view.form === 'findFormula'
     ? findPositiveInput(constant => constant / input, output)

@@ -23,11 +23,11 @@ function buildTriangle({ items: [call, ratioNode] }) {
 
 /** Every stated ratio must lead to the same length, because a learner may start from any of them. */
 export function solveRightTriangle({ form, values, numbers: [givenLength] }) {
-  const [givenSide, askedSide] = STORY_SIDES[form];
+  const [givenSide, requestedSide] = STORY_SIDES[form];
   const lengths = collectNodes(values)
     .filter(({ kind }) => kind === 'relation')
     .map(buildTriangle)
-    .map(sides => (givenLength * sides[askedSide]) / sides[givenSide]);
+    .map(sides => (givenLength * sides[requestedSide]) / sides[givenSide]);
   if (!lengths.every(length => isClose(length, lengths[0]))) {
     throw new Error(`The stated ratios give different lengths: ${lengths}`);
   }

@@ -1,10 +1,7 @@
-import { collectNodes } from '../evaluate';
+import { acceptExtremeChoice } from '../comparisons';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { evaluateInBaseUnits, getUnitScale } from '../units';
-
-function sumValues(values) {
-  return values.reduce((total, value) => total + value, 0);
-}
+import { evaluateInBaseUnits, getUnitScale, listQuantities } from '../units';
 
 function sumPriceTags({ items }) {
   return sumValues(items.map(item => item.cents));
@@ -16,9 +13,9 @@ function findMissingAddend(addend, total) {
 
 /** The box values for `cents` in the units of `layout`. The first of two boxes takes all that it can. */
 function convertToLayout(cents, layout) {
-  const [majorScale, minorScale] = collectNodes(layout)
-    .filter(node => node.kind === 'quantity')
-    .map(node => getUnitScale(node.unit));
+  const [majorScale, minorScale] = listQuantities(layout).map(node =>
+    getUnitScale(node.unit),
+  );
   return minorScale
     ? [Math.floor(cents / majorScale), (cents % majorScale) / minorScale]
     : cents / majorScale;
@@ -32,10 +29,8 @@ export function solveExactPile({ numbers: [cents] }) {
   return choice => sumValues(choice.diagram.pieces) === cents;
 }
 
-export function solveExtremePile({ text, choices }) {
-  const totals = choices.map(choice => sumValues(choice.diagram.pieces));
-  const extreme = (text.includes('most') ? Math.max : Math.min)(...totals);
-  return choice => sumValues(choice.diagram.pieces) === extreme;
+export function solveExtremePile(view) {
+  return acceptExtremeChoice(view, ({ diagram }) => sumValues(diagram.pieces));
 }
 
 export function solvePileValue({ diagram, layout }) {
@@ -43,9 +38,7 @@ export function solvePileValue({ diagram, layout }) {
 }
 
 export function solveConversion({ values, layout }) {
-  const quantities = collectNodes(values).filter(
-    node => node.kind === 'quantity',
-  );
+  const quantities = listQuantities(values);
   const cents = sumValues(quantities.map(node => evaluateInBaseUnits(node)));
   return convertToLayout(Math.round(cents), layout);
 }

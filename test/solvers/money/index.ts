@@ -1,5 +1,5 @@
-import { solveSign } from '../wholeNumbers/comparing';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { solveSign } from '../comparisons';
+import { createFormSolver } from '../forms';
 import {
   solveChange,
   solveCoinCount,

@@ -1,4 +1,4 @@
-import { findAmount, findPercent, toMajorUnits } from './bisection';
+import { findAmount, findPercent, toMajorUnits } from './amounts';
 
 function accrueInterest(principal, percent, yearCount) {
   let interest = 0;

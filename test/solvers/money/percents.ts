@@ -1,5 +1,5 @@
 import { collectNodes, evaluate, isSatisfied } from '../evaluate';
-import { findAmount, findPercent, toMajorUnits } from './bisection';
+import { findAmount, findPercent, toMajorUnits } from './amounts';
 
 function addPercent(cents, percent) {
   return cents + (cents * percent) / 100;

@@ -1,6 +1,6 @@
 import { evaluate } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
-import { findAmount } from './bisection';
+import { findAmount } from './amounts';
 
 function listPacks({ rows }) {
   return rows.slice(1).map(([count, price]) => ({

@@ -1,9 +1,9 @@
+import { findPositiveInput } from '../bisection';
 import { collectNumbers, evaluate, isClose } from '../evaluate';
-import { findPositiveInput } from '../fractions/equations';
 import { findUnique, listIntegers, searchBox } from '../search';
 
 /** Evaluates a bare expression, or the side of an equation that is left of its box. */
-export function solveCalculation({ display }) {
+export function evaluateDisplay({ display }) {
   return evaluate(display.kind === 'relation' ? display.items[0] : display);
 }
 
@@ -19,19 +19,19 @@ export function solvePower(view) {
     );
     return [base, exponent];
   }
-  return solveCalculation(view);
+  return evaluateDisplay(view);
 }
 
 export function solveRoot(view) {
   if (view.display) {
-    return solveCalculation(view);
+    return evaluateDisplay(view);
   }
   const root = findPositiveInput(value => value * value, view.numbers[0]);
   return [root, -root];
 }
 
 export function solveScientificNotation(view) {
-  const value = solveCalculation(view);
+  const value = evaluateDisplay(view);
   return view.form === 'toStandardForm'
     ? value
     : value.toExponential(8).split('e').map(Number);

@@ -1,6 +1,7 @@
-import { evaluate, isClose } from '../evaluate';
+import { evaluate } from '../evaluate';
+import { isCloseToInteger } from '../integers';
 import { listIntegers } from '../search';
-import { solveCalculation } from './calculations';
+import { evaluateDisplay } from './calculations';
 
 const MAX_DENOMINATOR = 1000;
 const MAX_QUOTIENT_DIGITS = 20;
@@ -23,7 +24,7 @@ export function solveRepeatingDecimal(view) {
     case 'toRepeatingDecimal':
       return view.numbers[0];
     default:
-      return solveCalculation(view);
+      return evaluateDisplay(view);
   }
 }
 
@@ -33,7 +34,7 @@ function isRational(node) {
   return (
     node.kind === 'number' ||
     listIntegers(1, MAX_DENOMINATOR).some(denominator =>
-      isClose(value * denominator, Math.round(value * denominator)),
+      isCloseToInteger(value * denominator),
     )
   );
 }

@@ -1,5 +1,5 @@
 import {
-  solveCalculation,
+  evaluateDisplay,
   solvePower,
   solveRoot,
   solveScientificNotation,
@@ -20,8 +20,8 @@ export const REAL_NUMBERS_SOLVERS = {
   'order-rational-numbers': solveSignedOrder,
   'opposites-absolute-value': solveOppositeOrAbsoluteValue,
   'add-subtract-signed': solveSignedSum,
-  'multiply-divide-signed': solveCalculation,
-  'signed-powers-mixed': solveCalculation,
+  'multiply-divide-signed': evaluateDisplay,
+  'signed-powers-mixed': evaluateDisplay,
   'square-cube-roots': solveRoot,
   'repeating-decimals': solveRepeatingDecimal,
   'rational-or-irrational': solveRationality,

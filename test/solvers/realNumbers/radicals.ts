@@ -1,7 +1,14 @@
-import { collectNodes, evaluate, isClose, isSatisfied } from '../evaluate';
-import { readMarkPositions } from '../fractions/pictures';
+import {
+  collectNodes,
+  countBoxes,
+  evaluate,
+  isClose,
+  isSatisfied,
+} from '../evaluate';
+import { listCartesianProduct } from '../lists';
+import { readMarkPositions } from '../numberLines';
 import { findUnique, listIntegers, substituteNumbers } from '../search';
-import { solveCalculation } from './calculations';
+import { evaluateDisplay } from './calculations';
 
 const MAX_COEFFICIENT = 60;
 const MAX_RADICAND = 150;
@@ -29,9 +36,8 @@ function isSquareFree(radicand) {
 
 /** The only pair from `firstValues` and `secondValues` that `compute` maps to `target`. */
 function findPair(firstValues, secondValues, compute, target) {
-  return findUnique(
-    firstValues.flatMap(first => secondValues.map(second => [first, second])),
-    pair => isClose(compute(...pair), target),
+  return findUnique(listCartesianProduct([firstValues, secondValues]), pair =>
+    isClose(compute(...pair), target),
   );
 }
 
@@ -40,9 +46,8 @@ export function solveRadical(view) {
   if (choices) {
     return ({ expression }) => isSquareFree(evaluate(expression.operand));
   }
-  const value = solveCalculation(view);
-  const layoutNodes = collectNodes(layout);
-  if (layoutNodes.filter(({ kind }) => kind === 'box').length === 1) {
+  const value = evaluateDisplay(view);
+  if (countBoxes(layout) === 1) {
     return value;
   }
   const integers = listIntegers(1, MAX_COEFFICIENT);
@@ -51,7 +56,9 @@ export function solveRadical(view) {
     return findPair(radicands, integers, (a, b) => Math.sqrt(a) / b, value);
   }
   if (form === 'squareOfSum') {
-    const root = evaluate(layoutNodes.find(({ kind }) => kind === 'root'));
+    const root = evaluate(
+      collectNodes(layout).find(({ kind }) => kind === 'root'),
+    );
     return findPair(integers, integers, (a, b) => a + b * root, value);
   }
   return findPair(integers, radicands, (a, b) => a * Math.sqrt(b), value);

@@ -1,8 +1,8 @@
+import { acceptExtremeChoice, solveComparison } from '../comparisons';
 import { evaluate } from '../evaluate';
-import { solveComparison } from '../fractions/comparisons';
-import { readMarkPositions } from '../fractions/pictures';
+import { readMarkPositions } from '../numberLines';
 import { findUnique, listIntegers } from '../search';
-import { solveCalculation } from './calculations';
+import { evaluateDisplay } from './calculations';
 
 function findChange(start, end) {
   return findUnique(listIntegers(-200, 200), change => start + change === end);
@@ -25,16 +25,15 @@ export function solveSignedOrder(view) {
     return solveComparison(view);
   }
   const positions = readMarkPositions(view.diagram);
-  const getValue = ({ expression }) => evaluate(expression, positions);
-  const findExtreme = view.text.includes('greatest') ? Math.max : Math.min;
-  const extreme = findExtreme(...view.choices.map(getValue));
-  return choice => getValue(choice) === extreme;
+  return acceptExtremeChoice(view, ({ expression }) =>
+    evaluate(expression, positions),
+  );
 }
 
 export function solveOppositeOrAbsoluteValue(view) {
   const [given] = view.numbers;
   if (view.display) {
-    return solveCalculation(view);
+    return evaluateDisplay(view);
   }
   return view.form === 'opposite'
     ? -given
@@ -43,5 +42,5 @@ export function solveOppositeOrAbsoluteValue(view) {
 
 export function solveSignedSum(view) {
   const [high, low] = view.numbers;
-  return view.display ? solveCalculation(view) : findChange(low, high);
+  return view.display ? evaluateDisplay(view) : findChange(low, high);
 }

@@ -1,6 +1,6 @@
 import { evaluate, isSatisfied } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
-import { solveCalculation } from './calculations';
+import { evaluateDisplay } from './calculations';
 
 function findAcuteAngle(equation) {
   return findUnique(listIntegers(1, 89), degrees =>
@@ -19,6 +19,6 @@ export function solveSpecialAngle(view) {
       return 180 - first - second;
     }
     default:
-      return solveCalculation(view);
+      return evaluateDisplay(view);
   }
 }

@@ -1,6 +1,7 @@
+import { createFormSolver } from '../forms';
+import { rotatePoint } from '../geometry';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { sumNumbers } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   listAngles,
@@ -9,7 +10,6 @@ import {
   readOutline,
   readOutlines,
   readPoints,
-  rotatePoint,
 } from './outlines';
 
 const NAMES_BY_DISTINCT_LENGTH_COUNT = {
@@ -64,15 +64,15 @@ export const solveTriangleKind = createFormSolver({
   byAngles: ({ diagram }) => classifyTriangle(listDrawnAngles(diagram)),
   bySides: classifyBySides,
   fromTwoAngles: ({ numbers }) =>
-    classifyTriangle([...numbers, 180 - sumNumbers(numbers)]),
+    classifyTriangle([...numbers, 180 - sumValues(numbers)]),
   picture: view => choice =>
     view.text.includes(classifyTriangle(listDrawnAngles(choice.diagram))),
 });
 
 /** The angle that the drawn regular tiles leave free around their common vertex. */
-function measureGap({ diagram }) {
+function measureUncoveredAngle({ diagram }) {
   const angles = readOutlines(diagram).map(tile => listAngles(tile)[0]);
-  return Math.round(360 - sumNumbers(angles));
+  return Math.round(360 - sumValues(angles));
 }
 
 function countTiles(cornerDegrees, gapDegrees) {
@@ -81,14 +81,14 @@ function countTiles(cornerDegrees, gapDegrees) {
   );
 }
 
-function canTile({ diagram }) {
+function canTessellate({ diagram }) {
   return 360 % Math.round(measureMarkedAngle(diagram)) === 0;
 }
 
 export const solveTessellation = createFormSolver({
-  fillerCount: view => countTiles(view.numbers[0], measureGap(view)),
-  gapAngle: measureGap,
-  nonTilingShape: () => choice => !canTile(choice),
+  fillerCount: view => countTiles(view.numbers[0], measureUncoveredAngle(view)),
+  gapAngle: measureUncoveredAngle,
+  nonTilingShape: () => choice => !canTessellate(choice),
   tilesAtPoint: ({ diagram }) => countTiles(measureMarkedAngle(diagram), 360),
-  tilingShape: () => canTile,
+  tilingShape: () => canTessellate,
 });

@@ -1,4 +1,4 @@
-import { createFormSolver } from '../wholeNumbers/forms';
+import { createFormSolver } from '../forms';
 
 const LINE_POSITIONS = [
   'entirely outside the circle',

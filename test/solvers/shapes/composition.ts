@@ -1,14 +1,12 @@
-import { sumNumbers } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { createFormSolver } from '../forms';
+import { measureSignedArea, rotatePoint, subtractPoints } from '../geometry';
+import { sumValues } from '../lists';
 import {
   isSamePoint,
   measureExtent,
   measureHeading,
-  measureSignedArea,
   readOutline,
   readOutlines,
-  rotatePoint,
-  subtractPoints,
   toOutline,
 } from './outlines';
 import { isShape, listShapeNames } from './shapeNames';
@@ -74,7 +72,7 @@ function countCoveringTriangles({ diagram }) {
   const triangle = outlines.find(outline => isShape(outline, 'triangle'));
   const squares = outlines.filter(outline => isShape(outline, 'square'));
   return (
-    sumNumbers(squares.map(measureSignedArea)) / measureSignedArea(triangle)
+    sumValues(squares.map(measureSignedArea)) / measureSignedArea(triangle)
   );
 }
 

@@ -1,19 +1,21 @@
+import { createFormSolver } from '../forms';
+import {
+  measureDistance,
+  measureSignedArea,
+  subtractPoints,
+} from '../geometry';
+import { listCartesianProduct, sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { sumNumbers } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isSamePoint,
   listSideLengths,
-  measureDistance,
   measureHeading,
-  measureSignedArea,
-  subtractPoints,
   toOutline,
 } from './outlines';
 import { hasOnlyRightAngles } from './shapeNames';
 
 const SEARCH_RANGE = listIntegers(-25, 25);
-const GRID_POINTS = SEARCH_RANGE.flatMap(x => SEARCH_RANGE.map(y => [x, y]));
+const GRID_POINTS = listCartesianProduct([SEARCH_RANGE, SEARCH_RANGE]);
 const QUADRANTS = ['first', 'second', 'third', 'fourth'];
 
 export function findGridPoint(predicate) {
@@ -100,7 +102,7 @@ export const solveGridPolygon = createFormSolver({
   fourthVertex: solveFourthVertex,
   rectangleArea: view => measureSignedArea(toOutline(listPlottedPoints(view))),
   rectanglePerimeter: view =>
-    sumNumbers(listSideLengths(listPlottedPoints(view))),
+    sumValues(listSideLengths(listPlottedPoints(view))),
   triangleArea: ({ text }) =>
     measureSignedArea(toOutline(listPromptPoints(text))),
 });

@@ -1,6 +1,8 @@
-import { findUnique } from '../search';
-import { measureArea, measureLength } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { findScale } from '../figureScale';
+import { createFormSolver } from '../forms';
+import { measureArea, measureDistance, measureLength } from '../geometry';
+import { listCartesianProduct } from '../lists';
+import { findByPattern } from '../search';
 import { isNear, measureExtent, readOutline } from './outlines';
 import { isShape, SIDE_COUNTS } from './shapeNames';
 import { projectSolid } from './silhouettes';
@@ -18,13 +20,8 @@ const CUBE_PLANES = [
   [/one corner/, ([x, y, z]) => x + y + z - 0.5],
   [/every face/, ([x, y, z]) => x + y + z - 1.5],
 ];
-const CUBE_VERTICES = [0, 1].flatMap(x =>
-  [0, 1].flatMap(y => [0, 1].map(z => [x, y, z])),
-);
 
-function measureSpaceDistance(start, end) {
-  return Math.hypot(...start.map((value, axis) => value - end[axis]));
-}
+const CUBE_VERTICES = listCartesianProduct(Array(3).fill([0, 1]));
 
 /** Every plane in CUBE_PLANES meets the cube's edges only at their ends or midpoints. */
 function listSectionVertices(evaluatePlane) {
@@ -33,7 +30,7 @@ function listSectionVertices(evaluatePlane) {
   );
   const midpoints = below.flatMap(start =>
     above
-      .filter(end => measureSpaceDistance(start, end) === 1)
+      .filter(end => measureDistance(start, end) === 1)
       .map(end => start.map((value, axis) => (value + end[axis]) / 2)),
   );
   return [...on, ...midpoints];
@@ -41,7 +38,7 @@ function listSectionVertices(evaluatePlane) {
 
 function isSectionShape([first, ...others], name) {
   const [shortSide, longSide] = others
-    .map(vertex => measureSpaceDistance(first, vertex))
+    .map(vertex => measureDistance(first, vertex))
     .sort((left, right) => left - right);
   return (
     SIDE_COUNTS[name] === others.length + 1 &&
@@ -60,9 +57,7 @@ function solveSection({ diagram: { solid }, text }) {
       choice.text === name ||
       (name === 'square' && choice.text === 'rectangle');
   }
-  const [, evaluatePlane] = findUnique(CUBE_PLANES, ([pattern]) =>
-    pattern.test(text),
-  );
+  const evaluatePlane = findByPattern(CUBE_PLANES, text);
   return choice =>
     isSectionShape(listSectionVertices(evaluatePlane), choice.text);
 }
@@ -87,9 +82,11 @@ function identifyRevolvedSolid(diagram) {
   return isNear(height, 2 * radius) ? 'sphere' : 'hemisphere';
 }
 
-function solveSpunDiameter({ diagram: { points, polygons }, text }) {
-  const axisLength = measureLength(points, text.match(/side (\w\w)/)[1]);
-  return (2 * measureArea(points, polygons[0].vertices)) / axisLength;
+function solveRevolvedDiameter(view) {
+  const { points, polygons } = view.diagram;
+  const axisLength = measureLength(points, view.text.match(/side (\w\w)/)[1]);
+  const radius = measureArea(points, polygons[0].vertices) / axisLength;
+  return 2 * radius * findScale(view);
 }
 
 export const solveCrossSection = createFormSolver({
@@ -97,7 +94,7 @@ export const solveCrossSection = createFormSolver({
   profile: view => choice =>
     identifyRevolvedSolid(choice.diagram) === view.diagram.shape,
   section: solveSection,
-  spunDiameter: solveSpunDiameter,
+  spunDiameter: solveRevolvedDiameter,
   spunSolid: view => choice =>
     identifyRevolvedSolid(view.diagram) === choice.diagram.shape,
 });

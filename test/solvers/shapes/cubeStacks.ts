@@ -1,6 +1,7 @@
 // `heights` lists rows from back to front. A view is a list of rows of "#" and ".", top row first.
+import { createFormSolver } from '../forms';
+import { listCartesianProduct } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
 
 // Each maps a cube to [column, row] on the observer's page.
 const PROJECTIONS = {
@@ -74,14 +75,6 @@ export const solveCubeStackViews = createFormSolver({
   view: solveStackView,
 });
 
-function listCombinations(optionLists) {
-  return optionLists.reduce(
-    (prefixes, options) =>
-      prefixes.flatMap(prefix => options.map(option => [...prefix, option])),
-    [[]],
-  );
-}
-
 function countSquaresInColumn({ rows }, column) {
   return rows.filter(row => row[column] === '#').length;
 }
@@ -98,13 +91,13 @@ function countCubesFromViews({ diagram }) {
       ),
     );
   const rowOptions = top.rows.map((cells, row) =>
-    listCombinations(
+    listCartesianProduct(
       [...cells].map((cell, column) =>
         cell === '.' ? [0] : listHeightOptions(row, column),
       ),
     ),
   );
-  const cubeCounts = listCombinations(rowOptions)
+  const cubeCounts = listCartesianProduct(rowOptions)
     .filter(
       heights =>
         hasView(heights, 'front', front) && hasView(heights, 'left', left),

@@ -1,12 +1,7 @@
+import { createFormSolver } from '../forms';
+import { computeDotProduct, rotatePoint, subtractPoints } from '../geometry';
 import { findUnique } from '../search';
-import { computeDotProduct } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
-import {
-  isParallel,
-  readPoints,
-  rotatePoint,
-  subtractPoints,
-} from './outlines';
+import { isParallel, readPoints } from './outlines';
 
 const DIRECTION_PATTERN = /(north|south)(east|west)?|east|west/;
 const CARDINAL_VECTORS = { n: [0, 1], e: [1, 0], s: [0, -1], w: [-1, 0] };

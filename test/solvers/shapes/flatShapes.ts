@@ -1,5 +1,5 @@
-import { sumNumbers } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
 import { readOutline } from './outlines';
 import {
   hasProperties,
@@ -88,5 +88,5 @@ export const solvePolygonNames = createFormSolver({
   name: solvePicturedName,
   picture: solveNamedPicture,
   totalSides: ({ text }) =>
-    sumNumbers(listShapeNames(text).map(name => SIDE_COUNTS[name])),
+    sumValues(listShapeNames(text).map(name => SIDE_COUNTS[name])),
 });

@@ -36,7 +36,11 @@ import {
   solveSolidShape,
   solveThreeViews,
 } from './solids';
-import { solveLineSymmetry, solveMotion, solvePointSymmetry } from './symmetry';
+import {
+  solveLineSymmetry,
+  solvePointSymmetry,
+  solveRigidMotion,
+} from './symmetry';
 import {
   solveDilation,
   solveReflection,
@@ -60,7 +64,7 @@ export const SHAPES_SOLVERS = {
   'name-polygons': solvePolygonNames,
   'right-acute-obtuse': solveAngleKind,
   'views-of-objects': solveObjectView,
-  'slide-flip-turn': solveMotion,
+  'slide-flip-turn': solveRigidMotion,
   'equal-shares-of-shapes': solvePartition,
   'compass-directions': solveCompassDirection,
   quadrilaterals: solveQuadrilateral,

@@ -1,4 +1,4 @@
-import { createFormSolver } from '../wholeNumbers/forms';
+import { createFormSolver } from '../forms';
 import { readOutlines } from './outlines';
 import { isShape } from './shapeNames';
 
@@ -31,8 +31,8 @@ function solveOppositeFace({ diagram, text }) {
   const faces = Object.fromEntries(
     foldNet(diagram).map(({ label, face }) => [label, face]),
   );
-  const [, askedLabel] = text.match(/opposite face (\w)/);
-  return choice => faces[choice.text] + faces[askedLabel] === 0;
+  const [, targetLabel] = text.match(/opposite face (\w)/);
+  return choice => faces[choice.text] + faces[targetLabel] === 0;
 }
 
 function identifySolid(diagram) {

@@ -3,8 +3,11 @@ import {
   computeCrossProduct,
   listCorners,
   measureAngle,
-  sumNumbers,
-} from '../theorems/measure';
+  measureDistance,
+  measureSignedArea,
+  rotatePoint,
+  subtractPoints,
+} from '../geometry';
 
 const TOLERANCE = 2e-3;
 
@@ -14,14 +17,6 @@ export function isNear(left, right) {
 
 export function areAllNear(numbers) {
   return numbers.every(number => isNear(number, numbers[0]));
-}
-
-export function subtractPoints(first, second) {
-  return [first[0] - second[0], first[1] - second[1]];
-}
-
-export function measureDistance(first, second) {
-  return Math.hypot(...subtractPoints(first, second));
 }
 
 export function isSamePoint(first, second) {
@@ -35,12 +30,6 @@ export function isParallel(first, second) {
 /** Degrees counterclockwise from the positive x-axis. */
 export function measureHeading([x, y]) {
   return (Math.atan2(y, x) * 180) / Math.PI;
-}
-
-export function rotatePoint([x, y], degrees) {
-  const cosine = Math.cos((degrees * Math.PI) / 180);
-  const sine = Math.sin((degrees * Math.PI) / 180);
-  return [x * cosine - y * sine, x * sine + y * cosine];
 }
 
 /** The drawn positions of concatenated point names, such as "p0p1" or "AA′". */
@@ -67,14 +56,6 @@ export function measureCorner(corner) {
 
 export function listAngles(outline) {
   return listCorners(outline).map(measureCorner);
-}
-
-/** Negative when `vertices` run clockwise. */
-export function measureSignedArea(vertices) {
-  const products = listCorners(vertices).map(([, vertex, next]) =>
-    computeCrossProduct(vertex, next),
-  );
-  return sumNumbers(products) / 2;
 }
 
 /** Drops collinear vertices and orders the rest counterclockwise. */

@@ -1,14 +1,10 @@
-import { sumNumbers } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
-import {
-  areAllNear,
-  isNear,
-  measureSignedArea,
-  readOutlines,
-} from './outlines';
+import { createFormSolver } from '../forms';
+import { measureSignedArea } from '../geometry';
+import { sumValues } from '../lists';
+import { areAllNear, isNear, readOutlines } from './outlines';
 
 const PART_COUNTS = { halves: 2, thirds: 3, fourths: 4, quarters: 4 };
-const FRACTIONS = {
+const FRACTIONS_BY_NAME = {
   'one quarter': 0.25,
   'one half': 0.5,
   'three quarters': 0.75,
@@ -34,8 +30,8 @@ function isShadedFraction(diagram, text) {
   const areas = listAreas(diagram);
   const shaded = areas.filter((_, index) => diagram.polygons[index].fill);
   return isNear(
-    sumNumbers(shaded) / sumNumbers(areas),
-    findNamedValue(FRACTIONS, text),
+    sumValues(shaded) / sumValues(areas),
+    findNamedValue(FRACTIONS_BY_NAME, text),
   );
 }
 

@@ -1,5 +1,5 @@
+import { createFormSolver } from '../forms';
 import { findUnique } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
 import { isNear, readOutline } from './outlines';
 
 const NEIGHBOR_OFFSETS = { above: -1, below: 1, left: -1, right: 1 };

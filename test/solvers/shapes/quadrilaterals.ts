@@ -1,5 +1,5 @@
-import { measureLength } from '../theorems/measure';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { measureScaledLength } from '../figureScale';
+import { createFormSolver } from '../forms';
 import { classifySegments } from './lines';
 import {
   hasProperties,
@@ -24,13 +24,13 @@ const REPRESENTATIVES = [
   createQuadrilateral(9, [7, 6], [1, 3]),
 ];
 
-function measureAskedSide({ diagram, text }) {
-  return measureLength(diagram.points, text.match(/side ([A-Z]{2})/)[1]);
+function measureRequestedSide(view) {
+  return measureScaledLength(view, view.text.match(/side ([A-Z]{2})/)[1]);
 }
 
 export const solveQuadrilateral = createFormSolver({
   nameFromMarks: solvePicturedName,
-  oppositeSide: measureAskedSide,
+  oppositeSide: measureRequestedSide,
   pictureFromClue: solveDescribedPicture,
   truePolygon: solveNamedPicture,
 });
@@ -52,7 +52,7 @@ function solveTrapezoidParts({ diagram, text }) {
 
 export const solveParallelogramOrTrapezoid = createFormSolver({
   height: solveHeight,
-  oppositeSide: measureAskedSide,
+  oppositeSide: measureRequestedSide,
   picture: solveNamedPicture,
   trapezoidParts: solveTrapezoidParts,
 });
@@ -67,7 +67,7 @@ function listMembers(phrase) {
   );
 }
 
-function solveFrequency({ text }) {
+function solveClassInclusion({ text }) {
   const [, subject, category] = text.match(/Is a (.+) always.* a (\w+)\?/);
   const results = listMembers(subject).map(member => isShape(member, category));
   if (!results.includes(true)) {
@@ -89,8 +89,8 @@ function isTrueStatement({ text }) {
 }
 
 export const solveShapeHierarchy = createFormSolver({
-  describedFrequency: solveFrequency,
+  describedFrequency: solveClassInclusion,
   extraProperty: solveExtraProperty,
-  frequency: solveFrequency,
+  frequency: solveClassInclusion,
   trueStatement: () => isTrueStatement,
 });

@@ -1,11 +1,11 @@
-import { sumNumbers } from '../theorems/measure';
+import { measureSignedArea } from '../geometry';
+import { sumValues } from '../lists';
 import {
   areAllNear,
   isParallel,
   listAngles,
   listSideLengths,
   listSideVectors,
-  measureSignedArea,
   readOutline,
 } from './outlines';
 
@@ -39,7 +39,7 @@ function countParallelPairs(quadrilateral) {
 
 /** The isoperimetric quotient is 1 for a circle and less for any other outline. */
 function isCircle(outline) {
-  const perimeter = sumNumbers(listSideLengths(outline));
+  const perimeter = sumValues(listSideLengths(outline));
   return (4 * Math.PI * measureSignedArea(outline)) / perimeter ** 2 > 0.99;
 }
 

@@ -1,5 +1,6 @@
-import { sumNumbers } from '../theorems/measure';
-import { isNear, listSideLengths, measureDistance } from './outlines';
+import { measureDistance } from '../geometry';
+import { sumValues } from '../lists';
+import { isNear, listSideLengths } from './outlines';
 
 /**
  * Every vertex mapping from `source` to `target` that scales all distances equally.
@@ -10,8 +11,8 @@ export function listSimilarities(source, target) {
   if (target.length !== vertexCount) {
     return [];
   }
-  const sourcePerimeter = sumNumbers(listSideLengths(source));
-  const targetPerimeter = sumNumbers(listSideLengths(target));
+  const sourcePerimeter = sumValues(listSideLengths(source));
+  const targetPerimeter = sumValues(listSideLengths(target));
   const mappings = target.flatMap((_, offset) =>
     [1, -1].map(step => ({
       isReflection: step < 0,

@@ -1,11 +1,11 @@
+import { createFormSolver } from '../forms';
 import { findUnique } from '../search';
 import { parseViewpoint, solveStackView } from './cubeStacks';
-import { createFormSolver } from '../wholeNumbers/forms';
 import { readOutline, readOutlines } from './outlines';
 import { isShape } from './shapeNames';
 import { isSilhouette } from './silhouettes';
 
-const SOLID_CLUES = {
+const SOLID_PATTERNS = {
   cone: /cone|party hat|sharp pencil|pointy top/,
   cube: /cube|game die|alphabet block|all squares/,
   cuboid: /rectangular prism|brick|box|long and has only flat faces/,
@@ -24,7 +24,7 @@ const SOLIDS_BY_VIEWS = {
 };
 
 export function solveSolidShape({ text }) {
-  return choice => SOLID_CLUES[choice.diagram.shape].test(text);
+  return choice => SOLID_PATTERNS[choice.diagram.shape].test(text);
 }
 
 function solveBaseFace({ diagram: solid }) {

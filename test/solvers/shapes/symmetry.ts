@@ -1,16 +1,18 @@
+import { createFormSolver } from '../forms';
+import {
+  measureDistance,
+  measureDistanceToLine,
+  subtractPoints,
+} from '../geometry';
 import { findUnique } from '../search';
-import { measureLength } from '../theorems/measure';
 import { findGridPoint, listPromptPoints } from './coordinates';
-import { createFormSolver } from '../wholeNumbers/forms';
 import {
   isNear,
   isParallel,
   isSamePoint,
-  measureDistance,
   readOutline,
   readOutlines,
   readPoints,
-  subtractPoints,
 } from './outlines';
 import { listSimilarities } from './similarities';
 
@@ -40,10 +42,21 @@ function isDashedLineAnAxis({ diagram }) {
   );
 }
 
+/** Measures AA′ at the scale that the stated distance from A to the axis gives. */
+function solveMirrorDistance({ diagram, numbers: [statedDistance] }) {
+  const [source, image] = readPoints(diagram, 'AA′');
+  const axis = readPoints(
+    diagram,
+    diagram.segments.find(({ isDashed }) => isDashed).ends,
+  );
+  const scale = statedDistance / measureDistanceToLine(source, axis);
+  return measureDistance(source, image) * scale;
+}
+
 export const solveLineSymmetry = createFormSolver({
   axis: () => isDashedLineAnAxis,
   axisCount: countAxes,
-  mirrorDistance: ({ diagram }) => measureLength(diagram.points, ['A', 'A′']),
+  mirrorDistance: solveMirrorDistance,
   symmetricShape: () => choice => countAxes(choice) > 0,
 });
 
@@ -88,8 +101,10 @@ function findMotion(source, target) {
   if (isReflection) {
     return { name: 'flip', offsets };
   }
-  const isSlide = offsets.every(offset => isSamePoint(offset, offsets[0]));
-  return { name: isSlide ? 'slide' : 'turn', offsets };
+  const isTranslation = offsets.every(offset =>
+    isSamePoint(offset, offsets[0]),
+  );
+  return { name: isTranslation ? 'slide' : 'turn', offsets };
 }
 
 function solvePicturedMotion({ diagram }) {
@@ -98,15 +113,15 @@ function solvePicturedMotion({ diagram }) {
   return name === 'flip' && !areParallel ? 'glide reflection' : name;
 }
 
-const EVERYDAY_MOTIONS = {
+const MOTION_PATTERNS = {
   slide: /along|straight|goes up|raised/,
   flip: /reflected|mirror|folded/,
   turn: /fan|propeller|wheel|minute hand/,
 };
 
-export const solveMotion = createFormSolver({
+export const solveRigidMotion = createFormSolver({
   everydayMotion: view => choice =>
-    EVERYDAY_MOTIONS[choice.text].test(view.text),
+    MOTION_PATTERNS[choice.text].test(view.text),
   image: view => choice =>
     view.text.includes(
       findMotion(readOutline(view.diagram), readOutline(choice.diagram)).name,

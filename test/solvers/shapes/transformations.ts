@@ -1,3 +1,5 @@
+import { createFormSolver } from '../forms';
+import { measureDistance, rotatePoint, subtractPoints } from '../geometry';
 import { findUnique } from '../search';
 import {
   findGridPoint,
@@ -6,14 +8,7 @@ import {
   parseOffset,
   solveStatedMove,
 } from './coordinates';
-import { createFormSolver } from '../wholeNumbers/forms';
-import {
-  isNear,
-  isSamePoint,
-  measureDistance,
-  rotatePoint,
-  subtractPoints,
-} from './outlines';
+import { isNear, isSamePoint } from './outlines';
 
 const ORIGIN = [0, 0];
 

@@ -1,9 +1,5 @@
 import { evaluate } from '../evaluate';
-import { findUnique } from '../search';
-
-export function sumValues(values) {
-  return values.reduce((total, value) => total + value, 0);
-}
+import { sumValues } from '../lists';
 
 export function computeMean(values) {
   return sumValues(values) / values.length;
@@ -11,12 +7,6 @@ export function computeMean(values) {
 
 export function computeRange(values) {
   return Math.max(...values) - Math.min(...values);
-}
-
-/** The item with the highest score. Throws on a tie. */
-export function findMaximum(items, getScore) {
-  const maximum = Math.max(...items.map(getScore));
-  return findUnique(items, item => getScore(item) === maximum);
 }
 
 export function countOccurrences(values, target) {

@@ -1,16 +1,12 @@
 import { isClose } from '../evaluate';
-import { createFormSolver } from '../wholeNumbers/forms';
-import {
-  computeRange,
-  countOccurrences,
-  listDotValues,
-  sumValues,
-} from './data';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
+import { computeRange, countOccurrences, listDotValues } from './data';
 import { findMode } from './summaries';
 
-function createDotSolver(summarize) {
+function createDotSolver(computeStatistic) {
   return ({ diagram, numbers: [target] }) =>
-    summarize(listDotValues(diagram), target);
+    computeStatistic(listDotValues(diagram), target);
 }
 
 export const solveDotPlot = createFormSolver({

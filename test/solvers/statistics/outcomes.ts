@@ -1,16 +1,8 @@
 import { isClose } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { expandFrequencies, findMaximum, sumValues } from './data';
-
-/** The Cartesian product of `stages`. */
-function listOutcomes(stages) {
-  return stages.reduce(
-    (outcomes, stage) =>
-      outcomes.flatMap(outcome => stage.map(value => [...outcome, value])),
-    [[]],
-  );
-}
+import { createFormSolver } from '../forms';
+import { listCartesianProduct, sumValues } from '../lists';
+import { findByPhrase, findMaximum, findUnique, listIntegers } from '../search';
+import { expandFrequencies } from './data';
 
 function computeProbability(outcomes, predicate) {
   return outcomes.filter(predicate).length / outcomes.length;
@@ -33,12 +25,12 @@ export const solveArrangements = createFormSolver({
   numberCount: ({ numbers }) => listTwoDigitNumbers(numbers).length,
   everyPair: ({ numbers: [count] }) => {
     const members = listIntegers(1, count);
-    return listOutcomes([members, members]).filter(
+    return listCartesianProduct([members, members]).filter(
       ([first, second]) => first < second,
     ).length;
   },
   oneOfEach: ({ numbers }) =>
-    listOutcomes(numbers.map(count => listIntegers(1, count))).length,
+    listCartesianProduct(numbers.map(count => listIntegers(1, count))).length,
 });
 
 function computeShapeProbability({ sectors }, shape) {
@@ -84,12 +76,8 @@ const NUMBER_EVENTS = {
 
 /** The probability that one of the equally likely `values` meets the prompt's condition. */
 function computeEventProbability({ text, numbers }, values) {
-  const phrase = findUnique(Object.keys(NUMBER_EVENTS), key =>
-    text.includes(key),
-  );
-  return computeProbability(values, value =>
-    NUMBER_EVENTS[phrase](value, numbers.at(-1)),
-  );
+  const isInEvent = findByPhrase(NUMBER_EVENTS, text);
+  return computeProbability(values, value => isInEvent(value, numbers.at(-1)));
 }
 
 function listBalls({ text, numbers }) {
@@ -125,13 +113,10 @@ function solveTwoDraws(view) {
   const balls = listBalls(view);
   const indexes = [...balls.keys()];
   const isReplaced = view.text.includes('put it back');
-  const draws = listOutcomes([indexes, indexes])
+  const draws = listCartesianProduct([indexes, indexes])
     .filter(([first, second]) => isReplaced || first !== second)
     .map(pair => pair.map(index => balls[index]));
-  const phrase = findUnique(Object.keys(COLOR_EVENTS), key =>
-    view.text.includes(key),
-  );
-  return computeProbability(draws, COLOR_EVENTS[phrase]);
+  return computeProbability(draws, findByPhrase(COLOR_EVENTS, view.text));
 }
 
 export function solveCompoundProbability(view) {
@@ -141,5 +126,8 @@ export function solveCompoundProbability(view) {
   const stages = view.text.includes('dice')
     ? Array(2).fill(listIntegers(1, 6))
     : Array(view.numbers[0]).fill([0, 1]);
-  return computeEventProbability(view, listOutcomes(stages).map(sumValues));
+  return computeEventProbability(
+    view,
+    listCartesianProduct(stages).map(sumValues),
+  );
 }

@@ -1,7 +1,8 @@
 import { isClose } from '../evaluate';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { includesLabel, sumValues } from './data';
+import { includesLabel } from './data';
 
 // A statistical question asks about the members of a population.
 const POPULATION_PATTERN =
@@ -38,18 +39,18 @@ function findCountWithRate(populationSize, rate) {
 }
 
 export const solveSampleEstimate = createFormSolver({
-  fromStory: ({ numbers: [sampleSize, hitCount, populationSize] }) =>
-    findCountWithRate(populationSize, hitCount / sampleSize),
+  fromStory: ({ numbers: [sampleSize, successCount, populationSize] }) =>
+    findCountWithRate(populationSize, successCount / sampleSize),
   fromTable: ({ text, numbers: [populationSize], diagram }) => {
     const [headers, counts] = diagram.rows;
-    const hitCount = findUnique(counts, (_, index) =>
+    const successCount = findUnique(counts, (_, index) =>
       includesLabel(text, headers[index].en),
     );
-    return findCountWithRate(populationSize, hitCount / sumValues(counts));
+    return findCountWithRate(populationSize, successCount / sumValues(counts));
   },
-  recapture: ({ numbers: [taggedCount, sampleSize, hitCount] }) =>
+  recapture: ({ numbers: [taggedCount, sampleSize, successCount] }) =>
     findUnique(listIntegers(taggedCount, taggedCount * sampleSize), total =>
-      isClose(taggedCount / total, hitCount / sampleSize),
+      isClose(taggedCount / total, successCount / sampleSize),
     ),
 });
 
@@ -67,12 +68,12 @@ export const solveExperimentalProbability = createFormSolver({
   countFromFrequency: ({ numbers: [total, rate] }) =>
     findCountWithRate(total, rate),
   fromTable: ({ diagram }) => {
-    const [trialCounts, hitCounts] = diagram.rows.map(row => row.slice(1));
+    const [trialCounts, successCounts] = diagram.rows.map(row => row.slice(1));
     return findNearestProbability(
-      sumValues(hitCounts) / sumValues(trialCounts),
+      sumValues(successCounts) / sumValues(trialCounts),
       1,
     );
   },
-  fromTrials: ({ numbers: [trialCount, hitCount] }) =>
-    findNearestProbability(hitCount / trialCount, 2),
+  fromTrials: ({ numbers: [trialCount, successCount] }) =>
+    findNearestProbability(successCount / trialCount, 2),
 });

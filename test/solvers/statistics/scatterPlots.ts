@@ -1,7 +1,7 @@
 import { evaluate, isSatisfied } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { computeMean, findMaximum } from './data';
+import { createFormSolver } from '../forms';
+import { findMaximum, findUnique, listIntegers } from '../search';
+import { computeMean } from './data';
 
 const STRONG_CORRELATION = 0.85;
 const WEAK_CORRELATION = 0.3;

@@ -1,6 +1,7 @@
-import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { countOccurrences, findMaximum, sumValues } from './data';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
+import { findMaximum, findUnique, listIntegers } from '../search';
+import { countOccurrences } from './data';
 
 const CATEGORY_MEMBERS = {
   animals: ['cat', 'dog', 'elephant', 'penguin', 'rabbit', 'turtle'],
@@ -19,10 +20,10 @@ function listNouns({ items }) {
 }
 
 export function solveOddOneOut({ form, choices }) {
-  const getTrait = ({ text }) =>
+  const getAttribute = ({ text }) =>
     form === 'differentCategory' ? findCategory(text) : text;
-  const traits = choices.map(getTrait);
-  return choice => countOccurrences(traits, getTrait(choice)) === 1;
+  const attributes = choices.map(getAttribute);
+  return choice => countOccurrences(attributes, getAttribute(choice)) === 1;
 }
 
 export const solveSortAndCount = createFormSolver({

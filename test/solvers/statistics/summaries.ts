@@ -1,19 +1,14 @@
 import { evaluate } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
+import { createFormSolver } from '../forms';
+import { sortAscending, sumValues } from '../lists';
+import { findMaximum, findUnique, listIntegers } from '../search';
 import {
   computeMean,
   computeRange,
   countOccurrences,
   expandFrequencies,
-  findMaximum,
   listDotValues,
-  sumValues,
 } from './data';
-
-function sortAscending(values) {
-  return [...values].sort((left, right) => left - right);
-}
 
 /** Removes the minimum and the maximum until one or two values remain. */
 function findMedian(values) {
@@ -52,7 +47,7 @@ function readRow({ rows }, rowIndex) {
   return rows[rowIndex].slice(1).map(cell => evaluate(cell));
 }
 
-function measureBox({ summary }) {
+function computeInterquartileRange({ summary }) {
   return computeRange(summary.slice(1, -1));
 }
 
@@ -83,7 +78,8 @@ export const solveBoxPlot = createFormSolver({
   plotLowerQuartile: ({ diagram }) => diagram.series[0].summary[1],
   plotMedian: ({ diagram }) => findMedian(diagram.series[0].summary),
   plotUpperQuartile: ({ diagram }) => diagram.series[0].summary[3],
-  plotInterquartileRange: ({ diagram }) => measureBox(diagram.series[0]),
+  plotInterquartileRange: ({ diagram }) =>
+    computeInterquartileRange(diagram.series[0]),
   plotRange: ({ diagram }) => computeRange(diagram.series[0].summary),
 });
 
@@ -97,7 +93,7 @@ export const solveDistributionComparison = createFormSolver({
     );
   },
   greatestInterquartileRange: ({ diagram }) =>
-    findMaximum(diagram.series, measureBox).name.en,
+    findMaximum(diagram.series, computeInterquartileRange).name.en,
   meanGap: ({ diagram }) =>
     computeRange(
       [0, 1].map(index => computeMean(listDotValues(diagram, index))),

@@ -1,7 +1,8 @@
 import { evaluate } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { findMaximum, includesLabel, sumValues } from './data';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
+import { findMaximum, findUnique, listIntegers } from '../search';
+import { includesLabel } from './data';
 
 /** The `{ label, count }` of each category of a tally chart, picture graph or bar chart. */
 function listCategories(diagram) {
@@ -130,18 +131,21 @@ const HEADER_PATTERNS = {
   Walk: /walk to school/,
 };
 
-/** Counts the students who have every trait that `clause` mentions. */
+/** Counts the students who have every attribute that `clause` mentions. */
 function countStudents({ rows: [[, ...columnHeaders], ...rows] }, clause) {
-  const requiredTraits = [...columnHeaders, ...rows.map(([header]) => header)]
+  const requiredAttributes = [
+    ...columnHeaders,
+    ...rows.map(([header]) => header),
+  ]
     .map(header => header.en)
-    .filter(trait => HEADER_PATTERNS[trait].test(clause));
+    .filter(attribute => HEADER_PATTERNS[attribute].test(clause));
   const students = rows.flatMap(([rowHeader, ...counts]) =>
     counts.flatMap((count, index) =>
       Array(count).fill([rowHeader.en, columnHeaders[index].en]),
     ),
   );
-  return students.filter(traits =>
-    requiredTraits.every(trait => traits.includes(trait)),
+  return students.filter(attributes =>
+    requiredAttributes.every(attribute => attributes.includes(attribute)),
   ).length;
 }
 

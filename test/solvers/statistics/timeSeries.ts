@@ -1,6 +1,7 @@
-import { findUnique } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { computeRange, findMaximum, sumValues } from './data';
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
+import { findMaximum, findUnique } from '../search';
+import { computeRange } from './data';
 
 function listValues(series) {
   return series.values ?? series.points.map(([, value]) => value);
@@ -15,11 +16,11 @@ function readPeriods({ xAxis, series }, text) {
   );
 }
 
-function measureGap(diagram, text) {
+function measureSeriesDifference(diagram, text) {
   return computeRange(readPeriods(diagram, text).flat());
 }
 
-function measureRise(diagram, text) {
+function measureIncrease(diagram, text) {
   const [[start], [end]] = readPeriods(diagram, text);
   return end - start;
 }
@@ -27,7 +28,7 @@ function measureRise(diagram, text) {
 export const solveTimeSeries = createFormSolver({
   periodTotal: ({ text, diagram }) =>
     sumValues(readPeriods(diagram, text).flat()),
-  seriesGap: ({ text, diagram }) => measureGap(diagram, text),
+  seriesGap: ({ text, diagram }) => measureSeriesDifference(diagram, text),
   seriesTotal: ({ text, diagram }) =>
     sumValues(
       listValues(
@@ -35,9 +36,10 @@ export const solveTimeSeries = createFormSolver({
       ),
     ),
   widestGap: ({ choices, diagram }) =>
-    findMaximum(choices, ({ text }) => measureGap(diagram, text)).text,
+    findMaximum(choices, ({ text }) => measureSeriesDifference(diagram, text))
+      .text,
   change: ({ text, diagram }) =>
-    measureRise(diagram, text) * (text.includes('increase') ? 1 : -1),
+    measureIncrease(diagram, text) * (text.includes('increase') ? 1 : -1),
   steepestRise: ({ choices, diagram }) =>
-    findMaximum(choices, ({ text }) => measureRise(diagram, text)).text,
+    findMaximum(choices, ({ text }) => measureIncrease(diagram, text)).text,
 });

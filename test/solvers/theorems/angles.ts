@@ -1,10 +1,11 @@
 import { isClose } from '../evaluate';
+import { listCorners, measureAngle } from '../geometry';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { listCorners, measureAngle, sumNumbers } from './measure';
 import { solveByMeasuring } from './scaleFigures';
 
 const ANGLES = listIntegers(1, 179);
-const SIDE_COUNTS = listIntegers(3, 360);
+const SIDE_COUNT_CANDIDATES = listIntegers(3, 360);
 const POLYGON_NAMES = {
   5: 'pentagon',
   6: 'hexagon',
@@ -46,14 +47,19 @@ export function solvePolygonAngles(view) {
   const [given] = view.numbers;
   switch (view.form) {
     case 'angleSum':
-      return sumNumbers(measureInteriorAngles(view));
+      return sumValues(measureInteriorAngles(view));
     case 'regularInterior':
       return measureInteriorAngles(view)[0];
     case 'sidesFromExterior':
-      return findUnique(SIDE_COUNTS, count => isClose(count * given, 360));
+      return findUnique(SIDE_COUNT_CANDIDATES, count =>
+        isClose(count * given, 360),
+      );
     case 'sidesFromSum':
       // Each vertex holds a straight angle, and the exterior angles take one full turn.
-      return findUnique(SIDE_COUNTS, count => count * 180 === given + 360);
+      return findUnique(
+        SIDE_COUNT_CANDIDATES,
+        count => count * 180 === given + 360,
+      );
     default:
       return solveByMeasuring(view);
   }

@@ -1,15 +1,14 @@
-import { listIntegers } from '../search';
 import {
   computeCrossProduct,
   computeDotProduct,
   getVector,
   listCorners,
-} from './measure';
+} from '../geometry';
+import { listCartesianProduct } from '../lists';
+import { listIntegers } from '../search';
 import { solveByMeasuring } from './scaleFigures';
 
-const GRID = listIntegers(0, 4).flatMap(x =>
-  listIntegers(0, 4).map(y => [x, y]),
-);
+const GRID = listCartesianProduct([listIntegers(0, 4), listIntegers(0, 4)]);
 const CORNERS = listCorners('ABCD');
 
 const VECTOR_RELATIONS = {

@@ -5,55 +5,22 @@ import {
   isClose,
   isSatisfied,
 } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
+import {
+  findScale,
+  isUnknown,
+  measureScaledLength,
+  measureUnknownSegment,
+} from '../figureScale';
 import {
   listCorners,
   measureAngle,
   measureArea,
-  measureLength,
   measurePerimeter,
-} from './measure';
-
-function isUnknown({ label }) {
-  return label !== undefined && Number.isNaN(evaluate(label));
-}
+} from '../geometry';
+import { findUnique, listIntegers } from '../search';
 
 function listGivenEquations({ values }) {
   return values.filter(({ signs }) => signs?.every(sign => sign === '='));
-}
-
-/** Every length in the labels and the prompt, as [stated, drawn]. */
-function listGivenLengths({ text, diagram }) {
-  const { points, segments = [], circles, polygons } = diagram;
-  const findAll = pattern => [...text.matchAll(pattern)];
-  return [
-    ...segments
-      .filter(({ label }) => label && !Number.isNaN(evaluate(label)))
-      .map(({ label, ends }) => [evaluate(label), measureLength(points, ends)]),
-    ...findAll(/\b([A-Z]{2}) = (\d+)/g).map(([, ends, length]) => [
-      Number(length),
-      measureLength(points, ends),
-    ]),
-    ...findAll(/radius (\d+)/g).map(([, length]) => [
-      Number(length),
-      circles[0].radius,
-    ]),
-    ...findAll(/has perimeter (\d+)/g).map(([, length]) => [
-      Number(length),
-      measurePerimeter(points, polygons[0].vertices),
-    ]),
-  ];
-}
-
-/** Question units per coordinate unit, or 1 if no length is given. Throws if given lengths disagree. */
-function findScale(view) {
-  const scales = listGivenLengths(view).map(
-    ([stated, drawn]) => stated / drawn,
-  );
-  if (!scales.every(scale => isClose(scale, scales[0]))) {
-    throw new Error(`The given lengths imply different scales: ${scales}`);
-  }
-  return scales[0] ?? 1;
 }
 
 function measureVertexAngle({ points, polygons }, name) {
@@ -71,7 +38,7 @@ function measureNamedParts(view, node) {
       return measureVertexAngle(diagram, name);
     }
     return name.length === 2
-      ? measureLength(diagram.points, name) * findScale(view)
+      ? measureScaledLength(view, name)
       : measureAngle(diagram.points, name);
   };
   return Object.fromEntries(
@@ -81,7 +48,7 @@ function measureNamedParts(view, node) {
   );
 }
 
-function assertGivensHold(view) {
+function assertGivenEquations(view) {
   const equations = listGivenEquations(view);
   const bindings = measureNamedParts(view, equations);
   if (!equations.every(equation => isSatisfied(equation, bindings))) {
@@ -105,7 +72,7 @@ export function toBoxValue(layout, value) {
 /** Checks that the figure meets the givens, then measures what the prompt asks for. */
 export function solveByMeasuring(view) {
   const { text, diagram, layout } = view;
-  assertGivensHold(view);
+  assertGivenEquations(view);
   const vertices =
     text.match(/Find the \w+ of △(\w+)/)?.[1] ?? diagram.polygons?.[0].vertices;
   if (/Find (the|its) perimeter/.test(text)) {
@@ -121,8 +88,7 @@ export function solveByMeasuring(view) {
     return searchAngleVariable(diagram);
   }
   if (layout.kind !== 'relation') {
-    const { ends } = diagram.segments.find(isUnknown);
-    return measureLength(diagram.points, ends) * findScale(view);
+    return measureUnknownSegment(view);
   }
   const [unknown] = layout.items;
   return toBoxValue(

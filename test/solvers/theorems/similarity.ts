@@ -1,22 +1,22 @@
 import { isClose } from '../evaluate';
-import { findUnique, listIntegers } from '../search';
 import {
   listCorners,
   measureAngle,
   measureArea,
   measureLength,
-  sumNumbers,
-} from './measure';
+} from '../geometry';
+import { sortAscending, sumValues } from '../lists';
+import { findUnique, listIntegers } from '../search';
 import { solveByMeasuring } from './scaleFigures';
 
-function toSortedShares(sizes) {
-  const total = sumNumbers(sizes);
-  return sizes.map(size => size / total).sort((left, right) => left - right);
+function normalizeSizes(sizes) {
+  const total = sumValues(sizes);
+  return sortAscending(sizes.map(size => size / total));
 }
 
 function areProportional(first, second) {
-  const expected = toSortedShares(first);
-  return toSortedShares(second).every((share, index) =>
+  const expected = normalizeSizes(first);
+  return normalizeSizes(second).every((share, index) =>
     isClose(share, expected[index]),
   );
 }
@@ -29,7 +29,7 @@ export function solveSimilarityTest(view) {
       return ({ numbers }) =>
         areProportional(measureTriangle(measureAngle), [
           ...numbers,
-          180 - sumNumbers(numbers),
+          180 - sumValues(numbers),
         ]);
     case 'bySides':
       return ({ numbers }) =>

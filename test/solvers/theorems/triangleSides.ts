@@ -1,6 +1,7 @@
 import { isClose } from '../evaluate';
+import { measureAngle } from '../geometry';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { measureAngle, sumNumbers } from './measure';
 import { toBoxValue } from './scaleFigures';
 
 /** Heron's formula: 0 or NaN where the sides make no triangle. */
@@ -21,7 +22,7 @@ function constructTriangle([ab, bc, ac]) {
 export function solveTriangleInequality({ form, numbers }) {
   switch (form) {
     case 'isoscelesPerimeter':
-      return sumNumbers(
+      return sumValues(
         findUnique(
           numbers.map(leg => [...numbers, leg]),
           isTriangle,

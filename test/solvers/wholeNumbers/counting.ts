@@ -1,3 +1,4 @@
+import { acceptExtremeChoice, findExtremeItem } from '../comparisons';
 import { evaluate } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
 
@@ -30,20 +31,16 @@ export function solveEqualGroup({ diagram }) {
   return choice => countItems(choice.diagram) === countItems(diagram);
 }
 
-export function solveExtremeGroup({ text, choices }) {
-  const counts = choices.map(choice => countItems(choice.diagram));
-  const extreme = (text.includes('most') ? Math.max : Math.min)(...counts);
-  return choice => countItems(choice.diagram) === extreme;
+export function solveExtremeGroup(view) {
+  return acceptExtremeChoice(view, ({ diagram }) => countItems(diagram));
 }
 
 export function solveExtremeRow({ text, diagram: { rows } }) {
-  const counts = rows.map(row => row.count);
-  const extreme = (text.includes('more') ? Math.max : Math.min)(...counts);
-  const { noun } = findUnique(rows, row => row.count === extreme);
+  const { noun } = findExtremeItem(text, rows, row => row.count);
   return choice => choice.diagram.noun.one === noun.one;
 }
 
-export function solveShortfall({ diagram }) {
+export function solveRowDifference({ diagram }) {
   const [animals, items] = diagram.rows;
   return findUnique(
     listIntegers(0, 10),

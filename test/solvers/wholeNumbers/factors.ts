@@ -38,7 +38,7 @@ export function solveFactorChoice({ numbers: [value] }) {
   return choice => listFactors(value).includes(choice.value);
 }
 
-export function solveMultipleChoice({ numbers }) {
+export function solveCommonMultipleChoice({ numbers }) {
   return choice => isCommonMultiple(choice.value, numbers);
 }
 
@@ -46,7 +46,7 @@ export function solveGreatestMultiple({ numbers: [divisor, limit] }) {
   return listIntegers(1, limit - 1).findLast(value => value % divisor === 0);
 }
 
-export function solveMissingFactor({ numbers: [value], display }) {
+export function solveUnlistedFactor({ numbers: [value], display }) {
   const shownFactors = collectNumbers(display);
   return findUnique(
     listFactors(value),
@@ -54,7 +54,7 @@ export function solveMissingFactor({ numbers: [value], display }) {
   );
 }
 
-export function solveMissingDigit({ text, numbers, display }) {
+export function solveDivisibilityDigit({ text, numbers, display }) {
   const digits = listIntegers(0, 9).filter(box => {
     const numeral = display.items.map(item => evaluate(item, { box })).join('');
     return (

@@ -1,9 +1,7 @@
+import { solveExtremeNumber } from '../comparisons';
+import { createFormSolver } from '../forms';
 import { solveCodeField, solveMatchingCode } from './codes';
-import {
-  solveComparison,
-  solveExtremeNumber,
-  solveInequality,
-} from './comparing';
+import { solveBoundedChoice, solveNumberOrder } from './comparisons';
 import {
   solveEqualGroup,
   solveExtremeGroup,
@@ -11,9 +9,11 @@ import {
   solveGroupOfSize,
   solveItemCount,
   solveNumberBond,
-  solveShortfall,
+  solveRowDifference,
 } from './counting';
 import {
+  solveCommonMultipleChoice,
+  solveDivisibilityDigit,
   solveFactorChoice,
   solveFactorCount,
   solveFactorizationChoice,
@@ -21,17 +21,14 @@ import {
   solveGreatestMultiple,
   solveGreatestPrimeFactor,
   solveLeastCommonMultiple,
-  solveMissingDigit,
-  solveMissingFactor,
-  solveMultipleChoice,
   solveNextOfParity,
   solveNextPrime,
   solveParityChoice,
   solvePrimeAddends,
   solvePrimeFactors,
   solvePrimeOrComposite,
+  solveUnlistedFactor,
 } from './factors';
-import { createFormSolver } from './forms';
 import {
   solveNamedNumeral,
   solveNumberName,
@@ -41,8 +38,8 @@ import {
   solveBlocks,
   solveComposition,
   solveDigitInPlace,
-  solveDigitValue,
   solveDigits,
+  solveDigitValue,
   solveEquation,
   solvePlaceName,
   solvePlaceValue,
@@ -54,18 +51,18 @@ import {
   solvePosition,
 } from './positions';
 import {
-  solveEstimate,
   solveRounded,
+  solveRoundedCalculation,
   solveRoundedUnitCount,
   solveRoundingBound,
   solveUnrounded,
 } from './rounding';
 import {
+  solveAdjacentNumber,
   solveBothNeighbors,
   solveChartPiece,
   solveMissingTerm,
   solveMissingTick,
-  solveNeighbor,
   solveStepsBack,
   solveTenMoreOrLess,
 } from './sequences';
@@ -86,7 +83,7 @@ export const WHOLE_NUMBERS_SOLVERS = {
   ),
   'numeral-to-set': solveGroupOfSize,
   'same-number': createFormSolver(
-    { countShortfall: solveShortfall },
+    { countShortfall: solveRowDifference },
     solveEqualGroup,
   ),
   'first-middle-last': solveMemberAtPosition,
@@ -94,13 +91,13 @@ export const WHOLE_NUMBERS_SOLVERS = {
   'before-and-after': createFormSolver(
     {
       bothNeighbors: solveBothNeighbors,
-      numberAfter: solveNeighbor,
-      numberBefore: solveNeighbor,
+      numberAfter: solveAdjacentNumber,
+      numberBefore: solveAdjacentNumber,
     },
     solveMissingTerm,
   ),
   'compare-numerals': createFormSolver(
-    { greaterThan: solveInequality, lessThan: solveInequality },
+    { greaterThan: solveBoundedChoice, lessThan: solveBoundedChoice },
     solveExtremeNumber,
   ),
   'ordinal-numbers': createFormSolver({
@@ -128,14 +125,14 @@ export const WHOLE_NUMBERS_SOLVERS = {
   ),
   'count-to-120': createFormSolver(
     {
-      numberAfter: solveNeighbor,
-      numberBefore: solveNeighbor,
+      numberAfter: solveAdjacentNumber,
+      numberBefore: solveAdjacentNumber,
       wordsToDigits: solveNamedNumeral,
     },
     solveMissingTerm,
   ),
   'tens-and-ones': solvePlaceValue,
-  'compare-two-digit': solveComparison,
+  'compare-two-digit': solveNumberOrder,
   'hundred-chart': createFormSolver(
     { tenLess: solveTenMoreOrLess, tenMore: solveTenMoreOrLess },
     solveChartPiece,
@@ -153,10 +150,10 @@ export const WHOLE_NUMBERS_SOLVERS = {
     { digitsToWords: solveNumberName, wordsToDigits: solveNamedNumeral },
     solveEquation,
   ),
-  'compare-to-10000': solveComparison,
+  'compare-to-10000': solveNumberOrder,
   'round-and-estimate': createFormSolver(
     { roundToPlace: solveRounded, whichRoundsTo: solveUnrounded },
-    solveEstimate,
+    solveRoundedCalculation,
   ),
   'number-codes': createFormSolver(
     { readField: solveCodeField },
@@ -185,16 +182,16 @@ export const WHOLE_NUMBERS_SOLVERS = {
   'factors-and-multiples': createFormSolver({
     countFactors: solveFactorCount,
     findFactor: solveFactorChoice,
-    findMultiple: solveMultipleChoice,
+    findMultiple: solveCommonMultipleChoice,
     greatestMultipleBelow: solveGreatestMultiple,
-    missingFactor: solveMissingFactor,
+    missingFactor: solveUnlistedFactor,
   }),
   'divisibility-rules': createFormSolver(
     {
-      greatestMissingDigit: solveMissingDigit,
-      leastMissingDigit: solveMissingDigit,
+      greatestMissingDigit: solveDivisibilityDigit,
+      leastMissingDigit: solveDivisibilityDigit,
     },
-    solveMultipleChoice,
+    solveCommonMultipleChoice,
   ),
   'primes-and-composites': createFormSolver(
     { nextPrime: solveNextPrime, sumOfTwoPrimes: solvePrimeAddends },

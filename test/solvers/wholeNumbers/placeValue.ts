@@ -1,5 +1,6 @@
+import { createFormSolver } from '../forms';
+import { sumValues } from '../lists';
 import { findUnique, listIntegers, searchBox } from '../search';
-import { createFormSolver } from './forms';
 import { parseDisplayedNumber, parseNumberName } from './numberNames';
 
 /** Each digit of `value` with the value of its place, starting from the ones. */
@@ -20,13 +21,13 @@ export function solveEquation({ display }) {
 }
 
 export function solveBlocks({ diagram }) {
-  return diagram.numbers
-    .flatMap(blocks =>
+  return sumValues(
+    diagram.numbers.flatMap(blocks =>
       ['thousands', 'hundreds', 'tens', 'ones'].flatMap(name =>
         Array(blocks[name] ?? 0).fill(parseNumberName(name)),
       ),
-    )
-    .reduce((total, cubeCount) => total + cubeCount);
+    ),
+  );
 }
 
 function solveAbacus({ diagram }) {
@@ -38,9 +39,11 @@ export function solveDigits({ numbers: [value] }) {
 }
 
 export function solveComposition({ text }) {
-  return [...text.matchAll(/(\d+) ([a-z ]+?)(?=,| and |\?)/g)]
-    .map(([, count, placeName]) => count * parseNumberName(placeName))
-    .reduce((total, value) => total + value);
+  return sumValues(
+    [...text.matchAll(/(\d+) ([a-z ]+?)(?=,| and |\?)/g)].map(
+      ([, count, placeName]) => count * parseNumberName(placeName),
+    ),
+  );
 }
 
 export function solveDigitValue({ numbers: [digit, value] }) {

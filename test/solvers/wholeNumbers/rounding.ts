@@ -17,7 +17,7 @@ function findNearestMultiple(value, placeValue) {
 }
 
 /** Binary search for the least integer that passes a monotonic `predicate`. */
-function findLeastInteger(predicate) {
+function findLowerBound(predicate) {
   let [low, high] = [0, 1e10];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
@@ -30,7 +30,7 @@ export function solveRounded({ text, display }) {
   return findNearestMultiple(collectNumbers(display)[0], parsePlaceValue(text));
 }
 
-export function solveEstimate({ text, display }) {
+export function solveRoundedCalculation({ text, display }) {
   const [operation] = display.items;
   const [left, right] = collectNumbers(operation).map(value =>
     findNearestMultiple(value, parsePlaceValue(text)),
@@ -51,6 +51,6 @@ export function solveRoundedUnitCount({ text, numbers: [value] }) {
 export function solveRoundingBound({ text, numbers: [rounded] }) {
   const roundValue = value => findNearestMultiple(value, parsePlaceValue(text));
   return text.includes('least')
-    ? findLeastInteger(value => roundValue(value) >= rounded)
-    : findLeastInteger(value => roundValue(value) > rounded) - 1;
+    ? findLowerBound(value => roundValue(value) >= rounded)
+    : findLowerBound(value => roundValue(value) > rounded) - 1;
 }

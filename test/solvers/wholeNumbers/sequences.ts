@@ -19,7 +19,7 @@ export function solveMissingTerm({ text, display }) {
   );
 }
 
-export function solveNeighbor({ text, numbers: [value] }) {
+export function solveAdjacentNumber({ text, numbers: [value] }) {
   return text.includes('after')
     ? CANDIDATES.find(candidate => candidate > value)
     : CANDIDATES.findLast(candidate => candidate < value);

@@ -1,6 +1,7 @@
+import { createFormSolver } from '../forms';
+import { addRepeatedly } from '../integers';
 import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { addRepeatedly, findUnknown } from './unknowns';
+import { findUnknown } from './unknowns';
 
 const GAIN_PATTERN = /\b(more|got on|added|joined)\b/;
 const LOSS_PATTERN =
@@ -52,21 +53,35 @@ function solveMissingPart({ numbers: [total, ...parts] }) {
   );
 }
 
-export const solvePictureStory = createFormSolver(
-  { putTogether: countAllParts },
-  solveChangeStory,
-);
+/** The opening sentence states the irrelevant fact, so its number is skipped. */
+function solvePartAfterIrrelevantFact({ text }) {
+  const story = text.slice(text.indexOf('. '));
+  return solveMissingPart({ numbers: story.match(/\d+/g).map(Number) });
+}
 
 export const solvePartsAndWhole = createFormSolver({
-  part: solveMissingPart,
   missingPart: solveMissingPart,
-  partWithIrrelevantFact: ({ numbers }) =>
-    solveMissingPart({ numbers: numbers.slice(1) }),
+  part: solveMissingPart,
+  partWithIrrelevantFact: solvePartAfterIrrelevantFact,
   whole: countAllParts,
   threeParts: countAllParts,
   threeEqualGroups: ({ numbers: [groupCount, groupSize] }) =>
-    addRepeatedly(groupSize, groupCount),
+    addRepeatedly(0, groupSize, groupCount),
 });
+
+/** Counts the drawn items. Throws unless the groups have the sizes that the story states. */
+function countDrawnItems({ numbers, diagram }) {
+  const groupSizes = diagram.groups.map(({ count }) => count);
+  if (groupSizes.join() !== numbers.join()) {
+    throw new Error(`Expected group sizes ${numbers}, found ${groupSizes}`);
+  }
+  return countAllParts({ numbers: groupSizes });
+}
+
+export const solvePictureStory = createFormSolver(
+  { putTogether: countDrawnItems },
+  solveChangeStory,
+);
 
 /** The lower-case subject of a sentence such as "The corn is 8 cm tall". */
 function readSubject(sentence) {
@@ -82,19 +97,29 @@ function readDirection(comparison, subject) {
   return leftSide.includes(subject) === isLeftGreater ? 1 : -1;
 }
 
-export function solveDifference({ text, numbers: [first, second] }) {
+function solveMoreOrFewer({ text, numbers: [first, second] }) {
   const [opening, , question] = text.split('. ');
-  const subject = readSubject(opening);
-  const [beforeVerb, afterVerb] = question.toLowerCase().split(' need ');
-  if (afterVerb) {
-    const [current, target] = beforeVerb.includes(subject)
-      ? [first, second]
-      : [second, first];
-    return findUnknown(increase => current + increase === target);
-  }
-  const direction = readDirection(question, subject);
+  const direction = readDirection(question, readSubject(opening));
   return findUnknown(difference => second + direction * difference === first);
 }
+
+/** The increase that takes the question's subject to the other subject's amount. */
+function solveIncreaseToMatch({ text, numbers }) {
+  const sentences = text.split('. ');
+  const [subjectClause] = sentences.at(-1).toLowerCase().split(' need');
+  const index = findUnique([0, 1], candidate =>
+    subjectClause.includes(readSubject(sentences[candidate])),
+  );
+  return findUnknown(
+    increase => numbers[index] + increase === numbers[1 - index],
+  );
+}
+
+export const solveDifference = createFormSolver({
+  howManyFewer: solveMoreOrFewer,
+  howManyMore: solveMoreOrFewer,
+  howManyToMatch: solveIncreaseToMatch,
+});
 
 export function solveComparedAmount({ text, numbers: [known, difference] }) {
   const [opening, comparison] = text.split('. ');

@@ -1,8 +1,9 @@
-import { createFormSolver } from '../wholeNumbers/forms';
-import { addRepeatedly, findLeast, findUnknown } from './unknowns';
+import { createFormSolver } from '../forms';
+import { addRepeatedly } from '../integers';
+import { findLeastInteger, findUnknown } from './unknowns';
 
 function solveProduct({ numbers: [size, count] }) {
-  return addRepeatedly(size, count);
+  return addRepeatedly(0, size, count);
 }
 
 function solveMissingFactor({ numbers: [product, factor] }) {
@@ -47,7 +48,7 @@ export const solveRemainderStory = createFormSolver({
       remainder => remainder < size && (total - remainder) % size === 0,
     ),
   roundDown: ({ numbers: [total, size] }) =>
-    findLeast(count => (count + 1) * size > total),
+    findLeastInteger(count => (count + 1) * size > total),
   roundUp: ({ numbers: [total, size] }) =>
-    findLeast(count => count * size >= total),
+    findLeastInteger(count => count * size >= total),
 });

@@ -1,6 +1,7 @@
+import { createFormSolver } from '../forms';
+import { addRepeatedly } from '../integers';
 import { listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { addRepeatedly, findLeast } from './unknowns';
+import { findLeastInteger } from './unknowns';
 
 export const solveQueue = createFormSolver({
   countBehind: ({ numbers: [total, position] }) =>
@@ -12,7 +13,7 @@ export const solveQueue = createFormSolver({
   totalFromNeighbors: ({ numbers: [aheadCount, behindCount] }) =>
     [...Array(aheadCount), 'child', ...Array(behindCount)].length,
   totalFromPositions: ({ numbers: [frontPosition, backPosition] }) =>
-    findLeast(
+    findLeastInteger(
       total => listIntegers(1, total).at(-backPosition) === frontPosition,
     ),
 });
@@ -36,9 +37,9 @@ function countObjects(text, spacing, length) {
 
 export function solveIntervals({ form, text, numbers: [spacing, given] }) {
   if (form === 'intervalTime') {
-    return addRepeatedly(spacing, listIntegers(2, given).length);
+    return addRepeatedly(0, spacing, listIntegers(2, given).length);
   }
   return text.includes('How many')
     ? countObjects(text, spacing, given)
-    : findLeast(length => countObjects(text, spacing, length) === given);
+    : findLeastInteger(length => countObjects(text, spacing, length) === given);
 }

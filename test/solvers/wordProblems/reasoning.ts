@@ -1,17 +1,7 @@
+import { compareValues } from '../evaluate';
+import { createFormSolver } from '../forms';
+import { listPermutations, sumValues } from '../lists';
 import { findUnique, listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-
-function listPermutations(items) {
-  if (items.length === 0) {
-    return [[]];
-  }
-  return items.flatMap(first =>
-    listPermutations(items.filter(item => item !== first)).map(rest => [
-      first,
-      ...rest,
-    ]),
-  );
-}
 
 function includesWord(sentence, word) {
   return new RegExp(`\\b${word}\\b`, 'i').test(sentence);
@@ -22,7 +12,7 @@ function satisfiesClue(pairs, clue) {
   return includesWord(clue, item) !== includesWord(clue, 'not');
 }
 
-function solveMatching({ text, diagram }) {
+function solveAssignment({ text, diagram }) {
   const [[, ...headers], ...rows] = diagram.rows;
   const [, ...clues] = text.split('. ');
   const question = clues.pop();
@@ -40,28 +30,30 @@ function solveMatching({ text, diagram }) {
     : findUnique(pairs, ({ name }) => includesWord(question, name)).item;
 }
 
-const LOW_RANK_PATTERN = /short|slow|young|later|last/;
+const GREATER_PATTERN = /\b(older|taller|faster|later)\b/;
+const MAXIMUM_PATTERN = /\b(oldest|tallest|fastest|last)\?/;
 
+/** Searches for the only ascending order of the names that satisfies every comparison. */
 function solveRanking({ text, choices }) {
-  const clues = text.split('. ');
-  const question = clues.pop();
-  const ranking = findUnique(
+  const comparisons = [...text.matchAll(/(\w+) \w+ (\w+) than (\w+)/g)];
+  const ascendingNames = findUnique(
     listPermutations(choices.map(choice => choice.text)),
     names =>
-      clues.every(clue => {
-        const words = clue.split(' ');
-        const isSubjectLower =
-          names.indexOf(words[0]) > names.indexOf(words.at(-1));
-        return isSubjectLower === LOW_RANK_PATTERN.test(clue);
-      }),
+      comparisons.every(([, subject, comparative, object]) =>
+        compareValues(
+          names.indexOf(subject),
+          GREATER_PATTERN.test(comparative) ? '>' : '<',
+          names.indexOf(object),
+        ),
+      ),
   );
-  return LOW_RANK_PATTERN.test(question) ? ranking.at(-1) : ranking[0];
+  return ascendingNames.at(MAXIMUM_PATTERN.test(text) ? -1 : 0);
 }
 
 export const solveLogicClues = createFormSolver({
-  whichChild: solveMatching,
-  whichItem: solveMatching,
   ranking: solveRanking,
+  whichChild: solveAssignment,
+  whichItem: solveAssignment,
 });
 
 /** Builds two sets of ids that share `overlapSize` members, and counts their union. */
@@ -97,9 +89,22 @@ function findKindCounts({
   );
 }
 
+/** Scores each possible number of misses attempt by attempt. */
+function solveMissCount({ numbers: [reward, penalty, attemptCount, score] }) {
+  const computeScore = missCount =>
+    sumValues(
+      listIntegers(1, attemptCount).map(attempt =>
+        attempt <= missCount ? -penalty : reward,
+      ),
+    );
+  return findUnique(
+    listIntegers(0, attemptCount),
+    missCount => computeScore(missCount) === score,
+  );
+}
+
 export const solveTwoKinds = createFormSolver({
   countOfFirstKind: view => findKindCounts(view)[0],
   countOfSecondKind: view => findKindCounts(view)[1],
-  missesWithPenalty: ({ numbers: [reward, penalty, count, score] }) =>
-    findKindCounts({ numbers: [reward, -penalty, count, score] })[1],
+  missesWithPenalty: solveMissCount,
 });

@@ -8,12 +8,6 @@ export function findUnknown(predicate) {
 }
 
 /** The least positive integer that passes `predicate`. */
-export function findLeast(predicate) {
+export function findLeastInteger(predicate) {
   return CANDIDATES.find(predicate);
-}
-
-export function addRepeatedly(addend, count) {
-  return Array(count)
-    .fill(addend)
-    .reduce((total, value) => total + value);
 }

@@ -1,17 +1,17 @@
+import { createFormSolver } from '../forms';
 import { listIntegers } from '../search';
-import { createFormSolver } from '../wholeNumbers/forms';
-import { findLeast } from './unknowns';
+import { findLeastInteger } from './unknowns';
 
-function countWorstCaseSuspects(itemCount, panSize) {
+function countWorstCaseCandidates(itemCount, panSize) {
   return Math.max(panSize, itemCount - 2 * panSize);
 }
 
 /** Minimax over every pan size, built up from one item. */
-function countFewestWeighings(itemCount) {
+function countMinimumWeighings(itemCount) {
   const weighingCounts = [0, 0];
   for (const count of listIntegers(2, itemCount)) {
     const costs = listIntegers(1, Math.floor(count / 2)).map(
-      panSize => 1 + weighingCounts[countWorstCaseSuspects(count, panSize)],
+      panSize => 1 + weighingCounts[countWorstCaseCandidates(count, panSize)],
     );
     weighingCounts[count] = Math.min(...costs);
   }
@@ -20,20 +20,22 @@ function countFewestWeighings(itemCount) {
 
 export const solveWeighing = createFormSolver({
   fewestWeighings: ({ numbers: [itemCount] }) =>
-    countFewestWeighings(itemCount),
+    countMinimumWeighings(itemCount),
   mostItems: ({ numbers: [weighingCount] }) =>
-    findLeast(itemCount => countFewestWeighings(itemCount + 1) > weighingCount),
+    findLeastInteger(
+      itemCount => countMinimumWeighings(itemCount + 1) > weighingCount,
+    ),
   worstCaseAfterWeighing: ({ numbers: [itemCount, panSize] }) =>
-    countWorstCaseSuspects(itemCount, panSize),
+    countWorstCaseCandidates(itemCount, panSize),
 });
 
-/** Deals the items round-robin, which minimizes the size of the fullest hole. */
-function measureFullestHole(itemCount, holeCount) {
-  const holes = Array(holeCount).fill(0);
+/** Deals the items round-robin, which minimizes the size of the largest bucket. */
+function computeMaxBucketSize(itemCount, bucketCount) {
+  const buckets = Array(bucketCount).fill(0);
   for (const index of listIntegers(1, itemCount)) {
-    holes[index % holeCount] += 1;
+    buckets[index % bucketCount] += 1;
   }
-  return Math.max(...holes);
+  return Math.max(...buckets);
 }
 
 function solveSureColor({ text }) {
@@ -42,15 +44,15 @@ function solveSureColor({ text }) {
     Array(Number(count)).fill(color),
   );
   const otherBalls = balls.filter(color => color !== targetColor);
-  return findLeast(drawCount => drawCount > otherBalls.length);
+  return findLeastInteger(drawCount => drawCount > otherBalls.length);
 }
 
 export const solvePigeonhole = createFormSolver({
-  fullestHole: ({ numbers: [itemCount, holeCount] }) =>
-    measureFullestHole(itemCount, holeCount),
+  fullestHole: ({ numbers: [itemCount, bucketCount] }) =>
+    computeMaxBucketSize(itemCount, bucketCount),
   sureColor: solveSureColor,
-  sureMatch: ({ numbers: [holeCount, matchSize] }) =>
-    findLeast(
-      itemCount => measureFullestHole(itemCount, holeCount) >= matchSize,
+  sureMatch: ({ numbers: [bucketCount, matchSize] }) =>
+    findLeastInteger(
+      itemCount => computeMaxBucketSize(itemCount, bucketCount) >= matchSize,
     ),
 });

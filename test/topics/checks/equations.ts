@@ -4,6 +4,8 @@ import {
   evaluate,
   getSymbolName,
   isSatisfied,
+  isSymbol,
+  listSymbolNames,
 } from '../../solvers/evaluate';
 import { listIntegers } from '../../solvers/search';
 import { evaluateInBaseUnits } from '../../solvers/units';
@@ -12,18 +14,6 @@ const INEQUALITY_SIGNS = ['<', '>', '≤', '≥'];
 const UNIT_KINDS = ['quantity', 'money', 'time'];
 const MAX_BINDING_COUNT = 400;
 const INEQUALITY_SAMPLES = listIntegers(-80, 80).map(index => index / 2);
-
-function isSymbol(node) {
-  return (
-    (node.kind === 'variable' && node.name !== 'π') || node.kind === 'geometry'
-  );
-}
-
-function listSymbols(node) {
-  return [
-    ...new Set(collectNodes(node).filter(isSymbol).map(getSymbolName)),
-  ].sort();
-}
 
 function hasUnit(node) {
   return collectNodes(node).some(({ kind }) => UNIT_KINDS.includes(kind));
@@ -73,7 +63,7 @@ function createSampleBindings(symbols, offset) {
   );
 }
 
-function doesPairHold(left, sign, right, bindings) {
+function isPairSatisfied(left, sign, right, bindings) {
   if (right.kind === 'remainder') {
     const [dividend, divisor, quotient, remainder] = [
       left.left,
@@ -112,7 +102,7 @@ function doesPairHold(left, sign, right, bindings) {
 }
 
 function isPairValid(left, sign, right, { valuesBySymbol, premise }) {
-  const symbols = listSymbols([left, right]);
+  const symbols = listSymbolNames([left, right]);
   const samples = [1.3, 2.9].map(offset =>
     createSampleBindings(symbols, offset),
   );
@@ -130,21 +120,22 @@ function isPairValid(left, sign, right, { valuesBySymbol, premise }) {
   ) {
     return true;
   }
-  const holds = bindings => doesPairHold(left, sign, right, bindings);
+  const isSatisfiedBy = bindings =>
+    isPairSatisfied(left, sign, right, bindings);
   if (symbols.length > 0 && sign !== '=') {
-    const isImplied = x => !isSatisfied(premise, { x }) || holds({ x });
+    const isImplied = x => !isSatisfied(premise, { x }) || isSatisfiedBy({ x });
     return (
       !premise || symbols.join() !== 'x' || INEQUALITY_SAMPLES.every(isImplied)
     );
   }
   const statedBindings = listBindings(symbols, valuesBySymbol);
-  if (samples.every(holds) || statedBindings.some(holds)) {
+  if (samples.every(isSatisfiedBy) || statedBindings.some(isSatisfiedBy)) {
     return true;
   }
   const isDefinition = isSymbol(left) || isSymbol(right);
   const isUnsolvedConstraint =
     statedBindings.length === 0 &&
-    listSymbols(left).join() !== listSymbols(right).join();
+    listSymbolNames(left).join() !== listSymbolNames(right).join();
   return isDefinition || isUnsolvedConstraint;
 }
 

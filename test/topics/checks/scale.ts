@@ -1,18 +1,13 @@
 import { splitPointNames } from '../../../src/figures/constructions';
+import {
+  getVector,
+  measureAngle,
+  measureAngleBetween,
+} from '../../solvers/geometry';
 import { evaluateInBaseUnits } from '../../solvers/units';
 
 const ANGLE_TOLERANCE = 0.6;
 const LENGTH_TOLERANCE = 0.02;
-
-function getVector(points, start, end) {
-  return [points[end][0] - points[start][0], points[end][1] - points[start][1]];
-}
-
-function measureAngleBetween([x1, y1], [x2, y2]) {
-  return Math.abs(
-    (Math.atan2(x1 * y2 - y1 * x2, x1 * x2 + y1 * y2) * 180) / Math.PI,
-  );
-}
 
 function areNearlyEqual(values) {
   return values.every(
@@ -22,16 +17,10 @@ function areNearlyEqual(values) {
 
 /** Checks that a shape diagram's labels and marks agree with its coordinates. */
 export function* checkScale({ points, angles = [], segments = [] }) {
-  const measuredAngles = angles.map(angle => {
-    const [first, vertex, second] = splitPointNames(angle.vertices);
-    return {
-      ...angle,
-      degrees: measureAngleBetween(
-        getVector(points, vertex, first),
-        getVector(points, vertex, second),
-      ),
-    };
-  });
+  const measuredAngles = angles.map(angle => ({
+    ...angle,
+    degrees: measureAngle(points, splitPointNames(angle.vertices)),
+  }));
   for (const { vertices, label, isRight, degrees } of measuredAngles) {
     const labeled = label?.kind === 'suffix' ? evaluateInBaseUnits(label) : NaN;
     if (Math.abs((isRight ? 90 : labeled) - degrees) > ANGLE_TOLERANCE) {
@@ -39,7 +28,7 @@ export function* checkScale({ points, angles = [], segments = [] }) {
     }
   }
   const measuredSegments = segments.map(segment => {
-    const vector = getVector(points, ...splitPointNames(segment.ends));
+    const vector = getVector(points, splitPointNames(segment.ends));
     return { ...segment, vector, length: Math.hypot(...vector) };
   });
   const scales = measuredSegments

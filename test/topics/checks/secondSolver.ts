@@ -1,5 +1,6 @@
 import { SOLVERS } from '../../solvers';
 import { isClose } from '../../solvers/evaluate';
+import { sortAscending } from '../../solvers/lists';
 import { createLearnerView } from '../learnerView';
 import { listAnswerNumbers } from './answerNumbers';
 
@@ -17,9 +18,7 @@ function normalizeNumbers(answer, numbers) {
   if (answer.kind === 'time') {
     return [(((numbers[0] * 60 + numbers[1]) % 720) + 720) % 720];
   }
-  return answer.isAnyOrder
-    ? [...numbers].sort((left, right) => left - right)
-    : numbers;
+  return answer.isAnyOrder ? sortAscending(numbers) : numbers;
 }
 
 export function* checkSecondSolver(question) {

@@ -36,7 +36,7 @@ const PROSE_FAULTS = {
 };
 const UNSPEAKABLE_CHARACTER =
   /[^\p{Script=Latin}\p{Script=Han} .,;:?!'’"“”()\-，。、；：？！（）]/u;
-const cleanTexts = new Set();
+const validatedTexts = new Set();
 
 function listTextRuns(runs) {
   return runs.flatMap(run =>
@@ -53,7 +53,7 @@ function listTextRuns(runs) {
 function* checkRuns(runs, language, spoken = '') {
   const written = formatRuns(runs);
   const cacheKey = language + written + spoken;
-  if (cleanTexts.has(cacheKey)) {
+  if (validatedTexts.has(cacheKey)) {
     return;
   }
   const textRuns = listTextRuns(runs);
@@ -79,12 +79,12 @@ function* checkRuns(runs, language, spoken = '') {
       : []),
   ];
   if (faults.length === 0) {
-    cleanTexts.add(cacheKey);
+    validatedTexts.add(cacheKey);
   }
   yield* faults.map(fault => `${fault}: ${written}`);
 }
 
-export function* checkSentence(sentence) {
+function* checkSentence(sentence) {
   for (const language of LANGUAGES) {
     yield* checkRuns(
       typesetLine(sentence[language], language),

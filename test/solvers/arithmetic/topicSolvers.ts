@@ -1,9 +1,10 @@
+import { createFormSolver } from '../forms';
 import {
   solveDividend,
+  solveDivisionStory,
   solveFirstQuotientPlace,
   solveLargestRemainder,
   solveQuotientAndRemainder,
-  solveRemainderStory,
 } from './division';
 import {
   solveDisplay,
@@ -18,7 +19,7 @@ import {
 } from './expressions';
 import {
   solveDrawnHops,
-  solveFinalLanding,
+  solveFinalPosition,
   solveHops,
   solveJumpTotal,
   solveMissingJump,
@@ -29,17 +30,18 @@ import {
   solveArrayTotal,
   solveByCounting,
   solveEmptyCells,
+  solvePictureBoxes,
   solvePictureDivision,
-  solvePictureEquation,
   solveRepeatedAddition,
 } from './pictures';
 import {
   solveInverseCheck,
   solveMissingDigit,
-  solveUnitCount,
+  solvePlaceUnitCount,
 } from './placeValue';
 import { solveChainStory, solveEqualGroupsStory, solveStory } from './stories';
 
+// The family's topics share form names, and differ only in their default solver.
 const FORM_SOLVERS = {
   addStory: solveStory,
   arrayEquation: solveArrayEquation,
@@ -47,9 +49,9 @@ const FORM_SOLVERS = {
   chainStory: solveChainStory,
   chooseCheck: solveInverseCheck,
   combineSteps: solveCombinedSteps,
-  completeAddition: solvePictureEquation,
-  completeSubtraction: solvePictureEquation,
-  countUnits: solveUnitCount,
+  completeAddition: solvePictureBoxes,
+  completeSubtraction: solvePictureBoxes,
+  countUnits: solvePlaceUnitCount,
   dividendFromRemainder: solveDividend,
   divideStory: solveStory,
   divideWithRemainder: solveQuotientAndRemainder,
@@ -77,7 +79,7 @@ const FORM_SOLVERS = {
   pickPair: solveMatchingValue,
   placeBrackets: solveMatchingValue,
   readHops: solveDrawnHops,
-  remainderStory: solveRemainderStory,
+  remainderStory: solveDivisionStory,
   shareEqually: solveStory,
   subtractStory: solveStory,
   totalMinusGroupsStory: solveEqualGroupsStory,
@@ -85,11 +87,6 @@ const FORM_SOLVERS = {
   writeDivision: solvePictureDivision,
 };
 
-/** Topics share form names. `defaultSolver` takes the forms that have no entry in `FORM_SOLVERS`. */
-function createTopicSolver(defaultSolver) {
-  return view => (FORM_SOLVERS[view.form] ?? defaultSolver)(view);
-}
-
-export const solveCalculation = createTopicSolver(solveDisplay);
-export const solveCounters = createTopicSolver(solveByCounting);
-export const solveJumps = createTopicSolver(solveFinalLanding);
+export const solveCalculation = createFormSolver(FORM_SOLVERS, solveDisplay);
+export const solveCounters = createFormSolver(FORM_SOLVERS, solveByCounting);
+export const solveJumps = createFormSolver(FORM_SOLVERS, solveFinalPosition);

@@ -1,6 +1,5 @@
-import { collectNodes } from '../evaluate';
-import { substituteNumbers } from '../search';
-import { evaluateResidual } from './sampling';
+import { evaluateResidual } from './evaluate';
+import { substituteNumbers } from './search';
 
 function computeDeterminant([firstRow, ...otherRows]) {
   if (!firstRow) {
@@ -36,10 +35,6 @@ export function findCommonZero(residualFunctions) {
         matrix.map((row, index) => replaceEntry(row, column, constants[index])),
       ) / determinant,
   );
-}
-
-export function countBoxes(node) {
-  return collectNodes(node).filter(({ kind }) => kind === 'box').length;
 }
 
 /** The box values that satisfy `equation`, which is linear in them, under each of `bindingsList`. */

@@ -1,18 +1,8 @@
+import { solveExtremeNumber, solveSign } from '../comparisons';
 import { compareValues } from '../evaluate';
-import { evaluateInBaseUnits } from '../units';
-import { createFormSolver } from './forms';
+import { createFormSolver } from '../forms';
 
-export function solveSign({ display }) {
-  const [left, right] = display.items.map(item => evaluateInBaseUnits(item));
-  return choice => compareValues(left, choice.text, right);
-}
-
-export function solveExtremeNumber({ text, choices }) {
-  const values = choices.map(choice => choice.value);
-  return (text.includes('greatest') ? Math.max : Math.min)(...values);
-}
-
-export function solveInequality({ text, numbers: [bound] }) {
+export function solveBoundedChoice({ text, numbers: [bound] }) {
   const sign = text.includes('greater') ? '>' : '<';
   return choice => compareValues(choice.value, sign, bound);
 }
@@ -25,7 +15,7 @@ function solveSortedList({ text }) {
       .every((value, index) => compareValues(numbers[index], sign, value));
 }
 
-export const solveComparison = createFormSolver({
+export const solveNumberOrder = createFormSolver({
   chooseSign: solveSign,
   chooseSignWithSum: solveSign,
   greatest: solveExtremeNumber,

@@ -1,4 +1,4 @@
-import { evaluateInBaseUnits } from '../units';
+import { evaluateInBaseUnits } from './units';
 
 // Generous real-world ranges in base units. A second option inside a range is a second right answer.
 const PLAUSIBLE_RANGES = {
