@@ -14,7 +14,7 @@ const PHRASE_SIGNS = {
   below: '<',
 };
 
-function isOnGraph({ marks: [{ at, isOpen, ray }] }, x) {
+function isOnRay({ marks: [{ at, isOpen, ray }] }, x) {
   if (x === at) {
     return !isOpen;
   }
@@ -25,7 +25,7 @@ function isInChoiceSet({ text, diagram, expression }, x) {
   if (text === 'No solution') {
     return false;
   }
-  return diagram ? isOnGraph(diagram, x) : isSatisfied(expression, { x });
+  return diagram ? isOnRay(diagram, x) : isSatisfied(expression, { x });
 }
 
 function isInQuestionSet({ text, display, diagram, numbers }, x) {
@@ -33,7 +33,7 @@ function isInQuestionSet({ text, display, diagram, numbers }, x) {
     return isSatisfied(display, { x });
   }
   if (diagram) {
-    return isOnGraph(diagram, x);
+    return isOnRay(diagram, x);
   }
   return compareValues(x, findByPhrase(PHRASE_SIGNS, text), numbers[0]);
 }

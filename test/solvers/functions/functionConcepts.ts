@@ -16,7 +16,7 @@ function isFunction(points) {
   );
 }
 
-function listSolutions(equation) {
+function listSolutionPoints(equation) {
   return COORDINATES.flatMap(x => COORDINATES.map(y => [x, y])).filter(point =>
     isOnGraph(equation, point),
   );
@@ -34,7 +34,7 @@ export function solveIdentifyFunction({ form, diagram }) {
         isFunction(points) && !isFunction([...points, numbers]);
     }
     case 'nonFunctionEquation':
-      return ({ expression }) => !isFunction(listSolutions(expression));
+      return ({ expression }) => !isFunction(listSolutionPoints(expression));
     default:
       return choice =>
         passesVerticalLineTest(choice.diagram.curve) ===

@@ -17,7 +17,7 @@ const SLOPE_CANDIDATES = [
     ),
   ),
 ];
-const SAMPLE_INPUTS = listIntegers(-400, 400).map(index => index / 20);
+const LINE_SAMPLE_INPUTS = listIntegers(-400, 400).map(index => index / 20);
 const QUADRANT_SIGNS = {
   'first quadrant': [1, 1],
   'second quadrant': [-1, 1],
@@ -54,7 +54,9 @@ export function solveLinearGraph(view) {
   if (view.form === 'missedQuadrant') {
     return ({ text }) => {
       const [xSign, ySign] = QUADRANT_SIGNS[text];
-      return !SAMPLE_INPUTS.some(x => x * xSign > 0 && line(x) * ySign > 0);
+      return !LINE_SAMPLE_INPUTS.some(
+        x => x * xSign > 0 && line(x) * ySign > 0,
+      );
     };
   }
   if (view.form === 'sketch') {
@@ -77,7 +79,7 @@ export function solveGraphicalSystem(view) {
     const dashedLine = readCurve(curves.find(({ isDashed }) => isDashed));
     const [inequality] = listEquations(view);
     return ({ expression }) =>
-      SAMPLE_INPUTS.every(
+      LINE_SAMPLE_INPUTS.every(
         x =>
           isSatisfied(expression, { x }) ===
           isSatisfied(inequality, { y1: solidLine(x), y2: dashedLine(x) }),

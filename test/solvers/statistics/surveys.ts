@@ -44,7 +44,7 @@ export const solveSurveyChart = createFormSolver({
     ),
 });
 
-function listColumns({ rows: [header, boyRow, girlRow] }) {
+function listCountColumns({ rows: [header, boyRow, girlRow] }) {
   return listIntegers(1, header.length - 1).map(index => ({
     label: header[index].en,
     boys: boyRow[index],
@@ -53,7 +53,7 @@ function listColumns({ rows: [header, boyRow, girlRow] }) {
 }
 
 function findMentionedColumn({ text, diagram }) {
-  return findUnique(listColumns(diagram), ({ label }) =>
+  return findUnique(listCountColumns(diagram), ({ label }) =>
     includesLabel(text, label),
   );
 }
@@ -70,10 +70,10 @@ export const solveCountTable = createFormSolver({
   },
   columnTotal: view => sumColumn(findMentionedColumn(view)),
   mostPopular: ({ diagram }) =>
-    findMaximum(listColumns(diagram), sumColumn).label,
+    findMaximum(listCountColumns(diagram), sumColumn).label,
   rowTotal: ({ text, diagram }) => {
     const [group] = text.match(/boys|girls/);
-    return sumValues(listColumns(diagram).map(column => column[group]));
+    return sumValues(listCountColumns(diagram).map(column => column[group]));
   },
 });
 

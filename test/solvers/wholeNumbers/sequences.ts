@@ -2,7 +2,7 @@ import { collectNumbers, evaluate } from '../evaluate';
 import { findUnique, listIntegers } from '../search';
 import { parseNumberName } from './numberNames';
 
-const CANDIDATES = listIntegers(0, 1200);
+const TERM_CANDIDATES = listIntegers(0, 1200);
 
 function hasConstantStep(terms, step) {
   return terms.slice(1).every((term, index) => term - terms[index] === step);
@@ -11,7 +11,7 @@ function hasConstantStep(terms, step) {
 export function solveMissingTerm({ text, display }) {
   const stepName = text.match(/by (\w+)\./)?.[1] ?? 'ones';
   const step = parseNumberName(stepName) * (text.includes('back') ? -1 : 1);
-  return findUnique(CANDIDATES, box =>
+  return findUnique(TERM_CANDIDATES, box =>
     hasConstantStep(
       display.items.map(item => evaluate(item, { box })),
       step,
@@ -21,13 +21,13 @@ export function solveMissingTerm({ text, display }) {
 
 export function solveAdjacentNumber({ text, numbers: [value] }) {
   return text.includes('after')
-    ? CANDIDATES.find(candidate => candidate > value)
-    : CANDIDATES.findLast(candidate => candidate < value);
+    ? TERM_CANDIDATES.find(candidate => candidate > value)
+    : TERM_CANDIDATES.findLast(candidate => candidate < value);
 }
 
 export function solveBothNeighbors({ display }) {
   const [value] = collectNumbers(display);
-  return CANDIDATES.filter(candidate => Math.abs(candidate - value) === 1);
+  return TERM_CANDIDATES.filter(candidate => Math.abs(candidate - value) === 1);
 }
 
 export function solveStepsBack({ numbers: [start, stepCount] }) {
@@ -36,7 +36,7 @@ export function solveStepsBack({ numbers: [start, stepCount] }) {
 
 /** Reads the labels only: the `at` of the unknown tick is not visible to the learner. */
 export function solveMissingTick({ diagram }) {
-  return findUnique(CANDIDATES, candidate => {
+  return findUnique(TERM_CANDIDATES, candidate => {
     const terms = diagram.labels.map(({ label }) =>
       Number.isNaN(evaluate(label)) ? candidate : evaluate(label),
     );
@@ -45,7 +45,7 @@ export function solveMissingTick({ diagram }) {
 }
 
 export function solveTenMoreOrLess({ text, numbers: [difference, value] }) {
-  return findUnique(CANDIDATES, candidate =>
+  return findUnique(TERM_CANDIDATES, candidate =>
     text.includes('more')
       ? candidate - value === difference
       : value - candidate === difference,
