@@ -23,5 +23,5 @@ export function ReplayButton({ onPress }: ReplayButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  corner: { alignSelf: 'flex-end', marginBottom: -10, zIndex: 1 },
+  corner: { alignSelf: 'flex-end', marginBottom: -24, zIndex: 1 },
 });
