@@ -10,7 +10,7 @@ import {
   type Point,
 } from './vectors';
 
-export type ChalkPaint = Stroke['weight'] | 'hatch' | 'tint' | 'solid';
+type ChalkPaint = Stroke['weight'] | 'hatch' | 'tint' | 'solid';
 
 /** SVG path data for everything in a scene that shares one style. */
 export interface ChalkPath {

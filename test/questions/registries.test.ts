@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { listFormSamples } from '../../dev/gallery/formSamples';
 import { TOPICS } from '../../src/curriculum/catalog';
 
@@ -13,6 +13,20 @@ test.each([
 ])('no two families define the same %s', (_, loadFamily) => {
   const keys = FAMILIES.flatMap(family => Object.keys(loadFamily(family)));
   expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+});
+
+test('every slip is named in the question code', () => {
+  const identifiers = new Set(
+    readdirSync('src/questions', { recursive: true, encoding: 'utf8' })
+      .filter(path => path.endsWith('.ts'))
+      .flatMap(path =>
+        readFileSync(`src/questions/${path}`, 'utf8').split(/\W+/),
+      ),
+  );
+  const slipIds = FAMILIES.flatMap(family =>
+    Object.keys(require(`../../src/questions/slips/${family}.json`)),
+  );
+  expect(slipIds.filter(id => !identifiers.has(id))).toEqual([]);
 });
 
 test('no two families define the same diagram type', () => {

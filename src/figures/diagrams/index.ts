@@ -8,12 +8,9 @@ import { COMMON_RENDERERS } from './common';
 import { FRACTIONS_RENDERERS } from './fractions';
 import { FUNCTIONS_RENDERERS } from './functions';
 import { MEASUREMENT_RENDERERS } from './measurement';
-import { MODELING_RENDERERS } from './modeling';
 import { MONEY_RENDERERS } from './money';
-import { REAL_NUMBERS_RENDERERS } from './realNumbers';
 import { SHAPES_RENDERERS } from './shapes';
 import { STATISTICS_RENDERERS } from './statistics';
-import { THEOREMS_RENDERERS } from './theorems';
 import { WHOLE_NUMBERS_RENDERERS } from './wholeNumbers';
 import { WORD_PROBLEMS_RENDERERS } from './wordProblems';
 
@@ -25,12 +22,9 @@ const RENDERERS = {
   ...FRACTIONS_RENDERERS,
   ...FUNCTIONS_RENDERERS,
   ...MEASUREMENT_RENDERERS,
-  ...MODELING_RENDERERS,
   ...MONEY_RENDERERS,
-  ...REAL_NUMBERS_RENDERERS,
   ...SHAPES_RENDERERS,
   ...STATISTICS_RENDERERS,
-  ...THEOREMS_RENDERERS,
   ...WHOLE_NUMBERS_RENDERERS,
   ...WORD_PROBLEMS_RENDERERS,
 } satisfies Record<string, DiagramRenderer<never>>;

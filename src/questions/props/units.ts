@@ -1,4 +1,8 @@
 import type { Unit } from '../../math/expression';
+import type { Currency } from '../../types/language';
+import { MONEY_UNITS } from '../../wording/money';
+
+export type MoneyUnit = (typeof MONEY_UNITS)[Currency][number];
 
 export const SPEED_UNITS = {
   kilometerPerHour: {
@@ -22,3 +26,8 @@ export const SPEED_UNITS = {
 } satisfies Record<string, Unit>;
 
 export const SCORE_UNIT: Unit = { one: 'point', other: 'points', zh: '分' };
+
+/** Dollars, or yuan. */
+export function getMainMoneyUnit(currency: Currency): MoneyUnit {
+  return MONEY_UNITS[currency][0];
+}

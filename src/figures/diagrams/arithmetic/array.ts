@@ -1,6 +1,5 @@
 import { createRange } from '../../../math/integers';
 import { toQuantity } from '../../../math/values';
-import type { ChalkColor } from '../../../types/chalk';
 import { text, type Sentence } from '../../../wording/text';
 import { drawDot, drawGlyph } from '../../draw';
 import { createScene, type Scene } from '../../scene';
@@ -14,7 +13,6 @@ export interface ArrayDiagram {
   rowCount: number;
   columnCount: number;
   noun?: PicturedNoun;
-  color?: ChalkColor;
 }
 
 const MAX_WIDTH = 280;
@@ -26,7 +24,6 @@ export function drawArray({
   rowCount,
   columnCount,
   noun,
-  color = 'sky',
 }: ArrayDiagram): Scene {
   const cellSize = Math.min(
     MAX_CELL_SIZE,
@@ -41,10 +38,10 @@ export function drawArray({
       ];
       return noun
         ? drawGlyph(noun.icon, center, cellSize * 0.86, {
-            color,
+            color: 'sky',
             countGroup: 0,
           })
-        : drawDot(center, color, cellSize * 0.28);
+        : drawDot(center, 'sky', cellSize * 0.28);
     }),
   );
 }

@@ -35,7 +35,7 @@ export interface BarPart {
   isDashed?: boolean;
 }
 
-export interface BarBrace {
+interface BarBrace {
   label: LabelContent;
   /** The indexes of the first and last part under the brace; the whole bar by default. */
   span?: readonly [first: number, last: number];

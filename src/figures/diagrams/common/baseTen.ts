@@ -1,4 +1,4 @@
-import { createRange, sumNumbers } from '../../../math/integers';
+import { createRange, getDigit, sumNumbers } from '../../../math/integers';
 import type { ChalkColor } from '../../../types/chalk';
 import type { Bilingual } from '../../../types/language';
 import {
@@ -14,20 +14,13 @@ import {
   type Scene,
   type SceneElement,
 } from '../../scene';
-import {
-  BLOCK_SIZES,
-  drawBlock,
-  drawCrossedOutBlock,
-  type BlockKind,
-} from './baseTenBlocks';
+import { BLOCK_SIZES, drawBlock, type BlockKind } from './baseTenBlocks';
 
 type BlockCounts = Partial<Record<BlockKind, number>>;
 
 /** A count may exceed 9, as after regrouping. */
 export interface BlockNumber extends BlockCounts {
   color?: ChalkColor;
-  /** How many of the last blocks of each kind are crossed out. */
-  crossedOut?: BlockCounts;
 }
 
 /** Numbers built from base-ten blocks: side by side if they fit, else one under another. */
@@ -63,9 +56,9 @@ const ROW_PITCH = 11.4;
 export function toBlockNumber(value: number, color?: ChalkColor): BlockNumber {
   return {
     thousands: Math.floor(value / 1000),
-    hundreds: Math.floor(value / 100) % 10,
-    tens: Math.floor(value / 10) % 10,
-    ones: value % 10,
+    hundreds: getDigit(value, 2),
+    tens: getDigit(value, 1),
+    ones: getDigit(value, 0),
     color,
   };
 }
@@ -76,12 +69,9 @@ function listClusters(
   unitSize: number,
 ): Cluster[] {
   const count = number[kind] ?? 0;
-  const keptCount = count - (number.crossedOut?.[kind] ?? 0);
   const pitch = (BLOCK_SIZES[kind][0] + BLOCK_GAP) * unitSize;
-  const blocks = createRange(1, count).map(position =>
-    position > keptCount
-      ? drawCrossedOutBlock(kind, unitSize)
-      : drawBlock(kind, unitSize, number.color ?? 'sky'),
+  const blocks = createRange(1, count).map(() =>
+    drawBlock(kind, unitSize, number.color ?? 'sky'),
   );
   if (count === 0 || kind === 'thousands' || kind === 'hundreds') {
     return blocks.map(elements => ({ elements, width: pitch }));
@@ -150,15 +140,9 @@ export function drawBaseTen({ numbers }: BaseTenDiagram): Scene {
 
 /** Names each block in turn, so that a listener counts as a viewer would. */
 function describeNumber(number: BlockNumber, index: number): Sentence {
-  const names = BLOCK_KINDS.flatMap(kind => {
-    const count = number[kind] ?? 0;
-    const { en, zh } = BLOCK_NAMES[kind];
-    return createRange(1, count).map(position =>
-      position > count - (number.crossedOut?.[kind] ?? 0)
-        ? { en: `crossed-out ${en}`, zh: `划掉的${zh}` }
-        : { en, zh },
-    );
-  });
+  const names = BLOCK_KINDS.flatMap(kind =>
+    createRange(1, number[kind] ?? 0).map(() => BLOCK_NAMES[kind]),
+  );
   const list = joinAsList(names);
   return {
     en: text`${index === 0 ? 'Blocks' : 'More blocks'}: ${list.en}.`,

@@ -84,22 +84,3 @@ export function drawBlock(
     ? drawCube(unitSize, color)
     : drawFace(BLOCK_SIZES[kind], unitSize, color);
 }
-
-export function drawCrossedOutBlock(
-  kind: BlockKind,
-  unitSize: number,
-): SceneElement[] {
-  const [width, height] = BLOCK_SIZES[kind].map(length => length * unitSize);
-  const overhang = unitSize * 0.3;
-  const rise = Math.min(height / 2 + overhang, width * 1.5);
-  return [
-    ...drawBlock(kind, unitSize, 'dim'),
-    drawLine(
-      [
-        [-overhang, height / 2 + rise],
-        [width + overhang, height / 2 - rise],
-      ],
-      { color: 'coral' },
-    ),
-  ];
-}

@@ -10,7 +10,7 @@ import {
   type Point,
 } from '../../vectors';
 
-export interface FractionWhole {
+interface FractionWhole {
   partCount: number;
   shadedCount: number;
   color?: ChalkColor;

@@ -38,7 +38,7 @@ interface BinAxis {
   title?: LabelContent;
 }
 
-export interface BarSeries {
+interface BarSeries {
   name?: LabelContent;
   /** A `null` bar is missing, and is marked with a question mark. */
   values: readonly (number | null)[];

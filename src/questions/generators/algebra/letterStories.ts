@@ -1,8 +1,8 @@
 import {
   COUNT_UNITS,
   createRange,
+  getMainMoneyUnit,
   math,
-  MONEY_UNITS,
   pickPeople,
   text,
   toQuantity,
@@ -79,7 +79,7 @@ function createReadingStory(random: Random): LetterStory {
 }
 
 function createShoppingStory(random: Random, currency: Currency): LetterStory {
-  const [unit] = MONEY_UNITS[currency];
+  const unit = getMainMoneyUnit(currency);
   const [count, penPrice] = random.pickMany(createRange(3, 9), 2);
   return {
     form: 'totalCost',

@@ -3,8 +3,8 @@ import {
   createDecimal,
   createRange,
   defineNoun,
+  getMainMoneyUnit,
   math,
-  MONEY_UNITS,
   pickForLevel,
   text,
   toPercent,
@@ -48,7 +48,7 @@ function createPercentStory(random: Random): Story {
 }
 
 function createTaxiStory(random: Random, currency: Currency): Story {
-  const [unit] = MONEY_UNITS[currency];
+  const unit = getMainMoneyUnit(currency);
   const baseFare = random.pickInteger(8, 14);
   const [includedDistance, rate] = random.pickMany([2, 3, 4], 2);
   const included = toQuantity(includedDistance, UNITS.kilometer);

@@ -113,7 +113,7 @@ function askChainResult({ first, second }: Chain): Problem {
       ),
     ],
     slips: {
-      stoppedAfterFirstOperation: left,
+      stoppedAfterFirstStep: left,
       misreadSecondSign: calculateInteger({
         ...second,
         operator: invertOperator(operator),
@@ -171,7 +171,7 @@ function askMissingLastNumber({ first, second }: Chain): Problem {
         },
       ),
     ],
-    slips: { stoppedAfterFirstOperation: second.left },
+    slips: { stoppedAfterFirstStep: second.left },
   };
 }
 

@@ -180,7 +180,7 @@ function askTwoStepStory(
     }),
     hint: strategy,
     steps: [{ ...strategy, equation: expression }, ...steps],
-    slips: { stoppedAfterFirstOperation: count * size },
+    slips: { stoppedAfterFirstStep: count * size },
   };
 }
 

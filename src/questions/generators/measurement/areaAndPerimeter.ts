@@ -62,7 +62,7 @@ function askLengthFromArea(random: Random, params: SideParams): Problem {
       },
       explainLengthFromArea(rectangle),
     ],
-    slips: { subtractedToUndoProduct: length * width - width },
+    slips: { subtractedToFindFactor: length * width - width },
   };
 }
 
@@ -90,7 +90,7 @@ function askPerimeterFromArea(random: Random, params: SideParams): Problem {
       explainRectanglePerimeter(rectangle),
     ],
     slips: {
-      gaveIntermediateMeasure: length,
+      stoppedAfterFirstStep: length,
       leftOutSomeSides: length + width,
     },
   };
@@ -117,7 +117,7 @@ function askAreaFromPerimeter(random: Random, params: SideParams): Problem {
       explainRectangleArea(rectangle),
     ],
     slips: {
-      gaveIntermediateMeasure: width,
+      stoppedAfterFirstStep: width,
       leftOutSomeSides: length * (length + 2 * width),
     },
   };
@@ -141,7 +141,7 @@ function askSquareArea(random: Random, params: SideParams): Problem {
     },
     steps: [explainSideFromPerimeter(square), explainRectangleArea(square)],
     slips: {
-      gaveIntermediateMeasure: length,
+      stoppedAfterFirstStep: length,
       confusedAreaAndPerimeter: 4 * length,
     },
   };
@@ -174,7 +174,7 @@ function askRebentWire(random: Random, params: SideParams): Problem {
     ],
     slips: {
       assumedEqualPerimeterEqualArea: length * width,
-      gaveIntermediateMeasure: side,
+      stoppedAfterFirstStep: side,
     },
   };
 }

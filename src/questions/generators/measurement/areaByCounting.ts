@@ -168,7 +168,7 @@ function askWithHalves(random: Random, params: Params): Problem {
     ],
     slips: {
       countedHalfSquaresAsWhole: wholeTotal + 2 * slopedCount,
-      gaveIntermediateMeasure: wholeTotal,
+      stoppedAfterFirstStep: wholeTotal,
     },
   };
 }

@@ -102,7 +102,7 @@ function askFromCircumference(
     ],
     slips: {
       confusedRadiusAndDiameter: calculateCircleArea(2 * radius),
-      gaveIntermediateMeasure: radius,
+      stoppedAfterFirstStep: radius,
     },
   };
 }
@@ -207,7 +207,7 @@ function askSquareCorners(random: Random, params: RadiusParams): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: circleArea,
+      stoppedAfterFirstStep: circleArea,
       includedUnshadedArea: side * side,
     },
   };

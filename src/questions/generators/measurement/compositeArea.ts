@@ -161,7 +161,7 @@ function askHouse(random: Random, { maxSide }: SideParams): Problem {
     ],
     slips: {
       forgotHalfInAreaFormula: length * (width + roofHeight),
-      gaveIntermediateMeasure: length * width,
+      stoppedAfterFirstStep: length * width,
     },
   };
 }

@@ -103,7 +103,7 @@ function askCube(random: Random, params: SideParams): Problem {
     slips: {
       miscountedSurfaceFaces: 4 * edge ** 2,
       confusedVolumeAndSurface: edge ** 3,
-      gaveIntermediateMeasure: edge ** 2,
+      stoppedAfterFirstStep: edge ** 2,
     },
   };
 }

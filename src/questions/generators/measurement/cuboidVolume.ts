@@ -54,7 +54,7 @@ function askCuboid(random: Random, params: SideParams): Problem {
     steps: explainVolume(cuboid),
     slips: {
       addedDimensions: length + width + height,
-      gaveIntermediateMeasure: length * width,
+      stoppedAfterFirstStep: length * width,
       confusedVolumeAndSurface:
         2 * (length * width + length * height + width * height),
     },
@@ -73,7 +73,7 @@ function askCube(random: Random, params: SideParams): Problem {
     steps: explainVolume({ ...face, height: edge }),
     slips: {
       addedDimensions: 3 * edge,
-      gaveIntermediateMeasure: edge ** 2,
+      stoppedAfterFirstStep: edge ** 2,
       confusedVolumeAndSurface: 6 * edge ** 2,
     },
   };
@@ -107,8 +107,8 @@ function askMissingHeight(random: Random, params: SideParams): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: width * height,
-      subtractedToUndoProduct: volume - length * width,
+      stoppedAfterFirstStep: width * height,
+      subtractedToFindFactor: volume - length * width,
     },
   };
 }
@@ -150,7 +150,7 @@ function askSubmergedStone(random: Random): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: math`${length} × ${width} × ${newDepth}`,
+      stoppedAfterFirstStep: math`${length} × ${width} × ${newDepth}`,
     },
   };
 }

@@ -120,7 +120,7 @@ function askCarvedCone(random: Random): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: coneVolume,
+      stoppedAfterFirstStep: coneVolume,
       misusedConeThird: math`${3 * coneVolume} ÷ 2`,
     },
   };

@@ -109,7 +109,7 @@ function createSurfaceTask(
     ],
     slips: {
       miscountedSurfaceFaces: hasLid ? openArea : closedArea,
-      gaveIntermediateMeasure: side,
+      stoppedAfterFirstStep: side,
       confusedVolumeAndSurface: math`${base} × ${height}`,
     },
   };

@@ -184,7 +184,7 @@ function askBottleCount(random: Random): Problem {
     ],
     slips: {
       usedWrongUnitRate: createDecimal(count, 1),
-      gaveIntermediateMeasure: capacity * count,
+      stoppedAfterFirstStep: capacity * count,
     },
   };
 }

@@ -117,7 +117,7 @@ function askFromRuler(random: Random, params: Params): Problem {
     ],
     slips: {
       ignoredStartOfObject: math`${start + mapLength} × ${rate}`,
-      gaveIntermediateMeasure: mapLength,
+      stoppedAfterFirstStep: mapLength,
     },
   };
 }
@@ -149,7 +149,7 @@ function askMapDistance(random: Random, params: Params): Problem {
     ],
     slips: {
       usedWrongUnitRate: createDecimal(mapLength, 1),
-      gaveIntermediateMeasure: mapLength * scale,
+      stoppedAfterFirstStep: mapLength * scale,
     },
   };
 }

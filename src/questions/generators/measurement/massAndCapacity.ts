@@ -134,7 +134,7 @@ function askBucketCount(random: Random): Problem {
         equation: appendResult(math`${rest} ÷ ${capacity}`),
       },
     ],
-    slips: { gaveIntermediateMeasure: rest },
+    slips: { stoppedAfterFirstStep: rest },
   };
 }
 

@@ -90,7 +90,7 @@ export function createDifferenceTask(
         equation: appendResult(difference, unit),
       },
     ],
-    slips: { gaveLengthForDifference: longer.end },
+    slips: { gaveAmountNotDifference: longer.end },
     identity: `difference ${longer.end} ${shorter.end}`,
   };
 }

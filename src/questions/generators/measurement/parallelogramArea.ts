@@ -93,7 +93,7 @@ function askMissingMeasure(random: Random, params: SideParams): Problem {
       },
     ],
     slips: {
-      subtractedToUndoProduct: base * height - shape[known],
+      subtractedToFindFactor: base * height - shape[known],
       halvedParallelogramArea: 2 * shape[unknown],
     },
   };
@@ -142,7 +142,7 @@ function askSecondHeight(random: Random): Problem {
         equation: appendResult(secondHeight, UNITS.centimeter),
       },
     ],
-    slips: { gaveIntermediateMeasure: base * height, usedSlantAsHeight: base },
+    slips: { stoppedAfterFirstStep: base * height, usedSlantAsHeight: base },
   };
 }
 

@@ -182,7 +182,7 @@ function askMissingWidth(random: Random, params: SideParams): Problem {
     steps: explainWidthFromPerimeter(rectangle),
     slips: {
       leftOutSomeSides: length + 2 * width,
-      gaveIntermediateMeasure: 2 * width,
+      stoppedAfterFirstStep: 2 * width,
     },
   };
 }

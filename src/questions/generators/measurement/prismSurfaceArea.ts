@@ -64,7 +64,7 @@ export function askPrismSurfaceArea(
     ],
     slips: {
       miscountedSurfaceFaces: math`${sides} + ${endArea}`,
-      gaveIntermediateMeasure: sides,
+      stoppedAfterFirstStep: sides,
       confusedVolumeAndSurface: endArea * length,
     },
   };
@@ -110,7 +110,7 @@ export function askLateralArea(random: Random): Problem {
     ],
     slips: {
       miscountedSurfaceFaces: 4 * edge * height,
-      gaveIntermediateMeasure: edge * height,
+      stoppedAfterFirstStep: edge * height,
     },
   };
 }

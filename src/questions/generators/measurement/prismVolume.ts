@@ -57,7 +57,7 @@ function askVolume(prism: HorizontalPrism, units: UnitSystem): Problem {
     ],
     slips: {
       forgotHalfInAreaFormula: math`${volume} × 2`,
-      gaveIntermediateMeasure: endArea,
+      stoppedAfterFirstStep: endArea,
     },
   };
 }

@@ -101,7 +101,7 @@ function askHemisphere(random: Random, params: RadiusParams): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: whole,
+      stoppedAfterFirstStep: whole,
       squaredRadiusOfSphere: createRational(2 * radius ** 2, 3),
     },
   };
@@ -142,7 +142,7 @@ function askRadius(random: Random, params: RadiusParams): Problem {
       },
     ],
     slips: {
-      gaveIntermediateMeasure: radius ** 3,
+      stoppedAfterFirstStep: radius ** 3,
       confusedRadiusAndDiameter: 2 * radius,
     },
   };

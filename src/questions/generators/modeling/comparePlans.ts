@@ -3,6 +3,7 @@ import {
   createNumberAnswer,
   createRational,
   exact,
+  getMainMoneyUnit,
   joinSentences,
   math,
   sortAscending,
@@ -29,7 +30,6 @@ import {
   pickPlans,
   type Plans,
 } from './plans';
-import { getMainMoneyUnit } from './storyUnits';
 
 const GRAPH_COUNTS = [0, 2, 4];
 const HINT = {

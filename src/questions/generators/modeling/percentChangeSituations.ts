@@ -1,5 +1,6 @@
 import {
   COUNT_UNITS,
+  getMainMoneyUnit,
   text,
   UNITS,
   type Currency,
@@ -7,7 +8,7 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { getMainMoneyUnit, type AmountRange } from './storyUnits';
+import type { AmountRange } from './storyUnits';
 
 export interface PercentChangeSituation {
   unit: Unit;

@@ -1,6 +1,7 @@
 import type { LineSeries } from '../../../figures/diagrams/statistics/lineChart';
 import { getChineseUnitName } from '../../../wording/units';
 import {
+  getMainMoneyUnit,
   math,
   text,
   toMoney,
@@ -13,7 +14,6 @@ import {
 } from '../../authoring';
 import type { LinearEquation } from '../../common/equationSteps';
 import { PLAN_SITUATIONS, type PlanSituation } from './planSituations';
-import { getMainMoneyUnit } from './storyUnits';
 
 /** One plan costs `fee` plus `lowRate` a unit, and the other `highRate` a unit. */
 export interface Plans {

@@ -1,9 +1,4 @@
-import {
-  MONEY_UNITS,
-  type Currency,
-  type Random,
-  type Unit,
-} from '../../authoring';
+import type { Random } from '../../authoring';
 
 /** The amounts that are believable in a story. */
 export type AmountRange = readonly [minimum: number, maximum: number];
@@ -20,9 +15,4 @@ export function pickMultiple(
       Math.floor(maximum / factor),
     )
   );
-}
-
-/** Dollars or yuan. */
-export function getMainMoneyUnit(currency: Currency): Unit {
-  return MONEY_UNITS[currency][0];
 }

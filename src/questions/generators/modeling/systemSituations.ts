@@ -1,5 +1,6 @@
 import {
   createRange,
+  getMainMoneyUnit,
   math,
   pickPeople,
   SPEED_UNITS,
@@ -11,7 +12,6 @@ import {
   type Random,
   type Sentence,
 } from '../../authoring';
-import { getMainMoneyUnit } from './storyUnits';
 
 export interface SystemSituation {
   form: string;

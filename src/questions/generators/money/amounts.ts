@@ -5,6 +5,7 @@ import {
   createNumberAnswer,
   createRange,
   exact,
+  getMainMoneyUnit,
   MONEY_UNITS,
   toDecimal,
   toFloat,
@@ -15,19 +16,13 @@ import {
   type Currency,
   type Expression,
   type KeypadAnswer,
+  type MoneyUnit,
   type Value,
 } from '../../authoring';
-
-export type MoneyUnit = (typeof MONEY_UNITS)[Currency][number];
 
 /** The unit that children count coins in: cents, or jiao. */
 export function getCoinUnit(currency: Currency): MoneyUnit {
   return MONEY_UNITS[currency][1];
-}
-
-/** Dollars, or yuan. */
-export function getMainUnit(currency: Currency): MoneyUnit {
-  return MONEY_UNITS[currency][0];
 }
 
 /** An `amount` of the main unit, written as a price. */
@@ -42,7 +37,7 @@ export function createAmountAnswer(
 ): KeypadAnswer {
   const showsCents = currency === 'USD' && toRational(amount).denominator > 1;
   return createNumberAnswer(toDecimal(amount, showsCents ? 2 : undefined), {
-    unit: getMainUnit(currency),
+    unit: getMainMoneyUnit(currency),
     form: 'decimal',
   });
 }
@@ -61,7 +56,7 @@ export function createTwoUnitAnswer(
     ]);
   return createBoxesAnswer(values, {
     layout: toSequence(
-      toQuantity(BOX, getMainUnit(currency)),
+      toQuantity(BOX, getMainMoneyUnit(currency)),
       toQuantity(BOX, coinUnit),
     ),
     alternatives,

@@ -2,22 +2,18 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   createRange,
+  getMainMoneyUnit,
   pickForLevel,
   sumNumbers,
   text,
   toMoney,
   type Currency,
   type GeneratorContext,
+  type MoneyUnit,
   type Problem,
   type Random,
 } from '../../authoring';
-import {
-  createTwoUnitAnswer,
-  getCoinUnit,
-  getMainUnit,
-  toNamedUnits,
-  type MoneyUnit,
-} from './amounts';
+import { createTwoUnitAnswer, getCoinUnit, toNamedUnits } from './amounts';
 import {
   COIN_UNIT_DENOMINATIONS,
   createCoinsPicture,
@@ -103,7 +99,7 @@ function askNotes(random: Random, params: Params, currency: Currency): Problem {
   return askUnitTotal(
     'countNotes',
     pickPieces(random, MAIN_UNIT_DENOMINATIONS, params),
-    getMainUnit(currency),
+    getMainMoneyUnit(currency),
     currency,
   );
 }

@@ -133,7 +133,7 @@ function askOriginalPrice({
         equation: math`${salePrice} ÷ ${100 - percentOff}% = ${toAmount(price, currency)}`,
       },
     ],
-    slips: { usedFinalPriceAsBase: exact`${salePrice} × ${100 + percentOff}%` },
+    slips: { usedNewAmountAsBase: exact`${salePrice} × ${100 + percentOff}%` },
   };
 }
 

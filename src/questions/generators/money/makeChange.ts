@@ -3,6 +3,7 @@ import {
   addArticle,
   createMoneyAnswer,
   createNumberAnswer,
+  getMainMoneyUnit,
   joinValues,
   math,
   pickPeople,
@@ -17,15 +18,15 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { getCoinUnit, getMainUnit, toCoinUnits } from './amounts';
+import { getCoinUnit, toCoinUnits } from './amounts';
 import { SMALL_GOODS, TOYS } from './goods';
 import { explainAddingPrices } from './paying';
 import {
   ALL_DENOMINATIONS,
+  COIN_UNIT_DENOMINATIONS,
   createMoneyEquation,
   explainPaying,
   listFewestPieces,
-  COIN_UNIT_DENOMINATIONS,
   MAIN_UNIT_DENOMINATIONS,
 } from './pieces';
 
@@ -153,7 +154,9 @@ function askPriceFromChange(random: Random, sale: Sale): Problem {
   const [{ noun, cents }] = items;
   const [{ name }] = pickPeople(random, 1);
   const unit =
-    denominations[0] === 100 ? getMainUnit(currency) : getCoinUnit(currency);
+    denominations[0] === 100
+      ? getMainMoneyUnit(currency)
+      : getCoinUnit(currency);
   const [paid, change] = [
     toMoney(paidCents, currency),
     toMoney(paidCents - cents, currency),

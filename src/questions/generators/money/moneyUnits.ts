@@ -4,6 +4,7 @@ import {
   COUNT_UNITS,
   createNumberAnswer,
   defineNoun,
+  getMainMoneyUnit,
   math,
   text,
   toMoney,
@@ -24,7 +25,6 @@ import {
 import {
   createTwoUnitAnswer,
   getCoinUnit,
-  getMainUnit,
   toCoinUnits,
   toNamedUnits,
 } from './amounts';
@@ -154,7 +154,7 @@ function askCoinUnits(random: Random, currency: Currency): Problem {
 
 function askMixedUnits(random: Random, currency: Currency): Problem {
   const cents = pickMixedAmount(random, currency);
-  const [main, coin] = [getMainUnit(currency), getCoinUnit(currency)];
+  const [main, coin] = [getMainMoneyUnit(currency), getCoinUnit(currency)];
   const amount = toCoinUnits(cents, currency);
   return {
     form: 'toTwoUnits',

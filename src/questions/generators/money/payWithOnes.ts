@@ -1,5 +1,6 @@
 import {
   createRange,
+  getMainMoneyUnit,
   pickForLevel,
   text,
   toMoney,
@@ -14,7 +15,7 @@ import {
   createPictureOptions,
   pickNearbyCounts,
 } from '../../common/countOptions';
-import { getCoinUnit, getMainUnit } from './amounts';
+import { getCoinUnit } from './amounts';
 import { LOW_PRICE_GOODS, SMALL_GOODS, TOYS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';
 import { createPilePicture, explainPaying } from './pieces';
@@ -119,7 +120,7 @@ export function generatePayWithOnes(
     },
     {
       goods: currency === 'USD' ? TOYS : SMALL_GOODS,
-      pieceCents: getMainUnit(currency).baseAmount,
+      pieceCents: getMainMoneyUnit(currency).baseAmount,
       currency,
     },
   ]);

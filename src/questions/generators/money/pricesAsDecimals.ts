@@ -1,5 +1,6 @@
 import {
   createDecimal,
+  getMainMoneyUnit,
   math,
   MONEY_UNITS,
   text,
@@ -17,7 +18,6 @@ import {
   createAmountAnswer,
   createTwoUnitAnswer,
   getCoinUnit,
-  getMainUnit,
   toCoinUnits,
   toNamedUnits,
 } from './amounts';
@@ -49,7 +49,7 @@ const HINTS: Record<Currency, Sentence> = {
 function toMainUnits(cents: number, currency: Currency): Expression {
   return toQuantity(
     toDecimal(createDecimal(cents, 2), currency === 'USD' ? 2 : undefined),
-    getMainUnit(currency),
+    getMainMoneyUnit(currency),
   );
 }
 
@@ -78,7 +78,7 @@ function explainDecimal(cents: number, currency: Currency): Step[] {
 }
 
 function askDecimal(cents: number, currency: Currency): Problem {
-  const unit = getMainUnit(currency);
+  const unit = getMainMoneyUnit(currency);
   const amount = toNamedUnits(cents, currency);
   const rest = cents % 100;
   const hasOneDecimalPlace = currency === 'CNY' && rest % 10 === 0;
@@ -100,7 +100,7 @@ function askDecimal(cents: number, currency: Currency): Problem {
 }
 
 function askPicturedDecimal(cents: number, currency: Currency): Problem {
-  const unit = getMainUnit(currency);
+  const unit = getMainMoneyUnit(currency);
   const pieces = listFewestPieces(cents, ALL_DENOMINATIONS[currency]);
   const problem = askDecimal(cents, currency);
   const amount = toNamedUnits(cents, currency);
@@ -123,7 +123,7 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
 }
 
 function askUnits(cents: number, currency: Currency): Problem {
-  const [main, coin] = [getMainUnit(currency), getCoinUnit(currency)];
+  const [main, coin] = [getMainMoneyUnit(currency), getCoinUnit(currency)];
   const price = toMainUnits(cents, currency);
   const rest = cents % 100;
   return {

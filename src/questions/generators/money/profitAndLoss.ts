@@ -1,6 +1,7 @@
 import {
   decimal,
   exact,
+  getMainMoneyUnit,
   math,
   pickForLevel,
   text,
@@ -15,7 +16,7 @@ import {
   type Step,
   type Value,
 } from '../../authoring';
-import { createAmountAnswer, getMainUnit, toAmount } from './amounts';
+import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
 import { createPercentAnswer, describeDiscount } from './percents';
 
@@ -131,7 +132,7 @@ function askRate({
       },
     ],
     slips: {
-      usedFinalPriceAsBase: exact`100 × ${difference} ÷ ${sellingPrice}`,
+      usedNewAmountAsBase: exact`100 × ${difference} ÷ ${sellingPrice}`,
       treatedPercentAsMoney: difference,
     },
   };
@@ -143,7 +144,7 @@ function explainCostEquation(
   constant: Value,
   { price, currency }: Offer,
 ): Step[] {
-  const unknown = toQuantity(math`x`, getMainUnit(currency));
+  const unknown = toQuantity(math`x`, getMainMoneyUnit(currency));
   return [
     {
       en: text`Let the cost be ${unknown} and write an equation.`,
@@ -182,7 +183,7 @@ function askCost(trade: Trade): Problem {
       trade,
     ),
     slips: {
-      usedFinalPriceAsBase: exact`${sellingPrice} × (1 ${operator === '+' ? '-' : '+'} ${rate})`,
+      usedNewAmountAsBase: exact`${sellingPrice} × (1 ${operator === '+' ? '-' : '+'} ${rate})`,
     },
   };
 }

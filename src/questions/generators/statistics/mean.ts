@@ -166,7 +166,7 @@ function askTotal(random: Random, { maxMean }: Params): Problem {
         equation: math`${mean} × ${count} = ${count * mean}`,
       },
     ],
-    slips: { addedInsteadOfGrouping: count + mean },
+    slips: { addedInsteadOfMultiplying: count + mean },
   };
 }
 

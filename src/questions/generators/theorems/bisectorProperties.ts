@@ -222,7 +222,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
         equation: math`1/2 × ${base} × ${height} = ${area}`,
       },
     ],
-    slips: { omittedHalfInAreaFormula: base * height },
+    slips: { forgotHalfInAreaFormula: base * height },
   };
 }
 

@@ -146,7 +146,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
       },
     ],
     slips: {
-      omittedHalfInAreaFormula: a * b,
+      forgotHalfInAreaFormula: a * b,
       misidentifiedHypotenuse: createRational(a * c, 2),
     },
     identity: `area ${sides}`,

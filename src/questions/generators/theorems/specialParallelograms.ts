@@ -113,7 +113,7 @@ function askRhombusArea(random: Random, { maxLength }: Params): Problem {
         equation: math`1/2 × ${ac} × ${bd} = ${(ac * bd) / 2}`,
       },
     ],
-    slips: { omittedHalfInAreaFormula: ac * bd },
+    slips: { forgotHalfInAreaFormula: ac * bd },
   };
 }
 

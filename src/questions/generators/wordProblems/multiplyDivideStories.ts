@@ -51,7 +51,7 @@ function askTotal(
       },
     ],
     slips: {
-      addedInsteadOfGrouping: size + count,
+      addedInsteadOfMultiplying: size + count,
       leftOutOneGroup: size * (count - 1),
     },
   };
@@ -81,7 +81,7 @@ function askGroupSize(
       explainCheck(size, count),
     ],
     slips: {
-      subtractedInsteadOfGrouping: total - count,
+      subtractedInsteadOfDividing: total - count,
       repeatedStoryNumber: count,
     },
   };
@@ -110,7 +110,7 @@ function askGroupCount(
       explainCheck(size, count),
     ],
     slips: {
-      subtractedInsteadOfGrouping: total - size,
+      subtractedInsteadOfDividing: total - size,
       repeatedStoryNumber: size,
     },
   };

@@ -80,7 +80,7 @@ function askDistance(journey: Journey): Problem {
       },
       explainDistance(journey),
     ],
-    slips: { addedInsteadOfGrouping: speed + time },
+    slips: { addedInsteadOfMultiplying: speed + time },
   };
 }
 
@@ -121,7 +121,7 @@ function askSpeed({
     ],
     slips: {
       multipliedTheWholeAmount: distance * time,
-      subtractedInsteadOfGrouping: distance - time,
+      subtractedInsteadOfDividing: distance - time,
     },
   };
 }
@@ -162,7 +162,7 @@ function askTime({
     ],
     slips: {
       multipliedTheWholeAmount: distance * speed,
-      subtractedInsteadOfGrouping: distance - speed,
+      subtractedInsteadOfDividing: distance - speed,
     },
   };
 }

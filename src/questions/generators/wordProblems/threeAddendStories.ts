@@ -168,7 +168,7 @@ function askThreeEqualGroups(random: Random, { maxTotal }: Params): Problem {
     ...solution,
     form: 'threeEqualGroups',
     prompt: tell(3, size),
-    slips: { ...solution.slips, addedInsteadOfGrouping: 3 + size },
+    slips: { ...solution.slips, addedInsteadOfMultiplying: 3 + size },
   };
 }
 

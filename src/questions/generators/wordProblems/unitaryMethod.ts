@@ -1,9 +1,9 @@
 import {
   createNumberAnswer,
   createRange,
+  getMainMoneyUnit,
   joinSentences,
   math,
-  MONEY_UNITS,
   text,
   toQuantity,
   type GeneratorContext,
@@ -168,7 +168,7 @@ export function generateUnitaryMethod(
     2,
   );
   const data = {
-    amountUnit: MONEY_UNITS[currency][0],
+    amountUnit: getMainMoneyUnit(currency),
     ...random.pickOne(RATE_SITUATIONS),
     rate: random.pickInteger(3, params.maxFactor),
     count,

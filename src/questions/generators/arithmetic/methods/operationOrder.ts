@@ -137,6 +137,6 @@ export function listOrderSlips(expression: Expression): Problem['slips'] {
         exact`${value} ${operator} ${numbers[index + 1]}`,
       toRational(numbers[0]),
     ),
-    stoppedAfterFirstOperation: toRational(findNextOperation(expression)),
+    stoppedAfterFirstStep: toRational(findNextOperation(expression)),
   };
 }

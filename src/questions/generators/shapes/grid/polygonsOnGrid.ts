@@ -198,7 +198,7 @@ function askTriangleArea(
         equation: math`${width} × ${height} ÷ 2 = ${area}`,
       },
     ],
-    slips: { gaveEnclosingRectangleArea: width * height },
+    slips: { forgotHalfInAreaFormula: width * height },
   };
 }
 

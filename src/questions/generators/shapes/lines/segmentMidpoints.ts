@@ -106,7 +106,7 @@ function askWhole(random: Random, params: Params): Problem {
     ],
     slips: {
       ignoredMidpoint: half + rest,
-      stoppedAtIntermediateSegment: 2 * half,
+      gaveIntermediateLength: 2 * half,
     },
   };
 }
@@ -166,7 +166,7 @@ function askNestedMidpoints(
         equation: math`AN = ${2 * quarter} + ${quarter} = ${3 * quarter}`,
       },
     ],
-    slips: { stoppedAtIntermediateSegment: quarter },
+    slips: { gaveIntermediateLength: quarter },
   };
 }
 

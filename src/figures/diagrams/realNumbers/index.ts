@@ -1,1 +1,0 @@
-export const REAL_NUMBERS_RENDERERS = {};
