@@ -30,14 +30,14 @@ const PAINT_ORDER: ChalkPaint[] = [
   'bold',
   'solid',
 ];
-const MIN_BOWED_LENGTH = 24;
-const MAX_BOW = 1.3;
+const MIN_CURVED_LENGTH = 24;
+const MAX_CURVE_OFFSET = 1.3;
 
 function formatPoint([x, y]: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
-function traceStraight(points: readonly Point[]): string {
+function tracePolyline(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
@@ -49,16 +49,16 @@ function traceByHand(points: readonly Point[], random: Random): string {
         return `M${formatPoint(point)}`;
       }
       const previous = points[index - 1];
-      if (measureDistance(previous, point) < MIN_BOWED_LENGTH) {
+      if (measureDistance(previous, point) < MIN_CURVED_LENGTH) {
         return `L${formatPoint(point)}`;
       }
-      const bow = (random.pickFloat() * 2 - 1) * MAX_BOW;
-      const control = movePoint(
+      const curveOffset = (random.pickFloat() * 2 - 1) * MAX_CURVE_OFFSET;
+      const controlPoint = movePoint(
         interpolatePoints(previous, point),
         measureDirection(previous, point) + 90,
-        bow,
+        curveOffset,
       );
-      return `Q${formatPoint(control)} ${formatPoint(point)}`;
+      return `Q${formatPoint(controlPoint)} ${formatPoint(point)}`;
     })
     .join('');
 }
@@ -91,7 +91,7 @@ export function createChalkPaths(
       appendData(
         weight,
         color,
-        weight === 'grid' ? traceStraight(points) : traceByHand(points, random),
+        weight === 'grid' ? tracePolyline(points) : traceByHand(points, random),
         isDashed,
       );
     } else if (element.kind === 'fill') {
@@ -99,13 +99,13 @@ export function createChalkPaths(
       appendData(
         style === 'solid' ? 'solid' : 'tint',
         color,
-        rings.map(ring => `${traceStraight(ring)}Z`).join(''),
+        rings.map(ring => `${tracePolyline(ring)}Z`).join(''),
       );
       if (style === 'hatch') {
         appendData(
           'hatch',
           color,
-          listHatchSegments(rings).map(traceStraight).join(''),
+          listHatchSegments(rings).map(tracePolyline).join(''),
         );
       }
     }

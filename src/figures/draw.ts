@@ -111,14 +111,14 @@ export function drawBrace(
   color: ChalkColor = 'dim',
 ): Stroke {
   const normal = measureDirection(start, end) - 90;
-  const curl = Math.min(0.2, 5 / measureDistance(start, end));
+  const cornerFraction = Math.min(0.2, 5 / measureDistance(start, end));
   const profile = [
     [0, 0],
-    [curl, 0.5],
-    [0.5 - curl, 0.5],
+    [cornerFraction, 0.5],
+    [0.5 - cornerFraction, 0.5],
     [0.5, 1],
-    [0.5 + curl, 0.5],
-    [1 - curl, 0.5],
+    [0.5 + cornerFraction, 0.5],
+    [1 - cornerFraction, 0.5],
     [1, 0],
   ];
   return drawLine(

@@ -11,9 +11,9 @@ import {
 
 const CLEARANCE = 1.5;
 const GAPS = [4, 10, 18];
-const TURNS = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
-/** Directions between `TURNS` are tried next, because a narrow angle may contain none of `TURNS`. */
-const FINE_TURN = 15;
+const ANGLE_OFFSETS = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
+/** Directions between `ANGLE_OFFSETS` are tried next, because a narrow angle may contain none of `ANGLE_OFFSETS`. */
+const ANGLE_STEP = 15;
 const SEGMENT_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74];
 
 function doRectsOverlap(first: Rect, second: Rect): boolean {
@@ -85,8 +85,8 @@ export function listPositionsAround(
   size: Size,
 ): Point[] {
   return GAPS.flatMap(gap =>
-    [...TURNS, ...TURNS.map(turn => turn + FINE_TURN)].map(turn =>
-      offsetLabel(anchor, direction + turn, size, gap + 2),
+    [...ANGLE_OFFSETS, ...ANGLE_OFFSETS.map(turn => turn + ANGLE_STEP)].map(
+      turn => offsetLabel(anchor, direction + turn, size, gap + 2),
     ),
   );
 }

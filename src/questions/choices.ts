@@ -36,7 +36,7 @@ export function readChoiceExpression(choice: Choice): Expression | undefined {
     : undefined;
 }
 
-function areChoicesAlike(left: Choice, right: Choice): boolean {
+function areChoicesEquivalent(left: Choice, right: Choice): boolean {
   if (left.kind === 'picture' || right.kind === 'picture') {
     return JSON.stringify(left) === JSON.stringify(right);
   }
@@ -61,7 +61,7 @@ export function findChoiceIndex(
   content: ChoiceContent,
 ): number {
   const target = toChoice(content);
-  return choices.findIndex(choice => areChoicesAlike(choice, target));
+  return choices.findIndex(choice => areChoicesEquivalent(choice, target));
 }
 
 /** Offers a distractor as many times as `draft` lists it, as in "find the odd one out". */
@@ -71,18 +71,21 @@ export function keepRepeatedDistractors(
   return { ...draft, keepsRepeats: true };
 }
 
-function countAlike(choices: readonly Choice[], target: Choice): number {
-  return choices.filter(choice => areChoicesAlike(choice, target)).length;
+function countEquivalentChoices(
+  choices: readonly Choice[],
+  target: Choice,
+): number {
+  return choices.filter(choice => areChoicesEquivalent(choice, target)).length;
 }
 
 function getMaxCopyCount(
   { correct, distractors, keepsRepeats }: RepeatableDraft,
   choice: Choice,
 ): number {
-  if (!keepsRepeats || areChoicesAlike(toChoice(correct), choice)) {
+  if (!keepsRepeats || areChoicesEquivalent(toChoice(correct), choice)) {
     return 1;
   }
-  return Math.max(1, countAlike(distractors.map(toChoice), choice));
+  return Math.max(1, countEquivalentChoices(distractors.map(toChoice), choice));
 }
 
 /** Options that only name lettered parts of the figure read best as A, B, C, D. */
@@ -107,7 +110,8 @@ export function buildChoiceAnswer(
     const choice = toChoice(content);
     if (
       offeredChoices.length < maxChoiceCount &&
-      countAlike(offeredChoices, choice) < getMaxCopyCount(draft, choice)
+      countEquivalentChoices(offeredChoices, choice) <
+        getMaxCopyCount(draft, choice)
     ) {
       offeredChoices.push(choice);
     }

@@ -98,7 +98,7 @@ function drawCube(
   nearerOrigins: Point[],
   scale: number,
 ): SceneElement[] {
-  const project = ([x, y]: Point): Point => [x * scale, -y * scale];
+  const projectPoint = ([x, y]: Point): Point => [x * scale, -y * scale];
   const isVisible = (piece: Point[]) =>
     nearerOrigins.every(nearer => !findFaceAt(nearer, findCentroid(piece)));
   const triangles = listLatticeTriangles(origin).filter(isVisible);
@@ -106,7 +106,7 @@ function drawCube(
     kind: 'fill',
     rings: triangles
       .filter(triangle => findFaceAt(origin, findCentroid(triangle)) === face)
-      .map(triangle => triangle.map(project)),
+      .map(triangle => triangle.map(projectPoint)),
     ...style,
   }));
   const strokes = EDGES.flatMap(({ start, step, stepCount }) => {
@@ -118,7 +118,7 @@ function drawCube(
       .flat();
     return points.length > 0
       ? [
-          drawLine([points[0], points[points.length - 1]].map(project), {
+          drawLine([points[0], points[points.length - 1]].map(projectPoint), {
             weight: 'thin',
           }),
         ]

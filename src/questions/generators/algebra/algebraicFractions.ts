@@ -101,14 +101,14 @@ function askMonomialQuotient(random: Random): Problem {
   const [x, y] = [random.pickInteger(2, 4), random.pickInteger(2, 3)];
   const common = writeMonomial(factor, shared);
   const [top, bottom] = [writeMonomial(a, { x }), writeMonomial(b, { y })];
-  const posed = math`${writeMonomial(factor * a, { ...shared, x: shared.x + x })}/${writeMonomial(factor * b, { ...shared, y: shared.y + y })}`;
+  const expression = math`${writeMonomial(factor * a, { ...shared, x: shared.x + x })}/${writeMonomial(factor * b, { ...shared, y: shared.y + y })}`;
   return {
     form: 'simplifyMonomials',
     prompt: {
       en: 'Write the fraction in lowest terms.',
       zh: '约分，化成最简分式。',
     },
-    display: posed,
+    display: expression,
     answer: createBoxesAnswer([a, x, b, y], { layout: math`(□x^□)/(□y^□)` }),
     hint: {
       en: 'Reduce the numbers, then cancel the powers of each variable.',

@@ -112,7 +112,7 @@ function askRootKind(
 }
 
 /** Poses ax² + bx + k = 0 with the given kind of roots, and solves the condition for k. */
-function poseCondition(
+function createConditionQuestion(
   a: number,
   b: number,
   sign: keyof typeof ROOT_KINDS,
@@ -157,7 +157,7 @@ function askParameter(
   if (sign === '=') {
     return {
       form: 'equalRoots',
-      ...poseCondition(a, 2 * a * p, sign, {
+      ...createConditionQuestion(a, 2 * a * p, sign, {
         en: text`Find ${math`k`}.`,
         zh: text`求${math`k`}的值。`,
       }),
@@ -172,7 +172,7 @@ function askParameter(
 
   return {
     form: 'parameterRange',
-    ...poseCondition(a, 2 * a * p, sign, {
+    ...createConditionQuestion(a, 2 * a * p, sign, {
       en: text`Find all possible values of ${math`k`}.`,
       zh: text`求${math`k`}的取值范围。`,
     }),

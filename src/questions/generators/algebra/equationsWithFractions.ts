@@ -143,20 +143,20 @@ function clearDenominators({
 }
 
 function askFractions(random: Random, params: Params): Problem {
-  const posed = pickFractionEquation(random, params);
+  const fractionEquation = pickFractionEquation(random, params);
   const {
     minuend: [a, b],
     subtrahend: [c, d],
     total,
     step,
-  } = clearDenominators(posed);
+  } = clearDenominators(fractionEquation);
   const equation: LinearEquation = { left: [a - c, b - d], right: [0, total] };
-  const display = writeFractionEquation(posed);
+  const display = writeFractionEquation(fractionEquation);
   return {
     form: 'fractions',
     prompt: SOLVE_PROMPT,
     display,
-    answer: createNumberAnswer(posed.x, { layout: math`x = □` }),
+    answer: createNumberAnswer(fractionEquation.x, { layout: math`x = □` }),
     hint: CLEARING_HINT,
     steps: [
       step,
@@ -167,7 +167,10 @@ function askFractions(random: Random, params: Params): Problem {
       ...explainLinearEquation(equation, display),
     ],
     slips: {
-      skippedTermWhenClearing: createRational(posed.result - b + d, a - c),
+      skippedTermWhenClearing: createRational(
+        fractionEquation.result - b + d,
+        a - c,
+      ),
       keptSignsAfterMinus: createRational(total - b - d, a - c),
     },
   };
@@ -175,7 +178,7 @@ function askFractions(random: Random, params: Params): Problem {
 
 function askClearedForm(random: Random, params: Params): Problem {
   // The two slips must not cancel or coincide, or two options would share a solution.
-  const posed = random.pickWhere(
+  const fractionEquation = random.pickWhere(
     () => pickFractionEquation(random, params),
     candidate => {
       const cleared = clearDenominators(candidate);
@@ -190,7 +193,7 @@ function askClearedForm(random: Random, params: Params): Problem {
     subtrahend: [c, d],
     total,
     step,
-  } = clearDenominators(posed);
+  } = clearDenominators(fractionEquation);
   const writeCleared = (constant: number, right: number) =>
     algebra`${writePolynomial(minuend)} - ${c}x + ${constant} = ${right}`;
   return {
@@ -199,9 +202,9 @@ function askClearedForm(random: Random, params: Params): Problem {
       en: 'Clear the denominators and remove the parentheses. Which equation do you get?',
       zh: '去分母、去括号后，得到的是哪个方程？',
     },
-    display: writeFractionEquation(posed),
+    display: writeFractionEquation(fractionEquation),
     answer: createChoiceAnswer(writeCleared(-d, total), [
-      writeCleared(d, posed.result),
+      writeCleared(d, fractionEquation.result),
     ]),
     hint: CLEARING_HINT,
     steps: [
@@ -213,7 +216,7 @@ function askClearedForm(random: Random, params: Params): Problem {
       },
     ],
     slips: {
-      skippedTermWhenClearing: writeCleared(-d, posed.result),
+      skippedTermWhenClearing: writeCleared(-d, fractionEquation.result),
       keptSignsAfterMinus: writeCleared(d, total),
     },
   };

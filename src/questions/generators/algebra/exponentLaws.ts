@@ -152,12 +152,12 @@ function askPowerOfProduct(random: Random): Problem {
   const power = random.pickInteger(2, 4);
   const coefficient = pickMultiplier(random, power === 2 ? 4 : 2);
   const [a, b] = random.pickMany(createRange(1, 4), 2);
-  const posed = math`(${writeMonomial(coefficient, { a, b })})^${power}`;
+  const expression = math`(${writeMonomial(coefficient, { a, b })})^${power}`;
   const exponents = [a * power, b * power];
   return {
     form: 'powerOfProduct',
     prompt: addNegativeNote(SIMPLIFY_PROMPT),
-    display: posed,
+    display: expression,
     answer: createBoxesAnswer([coefficient ** power, ...exponents], {
       layout: math`□a^□ b^□`,
     }),
@@ -173,7 +173,7 @@ function askPowerOfProduct(random: Random): Problem {
       },
       {
         ...LAWS['×'],
-        equation: math`${posed} = ${writeMonomial(coefficient ** power, { a: exponents[0], b: exponents[1] })}`,
+        equation: math`${expression} = ${writeMonomial(coefficient ** power, { a: exponents[0], b: exponents[1] })}`,
       },
     ],
     slips: {

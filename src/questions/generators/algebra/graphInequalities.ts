@@ -12,11 +12,11 @@ import {
   type Step,
 } from '../../authoring';
 import {
+  createRayGraph,
   createRayOptions,
   explainEndpoint,
   findNearestSolution,
   getDirection,
-  graphRays,
   INEQUALITY_SIGNS,
   isStrict,
   writeRay,
@@ -52,7 +52,7 @@ function explainGraph(ray: Ray): Step[] {
     {
       ...explainEndpoint(ray),
       equation: writeRay(ray),
-      diagram: graphRays([ray]),
+      diagram: createRayGraph([ray]),
     },
   ];
 }
@@ -64,7 +64,7 @@ function askInequality(ray: Ray): Problem {
       en: 'Which inequality does the number line show?',
       zh: '数轴上表示的是哪个不等式的解集？',
     },
-    diagram: graphRays([ray]),
+    diagram: createRayGraph([ray]),
     ...createRayOptions(ray, writeRay),
     hint: GRAPH_HINT,
     steps: explainGraph(ray),
@@ -79,7 +79,7 @@ function askGraph(ray: Ray): Problem {
       zh: '这个不等式的解集在数轴上怎样表示？',
     },
     display: writeRay(ray),
-    ...createRayOptions(ray, variant => graphRays([variant], 2)),
+    ...createRayOptions(ray, variant => createRayGraph([variant], 2)),
     hint: GRAPH_HINT,
     steps: explainGraph(ray),
   };

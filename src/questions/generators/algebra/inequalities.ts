@@ -54,7 +54,7 @@ export function writeRay({ sign, boundary }: Ray, variable = 'x'): Expression {
   return math`${variable} ${sign} ${boundary}`;
 }
 
-export function graphRays(rays: readonly Ray[], margin = 3): Diagram {
+export function createRayGraph(rays: readonly Ray[], margin = 3): Diagram {
   const boundaries = rays.map(({ boundary }) => boundary);
   return {
     type: 'numberLine',

@@ -23,8 +23,8 @@ import {
   type LinearEquation,
 } from '../../common/equationSteps';
 import {
+  createRayGraph,
   findNearestSolution,
-  graphRays,
   isStrict,
   pickInequality,
   reverseRay,
@@ -107,7 +107,7 @@ function explainSystem(
         ...otherSteps,
       ];
     }),
-    { ...conclusion, diagram: graphRays(rays, 2) },
+    { ...conclusion, diagram: createRayGraph(rays, 2) },
   ];
 }
 

@@ -19,10 +19,10 @@ import {
   type LinearEquation,
 } from '../../common/equationSteps';
 import {
+  createRayGraph,
   explainEndpoint,
   findNearestSolution,
   getDirection,
-  graphRays,
   INEQUALITY_SIGNS,
   isStrict,
   needsReversal,
@@ -82,7 +82,7 @@ function askSolutionSet(inequality: LinearEquation, ray: Ray): Problem {
 }
 
 function askGraph(inequality: LinearEquation, ray: Ray): Problem {
-  const toOption = (variant: Ray) => graphRays([variant], 2);
+  const toOption = (variant: Ray) => createRayGraph([variant], 2);
   return {
     form: 'graph',
     prompt: {
@@ -128,7 +128,7 @@ function askExtremeInteger(inequality: LinearEquation, ray: Ray): Problem {
       {
         en: text`The boundary is ${isStrict(ray) ? 'left out' : 'included'}, so the ${extreme.en} integer is ${solution}.`,
         zh: text`解集${isStrict(ray) ? '不' : ''}包括${ray.boundary}，所以${extreme.zh}整数解是${solution}。`,
-        diagram: graphRays([ray]),
+        diagram: createRayGraph([ray]),
       },
     ],
     slips: {

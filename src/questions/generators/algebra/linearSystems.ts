@@ -17,7 +17,7 @@ export interface SystemParams {
 }
 
 /** Poses `equations`, and follows `steps` with a check of the solution in both. */
-export function poseSystem(
+export function createSystemQuestion(
   prompt: Sentence,
   equations: Expression[],
   [x, y]: readonly number[],

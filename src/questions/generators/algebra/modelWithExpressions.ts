@@ -116,7 +116,7 @@ function createGardenStory(random: Random): Story {
 function createRiverStory(random: Random): Story {
   const [current, hours] = random.pickMany(createRange(2, 5), 2);
   const isDownstream = random.pickBoolean();
-  const drift = isDownstream ? current : -current;
+  const speedOffset = isDownstream ? current : -current;
   const duration = toQuantity(hours, UNITS.hour);
   return {
     form: 'riverDistance',
@@ -128,11 +128,11 @@ function createRiverStory(random: Random): Story {
       en: text`the kilometers it travels ${isDownstream ? 'downstream' : 'upstream'} in ${duration}`,
       zh: text`它${isDownstream ? '顺' : '逆'}水航行${duration}的路程（单位：千米）`,
     },
-    expression: algebra`${hours}(v + ${drift})`,
-    distractors: [algebra`${hours}v - ${drift}`],
+    expression: algebra`${hours}(v + ${speedOffset})`,
+    distractors: [algebra`${hours}v - ${speedOffset}`],
     slips: {
-      groupedWrongOperation: algebra`${hours}v + ${drift}`,
-      modeledOppositeOperation: algebra`${hours}(v - ${drift})`,
+      groupedWrongOperation: algebra`${hours}v + ${speedOffset}`,
+      modeledOppositeOperation: algebra`${hours}(v - ${speedOffset})`,
     },
     reasoning: [
       {
@@ -140,7 +140,7 @@ function createRiverStory(random: Random): Story {
         zh: isDownstream
           ? '顺水速度等于静水速度加水流速度。'
           : '逆水速度等于静水速度减水流速度。',
-        equation: algebra`v + ${drift}`,
+        equation: algebra`v + ${speedOffset}`,
       },
       { en: 'Distance is speed times time.', zh: '路程等于速度乘时间。' },
     ],

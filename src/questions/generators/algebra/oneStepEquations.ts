@@ -49,7 +49,7 @@ function pickNumbers(
     .map(digits => createDecimal(digits, places));
 }
 
-function poseEquation(
+function createEquationQuestion(
   display: Expression,
   x: Value,
 ): Pick<Problem, 'prompt' | 'display' | 'answer' | 'hint'> {
@@ -74,7 +74,7 @@ function askInverse(
   const x = decimal`${result} ${inverse} ${operand}`;
   return {
     form,
-    ...poseEquation(display, x),
+    ...createEquationQuestion(display, x),
     steps: [
       {
         ...describeOperation(inverse, operand),
@@ -119,7 +119,7 @@ function askSubtrahend(random: Random, params: Params): Problem {
   };
   return {
     form: 'subtractFrom',
-    ...poseEquation(writeLinearEquation(equation), x),
+    ...createEquationQuestion(writeLinearEquation(equation), x),
     steps: explainLinearEquation(equation),
     slips: { invertedWrongOperation: exact`${minuend} + ${difference}` },
   };

@@ -18,12 +18,12 @@ import { pickFactorPair } from './factorPairs';
 import { multiplyPolynomials, type Polynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {
+  createRootsQuestion,
   explainDiscriminant,
   explainRootCheck,
   findDiscriminant,
   isSquareFree,
   pickQuadratic,
-  poseRoots,
   writeQuadraticEquation,
 } from './quadraticRoots';
 
@@ -79,7 +79,7 @@ function askRationalRoots(
   };
   return {
     form: needsRearranging ? 'rearrangeFirst' : 'rationalRoots',
-    ...poseRoots(
+    ...createRootsQuestion(
       INSTRUCTION,
       needsRearranging ? algebra`${a}x^2 + ${c} = ${-b}x` : standardForm,
       roots,

@@ -81,7 +81,7 @@ export function explainRootCheck(
 }
 
 /** Asks for both `roots` of `equation` in either order, and follows `steps` with a check of each. */
-export function poseRoots(
+export function createRootsQuestion(
   instruction: Sentence,
   equation: Expression,
   roots: readonly Value[],

@@ -23,7 +23,7 @@ import {
 } from './polynomials';
 import { explainFindingFactors } from './productSteps';
 import {
-  poseRoots,
+  createRootsQuestion,
   writeQuadraticEquation,
   writeRoots,
 } from './quadraticRoots';
@@ -70,7 +70,7 @@ function askRoots(
   );
   return {
     form,
-    ...poseRoots(INSTRUCTION, equation, roots, [
+    ...createRootsQuestion(INSTRUCTION, equation, roots, [
       ...openingSteps,
       {
         en: text`The product is zero, so ${first} or ${second}.`,

@@ -12,7 +12,11 @@ import {
 import { describeOperation } from '../../common/equationSteps';
 import { writePolynomial } from './polynomials';
 import { SOLVE_PROMPT } from './prompts';
-import { explainSquareRoots, poseRoots, writeRoots } from './quadraticRoots';
+import {
+  createRootsQuestion,
+  explainSquareRoots,
+  writeRoots,
+} from './quadraticRoots';
 
 interface Params {
   maxRoot: number;
@@ -113,7 +117,7 @@ export function generateQuadraticsByRoots(
   ].filter(step => step !== false);
   return {
     form,
-    ...poseRoots(
+    ...createRootsQuestion(
       SOLVE_PROMPT,
       isZeroOnRight ? algebra`${scale}${base}^2 - ${total} = 0` : isolated,
       roots,

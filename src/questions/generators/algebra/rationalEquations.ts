@@ -150,14 +150,14 @@ function explainSharedClearing(
 
 function askSharedDenominator(
   random: Random,
-  mayLackSolution: boolean,
+  allowsNoSolution: boolean,
 ): Problem {
-  const posed = pickSharedDenominator(
+  const rationalEquation = pickSharedDenominator(
     random,
-    mayLackSolution && random.pickBoolean(),
+    allowsNoSolution && random.pickBoolean(),
   );
-  const { numerator, addend, shift, pole, x } = posed;
-  const display = writeSharedDenominator(posed, numerator);
+  const { numerator, addend, shift, pole, x } = rationalEquation;
+  const display = writeSharedDenominator(rationalEquation, numerator);
   const equation: LinearEquation = {
     left: [addend, numerator - addend * pole],
     right: [1, shift],
@@ -173,7 +173,7 @@ function askSharedDenominator(
     display,
     hint: HINT,
     steps: [
-      explainSharedClearing(posed, numerator),
+      explainSharedClearing(rationalEquation, numerator),
       explainExpanding(
         algebra`${numerator} + ${addend}x - ${addend * pole} = x + ${shift}`,
         equation,
@@ -182,7 +182,7 @@ function askSharedDenominator(
       x === pole ? rejection : explainCheck(display, { x }),
     ],
   };
-  if (!mayLackSolution) {
+  if (!allowsNoSolution) {
     return {
       ...problem,
       form: 'sharedDenominator',
@@ -206,22 +206,22 @@ function askSharedDenominator(
 }
 
 function askParameter(random: Random): Problem {
-  const posed = pickSharedDenominator(random, true);
-  const { numerator, addend, shift, pole } = posed;
+  const rationalEquation = pickSharedDenominator(random, true);
+  const { numerator, addend, shift, pole } = rationalEquation;
   return {
     form: 'parameterForNoSolution',
     prompt: {
       en: text`This equation in ${math`x`} has no solution. Find ${math`m`}.`,
       zh: text`这个关于${math`x`}的分式方程无解，求${math`m`}的值。`,
     },
-    display: writeSharedDenominator(posed, math`m`),
+    display: writeSharedDenominator(rationalEquation, math`m`),
     answer: createNumberAnswer(numerator, { layout: math`m = □` }),
     hint: {
       en: 'Clear the denominators. The solution of the new equation must make a denominator zero.',
       zh: '先去分母。原方程无解，说明整式方程的解使分母为零。',
     },
     steps: [
-      explainSharedClearing(posed, math`m`),
+      explainSharedClearing(rationalEquation, math`m`),
       {
         en: 'This equation always has one solution. It fails only if it makes the denominator zero.',
         zh: '这个整式方程总有一个解。只有这个解使分母为零，原方程才无解。',

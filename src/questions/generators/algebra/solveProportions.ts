@@ -65,7 +65,7 @@ function explainProportion(
   unknownIndex: number,
   isDecimal: boolean,
 ): Step[] {
-  const partner = terms[3 - unknownIndex];
+  const crossTerm = terms[3 - unknownIndex];
   const knownProduct = joinValues(
     terms.filter(
       (_, index) => index !== unknownIndex && index !== 3 - unknownIndex,
@@ -73,7 +73,7 @@ function explainProportion(
     '×',
   );
   const equation: LinearEquation = {
-    left: [partner, 0],
+    left: [crossTerm, 0],
     right: [0, knownProduct],
     isDecimal,
   };
@@ -82,7 +82,7 @@ function explainProportion(
       en: 'In a proportion, the cross products are equal.',
       zh: '根据比例的基本性质，两个外项的积等于两个内项的积。',
       equation: [
-        algebra`${partner}x = ${knownProduct}`,
+        algebra`${crossTerm}x = ${knownProduct}`,
         writeLinearEquation(equation),
       ],
     },
@@ -124,7 +124,7 @@ export function generateSolveProportions(
   const [a, b, c, d] = terms.map((term, index) =>
     index === unknownIndex ? math`x` : term,
   );
-  const partner = terms[3 - unknownIndex];
+  const crossTerm = terms[3 - unknownIndex];
   const counterpart = terms[(unknownIndex + 2) % 4];
   const neighbor = terms[3 - ((unknownIndex + 2) % 4)];
   return {
@@ -147,8 +147,8 @@ export function generateSolveProportions(
           },
     steps: explainProportion(terms, unknownIndex, form === 'decimalTerms'),
     slips: {
-      pairedWrongProportionTerms: exact`${partner} × ${neighbor} ÷ ${counterpart}`,
-      keptDifferenceNotQuotient: exact`${counterpart} + ${neighbor} - ${partner}`,
+      pairedWrongProportionTerms: exact`${crossTerm} × ${neighbor} ÷ ${counterpart}`,
+      keptDifferenceNotQuotient: exact`${counterpart} + ${neighbor} - ${crossTerm}`,
     },
   };
 }

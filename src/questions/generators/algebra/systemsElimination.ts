@@ -19,7 +19,7 @@ import {
   writeLinearEquation,
   type LinearEquation,
 } from '../../common/equationSteps';
-import { poseSystem, type SystemParams } from './linearSystems';
+import { createSystemQuestion, type SystemParams } from './linearSystems';
 import { pickDistinctMagnitudes } from './pickers';
 import { addPolynomials, pickBinomial, scalePolynomial } from './polynomials';
 
@@ -141,7 +141,7 @@ function askSolution(
   const column = chooseColumn(rows);
   return {
     form: FORMS[scaledRowCount],
-    ...poseSystem(PROMPT, rows.map(writeRow), solution, [
+    ...createSystemQuestion(PROMPT, rows.map(writeRow), solution, [
       ...explainElimination(rows, column),
       ...explainBackSubstitution(rows[0], column, solution[1 - column]),
     ]),

@@ -18,7 +18,7 @@ import {
   type LinearEquation,
 } from '../../common/equationSteps';
 import { explainExpanding } from './expansionSteps';
-import { poseSystem, type SystemParams } from './linearSystems';
+import { createSystemQuestion, type SystemParams } from './linearSystems';
 import { pickDistinctMagnitudes } from './pickers';
 import {
   joinTerms,
@@ -29,7 +29,7 @@ import {
 
 /** isolated = slope × kept + intercept, and keptCoefficient × kept + isolatedCoefficient × isolated = total. */
 interface SubstitutionSystem {
-  kept: string;
+  keptVariable: string;
   isolated: string;
   keptValue: number;
   isolatedValue: number;
@@ -44,7 +44,7 @@ function pickSystem(
   random: Random,
   { maxCoefficient, maxSolution }: SystemParams,
 ): SubstitutionSystem {
-  const [kept, isolated] = random.shuffleItems(['x', 'y']);
+  const [keptVariable, isolated] = random.shuffleItems(['x', 'y']);
   return random.pickWhere(
     () => {
       const [keptValue, isolatedValue] = pickDistinctMagnitudes(
@@ -58,9 +58,9 @@ function pickSystem(
         random.pickNonZero(maxCoefficient),
       ];
       const [keptCoefficient, isolatedCoefficient] =
-        kept === 'x' ? coefficients : coefficients.reverse();
+        keptVariable === 'x' ? coefficients : coefficients.reverse();
       return {
-        kept,
+        keptVariable,
         isolated,
         keptValue,
         isolatedValue,
@@ -82,10 +82,10 @@ function pickSystem(
 
 /** Reorders a [kept, isolated] pair as [x, y]. */
 function orderByVariable<Item>(
-  { kept }: SubstitutionSystem,
+  { keptVariable }: SubstitutionSystem,
   [first, second]: Item[],
 ): Item[] {
-  return kept === 'x' ? [first, second] : [second, first];
+  return keptVariable === 'x' ? [first, second] : [second, first];
 }
 
 function writeStandardForm(
@@ -93,7 +93,7 @@ function writeStandardForm(
   [keptCoefficient, isolatedCoefficient, total]: number[],
 ): Expression {
   const terms = [
-    algebra`${keptCoefficient}${system.kept}`,
+    algebra`${keptCoefficient}${system.keptVariable}`,
     algebra`${isolatedCoefficient}${system.isolated}`,
   ];
   return math`${joinTerms(orderByVariable(system, terms))} = ${total}`;
@@ -104,7 +104,7 @@ function explainSubstitution(
   replacement: Expression,
 ): Step[] {
   const {
-    kept,
+    keptVariable,
     isolated,
     keptValue,
     isolatedValue,
@@ -118,11 +118,11 @@ function explainSubstitution(
   const reduced: LinearEquation = {
     left: [keptCoefficient + expanded[0], expanded[1]],
     right: [0, total],
-    variable: kept,
+    variable: keptVariable,
   };
   const writeWithTerms = (terms: Expression[]) =>
-    math`${joinTerms(orderByVariable(system, [[algebra`${keptCoefficient}${kept}`], terms]).flat())} = ${total}`;
-  const found = math`${kept} = ${keptValue}`;
+    math`${joinTerms(orderByVariable(system, [[algebra`${keptCoefficient}${keptVariable}`], terms]).flat())} = ${total}`;
+  const found = math`${keptVariable} = ${keptValue}`;
   return [
     {
       en: text`In the second equation, replace ${math`${isolated}`} with ${replacement}.`,
@@ -131,12 +131,15 @@ function explainSubstitution(
         algebra`${isolatedCoefficient}(${replacement})`,
       ]),
     },
-    explainExpanding(writeWithTerms(listTerms(expanded, kept)), reduced),
+    explainExpanding(
+      writeWithTerms(listTerms(expanded, keptVariable)),
+      reduced,
+    ),
     ...explainIsolating(reduced),
     {
       en: text`Substitute ${found} to find ${math`${isolated}`}.`,
       zh: text`把${found}代入${math`${isolated} = ${replacement}`}。`,
-      equation: math`${isolated} = ${substituteVariables(replacement, { [kept]: keptValue })} = ${isolatedValue}`,
+      equation: math`${isolated} = ${substituteVariables(replacement, { [keptVariable]: keptValue })} = ${isolatedValue}`,
     },
   ];
 }
@@ -161,8 +164,8 @@ export function generateSystemsSubstitution(
   { level }: GeneratorContext,
 ): Problem {
   const system = pickSystem(random, params);
-  const { kept, isolated, slope, intercept } = system;
-  const replacement = writePolynomial([slope, intercept], kept);
+  const { keptVariable, isolated, slope, intercept } = system;
+  const replacement = writePolynomial([slope, intercept], keptVariable);
   const isolatedForm = math`${isolated} = ${replacement}`;
   const needsRearranging = level === 'full' && random.pickBoolean();
   const [xCoefficient] = orderByVariable(system, [-slope, 1]);
@@ -181,7 +184,7 @@ export function generateSystemsSubstitution(
   ];
   const rearrangement = {
     en: text`Solve the first equation for ${math`${isolated}`}.`,
-    zh: text`把第一个方程变形，用含${math`${kept}`}的式子表示${math`${isolated}`}。`,
+    zh: text`把第一个方程变形，用含${math`${keptVariable}`}的式子表示${math`${isolated}`}。`,
     equation: isolatedForm,
   };
   const [x, y] = orderByVariable(system, [
@@ -190,7 +193,7 @@ export function generateSystemsSubstitution(
   ]);
   return {
     form: needsRearranging ? 'rearrangeFirst' : `${isolated}Isolated`,
-    ...poseSystem(
+    ...createSystemQuestion(
       { en: 'Solve the system by substitution.', zh: '用代入法解方程组。' },
       equations,
       [x, y],
@@ -200,8 +203,8 @@ export function generateSystemsSubstitution(
       ],
     ),
     hint: {
-      en: text`Use the first equation to write ${math`${isolated}`} in terms of ${math`${kept}`}. Put that into the second, in parentheses.`,
-      zh: text`根据第一个方程，用含${math`${kept}`}的式子表示${math`${isolated}`}，加上括号代入第二个方程。`,
+      en: text`Use the first equation to write ${math`${isolated}`} in terms of ${math`${keptVariable}`}. Put that into the second, in parentheses.`,
+      zh: text`根据第一个方程，用含${math`${keptVariable}`}的式子表示${math`${isolated}`}，加上括号代入第二个方程。`,
     },
     slips: {
       swappedSystemUnknowns: [y, x],

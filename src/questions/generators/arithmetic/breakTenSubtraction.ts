@@ -24,7 +24,7 @@ function solveByBreakingTen(
 ): WorkedCalculation {
   const { left, right } = calculation;
   const ones = left - 10;
-  const restOfTen = 10 - right;
+  const remainderOfTen = 10 - right;
   return {
     ...calculation,
     instruction: {
@@ -45,7 +45,7 @@ function solveByBreakingTen(
       {
         en: text`Take ${right} from the ten.`,
         zh: text`先从${10}里减去${right}。`,
-        equation: math`10 - ${right} = ${restOfTen}`,
+        equation: math`10 - ${right} = ${remainderOfTen}`,
         diagram: {
           type: 'tenGrid',
           groups: [{ count: 10, crossedOutCount: right }, { count: ones }],
@@ -54,17 +54,17 @@ function solveByBreakingTen(
       {
         en: text`Add the other ${ones}.`,
         zh: text`再加上分出来的${ones}。`,
-        equation: math`${restOfTen} + ${ones} = ${left - right}`,
+        equation: math`${remainderOfTen} + ${ones} = ${left - right}`,
       },
     ],
     slips: {
-      forgotLeftoverOnes: restOfTen,
+      forgotLeftoverOnes: remainderOfTen,
       subtractedSmallerDigitFromLarger: 10 + right - ones,
     },
   };
 }
 
-function askRestOfTen(calculation: AdditiveCalculation): Problem {
+function askRemainderOfTen(calculation: AdditiveCalculation): Problem {
   const { left, right } = calculation;
   const { diagram, steps } = solveByBreakingTen(calculation);
   return {
@@ -112,6 +112,6 @@ export function generateBreakTenSubtraction(
       SMALL_NUMBER_STORIES,
       context,
     ),
-    () => askRestOfTen(calculation),
+    () => askRemainderOfTen(calculation),
   ])();
 }

@@ -20,14 +20,14 @@ import {
 import { askResult } from './forms/calculationForms';
 import {
   countFromStartingNumber,
-  createHopLine,
+  createJumpLine,
   createStartLine,
   explainCounting,
 } from './methods/counting';
 
 interface Params {
   maxTotal: number;
-  maxHopCount: number;
+  maxJumpCount: number;
 }
 
 const HOP = defineNoun('hop', '格', '');
@@ -56,7 +56,7 @@ function askSumOnLine(calculation: AdditiveCalculation): Problem {
   });
 }
 
-function askLanding(calculation: AdditiveCalculation): Problem {
+function askEndValue(calculation: AdditiveCalculation): Problem {
   const { left, operator, right } = calculation;
   const isForward = operator === '+';
   return {
@@ -70,19 +70,19 @@ function askLanding(calculation: AdditiveCalculation): Problem {
   };
 }
 
-function explainHopCount(calculation: AdditiveCalculation): Step {
-  const hops = toQuantity(calculation.right, HOP);
-  const landing = calculateInteger(calculation);
+function explainJumpCount(calculation: AdditiveCalculation): Step {
+  const jumpQuantity = toQuantity(calculation.right, HOP);
+  const endValue = calculateInteger(calculation);
   return {
-    en: text`It takes ${hops} to get from ${calculation.left} to ${landing}.`,
-    zh: text`从${calculation.left}到${landing}，一共跳了${hops}。`,
+    en: text`It takes ${jumpQuantity} to get from ${calculation.left} to ${endValue}.`,
+    zh: text`从${calculation.left}到${endValue}，一共跳了${jumpQuantity}。`,
     equation: toEquation(calculation),
   };
 }
 
-function askHopEquation(calculation: AdditiveCalculation): Problem {
+function askJumpEquation(calculation: AdditiveCalculation): Problem {
   const { left, operator, right } = calculation;
-  const landing = calculateInteger(calculation);
+  const endValue = calculateInteger(calculation);
   return {
     form: 'readHops',
     prompt: {
@@ -90,28 +90,28 @@ function askHopEquation(calculation: AdditiveCalculation): Problem {
       zh: '跳了几格？跳到了几？',
     },
     display: math`${applyColor(left, 'sky')} ${operator} □ = □`,
-    diagram: createHopLine(calculation),
-    answer: createBoxesAnswer([right, landing], { equivalents: 'reject' }),
+    diagram: createJumpLine(calculation),
+    answer: createBoxesAnswer([right, endValue], { equivalents: 'reject' }),
     hint: {
       en: 'Count the arrows. Then see where the last one points.',
       zh: '先数有几个箭头，再看最后一个箭头指着几。',
     },
-    steps: [explainHopCount(calculation)],
-    slips: { countedStartingNumber: [right + 1, landing] },
+    steps: [explainJumpCount(calculation)],
+    slips: { countedStartingNumber: [right + 1, endValue] },
   };
 }
 
 export function generateCountOnAndBack(
   random: Random,
-  { maxTotal, maxHopCount }: Params,
+  { maxTotal, maxJumpCount }: Params,
 ): Problem {
-  const hopCount = random.pickInteger(1, maxHopCount);
+  const jumpCount = random.pickInteger(1, maxJumpCount);
   const calculation = combineParts(
-    random.pickInteger(1, maxTotal - hopCount),
+    random.pickInteger(1, maxTotal - jumpCount),
     pickAdditiveOperator(random),
-    hopCount,
+    jumpCount,
   );
-  return random.pickOne([askSumOnLine, askLanding, askHopEquation])(
+  return random.pickOne([askSumOnLine, askEndValue, askJumpEquation])(
     calculation,
   );
 }

@@ -57,7 +57,7 @@ function createJumpLine(
 }
 
 function toLabeledJump(jump: AdditiveCalculation): OpenJump {
-  return { size: jump.right, landing: calculateInteger(jump) };
+  return { size: jump.right, endValue: calculateInteger(jump) };
 }
 
 function describeJump(index: number, jumpCount: number): Sentence {
@@ -72,7 +72,7 @@ function describeJump(index: number, jumpCount: number): Sentence {
     : { en: 'Jump the ones that are left.', zh: '最后把剩下的跳完。' };
 }
 
-function askLanding(calculation: AdditiveCalculation): Problem {
+function askEndValue(calculation: AdditiveCalculation): Problem {
   const jumps = listJumps(calculation);
   const steps = jumps.map((jump, index): Step => ({
     ...describeJump(index, jumps.length),
@@ -181,7 +181,7 @@ export function generateMentalJumps(
     pickAdditiveOperator(random),
     change,
   );
-  return random.pickOne([askLanding, askLanding, askLastJump, askJumpTotal])(
+  return random.pickOne([askEndValue, askEndValue, askLastJump, askJumpTotal])(
     calculation,
   );
 }

@@ -11,7 +11,7 @@ import {
   type Step,
 } from '../../authoring';
 
-function explainPartner(count: number): Step {
+function explainComplement(count: number): Step {
   return {
     en: text`Put ${count} in a ten frame. It takes ${10 - count} more to fill it.`,
     zh: text`十格图里放${count}个，再放${10 - count}个就满了。`,
@@ -33,12 +33,12 @@ function askEmptyCells(count: number): Problem {
     diagram: { type: 'tenGrid', groups: [{ count }] },
     answer: createNumberAnswer(10 - count),
     hint: { en: 'Count the empty spaces.', zh: '数一数还有几个空格。' },
-    steps: [explainPartner(count)],
+    steps: [explainComplement(count)],
     slips: { repeatedKnownPart: count, gaveTotalForPart: 10 },
   };
 }
 
-function askMissingPartner(count: number, random: Random): Problem {
+function askMissingComplement(count: number, random: Random): Problem {
   const known = applyColor(count, 'sky');
   return {
     ...askEmptyCells(count),
@@ -85,7 +85,7 @@ function askPairThatMakesTen(count: number, random: Random): Problem {
       en: 'Show both numbers on your fingers. Which pair uses every finger?',
       zh: '用手指摆一摆，哪两个数正好用完所有手指？',
     },
-    steps: [explainPartner(count)],
+    steps: [explainComplement(count)],
   };
 }
 
@@ -97,7 +97,7 @@ export function generatePartnersOfTen(
   return pickForLevel(
     random,
     level,
-    [askEmptyCells, askMissingPartner],
+    [askEmptyCells, askMissingComplement],
     [askFoldedFingers, askPairThatMakesTen],
   )(random.pickInteger(1, 9), random);
 }

@@ -54,12 +54,12 @@ function explainSplitting(
   activePart: number,
 ): Step[] {
   const { left, operator, right } = calculation;
-  const rest = left - activePart;
+  const remainder = left - activePart;
   const partial = { left: activePart, operator, right };
   return [
     {
-      en: text`Split ${left} into ${Math.max(rest, activePart)} and ${Math.min(rest, activePart)}.`,
-      zh: text`把${left}分成${Math.max(rest, activePart)}和${Math.min(rest, activePart)}。`,
+      en: text`Split ${left} into ${Math.max(remainder, activePart)} and ${Math.min(remainder, activePart)}.`,
+      zh: text`把${left}分成${Math.max(remainder, activePart)}和${Math.min(remainder, activePart)}。`,
     },
     {
       en:
@@ -70,9 +70,9 @@ function explainSplitting(
       equation: toEquation(partial),
     },
     {
-      en: text`Put the ${rest} back.`,
-      zh: text`再和${rest}合起来。`,
-      equation: math`${calculateInteger(partial)} + ${rest} = ${calculateInteger(calculation)}`,
+      en: text`Put the ${remainder} back.`,
+      zh: text`再和${remainder}合起来。`,
+      equation: math`${calculateInteger(partial)} + ${remainder} = ${calculateInteger(calculation)}`,
     },
   ];
 }

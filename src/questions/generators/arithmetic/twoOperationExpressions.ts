@@ -75,11 +75,11 @@ function askCombinedExpression(
   random: Random,
   { count, size, part }: Operands,
 ): Problem {
-  const rest = count - part;
+  const remainder = count - part;
   const sumFirst = {
-    combined: math`(${rest} + ${part}) × ${size}`,
+    combined: math`(${remainder} + ${part}) × ${size}`,
     equations: [
-      math`${rest} + ${part} = ${count}`,
+      math`${remainder} + ${part} = ${count}`,
       math`${count} × ${size} = ${count * size}`,
     ],
     rule: {
@@ -88,10 +88,10 @@ function askCombinedExpression(
     },
   };
   const productFirst = {
-    combined: math`${rest} + ${part} × ${size}`,
+    combined: math`${remainder} + ${part} × ${size}`,
     equations: [
       math`${part} × ${size} = ${part * size}`,
-      math`${rest} + ${part * size} = ${rest + part * size}`,
+      math`${remainder} + ${part * size} = ${remainder + part * size}`,
     ],
     rule: {
       en: 'The multiplication is done first, so no parentheses are needed.',
@@ -110,9 +110,9 @@ function askCombinedExpression(
     },
     answer: createChoiceAnswer(combined, [
       other.combined,
-      math`${rest} × (${part} + ${size})`,
-      math`${rest} × ${part} + ${size}`,
-      math`${rest} + ${part} + ${size}`,
+      math`${remainder} × (${part} + ${size})`,
+      math`${remainder} × ${part} + ${size}`,
+      math`${remainder} + ${part} + ${size}`,
       math`${count} + ${part} × ${size}`,
       math`(${count} + ${part}) × ${size}`,
     ]),

@@ -72,7 +72,7 @@ function explainCounting(span: TimeSpan, direction: Direction): Step[] {
   }
   const wholeHour = toDigitalTime(span.end.hour, 0);
   const firstPart = direction.sign > 0 ? 60 - known.minute : known.minute;
-  const rest = toMinutes(duration - firstPart);
+  const remainder = toMinutes(duration - firstPart);
   return [
     {
       en: text`Count ${direction.en} ${toMinutes(firstPart)} from ${from} to ${wholeHour}. Find how many minutes are left.`,
@@ -80,8 +80,8 @@ function explainCounting(span: TimeSpan, direction: Direction): Step[] {
       equation: appendResult(math`${duration} - ${firstPart}`, UNITS.minute),
     },
     {
-      en: text`Count ${direction.en} ${rest} more to reach ${to}.`,
-      zh: text`再${direction.zh}推${rest}，是${to}。`,
+      en: text`Count ${direction.en} ${remainder} more to reach ${to}.`,
+      zh: text`再${direction.zh}推${remainder}，是${to}。`,
       diagram,
     },
   ];

@@ -26,34 +26,34 @@ import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
 interface SharingStory {
   unit: Unit;
-  tell: (amount: Expression, shareCount: number) => Sentence;
+  describeStory: (amount: Expression, shareCount: number) => Sentence;
 }
 
 const STORIES: SharingStory[] = [
   {
     unit: UNITS.meter,
-    tell: (amount, count) => ({
+    describeStory: (amount, count) => ({
       en: text`A ribbon ${amount} long is cut into ${count} equal pieces. How long is each piece?`,
       zh: text`把${amount}长的彩带平均剪成${count}段，每段长多少米？`,
     }),
   },
   {
     unit: UNITS.liter,
-    tell: (amount, count) => ({
+    describeStory: (amount, count) => ({
       en: text`We pour ${amount} of juice equally into ${count} jugs. How much is in each jug?`,
       zh: text`把${amount}果汁平均倒进${count}个壶里，每壶有多少升？`,
     }),
   },
   {
     unit: UNITS.kilogram,
-    tell: (amount, count) => ({
+    describeStory: (amount, count) => ({
       en: text`A cook splits ${amount} of rice equally among ${count} bags. How much is in each bag?`,
       zh: text`把${amount}大米平均装在${count}个袋子里，每袋重多少千克？`,
     }),
   },
   {
     unit: { one: 'pancake', other: 'pancakes', zh: '张饼' },
-    tell: (amount, count) => ({
+    describeStory: (amount, count) => ({
       en: text`We share ${amount} equally among ${count} children. How much does each child get?`,
       zh: text`把${amount}平均分给${count}个小朋友，每人分得多少张？`,
     }),
@@ -91,13 +91,16 @@ function askQuotient({ numerator, denominator }: Rational): Problem {
   };
 }
 
-function askShare(quotient: Rational, { unit, tell }: SharingStory): Problem {
+function askShare(
+  quotient: Rational,
+  { unit, describeStory }: SharingStory,
+): Problem {
   const { numerator, denominator } = quotient;
   const { steps, slips } = askQuotient(quotient);
   return {
     form: 'equalShare',
     prompt: joinSentences([
-      tell(toQuantity(numerator, unit), denominator),
+      describeStory(toQuantity(numerator, unit), denominator),
       {
         en: 'Answer with a fraction, not a mixed number.',
         zh: '（用分数表示，不要写成带分数）',

@@ -32,27 +32,27 @@ interface Portion {
 
 interface Story {
   unit: Unit;
-  tell: (whole: number, percent: Expression) => Sentence;
+  describeStory: (whole: number, percent: Expression) => Sentence;
 }
 
 const STORIES: Story[] = [
   {
     unit: COUNT_UNITS.page,
-    tell: (whole, percent) => ({
+    describeStory: (whole, percent) => ({
       en: text`A book has ${whole} pages, and ${percent} of them have pictures. How many pages have pictures?`,
       zh: text`一本书有${whole}页，其中${percent}有插图。有插图的有多少页？`,
     }),
   },
   {
     unit: COUNT_UNITS.student,
-    tell: (whole, percent) => ({
+    describeStory: (whole, percent) => ({
       en: text`Of ${whole} students, ${percent} walk to school. How many walk to school?`,
       zh: text`${whole}名学生中，有${percent}步行上学。步行上学的有多少人？`,
     }),
   },
   {
     unit: UNITS.liter,
-    tell: (whole, percent) => ({
+    describeStory: (whole, percent) => ({
       en: text`A tank holds ${toQuantity(whole, UNITS.liter)} when full. It is ${percent} full. How much water is in it?`,
       zh: text`一个水箱能装${whole}升水，现在装了${percent}。水箱里有多少升水？`,
     }),
@@ -94,11 +94,14 @@ function askPart({ percent, whole, part }: Portion): Problem {
   };
 }
 
-function askPartInStory(portion: Portion, { unit, tell }: Story): Problem {
+function askPartInStory(
+  portion: Portion,
+  { unit, describeStory }: Story,
+): Problem {
   return {
     ...askPart(portion),
     form: 'findPartInStory',
-    prompt: tell(portion.whole, toPercent(portion.percent)),
+    prompt: describeStory(portion.whole, toPercent(portion.percent)),
     answer: createNumberAnswer(portion.part, { unit, form: 'integer' }),
   };
 }

@@ -17,7 +17,7 @@ import {
   type Random,
   type Rational,
 } from '../../authoring';
-import { createValueTable, requestExactValue } from './graphs';
+import { appendFractionNote, createValueTable } from './graphs';
 
 interface Params {
   maxNumerator: number;
@@ -109,7 +109,7 @@ function askFromTable(random: Random, params: Params): Problem {
   const scales = sortAscending(random.pickMany(createRange(2, 8), 3));
   return {
     form: 'table',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: text`${math`y`} is proportional to ${math`x`}. Find ${math`k`} in ${math`y = kx`}.`,
       zh: text`${math`y`}与${math`x`}成正比例，求${math`y = kx`}中的比例系数${math`k`}。`,
     }),
@@ -127,7 +127,7 @@ function askFromGraph(random: Random, params: Params): Problem {
   const point: Point = [scale * denominator, scale * numerator];
   return {
     form: 'graph',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: text`This line is ${math`y = kx`}. Find ${math`k`}.`,
       zh: text`直线${math`y = kx`}如图，求${math`k`}。`,
     }),
@@ -152,7 +152,7 @@ function askFromRate(random: Random): Problem {
   const constant = exact`${amount} ÷ ${time}`;
   return {
     form: 'rate',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: text`${subject.en} ${toQuantity(amount, unit)} every ${toQuantity(time, UNITS.hour)}. That is ${math`y`} ${unit.other} in ${math`x`} hours. Find ${math`k`} in ${math`y = kx`}.`,
       zh: text`${subject.zh}${toQuantity(time, UNITS.hour)}${verbZh}${toQuantity(amount, unit)}。照这样计算，${math`x`}小时${verbZh}${math`y`}${unit.zh}。求${math`y = kx`}中的${math`k`}。`,
     }),

@@ -91,7 +91,7 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
   const products = xValues.map(
     (x, index) => math`${x} × ${yValues[index]} = ${x * yValues[index]}`,
   );
-  const evidence = {
+  const equationsByRelation = {
     direct: ratios,
     inverse: products,
     neither: [...ratios.slice(0, 2), ...products.slice(0, 2)],
@@ -108,7 +108,7 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
       {
         en: 'Compare the pairs of values.',
         zh: '把对应的两个数算一算，比一比。',
-        equation: evidence[relation],
+        equation: equationsByRelation[relation],
       },
       CONCLUSIONS[relation],
     ],

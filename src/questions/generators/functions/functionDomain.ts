@@ -28,7 +28,7 @@ const DENOMINATOR_RULE = {
   zh: '分母不能为零。',
 };
 
-function requestDomain(
+function createDomainQuestion(
   rule: Expression,
 ): Pick<Problem, 'prompt' | 'display' | 'hint'> {
   return {
@@ -100,7 +100,7 @@ function askRootDomain(
   const domain = math`x ${nonNegative} ${boundary}`;
   return {
     form: 'root',
-    ...requestDomain(math`sqrt(${expression})`),
+    ...createDomainQuestion(math`sqrt(${expression})`),
     answer: createChoiceAnswer(domain, [math`x ${nonNegative} ${-boundary}`]),
     steps: [
       { ...ROOT_RULE, equation: math`${expression} ≥ 0` },
@@ -124,7 +124,7 @@ function askFractionDomain(
   const domain = math`x ≠ ${boundary}`;
   return {
     form: 'fraction',
-    ...requestDomain(math`${random.pickOne([1, 5, 7])}/(${expression})`),
+    ...createDomainQuestion(math`${random.pickOne([1, 5, 7])}/(${expression})`),
     answer: createChoiceAnswer(domain, [
       math`x ${positive} ${boundary}`,
       math`x ≠ 0`,
@@ -146,7 +146,7 @@ function askRootDenominatorDomain(
   const domain = math`x ${positive} ${boundary}`;
   return {
     form: 'rootInDenominator',
-    ...requestDomain(math`1/sqrt(${expression})`),
+    ...createDomainQuestion(math`1/sqrt(${expression})`),
     answer: createChoiceAnswer(domain, [math`x ≠ ${boundary}`]),
     steps: [
       {

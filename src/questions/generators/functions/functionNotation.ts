@@ -35,7 +35,7 @@ function pickLinear(random: Random, maxCoefficient: number): LinearFunction {
   };
 }
 
-function requestValue(
+function createValueQuestion(
   rule: Expression,
   coefficients: number[],
   input: number,
@@ -82,7 +82,7 @@ function askLinearValue(
   const input = pickInput(random, minInput);
   return {
     form: 'linearValue',
-    ...requestValue(
+    ...createValueQuestion(
       algebra`${slope}x + ${intercept}`,
       [slope, intercept],
       input,
@@ -106,7 +106,7 @@ function askQuadraticValue(
   const input = pickInput(random, minInput);
   return {
     form: 'quadraticValue',
-    ...requestValue(algebra`${a}x^2 + ${b}x + ${c}`, [a, b, c], input),
+    ...createValueQuestion(algebra`${a}x^2 + ${b}x + ${c}`, [a, b, c], input),
     slips: {
       keptSquaredInputNegative: a * input * Math.abs(input) + b * input + c,
       droppedSignOfInput: a * input ** 2 + b * Math.abs(input) + c,

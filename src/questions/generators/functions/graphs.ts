@@ -56,7 +56,7 @@ export function markSolution(
 }
 
 /** Rules out a rounded decimal, which would be graded wrong. */
-export function requestExactValue(question: Sentence): Sentence {
+export function appendFractionNote(question: Sentence): Sentence {
   return joinSentences([
     question,
     { en: 'Use a fraction if needed.', zh: '结果可用分数表示。' },

@@ -80,7 +80,7 @@ function createTable(inputs: Value[], outputs: Value[]): Diagram {
   };
 }
 
-function hideLast(values: number[]): Value[] {
+function hideLastValue(values: number[]): Value[] {
   return [...values.slice(0, EXAMPLE_COUNT), math`?`];
 }
 
@@ -112,7 +112,7 @@ function askOutput(random: Random, params: Params): Problem {
   return {
     form: 'output',
     prompt: MISSING_NUMBER_PROMPT,
-    diagram: createTable(inputs, hideLast(outputs)),
+    diagram: createTable(inputs, hideLastValue(outputs)),
     answer: createNumberAnswer(output, { form: 'integer' }),
     hint: HINT,
     steps: [
@@ -134,7 +134,7 @@ function askInput(random: Random, params: Params): Problem {
   return {
     form: 'input',
     prompt: MISSING_NUMBER_PROMPT,
-    diagram: createTable(hideLast(inputs), outputs),
+    diagram: createTable(hideLastValue(inputs), outputs),
     answer: createNumberAnswer(input, { form: 'integer' }),
     hint: {
       en: 'Find the rule from top to bottom. Then undo it to go from bottom to top.',

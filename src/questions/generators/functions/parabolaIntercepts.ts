@@ -44,7 +44,7 @@ const DISCRIMINANT_CASES = [
   },
 ];
 
-function requestIntercepts(
+function createInterceptsQuestion(
   equation: Expression,
   [first, second]: number[],
 ): Omit<Problem, 'form' | 'steps'> {
@@ -79,7 +79,7 @@ function askFromFactors(random: Random, { maxRoot }: Params): Problem {
   const product = algebra`${random.pickNonZero(2)}(x - ${roots[0]})(x - ${roots[1]})`;
   return {
     form: 'factored',
-    ...requestIntercepts(math`y = ${product}`, roots),
+    ...createInterceptsQuestion(math`y = ${product}`, roots),
     steps: [
       {
         en: text`Set ${math`y = 0`}.`,
@@ -108,7 +108,7 @@ function askFromStandardForm(random: Random, { maxRoot }: Params): Problem {
       : [];
   return {
     form: 'standard',
-    ...requestIntercepts(math`y = ${polynomial}`, roots),
+    ...createInterceptsQuestion(math`y = ${polynomial}`, roots),
     steps: [
       {
         en: text`Set ${math`y = 0`}.`,

@@ -39,7 +39,7 @@ function explainVertex(parabola: Parabola): Step {
   };
 }
 
-function requestVertex(
+function createVertexQuestion(
   equation: Expression,
   { h, k }: Parabola,
 ): Pick<Problem, 'prompt' | 'display' | 'diagram' | 'answer' | 'slips'> {
@@ -60,7 +60,7 @@ function askFromVertexForm(
   const { h, k } = parabola;
   return {
     form: 'vertexForm',
-    ...requestVertex(formatVertexForm(parabola), parabola),
+    ...createVertexQuestion(formatVertexForm(parabola), parabola),
     hint: {
       en: text`Which value of ${math`x`} makes the squared part zero? What is ${math`y`} then?`,
       zh: text`${math`x`}取什么值时，平方项等于零？这时${math`y`}是多少？`,
@@ -88,7 +88,7 @@ function askFromStandardForm(
   const parabola = pickParabola(random, maxCoefficient);
   return {
     form: 'standardForm',
-    ...requestVertex(formatStandardForm(parabola), parabola),
+    ...createVertexQuestion(formatStandardForm(parabola), parabola),
     hint: {
       en: 'Find the axis of symmetry first, or complete the square.',
       zh: '先求对称轴，或者用配方法化成顶点式。',

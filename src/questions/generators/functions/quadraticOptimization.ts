@@ -172,10 +172,10 @@ function askMaximumOnInterval(random: Random): Problem {
   const [h, k] = pickGridPoint(random);
   const parabola = { a: 1, h, k };
   const direction = random.pickSign();
-  const near = h - direction * random.pickInteger(1, 2);
-  const far = h + direction * random.pickInteger(3, 4);
-  const interval = math`${Math.min(near, far)} ≤ x ≤ ${Math.max(near, far)}`;
-  const maximum = (far - h) ** 2 + k;
+  const nearEndpoint = h - direction * random.pickInteger(1, 2);
+  const farEndpoint = h + direction * random.pickInteger(3, 4);
+  const interval = math`${Math.min(nearEndpoint, farEndpoint)} ≤ x ≤ ${Math.max(nearEndpoint, farEndpoint)}`;
+  const maximum = (farEndpoint - h) ** 2 + k;
   const { b, c } = expandParabola(parabola);
   return {
     form: 'interval',
@@ -192,9 +192,9 @@ function askMaximumOnInterval(random: Random): Problem {
     steps: [
       explainAxis(parabola),
       {
-        en: text`The parabola opens upward, so it is highest at the end farther from the axis, ${math`x = ${far}`}.`,
-        zh: text`抛物线开口向上，离对称轴越远函数值越大，所以取${math`x = ${far}`}。`,
-        equation: math`y = ${substituteInto([1, b, c], far)} = ${maximum}`,
+        en: text`The parabola opens upward, so it is highest at the end farther from the axis, ${math`x = ${farEndpoint}`}.`,
+        zh: text`抛物线开口向上，离对称轴越远函数值越大，所以取${math`x = ${farEndpoint}`}。`,
+        equation: math`y = ${substituteInto([1, b, c], farEndpoint)} = ${maximum}`,
       },
     ],
     slips: { assumedVertexIsMaximum: k },

@@ -16,11 +16,11 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  appendFractionNote,
   createValueTable,
   isOnGrid,
   pickGridPoint,
   plotLines,
-  requestExactValue,
 } from './graphs';
 
 interface Params {
@@ -95,7 +95,7 @@ function askFromGraph(random: Random, params: Params): Problem {
   };
   return {
     form: 'graph',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: 'What is the slope of this line?',
       zh: '图中直线的斜率是多少？',
     }),
@@ -118,7 +118,7 @@ function askFromPoints(random: Random, params: Params): Problem {
   const [start, end] = points.map(toCoordinates);
   return {
     form: 'twoPoints',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: text`What is the slope of the line through ${start} and ${end}?`,
       zh: text`一条直线经过点${start}和${end}，它的斜率是多少？`,
     }),
@@ -135,7 +135,7 @@ function askFromTable(random: Random, params: Params): Problem {
   );
   return {
     form: 'table',
-    prompt: requestExactValue({
+    prompt: appendFractionNote({
       en: 'These points lie on one line. What is its slope?',
       zh: '表中各点在同一条直线上，这条直线的斜率是多少？',
     }),

@@ -54,7 +54,7 @@ function askExtremeSize(
 }
 
 function askMiddleSize(random: Random): Problem {
-  const [small, middle, big] = pickPictures(random, 3);
+  const [small, middle, large] = pickPictures(random, 3);
   const { one, zh } = middle.noun;
   return {
     form: 'middleSize',
@@ -62,7 +62,7 @@ function askMiddleSize(random: Random): Problem {
       en: `Tap the middle-sized ${one}.`,
       zh: `点一点不大也不小的${zh}。`,
     },
-    answer: createChoiceAnswer(middle, [small, big]),
+    answer: createChoiceAnswer(middle, [small, large]),
     hint: {
       en: 'Find the biggest and the smallest. Which one is left?',
       zh: '先找出最大的和最小的，还剩下哪一个？',

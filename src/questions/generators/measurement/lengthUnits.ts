@@ -127,15 +127,15 @@ function askDistanceLeft(random: Random): Problem {
     largeCount: random.pickInteger(1, 4),
     smallCount: random.pickInteger(200, 900, 50),
   };
-  const [trail, walked] = [
+  const [trailLength, walkedLength] = [
     toQuantity(amount.largeCount, UNITS.kilometer),
     toQuantity(amount.smallCount, UNITS.meter),
   ];
   return {
     form: 'distanceLeft',
     prompt: {
-      en: text`A trail is ${trail} long. ${name} has walked ${walked} of it. How many meters are left?`,
-      zh: text`一条步道全长${trail}，${name}已经走了${walked}，还剩多少米？`,
+      en: text`A trail is ${trailLength} long. ${name} has walked ${walkedLength} of it. How many meters are left?`,
+      zh: text`一条步道全长${trailLength}，${name}已经走了${walkedLength}，还剩多少米？`,
     },
     ...createMixedDifference(KM_TO_M, amount),
   };

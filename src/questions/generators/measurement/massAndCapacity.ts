@@ -106,9 +106,9 @@ function askBucketCount(random: Random): Problem {
     random.pickInteger(3, 9),
     random.pickInteger(10, 40, 5),
   ];
-  const rest = capacity * count;
+  const remainder = capacity * count;
   const [totalVolume, usedVolume, bucketVolume] = toQuantities(
-    [rest + used, used, capacity],
+    [remainder + used, used, capacity],
     UNITS.liter,
   );
   return {
@@ -126,15 +126,18 @@ function askBucketCount(random: Random): Problem {
       {
         en: 'Subtract the water that was used.',
         zh: '先算剩下的水。',
-        equation: appendResult(math`${rest + used} - ${used}`, UNITS.liter),
+        equation: appendResult(
+          math`${remainder + used} - ${used}`,
+          UNITS.liter,
+        ),
       },
       {
         en: 'Divide by what one bucket holds.',
         zh: '再除以每桶装的升数。',
-        equation: appendResult(math`${rest} ÷ ${capacity}`),
+        equation: appendResult(math`${remainder} ÷ ${capacity}`),
       },
     ],
-    slips: { stoppedAfterFirstStep: rest },
+    slips: { stoppedAfterFirstStep: remainder },
   };
 }
 

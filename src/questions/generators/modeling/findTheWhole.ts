@@ -47,14 +47,17 @@ function explainWhole(share: Value, part: Rational): Step[] {
 }
 
 function askFromPart(
-  { unit, tellPart, question }: UnknownWholeSituation,
+  { unit, describePart, question }: UnknownWholeSituation,
   share: Expression,
   whole: number,
 ): Problem {
   const part = exact`${whole} × ${share}`;
   return {
     form: share.kind === 'fraction' ? 'fromFraction' : 'fromPercent',
-    prompt: joinSentences([tellPart(share, toQuantity(part, unit)), question]),
+    prompt: joinSentences([
+      describePart(share, toQuantity(part, unit)),
+      question,
+    ]),
     diagram: createShareBar(toRational(share), math`?`, toQuantity(part, unit)),
     answer: createNumberAnswer(whole, { unit }),
     hint: {
@@ -69,19 +72,28 @@ function askFromPart(
   };
 }
 
-function askFromRest(
-  { unit, tellRest, question }: UnknownWholeSituation,
+function askFromRemainder(
+  { unit, describeRemainder, question }: UnknownWholeSituation,
   share: Expression,
   whole: number,
 ): Problem {
-  const restFraction = exact`1 - ${share}`;
-  const restShare =
-    share.kind === 'fraction' ? restFraction : convertToPercent(restFraction);
-  const rest = exact`${whole} × ${restFraction}`;
+  const remainingFraction = exact`1 - ${share}`;
+  const remainingShare =
+    share.kind === 'fraction'
+      ? remainingFraction
+      : convertToPercent(remainingFraction);
+  const remainder = exact`${whole} × ${remainingFraction}`;
   return {
     form: 'fromRest',
-    prompt: joinSentences([tellRest(share, toQuantity(rest, unit)), question]),
-    diagram: createShareBar(restFraction, math`?`, toQuantity(rest, unit)),
+    prompt: joinSentences([
+      describeRemainder(share, toQuantity(remainder, unit)),
+      question,
+    ]),
+    diagram: createShareBar(
+      remainingFraction,
+      math`?`,
+      toQuantity(remainder, unit),
+    ),
     answer: createNumberAnswer(whole, { unit }),
     hint: {
       en: 'The amount you know is what remains. What share of the whole is that?',
@@ -91,13 +103,13 @@ function askFromRest(
       {
         en: 'Find the share that remains.',
         zh: '先求剩下的量对应的分率。',
-        equation: math`1 - ${share} = ${restShare}`,
+        equation: math`1 - ${share} = ${remainingShare}`,
       },
-      ...explainWhole(restShare, rest),
+      ...explainWhole(remainingShare, remainder),
     ],
     slips: {
-      matchedAmountWithWrongShare: exact`${rest} ÷ ${share}`,
-      treatedPartAsWhole: exact`${rest} × (1 + ${share})`,
+      matchedAmountWithWrongShare: exact`${remainder} ÷ ${share}`,
+      treatedPartAsWhole: exact`${remainder} × (1 + ${share})`,
     },
   };
 }
@@ -118,6 +130,6 @@ export function generateFindTheWhole(
     findLcm(toRational(share).denominator, 10),
   );
   return level === 'full' && random.pickBoolean(0.4)
-    ? askFromRest(situation, share, whole)
+    ? askFromRemainder(situation, share, whole)
     : askFromPart(situation, share, whole);
 }

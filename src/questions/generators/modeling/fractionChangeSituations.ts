@@ -15,7 +15,7 @@ export interface FractionChangeSituation {
   isIncrease: boolean;
   /** The amount compared against, then the other amount. */
   names: [Sentence, Sentence];
-  tell: (base: Expression, change: Rational) => Sentence;
+  describeStory: (base: Expression, change: Rational) => Sentence;
   resultQuestion: Sentence;
   changeQuestion: Sentence;
 }
@@ -29,7 +29,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'Friday', zh: '周五' },
       { en: 'Saturday', zh: '周六' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`A shop sold ${base} on Friday and ${change} more than that on Saturday.`,
       zh: text`商店周五卖出${base}风筝，周六卖出的比周五多${change}。`,
     }),
@@ -50,7 +50,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'before', zh: '原来' },
       { en: 'now', zh: '现在' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`A sunflower was ${base} tall. Since then it has grown by ${change} of that height.`,
       zh: text`一棵向日葵原来高${base}，现在比原来长高了${change}。`,
     }),
@@ -65,7 +65,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'last year', zh: '去年' },
       { en: 'this year', zh: '今年' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`Grandpa picked ${base} of pears last year. This year the crop is ${change} larger.`,
       zh: text`爷爷的果园去年收梨${base}，今年比去年增产${change}。`,
     }),
@@ -83,7 +83,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'bus', zh: '公交车' },
       { en: 'subway', zh: '地铁' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`The bus to the zoo takes ${base}. The subway takes ${change} less time.`,
       zh: text`去动物园坐公交车要${base}，坐地铁的时间比坐公交车少${change}。`,
     }),
@@ -104,7 +104,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'old', zh: '旧' },
       { en: 'new', zh: '新' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`An old washer used ${base} of water a load. A new one cuts that by ${change}.`,
       zh: text`旧洗衣机每次用水${base}，新洗衣机比旧的节水${change}。`,
     }),
@@ -125,7 +125,7 @@ export const FRACTION_CHANGE_SITUATIONS: FractionChangeSituation[] = [
       { en: 'Sunday', zh: '周日' },
       { en: 'Tuesday', zh: '周二' },
     ],
-    tell: (base, change) => ({
+    describeStory: (base, change) => ({
       en: text`A museum had ${base} on Sunday. On Tuesday it had ${change} fewer.`,
       zh: text`博物馆周日接待观众${base}，周二接待的比周日少${change}。`,
     }),

@@ -79,13 +79,13 @@ function askResult(
   base: number,
   change: Rational,
 ): Problem {
-  const { unit, isIncrease, tell, resultQuestion } = situation;
+  const { unit, isIncrease, describeStory, resultQuestion } = situation;
   const [operator, inverseOperator] = isIncrease ? ['+', '-'] : ['-', '+'];
   const difference = exact`${base} × ${change}`;
   return {
     form: isIncrease ? 'fractionMore' : 'fractionLess',
     prompt: joinSentences([
-      tell(toQuantity(base, unit), change),
+      describeStory(toQuantity(base, unit), change),
       resultQuestion,
     ]),
     diagram: createComparisonBars(
@@ -121,11 +121,11 @@ function askChange(
   base: number,
   change: Rational,
 ): Problem {
-  const { unit, isIncrease, tell, changeQuestion } = situation;
+  const { unit, isIncrease, describeStory, changeQuestion } = situation;
   return {
     form: 'amountOfChange',
     prompt: joinSentences([
-      tell(toQuantity(base, unit), change),
+      describeStory(toQuantity(base, unit), change),
       changeQuestion,
     ]),
     diagram: createComparisonBars(

@@ -46,25 +46,25 @@ function createGroups(
 }
 
 function askCount(
-  { noun, tell, partQuestion, restQuestion }: SetStory,
+  { noun, describeStory, partQuestion, remainderQuestion }: SetStory,
   share: Rational,
   groupSize: number,
-  isRest: boolean,
+  isRemainder: boolean,
 ): Problem {
   const { numerator, denominator } = share;
   const total = denominator * groupSize;
   const part = numerator * groupSize;
-  const count = isRest ? total - part : part;
+  const count = isRemainder ? total - part : part;
   const subtraction = {
     en: 'Subtract that part to find the rest.',
     zh: '从总数里去掉这一部分，就是剩下的。',
     equation: math`${total} - ${part} = ${count}`,
   };
   return {
-    form: isRest ? 'findRest' : 'findPart',
+    form: isRemainder ? 'findRest' : 'findPart',
     prompt: joinSentences([
-      tell(toQuantity(total, noun), share),
-      isRest ? restQuestion : partQuestion,
+      describeStory(toQuantity(total, noun), share),
+      isRemainder ? remainderQuestion : partQuestion,
     ]),
     diagram: {
       type: 'counters',
@@ -96,10 +96,10 @@ function askCount(
         zh: text`${share}表示其中的${numerator}份。`,
         equation: math`${groupSize} × ${numerator} = ${part}`,
       },
-      ...(isRest ? [subtraction] : []),
+      ...(isRemainder ? [subtraction] : []),
     ],
     slips: { gaveTheOtherPart: total - count, stoppedAtOneShare: groupSize },
-    identity: [isRest, numerator, denominator, total].join(),
+    identity: [isRemainder, numerator, denominator, total].join(),
   };
 }
 

@@ -10,7 +10,7 @@ export interface SumSituation {
   /** Absent when the fractions are parts of one whole. */
   unit?: Unit;
 
-  tell: (larger: Value, smaller: Value) => Sentence;
+  describeStory: (larger: Value, smaller: Value) => Sentence;
   totalQuestion: Sentence;
   /** Asks for the difference of two measures, or for the rest of a whole. */
   subtractionQuestion: Sentence;
@@ -18,7 +18,7 @@ export interface SumSituation {
 
 export const SUM_SITUATIONS: SumSituation[] = [
   {
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`Beans fill ${larger} of a garden, and corn fills ${smaller} of it.`,
       zh: text`一块菜地的${larger}种豆角，${smaller}种玉米。`,
     }),
@@ -32,7 +32,7 @@ export const SUM_SITUATIONS: SumSituation[] = [
     },
   },
   {
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`Mia read ${larger} of a book on Saturday and ${smaller} of it on Sunday.`,
       zh: text`小米看一本书，周六看了全书的${larger}，周日看了全书的${smaller}。`,
     }),
@@ -46,7 +46,7 @@ export const SUM_SITUATIONS: SumSituation[] = [
     },
   },
   {
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`A family goes ${larger} of a trip by train and ${smaller} of it by bus.`,
       zh: text`一家人去旅行，坐火车行了全程的${larger}，坐汽车行了全程的${smaller}。`,
     }),
@@ -61,7 +61,7 @@ export const SUM_SITUATIONS: SumSituation[] = [
   },
   {
     unit: UNITS.hour,
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`Leo plays piano for ${larger} and draws for ${smaller}.`,
       zh: text`乐乐练琴用了${larger}，画画用了${smaller}。`,
     }),
@@ -73,7 +73,7 @@ export const SUM_SITUATIONS: SumSituation[] = [
   },
   {
     unit: UNITS.liter,
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`Mom mixes ${larger} of milk with ${smaller} of tea.`,
       zh: text`妈妈用${larger}牛奶和${smaller}红茶做奶茶。`,
     }),
@@ -88,7 +88,7 @@ export const SUM_SITUATIONS: SumSituation[] = [
   },
   {
     unit: UNITS.kilometer,
-    tell: (larger, smaller) => ({
+    describeStory: (larger, smaller) => ({
       en: text`School is ${larger} due east of Kai's home. The park is ${smaller} due west.`,
       zh: text`学校在小凯家正东${larger}处，公园在他家正西${smaller}处。`,
     }),

@@ -35,7 +35,7 @@ function createPrompt(
   question: Sentence,
 ): Sentence {
   return joinSentences([
-    situation.tell(
+    situation.describeStory(
       attachUnit(situation, larger),
       attachUnit(situation, smaller),
     ),
@@ -128,10 +128,10 @@ function askDifference(
   };
 }
 
-function askRest(situation: SumSituation, fractions: Rational[]): Problem {
+function askRemainder(situation: SumSituation, fractions: Rational[]): Problem {
   const [larger, smaller] = fractions;
   const sum = exact`${larger} + ${smaller}`;
-  const rest = exact`1 - ${sum}`;
+  const remainder = exact`1 - ${sum}`;
   const { parts, braces } = createPartsBar(fractions);
   return {
     form: 'rest',
@@ -142,13 +142,13 @@ function askRest(situation: SumSituation, fractions: Rational[]): Problem {
         {
           parts: [
             ...parts,
-            { size: toFloat(rest), isDashed: true, label: math`?` },
+            { size: toFloat(remainder), isDashed: true, label: math`?` },
           ],
           braces,
         },
       ],
     },
-    answer: createNumberAnswer(rest),
+    answer: createNumberAnswer(remainder),
     hint: {
       en: 'The whole thing counts as one. Add the two parts, then take them away from the whole.',
       zh: text`把整体看作单位“${1}”，从里面减去已知的两部分。`,
@@ -177,7 +177,7 @@ export function generateFractionSumStories(
     () => pickUnlikeFractions(random, params),
     ([larger, smaller]) => toFloat(exact`${larger} + ${smaller}`) < 0.95,
   );
-  const askSubtraction = situation.unit ? askDifference : askRest;
+  const askSubtraction = situation.unit ? askDifference : askRemainder;
   return random.pickBoolean(0.4)
     ? askTotal(situation, fractions)
     : askSubtraction(situation, fractions);

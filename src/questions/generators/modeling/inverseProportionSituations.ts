@@ -18,7 +18,7 @@ export interface InverseSituation {
   outputUnit: Unit;
   inputs: number[];
   products: number[];
-  tell: (input: Expression, output: Expression) => Sentence;
+  describeStory: (input: Expression, output: Expression) => Sentence;
   askOutput: (input: Expression) => Sentence;
   askLeastInput: (maxOutput: Expression) => Sentence;
 }
@@ -39,7 +39,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: AMP,
     inputs: [2, 3, 4, 6, 8, 9, 12],
     products: [12, 24, 36, 48],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`Current varies inversely with resistance. At ${input} the current is ${output}.`,
       zh: text`电压一定时，电流与电阻成反比例。电阻是${input}时，电流是${output}。`,
     }),
@@ -62,7 +62,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: UNITS.hour,
     inputs: [40, 50, 60, 75, 80, 90, 100],
     products: [180, 240, 300, 360, 400],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`At ${input}, a drive to the coast takes ${output}.`,
       zh: text`以${input}的速度开车去海边，要用${output}。`,
     }),
@@ -85,7 +85,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: NEWTON,
     inputs: [40, 50, 60, 80, 100, 120, 150],
     products: [12000, 18000, 24000],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`The force to lift a rock varies inversely with the lever arm. At ${input} it is ${output}.`,
       zh: text`撬石头时，动力与动力臂成反比例。动力臂是${input}时，要用${output}的力。`,
     }),
@@ -108,7 +108,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: KILOPASCAL,
     inputs: [20, 25, 30, 40, 50, 60],
     products: [4800, 6000, 7200],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`Air pressure in a sealed pump varies inversely with volume. At ${input} it is ${output}.`,
       zh: text`密闭气筒内的气压与体积成反比例。体积是${input}时，气压是${output}。`,
     }),
@@ -131,7 +131,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: UNITS.hour,
     inputs: [2, 3, 4, 5, 6, 8],
     products: [24, 36, 48, 60],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`With ${input} of the same kind, a pond drains in ${output}.`,
       zh: text`用${input}同样的抽水机抽干池塘，需要${output}。`,
     }),
@@ -154,7 +154,7 @@ export const INVERSE_SITUATIONS: InverseSituation[] = [
     outputUnit: UNITS.centimeter,
     inputs: [30, 40, 50, 60, 75, 80, 100],
     products: [480, 600, 900],
-    tell: (input, output) => ({
+    describeStory: (input, output) => ({
       en: text`In a straight jar with a base of ${input}, some juice is ${output} deep.`,
       zh: text`把一瓶果汁倒入底面积是${input}的圆柱形容器，液面高${output}。`,
     }),

@@ -73,7 +73,7 @@ function createPrompt(
   question: Sentence,
 ): Sentence {
   return joinSentences([
-    situation.tell(
+    situation.describeStory(
       toQuantity(input, situation.inputUnit),
       toQuantity(output, situation.outputUnit),
     ),

@@ -21,8 +21,8 @@ export interface PlanSituation {
   verbZh: string;
   /** Introduces the plan without a fee when a graph gives its price. */
   graphCaption: Sentence;
-  tellFeePlan: (fee: Expression, rate: Expression) => Sentence;
-  tellFlatPlan: (rate: Expression) => Sentence;
+  describeFeePlan: (fee: Expression, rate: Expression) => Sentence;
+  describeFlatPlan: (rate: Expression) => Sentence;
 }
 
 export const PLAN_SITUATIONS: PlanSituation[] = [
@@ -40,11 +40,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows the cost without it.',
       zh: '不办卡的费用如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`A pool membership costs ${fee}, plus ${rate} a visit.`,
       zh: text`游泳馆办会员卡要${fee}，每次再付${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`Without it, each visit is ${rate}.`,
       zh: text`不办卡每次${rate}。`,
     }),
@@ -63,11 +63,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows what a shop charges.',
       zh: '网店的收费如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`A factory prints team shirts for ${fee} in setup costs, plus ${rate} each.`,
       zh: text`定制班服，工厂收制版费${fee}，每件另收${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`A shop charges ${rate} a shirt and nothing else.`,
       zh: text`网店不收制版费，每件${rate}。`,
     }),
@@ -86,11 +86,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows what a hotel charges.',
       zh: '向酒店租的费用如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`A shop rents out bikes for a fee of ${fee}, plus ${rate} a day.`,
       zh: text`租自行车，车行收服务费${fee}，每天另收${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`A hotel charges just ${rate} a day.`,
       zh: text`酒店每天收${rate}，没有其他费用。`,
     }),
@@ -109,11 +109,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows what a market charges.',
       zh: '在市场买的费用如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`An orchard charges ${fee} to deliver, plus ${rate} a kilogram for peaches.`,
       zh: text`从果园买桃，运费${fee}，桃每千克${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`The market sells them at ${rate} a kilogram.`,
       zh: text`市场上每千克${rate}，不用运费。`,
     }),
@@ -132,11 +132,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows what a courier charges.',
       zh: '快运的收费如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`Moving a sofa by van costs ${fee}, plus ${rate} a kilometer.`,
       zh: text`运一套沙发，租货车要付出车费${fee}，每千米另付${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`A courier charges only by distance, at ${rate} a kilometer.`,
       zh: text`快运只按路程收费，每千米${rate}。`,
     }),
@@ -155,11 +155,11 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       en: 'The graph shows the full cost of renting.',
       zh: '租用的总费用如图。',
     },
-    tellFeePlan: (fee, rate) => ({
+    describeFeePlan: (fee, rate) => ({
       en: text`Buying a water filter costs ${fee}, plus ${rate} a month for cartridges.`,
       zh: text`购买一台净水器要${fee}，每月滤芯费${rate}。`,
     }),
-    tellFlatPlan: rate => ({
+    describeFlatPlan: rate => ({
       en: text`Renting one, cartridges included, is ${rate} a month.`,
       zh: text`租用每月${rate}，含滤芯费。`,
     }),

@@ -55,8 +55,8 @@ export function describePlans({
     toMoney(100 * amount, currency),
   );
   return [
-    situation.tellFeePlan(feeCost, lowCost),
-    situation.tellFlatPlan(highCost),
+    situation.describeFeePlan(feeCost, lowCost),
+    situation.describeFlatPlan(highCost),
   ];
 }
 

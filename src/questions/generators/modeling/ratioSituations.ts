@@ -14,9 +14,9 @@ export interface RatioSituation {
   ratios: number[][];
   /** The believable sizes of one part. */
   partSizes: number[];
-  tell: (ratio: Expression) => Sentence;
-  tellTotal: (total: Expression) => Sentence;
-  tellShare: (name: Bilingual, share: Expression) => Sentence;
+  describeStory: (ratio: Expression) => Sentence;
+  describeTotal: (total: Expression) => Sentence;
+  describeShare: (name: Bilingual, share: Expression) => Sentence;
   askShare: (name: Bilingual) => Sentence;
 }
 
@@ -35,15 +35,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [7, 5],
     ],
     partSizes: [4, 5, 6, 7, 8, 9, 12],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`Lily and Ben share stickers in the ratio ${ratio}.`,
       zh: text`丽丽和贝贝按${ratio}分贴纸。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`There are ${total}.`,
       zh: text`贴纸一共有${total}。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`${name.en} gets ${share}.`,
       zh: text`${name.zh}分得${share}。`,
     }),
@@ -66,15 +66,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [3, 7],
     ],
     partSizes: [30, 40, 50, 60, 80, 100],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`A drink mixes syrup and water in the ratio ${ratio}.`,
       zh: text`用浓缩汁和水按${ratio}调制饮料。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`We make ${total}.`,
       zh: text`要调制${total}。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`We use ${share} of ${name.en}.`,
       zh: text`用了${share}${name.zh}。`,
     }),
@@ -97,15 +97,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [5, 4],
     ],
     partSizes: [4, 5, 6, 7, 8],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`In a choir, the ratio of boys to girls is ${ratio}.`,
       zh: text`合唱队男生与女生人数的比是${ratio}。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`It has ${total}.`,
       zh: text`全队共有${total}。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`In this choir, ${share} are ${name.en}.`,
       zh: text`${name.zh}有${share}。`,
     }),
@@ -128,15 +128,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [5, 3],
     ],
     partSizes: [6, 8, 10, 12, 15, 20],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`A plot is split between tomatoes and peppers in the ratio ${ratio}.`,
       zh: text`一块菜地按${ratio}的面积比种西红柿和辣椒。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`Its area is ${total}.`,
       zh: text`菜地共${total}。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`The ${name.en} get ${share}.`,
       zh: text`${name.zh}种了${share}。`,
     }),
@@ -159,15 +159,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [1, 3, 5],
     ],
     partSizes: [10, 15, 20, 25, 30, 40],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`Concrete is cement, sand and gravel in the ratio ${ratio}.`,
       zh: text`混凝土由水泥、沙子和石子按${ratio}配成。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`A batch weighs ${total}.`,
       zh: text`要配${total}混凝土。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`A batch has ${share} of ${name.en}.`,
       zh: text`用了${share}${name.zh}。`,
     }),
@@ -190,15 +190,15 @@ export const RATIO_SITUATIONS: RatioSituation[] = [
       [3, 5, 7],
     ],
     partSizes: [3, 4, 5, 6, 7, 8],
-    tell: ratio => ({
+    describeStory: ratio => ({
       en: text`A wire is bent into a triangle with sides in the ratio ${ratio}.`,
       zh: text`一根铁丝正好围成三边长度比是${ratio}的三角形。`,
     }),
-    tellTotal: total => ({
+    describeTotal: total => ({
       en: text`The wire is ${total} long.`,
       zh: text`铁丝长${total}。`,
     }),
-    tellShare: (name, share) => ({
+    describeShare: (name, share) => ({
       en: text`The ${name.en} side is ${share}.`,
       zh: text`${name.zh}的边是${share}。`,
     }),

@@ -43,7 +43,7 @@ function createShareQuestion(
   const term = terms[askedIndex];
   return {
     prompt: joinSentences([
-      situation.tell(joinValues(terms, ':')),
+      situation.describeStory(joinValues(terms, ':')),
       given,
       situation.askShare(name),
     ]),
@@ -73,7 +73,7 @@ function askFromTotal(sharing: Sharing): Problem {
   const totalQuantity = toQuantity(total, situation.unit);
   return {
     form: 'shareFromTotal',
-    ...createShareQuestion(sharing, situation.tellTotal(totalQuantity), [
+    ...createShareQuestion(sharing, situation.describeTotal(totalQuantity), [
       {
         en: 'Count the equal parts in all.',
         zh: '先求总份数。',
@@ -111,7 +111,7 @@ function askFromOtherShare(sharing: Sharing, knownIndex: number): Problem {
     form: 'shareFromOtherShare',
     ...createShareQuestion(
       sharing,
-      situation.tellShare(situation.names[knownIndex], knownQuantity),
+      situation.describeShare(situation.names[knownIndex], knownQuantity),
       [
         {
           en: text`The share of ${knownQuantity} is ${knownParts}. Find the size of one part.`,

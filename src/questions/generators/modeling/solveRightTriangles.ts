@@ -119,7 +119,7 @@ export function generateSolveRightTriangles(
   return {
     form: situation.form,
     prompt: joinSentences([
-      situation.tell(measure, math`${angle}°`),
+      situation.describeStory(measure, math`${angle}°`),
       { en: text`Use ${givens.en}.`, zh: text`（取${givens.zh}）` },
     ]),
     diagram: createFigure(situation, angle, measure),

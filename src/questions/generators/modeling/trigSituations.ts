@@ -24,7 +24,7 @@ export interface TrigSituation {
   range: AmountRange;
   /** Lengths are multiples of the triple to this many decimal places. */
   places: number;
-  tell: (length: Expression, angle: Expression) => Sentence;
+  describeStory: (length: Expression, angle: Expression) => Sentence;
 }
 
 export const TRIG_SITUATIONS: TrigSituation[] = [
@@ -35,7 +35,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'opposite',
     range: [24, 90],
     places: 0,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`From the ground ${length} away, the angle of elevation of a tower top is ${angle}. How tall is the tower?`,
       zh: text`在离塔底${length}的地面上，测得塔顶的仰角是${angle}。求塔高。`,
     }),
@@ -47,7 +47,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'opposite',
     range: [30, 120],
     places: 0,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`A taut kite string ${length} long rises from the ground at ${angle}. How high is the kite?`,
       zh: text`拉直的风筝线长${length}，一端固定在地面，与地面成${angle}角。求风筝的高度。`,
     }),
@@ -59,7 +59,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'adjacent',
     range: [2, 8],
     places: 1,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`A straight slide ${length} long meets the ground at ${angle}. What horizontal distance does it cover?`,
       zh: text`一架直滑梯的滑道长${length}，与地面成${angle}角。求滑道两端的水平距离。`,
     }),
@@ -71,7 +71,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'adjacent',
     range: [20, 70],
     places: 0,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`A beacon is ${length} above the sea. From a boat, its angle of elevation is ${angle}. Find their horizontal distance.`,
       zh: text`灯塔的灯高出海面${length}，从小船上看灯的仰角是${angle}。求小船到灯塔的水平距离。`,
     }),
@@ -83,7 +83,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'hypotenuse',
     range: [100, 280],
     places: 0,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`A straight cable car line climbs ${length} in height, at ${angle} to the horizontal. How long is the line?`,
       zh: text`一段笔直的索道两端高度相差${length}，与水平面成${angle}角。求索道的长。`,
     }),
@@ -95,7 +95,7 @@ export const TRIG_SITUATIONS: TrigSituation[] = [
     asked: 'hypotenuse',
     range: [48, 150],
     places: 0,
-    tell: (length, angle) => ({
+    describeStory: (length, angle) => ({
       en: text`A drone covers ${length} of level ground while climbing in a straight line at ${angle}. How far does it fly?`,
       zh: text`无人机沿与地面成${angle}角的直线上升，水平方向前进了${length}。它飞了多远？`,
     }),

@@ -35,7 +35,7 @@ function findJointTime([first, second]: SoloTimes): number {
 }
 
 /** The pairs within `range` whose joint time is an integer. */
-function listSoloTimes([minimum, maximum]: AmountRange): SoloTimes[] {
+function listIndividualTimes([minimum, maximum]: AmountRange): SoloTimes[] {
   return createRange(minimum, maximum)
     .flatMap(first =>
       createRange(
@@ -94,8 +94,8 @@ function askJointTime(situation: WorkSituation, times: SoloTimes): Problem {
   return {
     form: 'together',
     prompt: joinSentences([
-      situation.tellFirst(toQuantity(first, unit)),
-      situation.tellSecond(toQuantity(second, unit)),
+      situation.describeFirst(toQuantity(first, unit)),
+      situation.describeSecond(toQuantity(second, unit)),
       situation.togetherQuestion,
     ]),
     answer: createNumberAnswer(joint, { unit }),
@@ -109,15 +109,18 @@ function askJointTime(situation: WorkSituation, times: SoloTimes): Problem {
   };
 }
 
-function askSoloTime(situation: WorkSituation, times: SoloTimes): Problem {
+function askIndividualTime(
+  situation: WorkSituation,
+  times: SoloTimes,
+): Problem {
   const { unit } = situation;
   const [first, second] = times;
   const joint = findJointTime(times);
   return {
     form: 'secondAlone',
     prompt: joinSentences([
-      situation.tellFirst(toQuantity(first, unit)),
-      situation.tellTogether(toQuantity(joint, unit)),
+      situation.describeFirst(toQuantity(first, unit)),
+      situation.describeTogether(toQuantity(joint, unit)),
       situation.secondQuestion,
     ]),
     answer: createNumberAnswer(second, { unit }),
@@ -150,16 +153,16 @@ function askRemainingTime(
   const { unit } = situation;
   const [first, second] = times;
   const joint = findJointTime(times);
-  const rest = createRational(first - headStart, first);
+  const remainder = createRational(first - headStart, first);
   return {
     form: 'afterHeadStart',
     prompt: joinSentences([
-      situation.tellFirst(toQuantity(first, unit)),
-      situation.tellSecond(toQuantity(second, unit)),
-      situation.tellHeadStart(toQuantity(headStart, unit)),
+      situation.describeFirst(toQuantity(first, unit)),
+      situation.describeSecond(toQuantity(second, unit)),
+      situation.describeHeadStart(toQuantity(headStart, unit)),
       situation.remainingQuestion,
     ]),
-    answer: createNumberAnswer(exact`${rest} × ${joint}`, { unit }),
+    answer: createNumberAnswer(exact`${remainder} × ${joint}`, { unit }),
     hint: {
       en: 'Find the fraction that is left after the head start, then use the combined rate.',
       zh: '先求还剩几分之几，再除以效率和。',
@@ -169,9 +172,9 @@ function askRemainingTime(
       {
         en: 'Find what is left after the head start.',
         zh: '再求剩下的工作量。',
-        equation: math`1 - 1/${first} × ${headStart} = ${rest}`,
+        equation: math`1 - 1/${first} × ${headStart} = ${remainder}`,
       },
-      explainTime(rest, joint),
+      explainTime(remainder, joint),
     ],
     slips: { ignoredHeadStart: joint },
   };
@@ -183,7 +186,7 @@ export function generateWorkRate(
   { level }: GeneratorContext,
 ): Problem {
   const situation = random.pickOne(WORK_SITUATIONS);
-  const times = random.pickOne(listSoloTimes(situation.range));
+  const times = random.pickOne(listIndividualTimes(situation.range));
   if (level === 'easy' || random.pickBoolean(0.35)) {
     return askJointTime(situation, times);
   }
@@ -194,5 +197,5 @@ export function generateWorkRate(
   });
   return headStarts.length > 0 && random.pickBoolean(0.6)
     ? askRemainingTime(situation, times, random.pickOne(headStarts))
-    : askSoloTime(situation, times);
+    : askIndividualTime(situation, times);
 }

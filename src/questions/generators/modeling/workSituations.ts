@@ -12,10 +12,10 @@ export interface WorkSituation {
   unit: Unit;
   /** The believable times for one worker alone. */
   range: AmountRange;
-  tellFirst: (time: Expression) => Sentence;
-  tellSecond: (time: Expression) => Sentence;
-  tellTogether: (time: Expression) => Sentence;
-  tellHeadStart: (time: Expression) => Sentence;
+  describeFirst: (time: Expression) => Sentence;
+  describeSecond: (time: Expression) => Sentence;
+  describeTogether: (time: Expression) => Sentence;
+  describeHeadStart: (time: Expression) => Sentence;
   togetherQuestion: Sentence;
   remainingQuestion: Sentence;
   secondQuestion: Sentence;
@@ -25,19 +25,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: UNITS.day,
     range: [8, 45],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`One crew can pave a road in ${time}.`,
       zh: text`修一条路，甲队单独修要${time}。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`A second crew would need ${time}.`,
       zh: text`乙队单独修要${time}。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`With a second crew, it takes only ${time}.`,
       zh: text`甲、乙两队合修只要${time}。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`The first works alone for ${time}, and then both work.`,
       zh: text`甲队先修${time}，剩下的两队合修。`,
     }),
@@ -57,19 +57,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: UNITS.hour,
     range: [3, 24],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`A wide pipe fills an empty pool in ${time}.`,
       zh: text`一个空水池，只开粗水管，${time}可以注满。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`A narrow pipe fills it in ${time}.`,
       zh: text`只开细水管，${time}可以注满。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`With a narrow pipe open too, it fills in ${time}.`,
       zh: text`粗、细两管同时开，${time}可以注满。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`The wide pipe runs for ${time} before the narrow one is opened too.`,
       zh: text`先开粗水管${time}，再两管同时开。`,
     }),
@@ -89,19 +89,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: UNITS.minute,
     range: [6, 36],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`A new printer prints a stack of flyers in ${time}.`,
       zh: text`打印一批资料，新打印机要${time}。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`The old one takes ${time}.`,
       zh: text`旧打印机要${time}。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`Sharing the job with the old one takes ${time}.`,
       zh: text`新、旧两台同时打印要${time}。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`The new one prints for ${time}, and then the old one joins in.`,
       zh: text`新打印机先打印${time}，再两台同时打印。`,
     }),
@@ -121,19 +121,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: UNITS.minute,
     range: [20, 90],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`Grandma can wrap all the dumplings for dinner in ${time}.`,
       zh: text`包晚饭的饺子，奶奶一个人包要${time}。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`Dad would take ${time}.`,
       zh: text`爸爸一个人包要${time}。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`When Dad helps, they finish in ${time}.`,
       zh: text`和爸爸一起包只要${time}。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`Grandma starts, and after ${time} Dad joins her.`,
       zh: text`奶奶先包了${time}，爸爸再来一起包。`,
     }),
@@ -153,19 +153,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: defineNoun('trip', '次', ''),
     range: [3, 24],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`A big truck can move a pile of sand in ${time}.`,
       zh: text`运一堆沙子，只用大卡车要运${time}。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`A small truck needs ${time}.`,
       zh: text`只用小卡车要运${time}。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`If a small truck goes too, they need ${time} each.`,
       zh: text`大、小两辆卡车一起运，各运${time}正好运完。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`The big truck makes ${time} alone, and then they go together.`,
       zh: text`大卡车先运${time}，剩下的两辆车一起运。`,
     }),
@@ -185,19 +185,19 @@ export const WORK_SITUATIONS: WorkSituation[] = [
   {
     unit: UNITS.day,
     range: [10, 60],
-    tellFirst: time => ({
+    describeFirst: time => ({
       en: text`A stack of hay would feed the horse for ${time}.`,
       zh: text`一堆草料，只喂马可以吃${time}。`,
     }),
-    tellSecond: time => ({
+    describeSecond: time => ({
       en: text`It would feed the donkey for ${time}.`,
       zh: text`只喂驴可以吃${time}。`,
     }),
-    tellTogether: time => ({
+    describeTogether: time => ({
       en: text`It would feed the horse and the donkey for ${time}.`,
       zh: text`马和驴一起吃，可以吃${time}。`,
     }),
-    tellHeadStart: time => ({
+    describeHeadStart: time => ({
       en: text`The horse eats from it for ${time}, and then they share the rest.`,
       zh: text`马先吃了${time}，剩下的马和驴一起吃。`,
     }),

@@ -107,26 +107,26 @@ function createSubtraction(
   partCents: number,
   { denominations, currency }: SaleContext,
 ): Expression[] {
-  const restCents = paidCents - partCents;
+  const remainingCents = paidCents - partCents;
   const equation = createMoneyEquation(
     [paidCents, partCents],
     '-',
-    restCents,
+    remainingCents,
     currency,
   );
   if (denominations[0] >= 100 || paidCents < 100) {
     return [equation];
   }
-  const [paid, part, rest] = [paidCents, partCents, restCents].map(cents =>
-    toCoinUnits(cents, currency),
+  const [paid, part, remainder] = [paidCents, partCents, remainingCents].map(
+    cents => toCoinUnits(cents, currency),
   );
   return [
     math`${toMoney(paidCents, currency)} = ${paid}`,
     joinValues(
       [
         math`${paid} - ${part}`,
-        rest,
-        ...(restCents >= 100 ? [toMoney(restCents, currency)] : []),
+        remainder,
+        ...(remainingCents >= 100 ? [toMoney(remainingCents, currency)] : []),
       ],
       '=',
     ),

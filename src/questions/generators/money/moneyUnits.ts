@@ -66,12 +66,12 @@ function describeRate(currency: Currency): Sentence {
 }
 
 function explainConversion(cents: number, currency: Currency): Step[] {
-  const rest = cents % 100;
-  const [whole, part, total] = [cents - rest, rest, cents].map(amount =>
-    toCoinUnits(amount, currency),
+  const remainder = cents % 100;
+  const [whole, part, total] = [cents - remainder, remainder, cents].map(
+    amount => toCoinUnits(amount, currency),
   );
   const [main, mixed] = [
-    toNamedUnits(cents - rest, currency),
+    toNamedUnits(cents - remainder, currency),
     toNamedUnits(cents, currency),
   ];
   return [

@@ -80,8 +80,8 @@ function explainDecimal(cents: number, currency: Currency): Step[] {
 function askDecimal(cents: number, currency: Currency): Problem {
   const unit = getMainMoneyUnit(currency);
   const amount = toNamedUnits(cents, currency);
-  const rest = cents % 100;
-  const hasOneDecimalPlace = currency === 'CNY' && rest % 10 === 0;
+  const remainder = cents % 100;
+  const hasOneDecimalPlace = currency === 'CNY' && remainder % 10 === 0;
   return {
     form: 'unitsToDecimal',
     prompt: {
@@ -93,7 +93,7 @@ function askDecimal(cents: number, currency: Currency): Problem {
     steps: explainDecimal(cents, currency),
     slips: {
       misplacedCentsDigit:
-        rest < 10 ? createDecimal(cents + 9 * rest, 2) : undefined,
+        remainder < 10 ? createDecimal(cents + 9 * remainder, 2) : undefined,
       leftOutPricePoint: hasOneDecimalPlace ? cents / 10 : cents,
     },
   };
@@ -125,7 +125,7 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
 function askUnits(cents: number, currency: Currency): Problem {
   const [main, coin] = [getMainMoneyUnit(currency), getCoinUnit(currency)];
   const price = toMainUnits(cents, currency);
-  const rest = cents % 100;
+  const remainder = cents % 100;
   return {
     form: 'decimalToUnits',
     prompt: {
@@ -138,7 +138,7 @@ function askUnits(cents: number, currency: Currency): Problem {
       {
         en: `The part after the point tells the ${coin.other}.`,
         zh: `小数点右边的部分表示多少${coin.zh}。`,
-        equation: math`${toMainUnits(rest, currency)} = ${toCoinUnits(rest, currency)}`,
+        equation: math`${toMainUnits(remainder, currency)} = ${toCoinUnits(remainder, currency)}`,
       },
       {
         en: `The part before the point tells the ${main.other}.`,
@@ -148,7 +148,9 @@ function askUnits(cents: number, currency: Currency): Problem {
     ],
     slips: {
       misplacedCentsDigit:
-        rest % 10 === 0 ? [Math.floor(cents / 100), rest / 10] : undefined,
+        remainder % 10 === 0
+          ? [Math.floor(cents / 100), remainder / 10]
+          : undefined,
     },
   };
 }
@@ -159,12 +161,12 @@ function pickCents(
   { maxMainCount, centsStep }: Params,
   minMainCount: number,
 ): number {
-  const rest = random.pickOne([
+  const remainder = random.pickOne([
     random.pickInteger(1, 9) * centsStep,
     random.pickInteger(10, 90, 10),
     random.pickInteger(centsStep, 99, centsStep),
   ]);
-  return random.pickInteger(minMainCount, maxMainCount) * 100 + rest;
+  return random.pickInteger(minMainCount, maxMainCount) * 100 + remainder;
 }
 
 export function generatePricesAsDecimals(

@@ -65,7 +65,7 @@ function getFaceNumber(cents: number, currency: Currency): number {
 function askCoin(random: Random, currency: Currency): Problem {
   const [target, ...others] = random.shuffleItems(COINS[currency]);
   const coin = describeCoin(target, currency);
-  const lookAlike = others.find(
+  const confusable = others.find(
     cents => getFaceNumber(cents, currency) === getFaceNumber(target, currency),
   );
   return {
@@ -79,7 +79,8 @@ function askCoin(random: Random, currency: Currency): Problem {
     hint: READING_HINTS[currency],
     steps: [explainCoin(target, currency)],
     slips: {
-      ignoredMoneyUnit: lookAlike && createCoinsPicture([lookAlike], currency),
+      ignoredMoneyUnit:
+        confusable && createCoinsPicture([confusable], currency),
     },
   };
 }

@@ -23,12 +23,12 @@ interface Params {
 
 interface MatchingStory {
   nouns: [CountableNoun, CountableNoun];
-  tell: (first: Expression, second: Expression) => Sentence;
+  describeStory: (first: Expression, second: Expression) => Sentence;
 }
 
 interface PairStory {
   noun: CountableNoun;
-  tell: (members: Expression) => Sentence;
+  describeStory: (members: Expression) => Sentence;
 }
 
 const MATCHING_STORIES: MatchingStory[] = [
@@ -37,7 +37,7 @@ const MATCHING_STORIES: MatchingStory[] = [
       { ...defineNoun('shirt', '件', '上衣'), icon: 'tshirt-crew' },
       { ...defineNoun('hat', '顶', '帽子'), icon: 'hat-fedora' },
     ],
-    tell: (shirts, hats) => ({
+    describeStory: (shirts, hats) => ({
       en: text`You have ${shirts} and ${hats}. In how many ways can you wear one of each?`,
       zh: text`有${shirts}和${hats}，各选一样，一共有多少种搭配？`,
     }),
@@ -47,7 +47,7 @@ const MATCHING_STORIES: MatchingStory[] = [
       { ...defineNoun('drink', '种', '饮料'), icon: 'cup' },
       { ...defineNoun('snack', '种', '点心'), icon: 'cupcake' },
     ],
-    tell: (drinks, snacks) => ({
+    describeStory: (drinks, snacks) => ({
       en: text`A menu has ${drinks} and ${snacks}. In how many ways can you order one of each?`,
       zh: text`早餐有${drinks}和${snacks}，各选一种，一共有多少种选法？`,
     }),
@@ -57,7 +57,7 @@ const MATCHING_STORIES: MatchingStory[] = [
       { ...STORY_NOUNS.boy, icon: 'face-man' },
       { ...STORY_NOUNS.girl, icon: 'face-woman' },
     ],
-    tell: (boys, girls) => ({
+    describeStory: (boys, girls) => ({
       en: text`${boys} and ${girls} want to host a show. How many boy-and-girl pairs are possible?`,
       zh: text`从${boys}和${girls}中各选一人当主持人，有多少种选法？`,
     }),
@@ -67,7 +67,7 @@ const MATCHING_STORIES: MatchingStory[] = [
       { ...defineNoun('gift', '种', '礼物'), icon: 'gift' },
       { ...defineNoun('card', '种', '贺卡'), icon: 'email' },
     ],
-    tell: (gifts, cards) => ({
+    describeStory: (gifts, cards) => ({
       en: text`A shop offers ${gifts} and ${cards}. In how many ways can you send one gift with one card?`,
       zh: text`商店有${gifts}和${cards}，一份礼物配一张贺卡，有多少种配法？`,
     }),
@@ -77,21 +77,21 @@ const MATCHING_STORIES: MatchingStory[] = [
 const PAIR_STORIES: PairStory[] = [
   {
     noun: { ...defineNoun('team', '支', '球队'), icon: 'soccer' },
-    tell: teams => ({
+    describeStory: teams => ({
       en: text`Each of ${teams} plays every other team once. How many games are played?`,
       zh: text`${teams}比赛，每两队踢一场，一共要踢多少场？`,
     }),
   },
   {
     noun: { ...defineNoun('friend', '个', '好朋友'), icon: 'account' },
-    tell: friends => ({
+    describeStory: friends => ({
       en: text`${friends} meet. Each pair shakes hands once. How many handshakes are there?`,
       zh: text`${friends}见面，每两人握一次手，一共要握多少次？`,
     }),
   },
   {
     noun: { ...defineNoun('village', '个', '村庄'), icon: 'home' },
-    tell: villages => ({
+    describeStory: villages => ({
       en: text`There are ${villages}. Each pair is joined by its own road. How many roads are there?`,
       zh: text`有${villages}，每两个村庄之间修一条路，一共要修多少条？`,
     }),
@@ -99,7 +99,7 @@ const PAIR_STORIES: PairStory[] = [
 ];
 
 function askMatchings(random: Random, { maxGroupSize }: Params): Problem {
-  const { nouns, tell } = random.pickOne(MATCHING_STORIES);
+  const { nouns, describeStory } = random.pickOne(MATCHING_STORIES);
   const groups = nouns.map(noun => ({
     noun,
     count: random.pickInteger(2, maxGroupSize),
@@ -111,7 +111,7 @@ function askMatchings(random: Random, { maxGroupSize }: Params): Problem {
   const total = first.count * second.count;
   return {
     form: 'oneOfEach',
-    prompt: tell(firstQuantity, secondQuantity),
+    prompt: describeStory(firstQuantity, secondQuantity),
     diagram: { type: 'linkGraph', groups },
     answer: createNumberAnswer(total),
     hint: {
@@ -135,13 +135,13 @@ function askMatchings(random: Random, { maxGroupSize }: Params): Problem {
 }
 
 function askPairs(random: Random, { maxGroupSize }: Params): Problem {
-  const { noun, tell } = random.pickOne(PAIR_STORIES);
+  const { noun, describeStory } = random.pickOne(PAIR_STORIES);
   const count = random.pickInteger(3, maxGroupSize + 1);
   const newLinkCounts = createRange(1, count - 1).reverse();
   const groups = [{ noun, count }];
   return {
     form: 'everyPair',
-    prompt: tell(toQuantity(count, noun)),
+    prompt: describeStory(toQuantity(count, noun)),
     diagram: { type: 'linkGraph', groups },
     answer: createNumberAnswer(sumNumbers(newLinkCounts)),
     hint: {

@@ -21,7 +21,7 @@ interface Params {
 interface SampleStory {
   /** The believable share of matches, in percent. */
   percentRange: [minimum: number, maximum: number];
-  tell: (
+  describeStory: (
     sampleSize: number,
     matchCount: number,
     population: number,
@@ -31,35 +31,35 @@ interface SampleStory {
 const STORIES: SampleStory[] = [
   {
     percentRange: [15, 45],
-    tell: (sampleSize, matchCount, population) => ({
+    describeStory: (sampleSize, matchCount, population) => ({
       en: text`In a random sample of ${sampleSize} students, ${matchCount} bike to school. Predict how many of the school’s ${population} students do.`,
       zh: text`随机调查${sampleSize}名学生，其中${matchCount}人骑车上学。估计全校${population}名学生中有多少人骑车上学。`,
     }),
   },
   {
     percentRange: [2, 12],
-    tell: (sampleSize, matchCount, population) => ({
+    describeStory: (sampleSize, matchCount, population) => ({
       en: text`An inspector tests ${sampleSize} random bulbs and finds ${matchCount} faulty. Predict how many of the batch of ${population} are faulty.`,
       zh: text`随机抽检${sampleSize}个灯泡，有${matchCount}个不合格。估计这批${population}个灯泡中有多少个不合格。`,
     }),
   },
   {
     percentRange: [75, 95],
-    tell: (sampleSize, matchCount, population) => ({
+    describeStory: (sampleSize, matchCount, population) => ({
       en: text`A gardener tests ${sampleSize} random seeds and ${matchCount} sprout. Predict how many of ${population} such seeds would sprout.`,
       zh: text`随机取${sampleSize}粒种子做试验，有${matchCount}粒发芽。估计${population}粒这样的种子中有多少粒能发芽。`,
     }),
   },
   {
     percentRange: [40, 85],
-    tell: (sampleSize, matchCount, population) => ({
+    describeStory: (sampleSize, matchCount, population) => ({
       en: text`Of ${sampleSize} homes picked at random, ${matchCount} sort their trash. Predict how many of the town’s ${population} homes do.`,
       zh: text`随机走访${sampleSize}户家庭，有${matchCount}户坚持垃圾分类。估计全镇${population}户中有多少户坚持垃圾分类。`,
     }),
   },
   {
     percentRange: [30, 70],
-    tell: (sampleSize, matchCount, population) => ({
+    describeStory: (sampleSize, matchCount, population) => ({
       en: text`A grower checks ${sampleSize} random peaches and ${matchCount} are ripe. Predict how many of all ${population} peaches are ripe.`,
       zh: text`果农随机查看${sampleSize}个桃子，有${matchCount}个已经成熟。估计${population}个桃子中有多少个已经成熟。`,
     }),
@@ -103,7 +103,7 @@ function solveEstimate(
 }
 
 function askFromStory(random: Random, { sampleSizes }: Params): Problem {
-  const { percentRange, tell } = random.pickOne(STORIES);
+  const { percentRange, describeStory } = random.pickOne(STORIES);
   const sampleSize = random.pickOne(sampleSizes);
   const [minimum, maximum] = percentRange.map(percent =>
     Math.max(2, Math.round((sampleSize * percent) / 100)),
@@ -114,7 +114,7 @@ function askFromStory(random: Random, { sampleSizes }: Params): Problem {
   ];
   return {
     form: 'fromStory',
-    prompt: tell(sampleSize, matchCount, population),
+    prompt: describeStory(sampleSize, matchCount, population),
     ...solveEstimate(sampleSize, matchCount, population),
   };
 }

@@ -25,7 +25,7 @@ interface Experiment {
   successLabel: Bilingual;
   /** The believable probabilities, in percent. */
   percentRange: [minimum: number, maximum: number];
-  tell: (trialCount: number, successCount: number) => Sentence;
+  describeStory: (trialCount: number, successCount: number) => Sentence;
 }
 
 const EXPERIMENTS: Experiment[] = [
@@ -34,7 +34,7 @@ const EXPERIMENTS: Experiment[] = [
     trialLabel: { en: 'Seeds', zh: '种子数' },
     successLabel: { en: 'Sprouted', zh: '发芽数' },
     percentRange: [70, 94],
-    tell: (trials, successes) => ({
+    describeStory: (trials, successes) => ({
       en: text`Of ${trials} seeds planted, ${successes} sprouted.`,
       zh: text`播下${trials}粒种子，有${successes}粒发芽。`,
     }),
@@ -44,7 +44,7 @@ const EXPERIMENTS: Experiment[] = [
     trialLabel: { en: 'Shots', zh: '投篮次数' },
     successLabel: { en: 'Made', zh: '命中次数' },
     percentRange: [50, 80],
-    tell: (trials, successes) => ({
+    describeStory: (trials, successes) => ({
       en: text`A player took ${trials} free throws and made ${successes}.`,
       zh: text`一名球员罚球${trials}次，命中${successes}次。`,
     }),
@@ -54,7 +54,7 @@ const EXPERIMENTS: Experiment[] = [
     trialLabel: { en: 'Tosses', zh: '抛掷次数' },
     successLabel: { en: 'Point up', zh: '朝上次数' },
     percentRange: [40, 64],
-    tell: (trials, successes) => ({
+    describeStory: (trials, successes) => ({
       en: text`A thumbtack was tossed ${trials} times and landed point up ${successes} times.`,
       zh: text`抛一枚图钉${trials}次，有${successes}次钉尖朝上。`,
     }),
@@ -64,7 +64,7 @@ const EXPERIMENTS: Experiment[] = [
     trialLabel: { en: 'Spins', zh: '转动次数' },
     successLabel: { en: 'Prizes', zh: '中奖次数' },
     percentRange: [10, 40],
-    tell: (trials, successes) => ({
+    describeStory: (trials, successes) => ({
       en: text`A prize wheel was spun ${trials} times and gave ${successes} prizes.`,
       zh: text`抽奖转盘转了${trials}次，有${successes}次中奖。`,
     }),
@@ -76,13 +76,13 @@ const PRINCIPLE = {
 };
 
 function askFromTrials(random: Random, { trialCounts }: Params): Problem {
-  const { event, percentRange, tell } = random.pickOne(EXPERIMENTS);
+  const { event, percentRange, describeStory } = random.pickOne(EXPERIMENTS);
   const [trialCount, percent] = [
     random.pickOne(trialCounts),
     random.pickInteger(...percentRange),
   ];
   const successCount = (trialCount * percent) / 100;
-  const story = tell(trialCount, successCount);
+  const story = describeStory(trialCount, successCount);
   return {
     form: 'fromTrials',
     prompt: {

@@ -53,12 +53,12 @@ const CHANCE_CASES = [
   {
     chance: CHANCES.likely,
     matchCounts: [6, 7],
-    overstatement: CHANCES.certain,
+    extremeChance: CHANCES.certain,
   },
   {
     chance: CHANCES.unlikely,
     matchCounts: [1, 2],
-    overstatement: CHANCES.impossible,
+    extremeChance: CHANCES.impossible,
   },
   { chance: CHANCES.impossible, matchCounts: [0] },
 ];
@@ -118,7 +118,7 @@ function askExtremeOutcome(random: Random): Problem {
 
 function askChanceWord(random: Random): Problem {
   const [target, ...others] = random.pickMany(SYMBOLS, 3);
-  const { chance, matchCounts, overstatement } = random.pickOne(CHANCE_CASES);
+  const { chance, matchCounts, extremeChance } = random.pickOne(CHANCE_CASES);
   const matchCount = random.pickOne(matchCounts);
   const sectors = createRange(1, PART_COUNT).map(position =>
     position <= matchCount ? target : random.pickOne(others),
@@ -145,7 +145,7 @@ function askChanceWord(random: Random): Problem {
       },
       chance.reason,
     ],
-    slips: { treatedChanceAsCertainty: overstatement?.name },
+    slips: { treatedChanceAsCertainty: extremeChance?.name },
     identity: `chanceWord:${matchCount}`,
   };
 }

@@ -28,25 +28,25 @@ interface Params {
 
 const TOTAL_STORIES: {
   unit: Unit;
-  tell: (count: number, mean: Value) => Sentence;
+  describeStory: (count: number, mean: Value) => Sentence;
 }[] = [
   {
     unit: UNITS.kilogram,
-    tell: (count, mean) => ({
+    describeStory: (count, mean) => ({
       en: text`The mean mass of ${count} crates is ${mean}. What is their total mass?`,
       zh: text`${count}箱货物平均每箱重${mean}，一共重多少千克？`,
     }),
   },
   {
     unit: COUNT_UNITS.student,
-    tell: (count, mean) => ({
+    describeStory: (count, mean) => ({
       en: text`${count} buses carry a mean of ${mean} each. How many students do they carry in all?`,
       zh: text`${count}辆校车平均每辆坐${mean}，一共坐了多少人？`,
     }),
   },
   {
     unit: UNITS.kilometer,
-    tell: (count, mean) => ({
+    describeStory: (count, mean) => ({
       en: text`Over ${count} days, a cyclist rides a mean of ${mean} a day. How far is that in all?`,
       zh: text`叔叔骑行了${count}天，平均每天骑${mean}，一共骑了多少千米？`,
     }),
@@ -142,14 +142,14 @@ function askChartMean(random: Random, params: Params): Problem {
 }
 
 function askTotal(random: Random, { maxMean }: Params): Problem {
-  const { unit, tell } = random.pickOne(TOTAL_STORIES);
+  const { unit, describeStory } = random.pickOne(TOTAL_STORIES);
   const [count, mean] = [
     random.pickInteger(3, 8),
     random.pickInteger(15, maxMean),
   ];
   return {
     form: 'totalFromMean',
-    prompt: tell(count, toQuantity(mean, unit)),
+    prompt: describeStory(count, toQuantity(mean, unit)),
     answer: createNumberAnswer(count * mean, { unit }),
     hint: {
       en: 'The mean is what each would have if the total were shared equally.',

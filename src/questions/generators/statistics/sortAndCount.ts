@@ -14,8 +14,8 @@ import {
 import {
   CATEGORIES,
   listCounts,
-  mixGroups,
   pickGroups,
+  shuffleGroups,
   SIZED_NOUNS,
   SYMBOLS,
   type SortedGroup,
@@ -110,7 +110,7 @@ export function generateSortAndCount(
       en: `How many ${targetName.en} are there?`,
       zh: `数一数，有几${measureWord}${targetName.zh}？`,
     },
-    diagram: mixGroups(random, [...targets, ...others]),
+    diagram: shuffleGroups(random, [...targets, ...others]),
     answer: createNumberAnswer(count),
     hint: {
       en: `Touch only the ${targetName.en} as you count.`,
@@ -120,7 +120,7 @@ export function generateSortAndCount(
       {
         en: `Put the ${targetName.en} together.`,
         zh: `把${targetName.zh}放在一起。`,
-        diagram: mixGroups(random, targets),
+        diagram: shuffleGroups(random, targets),
       },
       {
         en: text`Count them: ${counting.en}. There are ${count}.`,

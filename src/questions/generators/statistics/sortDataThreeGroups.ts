@@ -21,8 +21,8 @@ import {
 import {
   createSortedGraph,
   listCounts,
-  mixGroups,
   pickGroups,
+  shuffleGroups,
   SYMBOLS,
   type SortedGroup,
 } from './sortingProps';
@@ -69,7 +69,7 @@ function askLargestGroup(random: Random, groups: SortedGroup[]): Problem {
       en: 'Sort by shape. How many are in the biggest group?',
       zh: '按形状分一分，最多的一类有几个？',
     },
-    diagram: mixGroups(random, groups),
+    diagram: shuffleGroups(random, groups),
     answer: createNumberAnswer(largest),
     hint: {
       en: 'Count one shape at a time. Then compare.',
@@ -99,7 +99,7 @@ function askDifference(random: Random, groups: SortedGroup[]): Problem {
       en: `How many more ${larger.noun.other} than ${smaller.noun.other} are there?`,
       zh: `${larger.noun.zh}比${smaller.noun.zh}多几${larger.noun.measureWord}？`,
     },
-    diagram: mixGroups(random, groups),
+    diagram: shuffleGroups(random, groups),
     answer: createNumberAnswer(larger.count - smaller.count),
     hint: {
       en: 'Count each of the two shapes. Then find the difference.',

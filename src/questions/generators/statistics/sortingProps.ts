@@ -82,7 +82,7 @@ export const CATEGORIES: Category[] = [
   },
 ];
 
-export function mixGroups(
+export function shuffleGroups(
   random: Random,
   groups: readonly SortedGroup[],
 ): CollectionDiagram {

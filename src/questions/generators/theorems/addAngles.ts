@@ -17,7 +17,10 @@ import {
   markAngle,
   markRightAngle,
 } from './figureMarks';
-import { presentFigure, requestMarkedAngle } from './figureQuestions';
+import {
+  createFigurePrompt,
+  createMarkedAngleQuestion,
+} from './figureQuestions';
 import type { AngleParams } from './params';
 
 const SUBTRACTION_HINT = {
@@ -55,7 +58,7 @@ function askSum(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'sum',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: 'How many degrees is the large angle?',
       zh: '这个大角是多少度？',
     }),
@@ -95,7 +98,7 @@ function askPartOfRightAngle(
   });
   return {
     form: 'partOfRightAngle',
-    ...requestMarkedAngle(figure, 'BOC', 90 - known),
+    ...createMarkedAngleQuestion(figure, 'BOC', 90 - known),
     hint: SUBTRACTION_HINT,
     steps: [
       {
@@ -124,7 +127,7 @@ function askPartOfStraightAngle(
   });
   return {
     form: 'partOfStraightAngle',
-    ...requestMarkedAngle(figure, 'BOC', 180 - known),
+    ...createMarkedAngleQuestion(figure, 'BOC', 180 - known),
     hint: SUBTRACTION_HINT,
     steps: [
       {
@@ -151,7 +154,7 @@ function askThirdOnLine(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'thirdOnLine',
-    ...requestMarkedAngle(figure, 'BOC', 180 - first - second),
+    ...createMarkedAngleQuestion(figure, 'BOC', 180 - first - second),
     hint: SUBTRACTION_HINT,
     steps: [
       {
@@ -174,13 +177,13 @@ function askPartOfFullTurn(
   const first = random.pickInteger(100, 150, angleStep);
   const second = random.pickInteger(100, 150, angleStep);
   // Three labels surround the vertex and leave no room for a letter, so no point is lettered.
-  const { O: o, ...ends } = constructRays({
+  const { O: vertex, ...ends } = constructRays({
     a: 0,
     b: first,
     c: first + second,
   });
   const figure = createFigure(random, {
-    points: { o, ...ends },
+    points: { o: vertex, ...ends },
     segments: listSegments('oa', 'ob', 'oc'),
     angles: [markAngle('aob', first), markAngle('boc', second)],
     description: {
@@ -190,7 +193,7 @@ function askPartOfFullTurn(
   });
   return {
     form: 'partOfFullTurn',
-    ...requestMarkedAngle(figure, 'aoc', 360 - first - second),
+    ...createMarkedAngleQuestion(figure, 'aoc', 360 - first - second),
     hint: SUBTRACTION_HINT,
     steps: [
       {

@@ -28,9 +28,9 @@ import {
   markRightAngle,
 } from './figureMarks';
 import {
-  requestArea,
-  requestLength,
-  requestPerimeter,
+  createAreaQuestion,
+  createLengthQuestion,
+  createPerimeterQuestion,
 } from './figureQuestions';
 import type { LengthParams } from './params';
 
@@ -68,7 +68,7 @@ function askIsoscelesPerimeter(
   });
   return {
     form: 'isoscelesPerimeter',
-    ...requestPerimeter(figure, 'PAB', 2 * leg + base),
+    ...createPerimeterQuestion(figure, 'PAB', 2 * leg + base),
     hint: {
       en: text`Compare the distances from ${math`P`} to the two ends of ${math`AB`}.`,
       zh: text`点${math`P`}到线段${math`AB`}两个端点的距离有什么关系？`,
@@ -110,7 +110,7 @@ function askPerimeterBySubstitution(
   });
   return {
     form: 'perimeterBySubstitution',
-    ...requestPerimeter(figure, 'ABD', ab + bc),
+    ...createPerimeterQuestion(figure, 'ABD', ab + bc),
     hint: {
       en: text`You do not need ${math`AD`} itself. Which segment is equal to it?`,
       zh: text`不必求出${math`AD`}，想一想哪条线段与它相等。`,
@@ -160,7 +160,7 @@ function askDistanceToSide(
   });
   return {
     form: 'distanceToSide',
-    ...requestLength(figure, 'DE', cd),
+    ...createLengthQuestion(figure, 'DE', cd),
     hint: {
       en: text`Which segments show the distances from ${math`D`} to the two sides of ${math`∠BAC`}?`,
       zh: text`点${math`D`}到${math`∠BAC`}两边的距离分别是哪两条线段的长？`,
@@ -204,7 +204,7 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
   const area = decimal`${base} × ${height} ÷ 2`;
   return {
     form: 'area',
-    ...requestArea(figure, 'OPB', area),
+    ...createAreaQuestion(figure, 'OPB', area),
     hint: {
       en: text`Draw the height from ${math`P`} to ${math`OB`}. Which segment is equal to it?`,
       zh: text`过点${math`P`}作${math`OB`}边上的高，它与哪条线段相等？`,

@@ -19,7 +19,7 @@ import {
   markLength,
   markRightAngle,
 } from './figureMarks';
-import { presentFigure, requestLength } from './figureQuestions';
+import { createFigurePrompt, createLengthQuestion } from './figureQuestions';
 import type { LengthParams } from './params';
 import {
   explainHypotenuse,
@@ -91,7 +91,7 @@ function askChord(random: Random, { maxLength }: LengthParams): Problem {
   );
   return {
     form: 'chord',
-    ...requestLength(figure, 'AB', 2 * half, { hasQuestionMark: false }),
+    ...createLengthQuestion(figure, 'AB', 2 * half, { hasQuestionMark: false }),
     hint: HINT,
     steps: [
       explainRadius(figure, radius),
@@ -114,7 +114,7 @@ function askDistance(random: Random, { maxLength }: LengthParams): Problem {
   });
   return {
     form: 'distance',
-    ...requestLength(figure, 'OM', distance),
+    ...createLengthQuestion(figure, 'OM', distance),
     hint: HINT,
     steps: [
       explainHalfChord(half),
@@ -140,7 +140,7 @@ function askRadius(random: Random, { maxLength }: LengthParams): Problem {
   );
   return {
     form: 'radius',
-    ...requestLength(figure, 'OA', radius),
+    ...createLengthQuestion(figure, 'OA', radius),
     hint: {
       en: 'What does the perpendicular from the center do to the chord?',
       zh: '过圆心且垂直于弦的线段，把弦分成怎样的两段？',
@@ -169,7 +169,7 @@ function askRadiusFromArcHeight(
   );
   return {
     form: 'radiusFromArcHeight',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`Find the radius ${math`r`}.`,
       zh: text`求半径${math`r`}。`,
     }),

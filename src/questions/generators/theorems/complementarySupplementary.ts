@@ -14,7 +14,7 @@ import {
   markAngle,
   markRightAngle,
 } from './figureMarks';
-import { requestAngle } from './figureQuestions';
+import { createAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 
 const HINT = {
@@ -92,7 +92,7 @@ function askOnLine(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'rightAngleOnLine',
-    ...requestAngle(figure, 'BOD', 90 - known),
+    ...createAngleQuestion(figure, 'BOD', 90 - known),
     hint: {
       en: 'Take the right angle out of the straight angle. What is left for the other two?',
       zh: '从平角里去掉直角，剩下的两个角有什么关系？',

@@ -58,7 +58,7 @@ function isSide(partIndex: number): boolean {
   return partIndex % 2 === 1;
 }
 
-export function nameCriterion(criterion: Criterion): Expression {
+export function getCriterionName(criterion: Criterion): Expression {
   return toWord(criterion, {
     en: [...criterion].join(' '),
     zh: CHINESE_NAMES[criterion],
@@ -93,7 +93,7 @@ export function pickParts(random: Random, criterion: Criterion): number[] {
 }
 
 /** "AB = DE" or "∠A = ∠D". */
-export function stateEquality(partIndex: number): Expression {
+export function describeEquality(partIndex: number): Expression {
   const [first, second] = PARTS[partIndex];
   return isSide(partIndex)
     ? math`${first} = ${second}`

@@ -13,16 +13,16 @@ import {
 import {
   classifyParts,
   CRITERION_PARTS,
+  describeEquality,
   GENERAL_CRITERIA,
+  getCriterionName,
   markParts,
-  nameCriterion,
   PART_INDEXES,
   pickParts,
-  stateEquality,
   type Criterion,
 } from './congruenceCriteria';
 import { createFigure, extendFigure, markRightAngle } from './figureMarks';
-import { presentFigure } from './figureQuestions';
+import { createFigurePrompt } from './figureQuestions';
 import { constructTrianglePair } from './triangles';
 
 interface Params {
@@ -69,8 +69,8 @@ function createMarkedPair(
 function explainCriterion(criterion: Criterion): Step {
   const parts = CRITERION_PARTS[criterion];
   return {
-    en: text`These are ${parts.en}, so the test is ${nameCriterion(criterion)}.`,
-    zh: text`${parts.zh}分别相等，判定依据是${nameCriterion(criterion)}。`,
+    en: text`These are ${parts.en}, so the test is ${getCriterionName(criterion)}.`,
+    zh: text`${parts.zh}分别相等，判定依据是${getCriterionName(criterion)}。`,
   };
 }
 
@@ -83,13 +83,13 @@ function askCriterion(random: Random, { criteria }: Params): Problem {
   const confusable = CONFUSABLE_CRITERIA[criterion];
   return {
     form: 'nameTest',
-    ...presentFigure(createMarkedPair(random, partIndexes, isRight), {
+    ...createFigurePrompt(createMarkedPair(random, partIndexes, isRight), {
       en: 'Which congruence test uses exactly these parts?',
       zh: '直接用这些条件判定全等，依据是什么？',
     }),
     answer: createChoiceAnswer(
-      nameCriterion(criterion),
-      GENERAL_CRITERIA.map(nameCriterion),
+      getCriterionName(criterion),
+      GENERAL_CRITERIA.map(getCriterionName),
     ),
     hint: HINT,
     steps: [
@@ -98,12 +98,14 @@ function askCriterion(random: Random, { criteria }: Params): Problem {
         zh: '读出图中的条件。',
         equation: [
           ...(isRight ? [math`∠C = ∠F = 90°`] : []),
-          ...partIndexes.map(stateEquality),
+          ...partIndexes.map(describeEquality),
         ],
       },
       explainCriterion(criterion),
     ],
-    slips: { misjudgedIncludedPart: confusable && nameCriterion(confusable) },
+    slips: {
+      misjudgedIncludedPart: confusable && getCriterionName(confusable),
+    },
     identity: `name ${criterion} ${partIndexes}`,
   };
 }
@@ -118,33 +120,33 @@ function askMissingCondition(random: Random): Problem {
       !given.includes(partIndex) && classifyWith(partIndex) !== criterion,
   );
   const misplaced = wrongParts.find(partIndex => partIndex % 2 === missing % 2);
-  const name = nameCriterion(criterion);
+  const name = getCriterionName(criterion);
   return {
     form: 'missingCondition',
-    ...presentFigure(createMarkedPair(random, given), {
+    ...createFigurePrompt(createMarkedPair(random, given), {
       en: text`Which extra fact completes the ${name} test?`,
       zh: text`要直接用${name}判定全等，还需添加哪个条件？`,
     }),
     answer: createChoiceAnswer(
-      stateEquality(missing),
-      wrongParts.map(stateEquality),
+      describeEquality(missing),
+      wrongParts.map(describeEquality),
     ),
     hint: HINT,
     steps: [
       {
         en: 'The marks give two pairs of equal parts.',
         zh: '图中已有两个条件。',
-        equation: given.map(stateEquality),
+        equation: given.map(describeEquality),
       },
       {
         en: text`${name} needs ${CRITERION_PARTS[criterion].en}, so add this.`,
         zh: text`${name}要求${CRITERION_PARTS[criterion].zh}分别相等，所以添加这个条件。`,
-        equation: stateEquality(missing),
+        equation: describeEquality(missing),
       },
     ],
     slips: {
       misjudgedIncludedPart:
-        misplaced === undefined ? undefined : stateEquality(misplaced),
+        misplaced === undefined ? undefined : describeEquality(misplaced),
     },
     identity: `missing ${criterion} ${Math.min(...given)} ${Math.max(...given)}`,
   };
@@ -160,13 +162,13 @@ function askInsufficientCondition(random: Random): Problem {
   );
   return {
     form: 'insufficientCondition',
-    ...presentFigure(createMarkedPair(random, given), {
+    ...createFigurePrompt(createMarkedPair(random, given), {
       en: 'Which extra fact is not enough to prove them congruent?',
       zh: '添加哪个条件后，仍不能判定它们全等？',
     }),
     answer: createChoiceAnswer(
-      stateEquality(extra),
-      sufficient.map(stateEquality),
+      describeEquality(extra),
+      sufficient.map(describeEquality),
     ),
     hint: {
       en: 'Add each fact in turn and try to name a congruence test.',
@@ -174,19 +176,19 @@ function askInsufficientCondition(random: Random): Problem {
     },
     steps: [
       ...sufficient.map(partIndex => {
-        const name = nameCriterion(classifyParts([...given, partIndex]));
+        const name = getCriterionName(classifyParts([...given, partIndex]));
         return {
-          en: text`With ${stateEquality(partIndex)}, the test is ${name}.`,
-          zh: text`添加${stateEquality(partIndex)}，可用${name}判定。`,
+          en: text`With ${describeEquality(partIndex)}, the test is ${name}.`,
+          zh: text`添加${describeEquality(partIndex)}，可用${name}判定。`,
         };
       }),
       {
-        en: text`With ${stateEquality(extra)} you have ${CRITERION_PARTS[criterion].en}, which does not prove congruence.`,
-        zh: text`添加${stateEquality(extra)}，只有${CRITERION_PARTS[criterion].zh}分别相等，不能判定全等。`,
+        en: text`With ${describeEquality(extra)} you have ${CRITERION_PARTS[criterion].en}, which does not prove congruence.`,
+        zh: text`添加${describeEquality(extra)}，只有${CRITERION_PARTS[criterion].zh}分别相等，不能判定全等。`,
       },
     ],
     slips: {
-      overlookedCongruenceTest: stateEquality(random.pickOne(sufficient)),
+      overlookedCongruenceTest: describeEquality(random.pickOne(sufficient)),
     },
     identity: `insufficient ${Math.min(...given)} ${Math.max(...given)}`,
   };

@@ -13,7 +13,7 @@ import {
   type Sentence,
 } from '../../authoring';
 import { createFigure, markAngle, markLength } from './figureMarks';
-import { requestAngle, requestLength } from './figureQuestions';
+import { createAngleQuestion, createLengthQuestion } from './figureQuestions';
 import type { AngleParams, LengthParams } from './params';
 import { explainTriangleSum } from './theoremStatements';
 import { constructTrianglePair, pickScaleneSides } from './triangles';
@@ -59,7 +59,7 @@ function askMatchingSide(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'matchingSide',
-    ...requestLength(figure, side.match, side.length),
+    ...createLengthQuestion(figure, side.match, side.length),
     hint: HINT,
     steps: [
       {
@@ -95,7 +95,7 @@ function askMatchingAngle(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'matchingAngle',
-    ...requestAngle(figure, 'BAC', angleA, 'A'),
+    ...createAngleQuestion(figure, 'BAC', angleA, 'A'),
     hint: HINT,
     steps: [
       {
@@ -144,7 +144,7 @@ function askOverlap(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'overlap',
-    ...requestLength(figure, 'CF', shift),
+    ...createLengthQuestion(figure, 'CF', shift),
     hint: {
       en: text`Which side of ${math`△DEF`} is as long as ${math`BC`}?`,
       zh: text`${math`△DEF`}中哪条边与${math`BC`}相等？`,

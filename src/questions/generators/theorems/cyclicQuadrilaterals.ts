@@ -15,7 +15,7 @@ import {
   listSegments,
   markAngle,
 } from './figureMarks';
-import { requestAngle } from './figureQuestions';
+import { createAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -72,7 +72,7 @@ function askOppositeAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'oppositeAngle',
-    ...requestAngle(figure, 'BCD', 180 - angleA, 'C'),
+    ...createAngleQuestion(figure, 'BCD', 180 - angleA, 'C'),
     hint: {
       en: text`Only one of the given angles matters. Which one is opposite ${math`∠C`}?`,
       zh: text`两个已知角只需要用一个。哪个角是${math`∠C`}的对角？`,
@@ -101,7 +101,7 @@ function askFromRatio(random: Random): Problem {
   );
   return {
     form: 'ratio',
-    ...requestAngle(figure, 'BCD', partsC * part, 'C'),
+    ...createAngleQuestion(figure, 'BCD', partsC * part, 'C'),
     hint: {
       en: 'What do the two angles add up to? Share that total in the given ratio.',
       zh: '这两个角的和是多少？再按比分配。',
@@ -136,7 +136,7 @@ function askFromCentralAngle(
   });
   return {
     form: 'centralAngle',
-    ...requestAngle(figure, 'BCD', 180 - angleA, 'C'),
+    ...createAngleQuestion(figure, 'BCD', 180 - angleA, 'C'),
     hint: {
       en: text`Use the central angle to find ${math`∠A`} first.`,
       zh: text`先由圆心角求出${math`∠A`}。`,

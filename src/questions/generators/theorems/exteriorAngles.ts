@@ -10,7 +10,7 @@ import {
   type ShapeDiagram,
 } from '../../authoring';
 import { createFigure, listSegments, markAngle } from './figureMarks';
-import { requestAngle, requestVariable } from './figureQuestions';
+import { createAngleQuestion, createVariableQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -49,7 +49,7 @@ function askExteriorAngle(random: Random, { angleStep }: AngleParams): Problem {
   ]);
   return {
     form: 'exterior',
-    ...requestAngle(figure, 'ACD', exterior),
+    ...createAngleQuestion(figure, 'ACD', exterior),
     hint: {
       en: 'Look at the two interior angles that do not touch the exterior angle.',
       zh: '找出与这个外角不相邻的两个内角，它们跟外角有什么关系？',
@@ -75,7 +75,7 @@ function askRemoteAngle(random: Random, { angleStep }: AngleParams): Problem {
   ]);
   return {
     form: 'remoteInterior',
-    ...requestAngle(figure, 'BAC', angleA, 'A'),
+    ...createAngleQuestion(figure, 'BAC', angleA, 'A'),
     hint: {
       en: 'Which two interior angles add up to the exterior angle?',
       zh: '哪两个内角的和等于这个外角？',
@@ -107,7 +107,7 @@ function askVariable(random: Random, { angleStep }: AngleParams): Problem {
   ]);
   return {
     form: 'variable',
-    ...requestVariable(figure, angleB),
+    ...createVariableQuestion(figure, angleB),
     hint: {
       en: 'Write an equation that links the exterior angle to the two remote interior angles.',
       zh: '找出与这个外角不相邻的两个内角，根据外角的性质列方程。',

@@ -13,7 +13,7 @@ import { extendFigure } from './figureMarks';
 type FigureQuestion = Pick<Problem, 'prompt' | 'diagram' | 'answer'>;
 
 /** The prompt states the figure's description, then `request`. */
-export function presentFigure(
+export function createFigurePrompt(
   figure: ShapeDiagram,
   request: Sentence,
 ): Pick<Problem, 'prompt' | 'diagram'> {
@@ -21,7 +21,7 @@ export function presentFigure(
   return { prompt: { en, zh: text`如图，${zh}` }, diagram: figure };
 }
 
-export function requestAngle(
+export function createAngleQuestion(
   figure: ShapeDiagram,
   vertices: string,
   degrees: number,
@@ -29,7 +29,7 @@ export function requestAngle(
 ): FigureQuestion {
   const angle = math`∠${name}`;
   return {
-    ...presentFigure(
+    ...createFigurePrompt(
       extendFigure(figure, { angles: [{ vertices, label: math`?` }] }),
       { en: text`Find ${angle}.`, zh: text`求${angle}的度数。` },
     ),
@@ -38,13 +38,13 @@ export function requestAngle(
 }
 
 /** For elementary grades, where angles are not yet named by three letters. */
-export function requestMarkedAngle(
+export function createMarkedAngleQuestion(
   figure: ShapeDiagram,
   vertices: string,
   degrees: number,
 ): FigureQuestion {
   return {
-    ...presentFigure(
+    ...createFigurePrompt(
       extendFigure(figure, { angles: [{ vertices, label: math`?` }] }),
       {
         en: 'Find the angle with the question mark.',
@@ -55,7 +55,7 @@ export function requestMarkedAngle(
   };
 }
 
-export function requestLength(
+export function createLengthQuestion(
   figure: ShapeDiagram,
   ends: string,
   length: Value,
@@ -63,7 +63,7 @@ export function requestLength(
 ): FigureQuestion {
   const label = hasQuestionMark ? math`?` : undefined;
   return {
-    ...presentFigure(
+    ...createFigurePrompt(
       extendFigure(figure, { segments: [{ ends, label, color: 'yellow' }] }),
       { en: text`Find ${math`${ends}`}.`, zh: text`求${math`${ends}`}的长。` },
     ),
@@ -71,12 +71,12 @@ export function requestLength(
   };
 }
 
-export function requestVariable(
+export function createVariableQuestion(
   figure: ShapeDiagram,
   value: number,
 ): FigureQuestion {
   return {
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`Find ${math`x`}.`,
       zh: text`求${math`x`}的值。`,
     }),
@@ -84,13 +84,13 @@ export function requestVariable(
   };
 }
 
-export function requestArea(
+export function createAreaQuestion(
   figure: ShapeDiagram,
   triangle: string,
   area: Value,
 ): FigureQuestion {
   return {
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`Find the area of ${math`△${triangle}`}.`,
       zh: text`求${math`△${triangle}`}的面积。`,
     }),
@@ -98,13 +98,13 @@ export function requestArea(
   };
 }
 
-export function requestPerimeter(
+export function createPerimeterQuestion(
   figure: ShapeDiagram,
   triangle: string,
   perimeter: Value,
 ): FigureQuestion {
   return {
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`Find the perimeter of ${math`△${triangle}`}.`,
       zh: text`求${math`△${triangle}`}的周长。`,
     }),

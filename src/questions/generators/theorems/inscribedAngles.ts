@@ -18,7 +18,7 @@ import {
   markAuxiliaryLine,
   markRightAngle,
 } from './figureMarks';
-import { requestAngle } from './figureQuestions';
+import { createAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -63,7 +63,7 @@ function askInscribedAngle(
   });
   return {
     form: 'inscribed',
-    ...requestAngle(figure, 'ACB', inscribed),
+    ...createAngleQuestion(figure, 'ACB', inscribed),
     hint: HINT,
     steps: [
       explainSharedArc(),
@@ -87,7 +87,7 @@ function askCentralAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'central',
-    ...requestAngle(figure, 'AOB', 2 * inscribed),
+    ...createAngleQuestion(figure, 'AOB', 2 * inscribed),
     hint: HINT,
     steps: [
       explainSharedArc(),
@@ -120,7 +120,7 @@ function askSemicircleAngle(
   });
   return {
     form: 'semicircle',
-    ...requestAngle(figure, 'ABC', 90 - angleA, 'B'),
+    ...createAngleQuestion(figure, 'ABC', 90 - angleA, 'B'),
     hint: {
       en: 'What is special about an inscribed angle that intercepts a diameter?',
       zh: '直径所对的圆周角有什么特点？',
@@ -157,7 +157,7 @@ function askSameArcAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'sameArc',
-    ...requestAngle(figure, 'ADC', 90 - known),
+    ...createAngleQuestion(figure, 'ADC', 90 - known),
     hint: {
       en: text`Draw ${math`BC`}. Which other inscribed angle intercepts ${math`arc AC`}?`,
       zh: text`连接${math`BC`}，${math`arc AC`}所对的圆周角还有哪一个？`,

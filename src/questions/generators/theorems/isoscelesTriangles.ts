@@ -18,7 +18,7 @@ import {
   markAngle,
   markEqualSegments,
 } from './figureMarks';
-import { requestAngle } from './figureQuestions';
+import { createAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainTriangleSum, THEOREMS } from './theoremStatements';
 import { pickBaseAngle } from './triangles';
@@ -48,7 +48,7 @@ function askBaseAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'baseAngle',
-    ...requestAngle(figure, 'ABC', base, 'B'),
+    ...createAngleQuestion(figure, 'ABC', base, 'B'),
     hint: HINT,
     steps: [
       { ...THEOREMS.baseAngles, equation: math`∠B = ∠C` },
@@ -66,7 +66,7 @@ function askApexAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'apexAngle',
-    ...requestAngle(figure, 'BAC', apex, 'A'),
+    ...createAngleQuestion(figure, 'BAC', apex, 'A'),
     hint: HINT,
     steps: [
       { ...THEOREMS.baseAngles, equation: math`∠C = ∠B = ${base}°` },
@@ -94,7 +94,7 @@ function askMedianAngle(random: Random, { angleStep }: AngleParams): Problem {
   };
   return {
     form: 'medianAngle',
-    ...requestAngle(figure, 'BAD', 90 - base),
+    ...createAngleQuestion(figure, 'BAD', 90 - base),
     hint: {
       en: 'In an isosceles triangle, what else is the median to the base?',
       zh: '等腰三角形底边上的中线，同时还是什么线？',
@@ -140,7 +140,7 @@ function askEquilateralAngle(
   });
   return {
     form: 'equilateral',
-    ...requestAngle(figure, 'ADC', 60 + known),
+    ...createAngleQuestion(figure, 'ADC', 60 + known),
     hint: {
       en: text`How large is each angle of an equilateral triangle? Then look at ${math`△ABD`}.`,
       zh: text`等边三角形的每个内角是多少度？再观察${math`△ABD`}。`,

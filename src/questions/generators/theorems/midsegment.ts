@@ -22,9 +22,9 @@ import {
   markLength,
 } from './figureMarks';
 import {
-  requestAngle,
-  requestLength,
-  requestPerimeter,
+  createAngleQuestion,
+  createLengthQuestion,
+  createPerimeterQuestion,
 } from './figureQuestions';
 import type { LengthParams } from './params';
 import { explainTriangleSum, THEOREMS } from './theoremStatements';
@@ -82,7 +82,7 @@ function askMidsegment(random: Random, { maxLength }: LengthParams): Problem {
   );
   return {
     form: 'midsegment',
-    ...requestLength(figure, 'DE', de),
+    ...createLengthQuestion(figure, 'DE', de),
     hint: HINT,
     steps: [
       explainMidsegment(),
@@ -101,7 +101,7 @@ function askThirdSide(random: Random, { maxLength }: LengthParams): Problem {
   );
   return {
     form: 'thirdSide',
-    ...requestLength(figure, 'BC', 2 * de),
+    ...createLengthQuestion(figure, 'BC', 2 * de),
     hint: HINT,
     steps: [
       explainMidsegment(),
@@ -139,7 +139,7 @@ function askInnerPerimeter(
   });
   return {
     form: 'innerPerimeter',
-    ...requestPerimeter(figure, 'DEF', perimeter),
+    ...createPerimeterQuestion(figure, 'DEF', perimeter),
     hint: HINT,
     steps: [
       {
@@ -173,7 +173,7 @@ function askAngle(random: Random): Problem {
   );
   return {
     form: 'angle',
-    ...requestAngle(figure, 'BAC', angleA, 'A'),
+    ...createAngleQuestion(figure, 'BAC', angleA, 'A'),
     hint: HINT,
     steps: [
       { ...THEOREM, equation: math`DE ∥ BC` },

@@ -21,7 +21,7 @@ import {
   markAuxiliaryLine,
   markParallelSegments,
 } from './figureMarks';
-import { presentFigure, requestAngle } from './figureQuestions';
+import { createAngleQuestion, createFigurePrompt } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -147,7 +147,7 @@ function askPairedAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'pairedAngle',
-    ...requestAngle(figure, unknown.name, unknown.degrees),
+    ...createAngleQuestion(figure, unknown.name, unknown.degrees),
     hint: HINT,
     steps: [identification, { ...pair.theorem, equation }],
     slips,
@@ -174,7 +174,7 @@ function askParallelCondition(
   });
   return {
     form: 'parallelCondition',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`What must ${math`∠${unknown.name}`} be so that ${math`AB ∥ CD`}?`,
       zh: text`要使${math`AB ∥ CD`}，${math`∠${unknown.name}`}应是多少度？`,
     }),
@@ -218,7 +218,7 @@ function askBend(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'bend',
-    ...requestAngle(figure, 'AEC', upper + lower),
+    ...createAngleQuestion(figure, 'AEC', upper + lower),
     hint: {
       en: text`Draw a third parallel line through ${math`E`}.`,
       zh: text`过点${math`E`}作${math`AB`}的平行线试一试。`,

@@ -19,7 +19,7 @@ import {
   markLength,
   markParallelSegments,
 } from './figureMarks';
-import { requestLength } from './figureQuestions';
+import { createLengthQuestion } from './figureQuestions';
 import { explainProportion, pickRatio, type RatioParams } from './proportions';
 
 const HINT = {
@@ -87,7 +87,7 @@ function askSidePart(random: Random, { maxTerm }: RatioParams): Problem {
   );
   return {
     form: 'sidePart',
-    ...requestLength(figure, 'EC', ec),
+    ...createLengthQuestion(figure, 'EC', ec),
     hint: HINT,
     steps: [
       {
@@ -119,7 +119,7 @@ function askParallelSide(random: Random, { maxTerm }: RatioParams): Problem {
   );
   return {
     form: 'parallelSide',
-    ...requestLength(figure, 'BC', bc),
+    ...createLengthQuestion(figure, 'BC', bc),
     hint: SIMILARITY_HINT,
     steps: [
       {
@@ -171,7 +171,7 @@ function askThreeParallels(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'threeParallels',
-    ...requestLength(figure, 'EF', ef),
+    ...createLengthQuestion(figure, 'EF', ef),
     hint: HINT,
     steps: [
       {
@@ -216,7 +216,7 @@ function askCrossing(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'crossing',
-    ...requestLength(figure, 'CD', cd),
+    ...createLengthQuestion(figure, 'CD', cd),
     hint: SIMILARITY_HINT,
     steps: [
       {

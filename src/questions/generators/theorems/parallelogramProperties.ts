@@ -18,9 +18,9 @@ import {
   markLength,
 } from './figureMarks';
 import {
-  requestAngle,
-  requestLength,
-  requestPerimeter,
+  createAngleQuestion,
+  createLengthQuestion,
+  createPerimeterQuestion,
 } from './figureQuestions';
 import { askCondition } from './parallelogramConditions';
 import type { AngleParams, LengthParams } from './params';
@@ -58,7 +58,7 @@ function askConsecutiveAngle(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'consecutiveAngle',
-    ...requestAngle(figure, vertices, 180 - angleB, vertices[1]),
+    ...createAngleQuestion(figure, vertices, 180 - angleB, vertices[1]),
     hint: {
       en: 'Are the two angles opposite each other or next to each other?',
       zh: '这两个角是对角还是邻角？',
@@ -95,7 +95,7 @@ function askSideFromPerimeter(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'sideFromPerimeter',
-    ...requestLength(figure, 'BC', bc),
+    ...createLengthQuestion(figure, 'BC', bc),
     hint: {
       en: 'What part of the perimeter do two neighboring sides make?',
       zh: '一组邻边的和与周长有什么关系？',
@@ -136,7 +136,7 @@ function askDiagonalTriangle(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'diagonalTriangle',
-    ...requestPerimeter(figure, 'BOC', oc + ob + bc),
+    ...createPerimeterQuestion(figure, 'BOC', oc + ob + bc),
     hint: {
       en: text`Where on each diagonal is ${math`O`}?`,
       zh: text`点${math`O`}在每条对角线的什么位置？`,
@@ -175,7 +175,7 @@ function askBisectedSide(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'angleBisector',
-    ...requestLength(figure, 'ED', bc - ab),
+    ...createLengthQuestion(figure, 'ED', bc - ab),
     hint: {
       en: text`Use the parallel sides to find two equal angles in ${math`△ABE`}.`,
       zh: text`利用对边平行，在${math`△ABE`}中找两个相等的角。`,

@@ -23,7 +23,7 @@ import {
   markAngle,
   markAuxiliaryLine,
 } from './figureMarks';
-import { requestAngle } from './figureQuestions';
+import { createAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import {
   constructPolygonFromAngles,
@@ -140,7 +140,7 @@ function askMissingAngle(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'missingAngle',
-    ...requestAngle(figure, unknown, sum - knownSum, 'A'),
+    ...createAngleQuestion(figure, unknown, sum - knownSum, 'A'),
     hint: {
       en: 'Count the sides and work out the sum of the interior angles first.',
       zh: '先数边数，求出这个多边形的内角和。',

@@ -18,7 +18,7 @@ import {
   markLength,
   markRightAngle,
 } from './figureMarks';
-import { presentFigure, requestLength } from './figureQuestions';
+import { createFigurePrompt, createLengthQuestion } from './figureQuestions';
 import type { LengthParams } from './params';
 import {
   createRightTriangle,
@@ -42,7 +42,7 @@ function askHypotenuse(random: Random, { maxLength }: LengthParams): Problem {
   ]);
   return {
     form: 'hypotenuse',
-    ...requestLength(figure, 'AB', ab),
+    ...createLengthQuestion(figure, 'AB', ab),
     hint: HINT,
     steps: explainHypotenuse('AB', bc, ac),
     slips: {
@@ -60,7 +60,7 @@ function askLeg(random: Random, { maxLength }: LengthParams): Problem {
   ]);
   return {
     form: 'leg',
-    ...requestLength(figure, 'AC', ac),
+    ...createLengthQuestion(figure, 'AC', ac),
     hint: HINT,
     steps: explainLeg('AC', ab, bc),
     slips: {
@@ -79,7 +79,7 @@ function askRadicalHypotenuse(random: Random): Problem {
   ]);
   return {
     form: 'radicalHypotenuse',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`Write ${math`AB`} as a square root.`,
       zh: text`求${math`AB`}的长，结果保留根号。`,
     }),

@@ -12,9 +12,9 @@ import {
 } from '../../authoring';
 import { createFigure, markLength } from './figureMarks';
 import {
-  requestArea,
-  requestLength,
-  requestPerimeter,
+  createAreaQuestion,
+  createLengthQuestion,
+  createPerimeterQuestion,
 } from './figureQuestions';
 import { explainProportion, pickRatio, type RatioParams } from './proportions';
 import { constructTrianglePair, pickScaleneSides } from './triangles';
@@ -47,7 +47,7 @@ function askSide(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'side',
-    ...requestLength(figure, 'EF', ef),
+    ...createLengthQuestion(figure, 'EF', ef),
     hint: {
       en: 'Find a pair of corresponding sides that are both known.',
       zh: '先找一组长度都已知的对应边，求出相似比。',
@@ -90,7 +90,7 @@ function askPerimeter(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'perimeter',
-    ...requestPerimeter(figure, 'DEF', unknown),
+    ...createPerimeterQuestion(figure, 'DEF', unknown),
     hint: {
       en: 'Every side is scaled by the same factor. What happens to their sum?',
       zh: '每条边都按相同的比放大或缩小，周长会怎样变化？',
@@ -143,7 +143,7 @@ function askArea(random: Random, { maxTerm }: RatioParams): Problem {
   });
   return {
     form: 'area',
-    ...requestArea(figure, 'DEF', unknown),
+    ...createAreaQuestion(figure, 'DEF', unknown),
     hint: {
       en: 'Both the base and the height are scaled.',
       zh: '底和高都按相似比变化，面积会怎样变化？',

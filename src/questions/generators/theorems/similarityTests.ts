@@ -20,7 +20,7 @@ import {
   markEqualAngles,
   markLength,
 } from './figureMarks';
-import { presentFigure } from './figureQuestions';
+import { createFigurePrompt } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainProportion, pickRatio, type RatioParams } from './proportions';
 import { explainTriangleSum } from './theoremStatements';
@@ -60,7 +60,7 @@ function askByAngles(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'byAngles',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: 'Which two angles would make another triangle similar to it?',
       zh: '含有下列哪两个内角的三角形与它相似？',
     }),
@@ -98,7 +98,7 @@ function askBySides(random: Random, { maxTerm }: Params): Problem {
   });
   return {
     form: 'bySides',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: 'Which sides make a triangle similar to it?',
       zh: '以哪组数为边长的三角形与它相似？',
     }),
@@ -161,7 +161,7 @@ function askByIncludedAngle(random: Random, { maxTerm }: Params): Problem {
   });
   return {
     form: 'byIncludedAngle',
-    ...presentFigure(figure, {
+    ...createFigurePrompt(figure, {
       en: text`How long must ${math`EF`} be so that ${math`△ABC ∽ △DEF`}?`,
       zh: text`要使${math`△ABC ∽ △DEF`}，${math`EF`}的长应是多少？`,
     }),

@@ -21,7 +21,11 @@ import {
   markAngle,
   markLength,
 } from './figureMarks';
-import { presentFigure, requestAngle, requestLength } from './figureQuestions';
+import {
+  createAngleQuestion,
+  createFigurePrompt,
+  createLengthQuestion,
+} from './figureQuestions';
 import type { AngleParams, LengthParams } from './params';
 import { explainHypotenuse, pickTriple } from './rightTriangles';
 import { explainTriangleSum, THEOREMS } from './theoremStatements';
@@ -64,7 +68,7 @@ function askRhombusSide(random: Random, { maxLength }: Params): Problem {
   const [oa, ob, side] = pickTriple(random, maxLength);
   return {
     form: 'rhombusSide',
-    ...requestLength(createRhombus(random, 2 * oa, 2 * ob), 'AB', side),
+    ...createLengthQuestion(createRhombus(random, 2 * oa, 2 * ob), 'AB', side),
     hint: {
       en: text`What kind of triangle is ${math`△AOB`}, and how long are its two shorter sides?`,
       zh: text`${math`△AOB`}是什么三角形？它的两条较短边各是多长？`,
@@ -92,7 +96,7 @@ function askRhombusArea(random: Random, { maxLength }: Params): Problem {
   const ac = random.pickInteger(bd / 2, bd - 1);
   return {
     form: 'rhombusArea',
-    ...presentFigure(createRhombus(random, ac, bd), {
+    ...createFigurePrompt(createRhombus(random, ac, bd), {
       en: 'Find its area.',
       zh: '求菱形的面积。',
     }),
@@ -125,7 +129,7 @@ function askRectangleAngle(random: Random, { angleStep }: Params): Problem {
   );
   return {
     form: 'rectangleAngle',
-    ...requestAngle(figure, 'AOB', 2 * known),
+    ...createAngleQuestion(figure, 'AOB', 2 * known),
     hint: {
       en: text`Compare ${math`OB`} and ${math`OC`}. What kind of triangle is ${math`△BOC`}?`,
       zh: text`比较${math`OB`}和${math`OC`}，${math`△BOC`}是什么三角形？`,
@@ -156,7 +160,7 @@ function askRectangleHalfDiagonal(
   });
   return {
     form: 'rectangleHalfDiagonal',
-    ...requestLength(figure, 'OD', half),
+    ...createLengthQuestion(figure, 'OD', half),
     hint: {
       en: text`Find diagonal ${math`AC`} first. How do the two diagonals compare?`,
       zh: text`先求对角线${math`AC`}，再想两条对角线有什么关系。`,
@@ -194,7 +198,7 @@ function askSquareAngle(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'squareAngle',
-    ...requestAngle(figure, 'AEB', 135 - known),
+    ...createAngleQuestion(figure, 'AEB', 135 - known),
     hint: {
       en: 'What does a diagonal of a square do to the corner angles?',
       zh: '正方形的对角线把直角分成了怎样的两个角？',

@@ -20,9 +20,9 @@ import {
   markLength,
 } from './figureMarks';
 import {
-  requestAngle,
-  requestLength,
-  requestPerimeter,
+  createAngleQuestion,
+  createLengthQuestion,
+  createPerimeterQuestion,
 } from './figureQuestions';
 import type { AngleParams, LengthParams } from './params';
 import { explainLeg, pickTriple } from './rightTriangles';
@@ -72,7 +72,7 @@ function askTangentLength(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'tangentLength',
-    ...requestLength(
+    ...createLengthQuestion(
       appendGiven(figure, math`OP = ${distance}`),
       'PA',
       tangent,
@@ -97,7 +97,7 @@ function askTangentAngle(random: Random, { angleStep }: Params): Problem {
   );
   return {
     form: 'tangentAngle',
-    ...requestAngle(figure, 'APO', 90 - central, 'P'),
+    ...createAngleQuestion(figure, 'APO', 90 - central, 'P'),
     hint: HINT,
     steps: [
       { ...THEOREM, equation: math`∠OAP = 90°` },
@@ -126,7 +126,7 @@ function askTwoTangentsAngle(random: Random, { angleStep }: Params): Problem {
   });
   return {
     form: 'twoTangentsAngle',
-    ...requestAngle(figure, 'AOB', central),
+    ...createAngleQuestion(figure, 'AOB', central),
     hint: HINT,
     steps: [
       { ...THEOREM, equation: math`∠OAP = ∠OBP = 90°` },
@@ -177,7 +177,7 @@ function askIncirclePerimeter(random: Random, { maxLength }: Params): Problem {
   });
   return {
     form: 'incirclePerimeter',
-    ...requestPerimeter(figure, 'ABC', 2 * half),
+    ...createPerimeterQuestion(figure, 'ABC', 2 * half),
     hint: {
       en: 'Compare the two tangent segments from each vertex.',
       zh: '从同一个顶点引出的两条切线长有什么关系？',

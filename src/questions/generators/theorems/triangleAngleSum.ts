@@ -13,7 +13,7 @@ import {
   markEqualSegments,
   markRightAngle,
 } from './figureMarks';
-import { requestMarkedAngle } from './figureQuestions';
+import { createMarkedAngleQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { explainTriangleSum } from './theoremStatements';
 import { pickBaseAngle } from './triangles';
@@ -33,7 +33,7 @@ function askThirdAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'thirdAngle',
-    ...requestMarkedAngle(figure, 'BAC', 180 - knownSum),
+    ...createMarkedAngleQuestion(figure, 'BAC', 180 - knownSum),
     hint: {
       en: 'The three angles of every triangle have the same total. What is it?',
       zh: '任何三角形的内角和都一样，想一想是多少度。',
@@ -66,7 +66,7 @@ function askAcuteAngle(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'rightTriangle',
-    ...requestMarkedAngle(figure, 'BAC', 90 - angleB),
+    ...createMarkedAngleQuestion(figure, 'BAC', 90 - angleB),
     hint: {
       en: 'The small square marks a right angle, so you know two of the three angles.',
       zh: '小方块表示直角，所以三个内角中已经知道了两个。',
@@ -97,7 +97,7 @@ function askEqualAngles(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'equalAngles',
-    ...requestMarkedAngle(figure, 'ABC', base),
+    ...createMarkedAngleQuestion(figure, 'ABC', base),
     hint: {
       en: 'Find how many degrees are left for the two equal angles, then share them.',
       zh: '先求两个底角一共多少度，再平均分。',

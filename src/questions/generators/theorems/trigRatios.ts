@@ -12,7 +12,7 @@ import {
   type Sentence,
 } from '../../authoring';
 import { extendFigure, markLength } from './figureMarks';
-import { presentFigure, requestLength } from './figureQuestions';
+import { createFigurePrompt, createLengthQuestion } from './figureQuestions';
 import type { LengthParams } from './params';
 import {
   createRightTriangle,
@@ -128,7 +128,7 @@ function askRatio(
   const isReduced = value.denominator === bottom.length;
   return {
     form: hiddenSide ? 'ratioFromTwoSides' : 'ratioFromThreeSides',
-    ...presentFigure(extendFigure(figure, { segments }), {
+    ...createFigurePrompt(extendFigure(figure, { segments }), {
       en: text`Find ${call} as a fraction.`,
       zh: text`求${call}，结果用分数表示。`,
     }),
@@ -191,7 +191,7 @@ function askSideFromRatio(
   };
   return {
     form: 'sideFromRatio',
-    ...requestLength(labeled, top.name, top.length),
+    ...createLengthQuestion(labeled, top.name, top.length),
     hint: HINT,
     steps: [
       ...definitionSteps,

@@ -18,7 +18,7 @@ import {
   markAngle,
   markRightAngle,
 } from './figureMarks';
-import { requestAngle, requestVariable } from './figureQuestions';
+import { createAngleQuestion, createVariableQuestion } from './figureQuestions';
 import type { AngleParams } from './params';
 import { THEOREMS } from './theoremStatements';
 
@@ -56,7 +56,7 @@ function askFromOneAngle(random: Random, { angleStep }: AngleParams): Problem {
   if (random.pickBoolean()) {
     return {
       form: 'oneAngleGiven',
-      ...requestAngle(figure, 'BOD', known),
+      ...createAngleQuestion(figure, 'BOD', known),
       hint: HINT,
       steps: [
         {
@@ -70,7 +70,7 @@ function askFromOneAngle(random: Random, { angleStep }: AngleParams): Problem {
   }
   return {
     form: 'oneAngleGiven',
-    ...requestAngle(figure, 'AOD', 180 - known),
+    ...createAngleQuestion(figure, 'AOD', 180 - known),
     hint: HINT,
     steps: [
       {
@@ -97,7 +97,7 @@ function askFromPairSum(random: Random, { angleStep }: AngleParams): Problem {
   const figure = appendGiven(crossing, math`∠AOC + ∠BOD = ${2 * angle}°`);
   return {
     form: 'pairSum',
-    ...requestAngle(figure, 'AOD', 180 - angle),
+    ...createAngleQuestion(figure, 'AOD', 180 - angle),
     hint: HINT,
     steps: [
       {
@@ -130,7 +130,7 @@ function askWithPerpendicular(
   const figure = appendGiven(crossing, math`OE ⊥ AB`);
   return {
     form: 'perpendicular',
-    ...requestAngle(figure, 'DOE', 90 - angle),
+    ...createAngleQuestion(figure, 'DOE', 90 - angle),
     hint: {
       en: 'Find the angle opposite the given one. It is part of a right angle.',
       zh: '先找已知角的对顶角，它是一个直角的一部分。',
@@ -155,7 +155,7 @@ function askVariable(random: Random, { angleStep }: AngleParams): Problem {
   });
   return {
     form: 'variable',
-    ...requestVariable(figure, angle.solution),
+    ...createVariableQuestion(figure, angle.solution),
     hint: {
       en: 'How are the two marked angles related? Write that as an equation.',
       zh: '标出的两个角有什么关系？根据这个关系列方程。',

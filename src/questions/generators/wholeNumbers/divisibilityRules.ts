@@ -67,7 +67,7 @@ function askMultiple(random: Random, { minValue, maxValue }: Params): Problem {
     candidates,
     value => value % divisor === 0,
   );
-  const lookAlikes = candidates.filter(
+  const confusables = candidates.filter(
     value => value % 3 !== 0 && [3, 6, 9].includes(value % 10),
   );
   return {
@@ -81,7 +81,7 @@ function askMultiple(random: Random, { minValue, maxValue }: Params): Problem {
     steps: [describeRule(divisor), explainRule(target, divisor)],
     slips: {
       testedThreeByOneDigit:
-        divisor === 3 ? random.pickOne(lookAlikes) : undefined,
+        divisor === 3 ? random.pickOne(confusables) : undefined,
     },
   };
 }
@@ -131,7 +131,7 @@ function askMissingDigit(random: Random): Problem {
   const target = isGreatest
     ? Math.max(...validDigits)
     : Math.min(...validDigits);
-  const lookAlike = isGreatest ? 9 : 3;
+  const confusable = isGreatest ? 9 : 3;
   const word = isGreatest
     ? { en: 'greatest', zh: '最大' }
     : { en: 'least', zh: '最小' };
@@ -163,9 +163,9 @@ function askMissingDigit(random: Random): Problem {
       },
     ],
     slips: {
-      testedThreeByOneDigit: validDigits.includes(lookAlike)
+      testedThreeByOneDigit: validDigits.includes(confusable)
         ? undefined
-        : lookAlike,
+        : confusable,
       overlookedZeroDigit: target === 0 ? validDigits[1] : undefined,
     },
     hidesNumberWords: true,

@@ -115,7 +115,7 @@ function askGroup(random: Random, parity: number): Problem {
   );
   const [count] = counts;
   const pairCount = Math.floor(count / 2);
-  const leftover =
+  const remainder =
     parity === 0
       ? { en: 'none', zh: '没有剩余' }
       : { en: 'one', zh: `还剩一${noun.measureWord}` };
@@ -141,8 +141,8 @@ function askGroup(random: Random, parity: number): Problem {
         },
       },
       {
-        en: text`They make ${toQuantity(pairCount, PAIR)} with ${leftover.en} left over, so ${count} is ${name.en}.`,
-        zh: text`配成${toQuantity(pairCount, PAIR)}，${leftover.zh}，所以${count}是${name.zh}。`,
+        en: text`They make ${toQuantity(pairCount, PAIR)} with ${remainder.en} left over, so ${count} is ${name.en}.`,
+        zh: text`配成${toQuantity(pairCount, PAIR)}，${remainder.zh}，所以${count}是${name.zh}。`,
       },
     ],
     slips: { confusedOddAndEven: otherPictures[0] },

@@ -29,7 +29,7 @@ const NUMERAL_SHAPES: Bilingual[] = [
   },
   { en: 'looks like a stick beside an egg', zh: '像筷子加鸡蛋' },
 ];
-const LOOK_ALIKES: Partial<Record<number, number>> = {
+const CONFUSABLE_NUMERALS: Partial<Record<number, number>> = {
   1: 7,
   2: 5,
   3: 8,
@@ -109,6 +109,6 @@ export function generateRecognizeNumerals(
         diagram: { type: 'tenGrid', groups: [{ count: value }] },
       },
     ],
-    slips: { confusedLookAlikeNumerals: LOOK_ALIKES[value] },
+    slips: { confusedLookAlikeNumerals: CONFUSABLE_NUMERALS[value] },
   };
 }

@@ -23,7 +23,7 @@ interface Params {
 function askEstimate(random: Random, exponent: number): Problem {
   const isSum = random.pickBoolean();
   const operator = isSum ? '+' : '-';
-  const combine = (first: number, second: number) =>
+  const applyOperator = (first: number, second: number) =>
     isSum ? first + second : first - second;
   const operands = random.pickWhere(
     () => [
@@ -31,13 +31,13 @@ function askEstimate(random: Random, exponent: number): Problem {
       pickUnroundedNumber(random, 3, exponent),
     ],
     ([first, second]) =>
-      combine(first, second) > 100 && combine(first, second) < 1000,
+      applyOperator(first, second) > 100 && applyOperator(first, second) < 1000,
   );
   const [left, right] = operands;
   const [roundedLeft, roundedRight] = operands.map(operand =>
     roundToPlace(operand, exponent),
   );
-  const estimate = combine(roundedLeft, roundedRight);
+  const estimate = applyOperator(roundedLeft, roundedRight);
   const unit = COUNTING_UNIT_NAMES[exponent];
   const verb = isSum
     ? { en: 'add', zh: '相加' }
@@ -66,7 +66,7 @@ function askEstimate(random: Random, exponent: number): Problem {
         equation: math`${roundedLeft} ${operator} ${roundedRight} = ${estimate}`,
       },
     ],
-    slips: { calculatedBeforeRounding: combine(left, right) },
+    slips: { calculatedBeforeRounding: applyOperator(left, right) },
   };
 }
 

@@ -16,8 +16,8 @@ import {
   describeRoundingMethod,
   explainRounding,
   pickUnroundedNumber,
+  roundInOppositeDirection,
   roundToPlace,
-  roundWrongWay,
   WAN_EXPONENT,
 } from './rounding';
 
@@ -55,7 +55,8 @@ function askRoundedUnitCount(random: Random, digitCount: number): Problem {
       },
     ],
     slips: {
-      roundedTheWrongWay: roundWrongWay(value, exponent) / 10 ** exponent,
+      roundedTheWrongWay:
+        roundInOppositeDirection(value, exponent) / 10 ** exponent,
       gaveValueForUnitCount: rounded,
     },
   };

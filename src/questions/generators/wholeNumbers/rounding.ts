@@ -22,7 +22,10 @@ export function roundToPlace(value: number, exponent: number): number {
 }
 
 /** The multiple on the other side of `value` from its rounded value. */
-export function roundWrongWay(value: number, exponent: number): number {
+export function roundInOppositeDirection(
+  value: number,
+  exponent: number,
+): number {
   const rounded = roundToPlace(value, exponent);
   return rounded + (rounded > value ? -1 : 1) * 10 ** exponent;
 }
@@ -56,7 +59,7 @@ export function explainRounding(value: number, exponent: number): Step[] {
   const rounded = roundToPlace(value, exponent);
   const [lower, upper] = sortAscending([
     rounded,
-    roundWrongWay(value, exponent),
+    roundInOppositeDirection(value, exponent),
   ]);
   const digit = getDigit(value, exponent - 1);
   const place = getPlaceName(exponent - 1);
@@ -97,7 +100,7 @@ export function askRoundedNumber(value: number, exponent: number): Problem {
     hint: describeRoundingMethod(exponent),
     steps: explainRounding(value, exponent),
     slips: {
-      roundedTheWrongWay: roundWrongWay(value, exponent),
+      roundedTheWrongWay: roundInOppositeDirection(value, exponent),
       roundedToAnotherPlace: roundToPlace(
         value,
         exponent === 1 ? 2 : exponent - 1,

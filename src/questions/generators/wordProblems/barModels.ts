@@ -16,11 +16,11 @@ export interface Amount {
 
 const PART_COLORS: ChalkColor[] = ['sky', 'coral', 'lilac'];
 
-export function showAmount(size: number): Amount {
+export function createKnownAmount(size: number): Amount {
   return { size, label: size };
 }
 
-export function hideAmount(size: number): Amount {
+export function createUnknownAmount(size: number): Amount {
   return { size, label: math`?` };
 }
 

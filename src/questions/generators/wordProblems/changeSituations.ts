@@ -12,99 +12,99 @@ import {
 export interface ChangeSituation {
   noun: ReturnType<typeof defineNoun>;
   /** `amount` includes the noun: "5 ducks" or "some ducks". */
-  tellStart: (amount: Value) => Sentence;
-  tellGain: (count: number) => Sentence;
-  tellLoss: (count: number) => Sentence;
+  describeStart: (amount: Value) => Sentence;
+  describeGain: (count: number) => Sentence;
+  describeLoss: (count: number) => Sentence;
 }
 
 /** For amounts up to 100. */
 export const LARGE_CHANGES: ChangeSituation[] = [
   {
     noun: defineNoun('rider', '名', '乘客'),
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`A subway car had ${amount}.`,
       zh: text`一节地铁车厢里有${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`Then ${count} got on.`,
       zh: text`上来了${count}人。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`Then ${count} got off.`,
       zh: text`下去了${count}人。`,
     }),
   },
   {
     noun: STORY_NOUNS.book,
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`The class shelf held ${amount}.`,
       zh: text`图书角有${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`The teacher added ${count}.`,
       zh: text`老师又放上${count}本。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`Students borrowed ${count}.`,
       zh: text`同学们借走${count}本。`,
     }),
   },
   {
     noun: defineNoun('bun', '个', '包子'),
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`A shop had ${amount} ready.`,
       zh: text`早餐店蒸好了${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`The cook steamed ${count} more.`,
       zh: text`师傅又蒸了${count}个。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`Customers bought ${count}.`,
       zh: text`卖出${count}个。`,
     }),
   },
   {
     noun: STORY_NOUNS.sticker,
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`An album held ${amount}.`,
       zh: text`贴纸册里有${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`My sister put in ${count} more.`,
       zh: text`姐姐又贴上${count}张。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`I took out ${count}.`,
       zh: text`我取走${count}张。`,
     }),
   },
   {
     noun: defineNoun('sheep', '只', '羊', 'sheep'),
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`There were ${amount} on a hill.`,
       zh: text`山坡上有${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`Another ${count} joined them.`,
       zh: text`又跑来${count}只。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`A farmer led ${count} home.`,
       zh: text`牧民赶走了${count}只。`,
     }),
   },
   {
     noun: defineNoun('package', '个', '包裹'),
-    tellStart: amount => ({
+    describeStart: amount => ({
       en: text`A mail room held ${amount}.`,
       zh: text`快递站有${amount}。`,
     }),
-    tellGain: count => ({
+    describeGain: count => ({
       en: text`A van brought ${count} more.`,
       zh: text`货车又送来${count}个。`,
     }),
-    tellLoss: count => ({
+    describeLoss: count => ({
       en: text`People picked up ${count}.`,
       zh: text`大家取走了${count}个。`,
     }),
@@ -122,13 +122,13 @@ export function createCurrentCountQuestion({
   };
 }
 
-export function tellUnknownStart(
-  { noun, tellStart }: ChangeSituation,
+export function describeUnknownStart(
+  { noun, describeStart }: ChangeSituation,
   changes: Sentence[],
   endCount: number,
 ): Sentence {
   return joinSentences([
-    tellStart(toWord({ en: `some ${noun.other}`, zh: `一些${noun.zh}` })),
+    describeStart(toWord({ en: `some ${noun.other}`, zh: `一些${noun.zh}` })),
     ...changes,
     {
       en: text`Now there are ${endCount}. How many were there at first?`,

@@ -12,7 +12,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { createPartWholeModel, showAmount } from './barModels';
+import { createKnownAmount, createPartWholeModel } from './barModels';
 import { askMissCount } from './penaltyScores';
 import { defineCountUnit, PERSON, type Story } from './story';
 
@@ -38,7 +38,7 @@ const SITUATIONS: Situation[] = [
     lesser: { noun: defineNoun('chicken', '只', '鸡'), rate: 2 },
     greater: { noun: defineNoun('rabbit', '只', '兔'), rate: 4 },
     unit: defineCountUnit('leg', '只脚'),
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`Chickens have ${lowRate} legs and rabbits have ${highRate}. A pen of both has ${count} heads and ${total} legs.`,
       zh: text`鸡有${lowRate}只脚，兔有${highRate}只脚。笼子里的鸡和兔共有${count}个头、${total}只脚。`,
     }),
@@ -47,7 +47,7 @@ const SITUATIONS: Situation[] = [
     lesser: { noun: defineNoun('bicycle', '辆', '自行车'), rate: 2 },
     greater: { noun: defineNoun('tricycle', '辆', '三轮车'), rate: 3 },
     unit: defineCountUnit('wheel', '个轮子'),
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`Bicycles have ${lowRate} wheels and tricycles have ${highRate}. A shop has ${count} of them, with ${total} wheels in all.`,
       zh: text`自行车有${lowRate}个轮子，三轮车有${highRate}个轮子。两种车共${count}辆，有${total}个轮子。`,
     }),
@@ -56,7 +56,7 @@ const SITUATIONS: Situation[] = [
     lesser: { noun: defineNoun('small boat', '条', '小船'), rate: 4 },
     greater: { noun: defineNoun('big boat', '条', '大船'), rate: 6 },
     unit: PERSON,
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`A small boat seats ${lowRate} and a big boat seats ${highRate}. In all, ${count} full boats carry ${total} people.`,
       zh: text`小船坐${lowRate}人，大船坐${highRate}人。一共租了${count}条船，${total}人正好坐满。`,
     }),
@@ -65,7 +65,7 @@ const SITUATIONS: Situation[] = [
     lesser: { noun: defineNoun('beetle', '只', '甲虫'), rate: 6 },
     greater: { noun: defineNoun('spider', '只', '蜘蛛'), rate: 8 },
     unit: defineCountUnit('leg', '条腿'),
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`Beetles have ${lowRate} legs and spiders have ${highRate}. On a log are ${count} of them, with ${total} legs in all.`,
       zh: text`甲虫有${lowRate}条腿，蜘蛛有${highRate}条腿。甲虫和蜘蛛共${count}只，有${total}条腿。`,
     }),
@@ -74,7 +74,7 @@ const SITUATIONS: Situation[] = [
     lesser: { noun: defineNoun('easy question', '道', '基础题'), rate: 2 },
     greater: { noun: defineNoun('hard question', '道', '挑战题'), rate: 5 },
     unit: defineCountUnit('point', '分'),
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`An easy question earns ${lowRate} points and a hard one earns ${highRate}. A team gets ${count} right and earns ${total} points.`,
       zh: text`答对一道基础题得${lowRate}分，一道挑战题得${highRate}分。某队答对${count}道题，共得${total}分。`,
     }),
@@ -89,7 +89,7 @@ const SITUATIONS: Situation[] = [
       rate: 9,
     },
     unit: defineCountUnit('pear', '个梨'),
-    tell: (lowRate, highRate, count, total) => ({
+    describeStory: (lowRate, highRate, count, total) => ({
       en: text`A small box holds ${lowRate} pears and a big box holds ${highRate}. In all, ${count} full boxes hold ${total} pears.`,
       zh: text`小盒装${lowRate}个梨，大盒装${highRate}个梨。${count}个盒子正好装满${total}个梨。`,
     }),
@@ -118,8 +118,8 @@ function explainAssumption(
       equation: math`${total} - ${assumedTotal} = ${shortfall}`,
       diagram: createPartWholeModel(
         [
-          showAmount(assumedTotal),
-          { ...showAmount(shortfall), isDashed: true },
+          createKnownAmount(assumedTotal),
+          { ...createKnownAmount(shortfall), isDashed: true },
         ],
         total,
       ),
@@ -146,7 +146,7 @@ export function generateChickensAndRabbits(
     return askMissCount(random);
   }
   const situation = random.pickOne(SITUATIONS);
-  const { lesser, greater, tell } = situation;
+  const { lesser, greater, describeStory } = situation;
   const [lesserCount, greaterCount] = random.pickMany(
     createRange(2, maxKindCount),
     2,
@@ -164,7 +164,7 @@ export function generateChickensAndRabbits(
   return {
     form: asksGreater ? 'countOfSecondKind' : 'countOfFirstKind',
     prompt: joinSentences([
-      tell(lesser.rate, greater.rate, count, total),
+      describeStory(lesser.rate, greater.rate, count, total),
       {
         en: `How many are ${noun.other}?`,
         zh: `其中${noun.zh}有几${noun.measureWord}？`,

@@ -19,8 +19,8 @@ interface ComparisonSituation {
   unit: Unit;
   subjects: [Subject, Subject];
   words: { more: Bilingual; less: Bilingual };
-  tellAmount: (subject: Bilingual, count: number) => Sentence;
-  tellGap: (
+  describeAmount: (subject: Bilingual, count: number) => Sentence;
+  describeGap: (
     subject: Bilingual,
     other: Bilingual,
     word: Bilingual,
@@ -44,11 +44,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       { label: { en: 'Mia', zh: '小米' }, en: 'Mia', zh: '小米' },
     ],
     words: COUNT_WORDS,
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} has ${count} stamps.`,
       zh: text`${subject.zh}有${count}枚邮票。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} has ${gap} ${word.en} stamps than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}${gap}枚。`,
     }),
@@ -75,11 +75,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       more: { en: 'longer', zh: '长' },
       less: { en: 'shorter', zh: '短' },
     },
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} is ${toQuantity(count, UNITS.meter)} long.`,
       zh: text`${subject.zh}长${count}米。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} is ${toQuantity(gap, UNITS.meter)} ${word.en} than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}${gap}米。`,
     }),
@@ -103,11 +103,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       { label: { en: 'Kai', zh: '小凯' }, en: 'Kai', zh: '小凯' },
     ],
     words: COUNT_WORDS,
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} jumped rope ${count} times.`,
       zh: text`${subject.zh}跳绳跳了${count}下。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} made ${gap} ${word.en} jumps than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}跳${gap}下。`,
     }),
@@ -131,11 +131,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       { label: { en: 'Eagles', zh: '雄鹰队' }, en: 'the Eagles', zh: '雄鹰队' },
     ],
     words: COUNT_WORDS,
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} scored ${count} points.`,
       zh: text`${subject.zh}得了${count}分。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} scored ${gap} ${word.en} points than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}得${gap}分。`,
     }),
@@ -162,11 +162,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       more: { en: 'taller', zh: '高' },
       less: { en: 'shorter', zh: '矮' },
     },
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} is ${toQuantity(count, UNITS.centimeter)} tall.`,
       zh: text`${subject.zh}高${count}厘米。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} is ${toQuantity(gap, UNITS.centimeter)} ${word.en} than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}${gap}厘米。`,
     }),
@@ -190,11 +190,11 @@ export const COMPARISONS: ComparisonSituation[] = [
       { label: { en: 'Dad', zh: '爸爸' }, en: 'Dad', zh: '爸爸' },
     ],
     words: COUNT_WORDS,
-    tellAmount: (subject, count) => ({
+    describeAmount: (subject, count) => ({
       en: text`${capitalizeText(subject.en)} picked ${count} peaches.`,
       zh: text`${subject.zh}摘了${count}个桃子。`,
     }),
-    tellGap: (subject, other, word, gap) => ({
+    describeGap: (subject, other, word, gap) => ({
       en: text`${capitalizeText(subject.en)} picked ${gap} ${word.en} peaches than ${other.en}.`,
       zh: text`${subject.zh}比${other.zh}${word.zh}摘${gap}个。`,
     }),

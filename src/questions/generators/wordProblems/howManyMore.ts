@@ -7,7 +7,11 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createComparisonModel, hideAmount, showAmount } from './barModels';
+import {
+  createComparisonModel,
+  createKnownAmount,
+  createUnknownAmount,
+} from './barModels';
 import { COMPARISONS } from './comparisonSituations';
 import { pickParts } from './story';
 
@@ -20,7 +24,7 @@ export function generateHowManyMore(
   { maxAmount }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const { unit, subjects, words, tellAmount, askGap, askMatch } =
+  const { unit, subjects, words, describeAmount, askGap, askMatch } =
     random.pickOne(COMPARISONS);
   const [largerSubject, smallerSubject] = random.shuffleItems(subjects);
   const [smaller, gap] = pickParts(random, maxAmount);
@@ -48,16 +52,16 @@ export function generateHowManyMore(
     form,
     prompt: joinSentences([
       ...random.shuffleItems([
-        tellAmount(largerSubject, larger),
-        tellAmount(smallerSubject, smaller),
+        describeAmount(largerSubject, larger),
+        describeAmount(smallerSubject, smaller),
       ]),
       question,
     ]),
     diagram: createComparisonModel(
       [largerSubject.label, smallerSubject.label],
-      showAmount(larger),
-      showAmount(smaller),
-      hideAmount(gap),
+      createKnownAmount(larger),
+      createKnownAmount(smaller),
+      createUnknownAmount(gap),
     ),
     answer: createNumberAnswer(gap, { unit }),
     hint: {

@@ -12,7 +12,7 @@ import {
 import {
   createEqualParts,
   createFirstGroupModel,
-  showAmount,
+  createKnownAmount,
 } from './barModels';
 import { defineCountUnit, type Story } from './story';
 
@@ -35,7 +35,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('bus', '辆', 'buses'),
     sizeRange: [30, 45],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`${total} people go on a school trip. Each bus seats ${size}. How many buses are needed to seat everyone?`,
       zh: text`${total}名师生去春游，每辆车限乘${size}人，至少需要几辆车？`,
     }),
@@ -43,7 +43,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('table', '张'),
     sizeRange: [6, 12],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`${total} guests come to a party. A table seats ${size}. How many tables are needed to seat everyone?`,
       zh: text`${total}位客人来聚餐，每张桌子最多坐${size}人，至少需要几张桌子？`,
     }),
@@ -51,7 +51,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('trip', '次'),
     sizeRange: [12, 25],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A van must move ${total} crates and can carry ${size} at a time. What is the least number of trips it can make?`,
       zh: text`有${total}箱货物，小货车每次最多运${size}箱，至少几次才能运完？`,
     }),
@@ -59,7 +59,7 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('page', '页'),
     sizeRange: [4, 9],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`I have ${total} photos. An album page holds ${size}. How many pages are needed to hold them all?`,
       zh: text`有${total}张照片，相册每页最多放${size}张，全部放完至少要几页？`,
     }),
@@ -69,7 +69,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('bow', '个'),
     sizeRange: [25, 45],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A ribbon is ${total} centimeters long. One bow takes ${size} centimeters. How many whole bows can you make?`,
       zh: text`一根彩带长${total}厘米，做一个蝴蝶结要${size}厘米，最多能做几个？`,
     }),
@@ -77,7 +77,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('bouquet', '束'),
     sizeRange: [6, 12],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A florist has ${total} roses. A bouquet needs ${size}. How many full bouquets can she make?`,
       zh: text`花店有${total}枝玫瑰，每${size}枝扎一束，最多能扎几束？`,
     }),
@@ -85,7 +85,7 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('prize', '份'),
     sizeRange: [12, 30],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`You have ${total} game tickets. A prize costs ${size}. What is the greatest number of prizes you can get?`,
       zh: text`有${total}张奖券，每${size}张换一份奖品，最多能换几份？`,
     }),
@@ -93,17 +93,17 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('cake', '个'),
     sizeRange: [4, 8],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A bakery has ${total} eggs. One cake takes ${size}. How many whole cakes can it bake?`,
       zh: text`蛋糕店有${total}个鸡蛋，做一个蛋糕要用${size}个，最多能做几个蛋糕？`,
     }),
   },
 ];
-const LEFTOVER_STORIES: DivisionStory[] = [
+const REMAINDER_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('pencil', '支'),
     sizeRange: [6, 24],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A teacher ties ${total} pencils into as many bundles of ${size} as she can. How many pencils are left?`,
       zh: text`有${total}支铅笔，每${size}支扎一捆。尽量多扎，最后还剩几支？`,
     }),
@@ -111,7 +111,7 @@ const LEFTOVER_STORIES: DivisionStory[] = [
   {
     unit: defineCountUnit('egg', '个'),
     sizeRange: [8, 30],
-    tell: (total, size) => ({
+    describeStory: (total, size) => ({
       en: text`A farm packs ${total} eggs in boxes of ${size}, filling as many boxes as it can. How many eggs are left?`,
       zh: text`有${total}个鸡蛋，每${size}个装满一盒。尽量多装，最后还剩几个？`,
     }),
@@ -176,7 +176,7 @@ const FORMS = [
     stories: ROUND_DOWN_STORIES,
     interpret: roundQuotientDown,
   },
-  { form: 'leftover', stories: LEFTOVER_STORIES, interpret: keepRemainder },
+  { form: 'leftover', stories: REMAINDER_STORIES, interpret: keepRemainder },
 ];
 
 export function generateInterpretRemainders(
@@ -184,7 +184,7 @@ export function generateInterpretRemainders(
   { maxDivisor, maxQuotient }: Params,
 ): Problem {
   const { form, stories, interpret } = random.pickOne(FORMS);
-  const { unit, sizeRange, tell } = random.pickOne(
+  const { unit, sizeRange, describeStory } = random.pickOne(
     stories.filter(story => story.sizeRange[0] <= maxDivisor),
   );
   const size = random.pickInteger(
@@ -199,7 +199,7 @@ export function generateInterpretRemainders(
   const { result, step, slips } = interpret(quotient, remainder, unit);
   return {
     form,
-    prompt: tell(total, size),
+    prompt: describeStory(total, size),
     diagram: createFirstGroupModel(total / size, size, total),
     answer: createNumberAnswer(result, { unit }),
     hint: {
@@ -216,9 +216,9 @@ export function generateInterpretRemainders(
           bars: [
             {
               parts: [
-                showAmount(size),
+                createKnownAmount(size),
                 ...createEqualParts(quotient - 1, size),
-                { ...showAmount(remainder), color: 'coral' },
+                { ...createKnownAmount(remainder), color: 'coral' },
               ],
               braces: [{ label: total }],
             },

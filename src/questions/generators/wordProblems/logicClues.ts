@@ -119,7 +119,7 @@ const SITUATIONS: Situation[] = [
   },
 ];
 
-function tellMatch(
+function describeMatch(
   { verb }: Situation,
   { name, item }: Solution[number],
 ): Sentence {
@@ -129,7 +129,7 @@ function tellMatch(
   };
 }
 
-function tellMismatch(
+function describeMismatch(
   { negatedVerb }: Situation,
   name: Expression,
   items: Item[],
@@ -172,17 +172,17 @@ function explainElimination(
         en: 'Start with the clue that settles one child.',
         zh: '先看能确定一个人的那条信息。',
       },
-      tellMatch(situation, first),
+      describeMatch(situation, first),
     ]),
     joinSentences([
-      tellMismatch(situation, second.name, [first.item, third.item]),
+      describeMismatch(situation, second.name, [first.item, third.item]),
       { en: 'So', zh: '所以' },
-      tellMatch(situation, second),
+      describeMatch(situation, second),
     ]),
     {
       ...joinSentences([
         { en: 'Only one choice is left.', zh: '只剩下一种了。' },
-        tellMatch(situation, third),
+        describeMatch(situation, third),
       ]),
       diagram: createGrid(situation, names, solution),
     },
@@ -207,9 +207,9 @@ export function generateLogicClues(
   const isIndirect = level === 'full' && random.pickBoolean();
   const clues = [
     isIndirect
-      ? tellMismatch(situation, first.name, [second.item, third.item])
-      : tellMatch(situation, first),
-    tellMismatch(situation, second.name, [third.item]),
+      ? describeMismatch(situation, first.name, [second.item, third.item])
+      : describeMatch(situation, first),
+    describeMismatch(situation, second.name, [third.item]),
   ];
   const [asked, other] = random.shuffleItems([second, third]);
   const asksWho = random.pickBoolean(0.4);

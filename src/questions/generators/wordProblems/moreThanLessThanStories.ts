@@ -7,7 +7,11 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createComparisonModel, hideAmount, showAmount } from './barModels';
+import {
+  createComparisonModel,
+  createKnownAmount,
+  createUnknownAmount,
+} from './barModels';
 import { COMPARISONS } from './comparisonSituations';
 
 interface Params {
@@ -20,7 +24,7 @@ export function generateMoreThanLessThanStories(
   { maxAmount, maxGap }: Params,
   { level }: GeneratorContext,
 ): Problem {
-  const { unit, subjects, words, tellAmount, tellGap, askAmount } =
+  const { unit, subjects, words, describeAmount, describeGap, askAmount } =
     random.pickOne(COMPARISONS);
   const [knownSubject, askedSubject] = random.shuffleItems(subjects);
   const gap = random.pickInteger(5, maxGap);
@@ -33,9 +37,14 @@ export function generateMoreThanLessThanStories(
     : [words.less, words.more];
   // An inverted story says "more" where the learner must subtract, or the reverse.
   const isInverted = level === 'full' && random.pickBoolean(0.3);
-  const directRelation = tellGap(askedSubject, knownSubject, askedWord, gap);
+  const directRelation = describeGap(
+    askedSubject,
+    knownSubject,
+    askedWord,
+    gap,
+  );
   const relation = isInverted
-    ? tellGap(knownSubject, askedSubject, knownWord, gap)
+    ? describeGap(knownSubject, askedSubject, knownWord, gap)
     : directRelation;
   const inversionStep = joinSentences([
     { en: 'Say it the other way around.', zh: '反过来说，' },
@@ -44,22 +53,22 @@ export function generateMoreThanLessThanStories(
   return {
     form: `${asksLarger ? 'larger' : 'smaller'}${isInverted ? 'Inverted' : 'Direct'}`,
     prompt: joinSentences([
-      tellAmount(knownSubject, known),
+      describeAmount(knownSubject, known),
       relation,
       askAmount(askedSubject),
     ]),
     diagram: asksLarger
       ? createComparisonModel(
           [askedSubject.label, knownSubject.label],
-          hideAmount(larger),
-          showAmount(smaller),
-          showAmount(gap),
+          createUnknownAmount(larger),
+          createKnownAmount(smaller),
+          createKnownAmount(gap),
         )
       : createComparisonModel(
           [knownSubject.label, askedSubject.label],
-          showAmount(larger),
-          hideAmount(smaller),
-          showAmount(gap),
+          createKnownAmount(larger),
+          createUnknownAmount(smaller),
+          createKnownAmount(gap),
         ),
     answer: createNumberAnswer(asked, { unit }),
     hint: {

@@ -26,13 +26,13 @@ function explainCheck(size: number, count: number): Step {
 }
 
 function askTotal(
-  { itemUnit, tellTotal }: EqualGroupSituation,
+  { itemUnit, describeTotal }: EqualGroupSituation,
   size: number,
   count: number,
 ): Problem {
   return {
     form: 'total',
-    prompt: tellTotal(size, count),
+    prompt: describeTotal(size, count),
     diagram: createEqualGroupsModel(count, size, math`?`),
     answer: createNumberAnswer(size * count, { unit: itemUnit }),
     hint: {
@@ -58,14 +58,14 @@ function askTotal(
 }
 
 function askGroupSize(
-  { itemUnit, tellSharing }: EqualGroupSituation,
+  { itemUnit, describeSharing }: EqualGroupSituation,
   size: number,
   count: number,
 ): Problem {
   const total = size * count;
   return {
     form: 'groupSize',
-    prompt: tellSharing(total, count),
+    prompt: describeSharing(total, count),
     diagram: createEqualGroupsModel(count, math`?`, total),
     answer: createNumberAnswer(size, { unit: itemUnit }),
     hint: {
@@ -88,14 +88,14 @@ function askGroupSize(
 }
 
 function askGroupCount(
-  { groupUnit, tellGrouping }: EqualGroupSituation,
+  { groupUnit, describeGrouping }: EqualGroupSituation,
   size: number,
   count: number,
 ): Problem {
   const total = size * count;
   return {
     form: 'groupCount',
-    prompt: tellGrouping(total, size),
+    prompt: describeGrouping(total, size),
     diagram: createFirstGroupModel(count, size, total),
     answer: createNumberAnswer(count, { unit: groupUnit }),
     hint: {

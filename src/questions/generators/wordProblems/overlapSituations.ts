@@ -2,7 +2,7 @@ import { text, type Bilingual, type Sentence } from '../../authoring';
 
 export interface OverlapSituation {
   names: [Bilingual, Bilingual];
-  tellGroups: (first: number, second: number) => Sentence;
+  describeGroups: (first: number, second: number) => Sentence;
   both: Bilingual;
   neither: Bilingual;
 }
@@ -13,7 +13,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Sing', zh: '唱歌' },
       { en: 'Dance', zh: '跳舞' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children sing and ${second} dance.`,
       zh: text`唱歌的有${first}人，跳舞的有${second}人。`,
     }),
@@ -25,7 +25,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Cat', zh: '养猫' },
       { en: 'Dog', zh: '养狗' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children have a cat and ${second} have a dog.`,
       zh: text`养猫的同学有${first}人，养狗的有${second}人。`,
     }),
@@ -37,7 +37,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Riddle', zh: '谜语' },
       { en: 'Maze', zh: '迷宫' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children solved a riddle and ${second} solved a maze.`,
       zh: text`猜出谜语的有${first}人，走出迷宫的有${second}人。`,
     }),
@@ -49,7 +49,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Fruit', zh: '水果' },
       { en: 'Bread', zh: '面包' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children took fruit on a trip and ${second} took bread.`,
       zh: text`春游时带水果的有${first}人，带面包的有${second}人。`,
     }),
@@ -61,7 +61,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Pandas', zh: '熊猫馆' },
       { en: 'Lions', zh: '狮子馆' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children saw the pandas and ${second} saw the lions.`,
       zh: text`参观熊猫馆的有${first}人，参观狮子馆的有${second}人。`,
     }),
@@ -73,7 +73,7 @@ export const OVERLAP_SITUATIONS: OverlapSituation[] = [
       { en: 'Swim', zh: '游泳' },
       { en: 'Skate', zh: '滑冰' },
     ],
-    tellGroups: (first, second) => ({
+    describeGroups: (first, second) => ({
       en: text`${first} children can swim and ${second} can skate.`,
       zh: text`会游泳的有${first}人，会滑冰的有${second}人。`,
     }),

@@ -49,12 +49,12 @@ function createRings(
   };
 }
 
-function tellOverlap(
-  { tellGroups, first, second, both, bothCount }: Overlap,
+function describeOverlap(
+  { describeGroups, first, second, both, bothCount }: Overlap,
   question: Sentence,
 ): Sentence {
   return joinSentences([
-    tellGroups(first, second),
+    describeGroups(first, second),
     {
       en: text`Of these, ${bothCount} ${both.en}.`,
       zh: text`其中${both.zh}的有${bothCount}人。`,
@@ -95,7 +95,7 @@ function askUnion(overlap: Overlap): Problem {
   const { bothCount, unionCount } = overlap;
   return {
     form: 'union',
-    prompt: tellOverlap(overlap, {
+    prompt: describeOverlap(overlap, {
       en: 'How many different children is that?',
       zh: '这些同学一共有多少人？',
     }),
@@ -111,11 +111,12 @@ function askUnion(overlap: Overlap): Problem {
 }
 
 function askOverlap(overlap: Overlap): Problem {
-  const { tellGroups, first, second, both, bothCount, unionCount } = overlap;
+  const { describeGroups, first, second, both, bothCount, unionCount } =
+    overlap;
   return {
     form: 'overlap',
     prompt: joinSentences([
-      tellGroups(first, second),
+      describeGroups(first, second),
       {
         en: text`That is ${unionCount} different children. How many ${both.en}?`,
         zh: text`这些同学一共是${unionCount}人。${both.zh}的有几人？`,
@@ -144,7 +145,7 @@ function askNeither(overlap: Overlap): Problem {
   const total = unionCount + neitherCount;
   return {
     form: 'neither',
-    prompt: tellOverlap(overlap, {
+    prompt: describeOverlap(overlap, {
       en: text`How many of the class of ${total} ${neither.en}?`,
       zh: text`全班${total}人中，${neither.zh}的有几人？`,
     }),

@@ -10,7 +10,11 @@ import {
   type Sentence,
   type Unit,
 } from '../../authoring';
-import { createPartWholeModel, hideAmount, showAmount } from './barModels';
+import {
+  createKnownAmount,
+  createPartWholeModel,
+  createUnknownAmount,
+} from './barModels';
 import { CHILD, defineCountUnit, pickParts } from './story';
 
 interface Params {
@@ -19,98 +23,98 @@ interface Params {
 
 interface Situation {
   unit: Unit;
-  tellIrrelevantFact: (count: number) => Sentence;
-  tellParts: (first: number, second: number) => Sentence;
-  tellWhole: (whole: number, part: number) => Sentence;
+  describeIrrelevantFact: (count: number) => Sentence;
+  describeParts: (first: number, second: number) => Sentence;
+  describeWhole: (whole: number, part: number) => Sentence;
 }
 
 const SITUATIONS: Situation[] = [
   {
     unit: CHILD,
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`${count} teachers lead a class trip.`,
       zh: text`${count}位老师带小朋友去春游。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`${first} children wear hats and ${second} do not. How many children are there?`,
       zh: text`戴帽子的小朋友有${first}人，没戴的有${second}人。一共有多少人？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`Of ${whole} children, ${part} wear hats. How many do not?`,
       zh: text`一共有${whole}个小朋友，其中${part}人戴着帽子。没戴帽子的有几人？`,
     }),
   },
   {
     unit: defineCountUnit('fish', '条', 'fish'),
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`I have had pet fish for ${count} months.`,
       zh: text`我养金鱼已经${count}个月了。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`A tank has ${first} red fish and ${second} black fish. How many fish is that in all?`,
       zh: text`鱼缸里有${first}条红金鱼和${second}条黑金鱼。一共有多少条金鱼？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`A tank has ${whole} fish. ${part} are red and the rest are black. How many are black?`,
       zh: text`鱼缸里有${whole}条金鱼，${part}条是红的，其余是黑的。黑金鱼有几条？`,
     }),
   },
   {
     unit: defineCountUnit('page', '页'),
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`I went to the library ${count} days ago.`,
       zh: text`我${count}天前去了图书馆。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`I have read ${first} pages of my book and have ${second} to go. How many pages does it have?`,
       zh: text`一本书，我已经看了${first}页，还有${second}页没看。这本书有多少页？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`My book has ${whole} pages. I have read ${part}. How many are left to read?`,
       zh: text`一本书有${whole}页，我已经看了${part}页。还有几页没看？`,
     }),
   },
   {
     unit: defineCountUnit('chick', '只'),
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`There are ${count} ducks in the yard.`,
       zh: text`院子里有${count}只鸭子。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`${first} chicks are in the coop and ${second} are outside. How many chicks are there?`,
       zh: text`鸡窝里有${first}只小鸡，外面有${second}只。一共有多少只小鸡？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`A hen has ${whole} chicks. ${part} are outside the coop. How many are inside?`,
       zh: text`鸡妈妈有${whole}只小鸡，${part}只在鸡窝外面。鸡窝里面有几只？`,
     }),
   },
   {
     unit: defineCountUnit('dumpling', '个'),
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`We have ${count} plates on the table.`,
       zh: text`桌上摆着${count}个盘子。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`Mom made ${first} dumplings and I made ${second}. How many did we make together?`,
       zh: text`妈妈包了${first}个饺子，我包了${second}个。我们一共包了多少个？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`Mom and I made ${whole} dumplings. Mom made ${part}. How many did I make?`,
       zh: text`我和妈妈一共包了${whole}个饺子，妈妈包了${part}个。我包了几个？`,
     }),
   },
   {
     unit: defineCountUnit('seat', '个'),
-    tellIrrelevantFact: count => ({
+    describeIrrelevantFact: count => ({
       en: text`A ride at the fair lasts ${count} minutes.`,
       zh: text`小火车开一圈要${count}分钟。`,
     }),
-    tellParts: (first, second) => ({
+    describeParts: (first, second) => ({
       en: text`On a ride, ${first} seats are taken and ${second} are empty. How many seats are there?`,
       zh: text`小火车上有${first}个座位坐了人，${second}个空着。一共有多少个座位？`,
     }),
-    tellWhole: (whole, part) => ({
+    describeWhole: (whole, part) => ({
       en: text`The ride has ${whole} seats, and ${part} are taken. How many are empty?`,
       zh: text`小火车上有${whole}个座位，${part}个坐了人。空着的有几个？`,
     }),
@@ -118,15 +122,15 @@ const SITUATIONS: Situation[] = [
 ];
 
 function askWhole(
-  { unit, tellParts }: Situation,
+  { unit, describeParts }: Situation,
   first: number,
   second: number,
 ): Problem {
   return {
     form: 'whole',
-    prompt: tellParts(first, second),
+    prompt: describeParts(first, second),
     diagram: createPartWholeModel(
-      [showAmount(first), showAmount(second)],
+      [createKnownAmount(first), createKnownAmount(second)],
       math`?`,
     ),
     answer: createNumberAnswer(first + second, { unit }),
@@ -146,16 +150,16 @@ function askWhole(
 }
 
 function askPart(
-  { unit, tellWhole }: Situation,
+  { unit, describeWhole }: Situation,
   known: number,
   missing: number,
 ): Problem {
   const whole = known + missing;
   return {
     form: 'part',
-    prompt: tellWhole(whole, known),
+    prompt: describeWhole(whole, known),
     diagram: createPartWholeModel(
-      [showAmount(known), hideAmount(missing)],
+      [createKnownAmount(known), createUnknownAmount(missing)],
       whole,
     ),
     answer: createNumberAnswer(missing, { unit }),
@@ -197,7 +201,7 @@ function askPartWithIrrelevantFact(
     ...problem,
     form: 'partWithIrrelevantFact',
     prompt: joinSentences([
-      situation.tellIrrelevantFact(irrelevant),
+      situation.describeIrrelevantFact(irrelevant),
       problem.prompt,
     ]),
     hint: {

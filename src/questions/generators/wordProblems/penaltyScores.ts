@@ -12,14 +12,14 @@ const STORIES: Story<
 >[] = [
   {
     unit: defineCountUnit('answer', '题'),
-    tell: (reward, penalty, attemptCount, score) => ({
+    describeStory: (reward, penalty, attemptCount, score) => ({
       en: text`In a quiz, a right answer earns ${reward} points and a wrong one loses ${penalty}. A team gives ${attemptCount} answers and scores ${score} points. How many are wrong?`,
       zh: text`抢答比赛中，答对一题加${reward}分，答错一题扣${penalty}分。某队抢答了${attemptCount}题，最后得${score}分。答错了几题？`,
     }),
   },
   {
     unit: defineCountUnit('throw', '次'),
-    tell: (reward, penalty, attemptCount, score) => ({
+    describeStory: (reward, penalty, attemptCount, score) => ({
       en: text`In a ring toss, a hit earns ${reward} points and a miss loses ${penalty}. After ${attemptCount} throws I have ${score} points. How many throws missed?`,
       zh: text`玩套圈游戏，套中一次得${reward}分，没套中扣${penalty}分。我套了${attemptCount}次，共得${score}分。有几次没套中？`,
     }),
@@ -28,7 +28,7 @@ const STORIES: Story<
 
 /** The assumption method where one kind of result subtracts from the total (倒扣问题). */
 export function askMissCount(random: Random): Problem {
-  const { unit, tell } = random.pickOne(STORIES);
+  const { unit, describeStory } = random.pickOne(STORIES);
   const reward = random.pickOne([5, 8, 10]);
   const penalty = random.pickInteger(2, 4);
   const missCount = random.pickInteger(2, 6);
@@ -39,7 +39,7 @@ export function askMissCount(random: Random): Problem {
   const score = perfectScore - shortfall;
   return {
     form: 'missesWithPenalty',
-    prompt: tell(reward, penalty, attemptCount, score),
+    prompt: describeStory(reward, penalty, attemptCount, score),
     answer: createNumberAnswer(missCount, { unit }),
     hint: {
       en: 'Suppose there were no misses. How much does each miss lower that score?',

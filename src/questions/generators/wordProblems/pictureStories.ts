@@ -61,15 +61,15 @@ function solveSum(
 }
 
 function askJoining(
-  { noun, tellStart, tellGain }: SmallChangeSituation,
+  { noun, describeStart, describeGain }: SmallChangeSituation,
   total: number,
   change: number,
 ): Problem {
   return {
     form: 'join',
     prompt: joinSentences([
-      tellStart(toQuantity(total - change, noun)),
-      tellGain(change),
+      describeStart(toQuantity(total - change, noun)),
+      describeGain(change),
       createCurrentCountQuestion(noun),
     ]),
     ...solveSum(noun, total, change),
@@ -93,15 +93,15 @@ function askCombining(
 }
 
 function askSeparating(
-  { noun, tellStart, tellLoss }: SmallChangeSituation,
+  { noun, describeStart, describeLoss }: SmallChangeSituation,
   total: number,
   change: number,
 ): Problem {
   return {
     form: 'takeAway',
     prompt: joinSentences([
-      tellStart(toQuantity(total, noun)),
-      tellLoss(change),
+      describeStart(toQuantity(total, noun)),
+      describeLoss(change),
       { en: 'How many are left?', zh: `还剩几${noun.measureWord}？` },
     ]),
     diagram: {

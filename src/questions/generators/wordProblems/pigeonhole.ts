@@ -9,7 +9,7 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { showAmount } from './barModels';
+import { createKnownAmount } from './barModels';
 import { CHILD, defineCountUnit, type Story } from './story';
 
 interface Params {
@@ -20,28 +20,28 @@ interface Params {
 const SHARING_STORIES: Story<[itemCount: number, holeCount: number]>[] = [
   {
     unit: defineCountUnit('pigeon', '只'),
-    tell: (items, holes) => ({
+    describeStory: (items, holes) => ({
       en: text`${items} pigeons fly into ${holes} coops. What is the least number of pigeons the fullest coop could have?`,
       zh: text`${items}只鸽子飞进${holes}个鸽笼。鸽子最多的那个鸽笼里至少有几只？`,
     }),
   },
   {
     unit: defineCountUnit('book', '本'),
-    tell: (items, holes) => ({
+    describeStory: (items, holes) => ({
       en: text`${items} books go into ${holes} drawers. What is the least number of books the fullest drawer could have?`,
       zh: text`把${items}本书放进${holes}个抽屉。不管怎么放，书最多的那个抽屉里至少有几本？`,
     }),
   },
   {
     unit: CHILD,
-    tell: (items, holes) => ({
+    describeStory: (items, holes) => ({
       en: text`${items} children each join one of ${holes} clubs. What is the least number of children the biggest club could have?`,
       zh: text`${items}名同学每人参加${holes}个社团中的一个。人数最多的社团至少有几人？`,
     }),
   },
   {
     unit: defineCountUnit('goal', '个'),
-    tell: (items, holes) => ({
+    describeStory: (items, holes) => ({
       en: text`A team’s ${items} goals were scored by ${holes} players. What is the least number of goals the top scorer could have?`,
       zh: text`${holes}名队员一共踢进${items}个球。进球最多的队员至少踢进几个？`,
     }),
@@ -50,21 +50,21 @@ const SHARING_STORIES: Story<[itemCount: number, holeCount: number]>[] = [
 const MATCHING_STORIES: Story<[kindCount: number, matchCount: number]>[] = [
   {
     unit: defineCountUnit('sock', '只'),
-    tell: (kinds, matches) => ({
+    describeStory: (kinds, matches) => ({
       en: text`A drawer has many socks in each of ${kinds} colors. What is the least number you must take in the dark to be sure of ${matches} of one color?`,
       zh: text`抽屉里有${kinds}种颜色的袜子，每种都足够多。闭着眼睛至少拿几只，才能保证有${matches}只同色？`,
     }),
   },
   {
     unit: defineCountUnit('candy', '颗', 'candies'),
-    tell: (kinds, matches) => ({
+    describeStory: (kinds, matches) => ({
       en: text`A jar has many candies in each of ${kinds} flavors. What is the least number you must grab to be sure of ${matches} of one flavor?`,
       zh: text`罐子里有${kinds}种口味的糖，每种都足够多。至少摸出几颗，才能保证有${matches}颗口味相同？`,
     }),
   },
   {
     unit: defineCountUnit('vote', '票'),
-    tell: (kinds, matches) => ({
+    describeStory: (kinds, matches) => ({
       en: text`Each vote goes to one of ${kinds} songs. What is the least number of votes that makes sure some song gets at least ${matches}?`,
       zh: text`给${kinds}首歌投票，每票只选一首。至少投几票，才能保证有一首歌的得票不少于${matches}票？`,
     }),
@@ -80,12 +80,15 @@ function createSharesModel(
   share: number,
   extraCount: number,
 ): Diagram {
-  const shares = createRange(1, holeCount).map(() => showAmount(share));
+  const shares = createRange(1, holeCount).map(() => createKnownAmount(share));
   return {
     type: 'barModel',
     bars: [
       {
-        parts: [...shares, { ...showAmount(extraCount), color: 'coral' }],
+        parts: [
+          ...shares,
+          { ...createKnownAmount(extraCount), color: 'coral' },
+        ],
         braces: [{ label: holeCount * share + extraCount }],
       },
     ],
@@ -97,12 +100,12 @@ function askFullestHole(
   holeCount: number,
   share: number,
 ): Problem {
-  const { unit, tell } = random.pickOne(SHARING_STORIES);
+  const { unit, describeStory } = random.pickOne(SHARING_STORIES);
   const remainder = random.pickInteger(1, holeCount - 1);
   const itemCount = holeCount * share + remainder;
   return {
     form: 'fullestHole',
-    prompt: tell(itemCount, holeCount),
+    prompt: describeStory(itemCount, holeCount),
     answer: createNumberAnswer(share + 1, { unit }),
     hint: {
       en: 'Spread them out as evenly as you can. Where do the extra ones go?',
@@ -128,16 +131,16 @@ function askFullestHole(
   };
 }
 
-function askSureMatch(
+function askGuaranteedMatch(
   random: Random,
   holeCount: number,
   share: number,
 ): Problem {
-  const { unit, tell } = random.pickOne(MATCHING_STORIES);
+  const { unit, describeStory } = random.pickOne(MATCHING_STORIES);
   const worstCount = holeCount * share;
   return {
     form: 'sureMatch',
-    prompt: tell(holeCount, share + 1),
+    prompt: describeStory(holeCount, share + 1),
     answer: createNumberAnswer(worstCount + 1, { unit }),
     hint: WORST_CASE_HINT,
     steps: [
@@ -157,7 +160,7 @@ function askSureMatch(
   };
 }
 
-function askSureColor(random: Random): Problem {
+function askGuaranteedColor(random: Random): Problem {
   const [redCount, yellowCount, blueCount] = random.pickMany(
     createRange(3, 10),
     3,
@@ -195,9 +198,9 @@ export function generatePigeonhole(
   { level }: GeneratorContext,
 ): Problem {
   if (level === 'full' && random.pickBoolean(0.2)) {
-    return askSureColor(random);
+    return askGuaranteedColor(random);
   }
-  return random.pickOne([askFullestHole, askSureMatch])(
+  return random.pickOne([askFullestHole, askGuaranteedMatch])(
     random,
     random.pickInteger(3, maxHoleCount),
     random.pickInteger(1, maxShare),

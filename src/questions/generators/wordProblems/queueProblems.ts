@@ -22,33 +22,33 @@ interface Params {
 }
 
 /** `aheadCount` members, then the member of `name`, then `behindCount` members. */
-interface Lineup extends QueueSituation {
+interface Queue extends QueueSituation {
   name: Expression;
   otherName: Expression;
   aheadCount: number;
   behindCount: number;
 }
 
-function createLine({ noun }: Lineup, sections: LineSection[]): Diagram {
+function createLine({ noun }: Queue, sections: LineSection[]): Diagram {
   return { type: 'waitingLine', noun, sections };
 }
 
-function createVisibleLine(lineup: Lineup): Diagram {
-  return createLine(lineup, [
-    { kind: 'visible', count: lineup.aheadCount },
-    { kind: 'highlighted', label: lineup.name },
-    { kind: 'visible', count: lineup.behindCount },
+function createVisibleLine(queue: Queue): Diagram {
+  return createLine(queue, [
+    { kind: 'visible', count: queue.aheadCount },
+    { kind: 'highlighted', label: queue.name },
+    { kind: 'visible', count: queue.behindCount },
   ]);
 }
 
-function askTotalFromNeighbors(lineup: Lineup): Problem {
-  const { name, unit, aheadCount, behindCount } = lineup;
-  const member = lineup.nameMember(name);
+function askTotalFromNeighbors(queue: Queue): Problem {
+  const { name, unit, aheadCount, behindCount } = queue;
+  const member = queue.nameMember(name);
   const total = aheadCount + 1 + behindCount;
   return {
     form: 'totalFromNeighbors',
-    prompt: lineup.tellNeighbors(name, aheadCount, behindCount),
-    diagram: createLine(lineup, [
+    prompt: queue.describeNeighbors(name, aheadCount, behindCount),
+    diagram: createLine(queue, [
       { kind: 'hidden', label: aheadCount },
       { kind: 'highlighted', label: name },
       { kind: 'hidden', label: behindCount },
@@ -63,26 +63,26 @@ function askTotalFromNeighbors(lineup: Lineup): Problem {
         en: text`Add those ahead, ${member.en}, and those behind.`,
         zh: text`前面的，加上${member.zh}，再加上后面的。`,
         equation: math`${aheadCount} + 1 + ${behindCount} = ${total}`,
-        diagram: createVisibleLine(lineup),
+        diagram: createVisibleLine(queue),
       },
     ],
     slips: { leftNamedChildOut: total - 1 },
   };
 }
 
-function askTotalFromPositions(lineup: Lineup): Problem {
-  const { name, unit, aheadCount, behindCount } = lineup;
-  const member = lineup.nameMember(name);
+function askTotalFromPositions(queue: Queue): Problem {
+  const { name, unit, aheadCount, behindCount } = queue;
+  const member = queue.nameMember(name);
   const [fromFront, fromBack] = [aheadCount + 1, behindCount + 1];
   const total = fromFront + fromBack - 1;
   return {
     form: 'totalFromPositions',
-    prompt: lineup.tellPositions(
+    prompt: queue.describePositions(
       name,
       toOrdinal(fromFront),
       toOrdinal(fromBack),
     ),
-    diagram: createLine(lineup, [
+    diagram: createLine(queue, [
       { kind: 'hidden' },
       { kind: 'highlighted', label: name },
       { kind: 'hidden' },
@@ -97,22 +97,22 @@ function askTotalFromPositions(lineup: Lineup): Problem {
         en: text`Both counts include ${member.en}, so take one away.`,
         zh: text`${member.zh}被数了两次，要减去一次。`,
         equation: math`${fromFront} + ${fromBack} - 1 = ${total}`,
-        diagram: createVisibleLine(lineup),
+        diagram: createVisibleLine(queue),
       },
     ],
     slips: { countedNamedChildExtra: total + 1 },
   };
 }
 
-function askCountBehind(lineup: Lineup): Problem {
-  const { name, unit, aheadCount, behindCount } = lineup;
-  const member = lineup.nameMember(name);
+function askCountBehind(queue: Queue): Problem {
+  const { name, unit, aheadCount, behindCount } = queue;
+  const member = queue.nameMember(name);
   const position = aheadCount + 1;
   const total = position + behindCount;
   return {
     form: 'countBehind',
-    prompt: lineup.tellBehind(name, total, toOrdinal(position)),
-    diagram: createLine(lineup, [
+    prompt: queue.describeBehind(name, total, toOrdinal(position)),
+    diagram: createLine(queue, [
       { kind: 'hidden' },
       { kind: 'highlighted', label: toOrdinal(position) },
       { kind: 'hidden', label: math`?` },
@@ -127,7 +127,7 @@ function askCountBehind(lineup: Lineup): Problem {
         en: text`The first ${toQuantity(position, unit)} include ${member.en}. The rest are behind.`,
         zh: text`数到${member.zh}一共是${toQuantity(position, unit)}，剩下的都在后面。`,
         equation: math`${total} - ${position} = ${behindCount}`,
-        diagram: createVisibleLine(lineup),
+        diagram: createVisibleLine(queue),
       },
     ],
     slips: {
@@ -137,22 +137,22 @@ function askCountBehind(lineup: Lineup): Problem {
   };
 }
 
-function askCountBetween(lineup: Lineup): Problem {
-  const { name, otherName, unit, behindCount: betweenCount } = lineup;
-  const lastMember = lineup.nameMember(otherName);
-  const start = lineup.aheadCount + 1;
+function askCountBetween(queue: Queue): Problem {
+  const { name, otherName, unit, behindCount: betweenCount } = queue;
+  const lastMember = queue.nameMember(otherName);
+  const start = queue.aheadCount + 1;
   const end = start + betweenCount + 1;
   const between = joinAsList(
     createRange(start + 1, end - 1).map(position => toOrdinal(position)),
   );
   return {
     form: 'countBetween',
-    prompt: lineup.tellBetween(
+    prompt: queue.describeBetween(
       [name, otherName],
       toOrdinal(start),
       toOrdinal(end),
     ),
-    diagram: createLine(lineup, [
+    diagram: createLine(queue, [
       { kind: 'hidden' },
       { kind: 'highlighted', label: toOrdinal(start) },
       { kind: 'hidden', label: math`?` },

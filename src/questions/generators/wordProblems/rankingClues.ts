@@ -60,7 +60,7 @@ const SCALES: [Direction, Direction][] = [
   ],
 ];
 
-function tellComparison(
+function describeComparison(
   subject: Expression,
   { comparative }: Direction,
   other: Expression,
@@ -75,16 +75,19 @@ export function askRanking(random: Random): Problem {
   const [direction, opposite] = random.shuffleItems(random.pickOne(SCALES));
   const names = pickPeople(random, 3).map(({ name }) => name);
   const [first, middle, last] = names;
-  const tellClue = (higher: Expression, lower: Expression) =>
+  const describeClue = (higher: Expression, lower: Expression) =>
     random.pickBoolean()
-      ? tellComparison(higher, direction, lower)
-      : tellComparison(lower, opposite, higher);
+      ? describeComparison(higher, direction, lower)
+      : describeComparison(lower, opposite, higher);
   const { superlative } = direction;
   const order = joinAsList(names);
   return {
     form: 'ranking',
     prompt: joinSentences([
-      ...random.shuffleItems([tellClue(first, middle), tellClue(middle, last)]),
+      ...random.shuffleItems([
+        describeClue(first, middle),
+        describeClue(middle, last),
+      ]),
       { en: `Who ${superlative.en}?`, zh: `三人中谁${superlative.zh}？` },
     ]),
     answer: createChoiceAnswer(first, names),
@@ -98,8 +101,8 @@ export function askRanking(random: Random): Problem {
           en: text`Compare both of the others with ${middle}.`,
           zh: text`把另外两人都和${middle}比。`,
         },
-        tellComparison(first, direction, middle),
-        tellComparison(last, opposite, middle),
+        describeComparison(first, direction, middle),
+        describeComparison(last, opposite, middle),
       ]),
       {
         en: text`The order is ${order.en}, so ${first} ${superlative.en}.`,

@@ -65,7 +65,7 @@ export const INTERVAL_STORIES: (Story<[duration: number, count: number]> & {
       en: 'There is one cut fewer than there are pieces.',
       zh: '锯的次数比段数少一。',
     },
-    tell: (duration, count) => ({
+    describeStory: (duration, count) => ({
       en: text`One cut through a log takes ${duration} minutes. How long does it take to saw a log into ${count} pieces, one cut at a time?`,
       zh: text`锯一根木头，每锯一次要${duration}分钟。锯成${count}段一共要多少分钟？`,
     }),
@@ -77,7 +77,7 @@ export const INTERVAL_STORIES: (Story<[duration: number, count: number]> & {
       en: 'You start on the first floor, so there is one climb fewer than the floor number.',
       zh: '从一楼出发，要爬的层数比楼层数少一。',
     },
-    tell: (duration, count) => ({
+    describeStory: (duration, count) => ({
       en: text`Climbing from one floor to the next takes ${duration} seconds. How long does it take from the first floor to floor ${count}?`,
       zh: text`每上一层楼要${duration}秒。照这样计算，从一楼走到${count}楼要多少秒？`,
     }),

@@ -14,8 +14,8 @@ import {
   createEqualGroupsModel,
   createEqualParts,
   createFirstGroupModel,
-  hideAmount,
-  showAmount,
+  createKnownAmount,
+  createUnknownAmount,
 } from './barModels';
 import { TRAVELERS, type Traveler } from './travelers';
 
@@ -30,7 +30,7 @@ interface Journey extends Traveler {
   distance: number;
 }
 
-function tellSpeedAndTime({
+function describeSpeedAndTime({
   subject,
   verb,
   units,
@@ -61,7 +61,7 @@ function askDistance(journey: Journey): Problem {
   return {
     form: 'distance',
     prompt: joinSentences([
-      tellSpeedAndTime(journey),
+      describeSpeedAndTime(journey),
       {
         en: 'How far is that?',
         zh: `一共${verb.zh}了多少${units.distance.zh}？`,
@@ -181,7 +181,7 @@ function askReturnSpeed(random: Random, traveler: Traveler): Problem {
   return {
     form: 'returnSpeed',
     prompt: joinSentences([
-      tellSpeedAndTime(journey),
+      describeSpeedAndTime(journey),
       {
         en: text`The trip back along the same route took ${duration}. What was the average speed going back?`,
         zh: text`原路返回用了${duration}，返回时的平均速度是多少？`,
@@ -192,12 +192,15 @@ function askReturnSpeed(random: Random, traveler: Traveler): Problem {
       bars: [
         {
           name: { en: 'Out', zh: '去' },
-          parts: [showAmount(speed), ...createEqualParts(time - 1, speed)],
+          parts: [
+            createKnownAmount(speed),
+            ...createEqualParts(time - 1, speed),
+          ],
         },
         {
           name: { en: 'Back', zh: '回' },
           parts: [
-            hideAmount(returnSpeed),
+            createUnknownAmount(returnSpeed),
             ...createEqualParts(returnTime - 1, returnSpeed),
           ],
         },

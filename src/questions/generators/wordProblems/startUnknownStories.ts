@@ -6,8 +6,12 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createPartWholeModel, hideAmount, showAmount } from './barModels';
-import { tellUnknownStart, type ChangeSituation } from './changeSituations';
+import {
+  createKnownAmount,
+  createPartWholeModel,
+  createUnknownAmount,
+} from './barModels';
+import { describeUnknownStart, type ChangeSituation } from './changeSituations';
 import { SMALL_CHANGES } from './smallChangeSituations';
 import { pickAddends, pickParts } from './story';
 
@@ -28,13 +32,16 @@ function askStartBeforeLoss(
   const start = remaining + change;
   return {
     form: 'startBeforeLoss',
-    prompt: tellUnknownStart(
+    prompt: describeUnknownStart(
       situation,
-      [situation.tellLoss(change)],
+      [situation.describeLoss(change)],
       remaining,
     ),
     diagram: createPartWholeModel(
-      [{ ...showAmount(change), isDashed: true }, showAmount(remaining)],
+      [
+        { ...createKnownAmount(change), isDashed: true },
+        createKnownAmount(remaining),
+      ],
       math`?`,
     ),
     answer: createNumberAnswer(start, {
@@ -68,9 +75,13 @@ function askStartBeforeGain(
   const total = start + change;
   return {
     form: 'startBeforeGain',
-    prompt: tellUnknownStart(situation, [situation.tellGain(change)], total),
+    prompt: describeUnknownStart(
+      situation,
+      [situation.describeGain(change)],
+      total,
+    ),
     diagram: createPartWholeModel(
-      [hideAmount(start), showAmount(change)],
+      [createUnknownAmount(start), createKnownAmount(change)],
       total,
     ),
     answer: createNumberAnswer(start, {
@@ -105,18 +116,21 @@ function askStartBeforeTwoLosses(random: Random, maxTotal: number): Problem {
   const totalLoss = firstLoss + secondLoss;
   const start = totalLoss + remaining;
   const lossParts = [firstLoss, secondLoss].map(loss => ({
-    ...showAmount(loss),
+    ...createKnownAmount(loss),
     isDashed: true,
   }));
   return {
     form: 'startBeforeTwoLosses',
-    prompt: tellUnknownStart(
+    prompt: describeUnknownStart(
       situation,
-      [situation.tellLoss(firstLoss), situation.tellSecondLoss(secondLoss)],
+      [
+        situation.describeLoss(firstLoss),
+        situation.describeSecondLoss(secondLoss),
+      ],
       remaining,
     ),
     diagram: createPartWholeModel(
-      [...lossParts, showAmount(remaining)],
+      [...lossParts, createKnownAmount(remaining)],
       math`?`,
     ),
     answer: createNumberAnswer(start, {
@@ -151,11 +165,11 @@ export function generateStartUnknownStories(
   if (level === 'full' && random.pickBoolean(0.25)) {
     return askStartBeforeTwoLosses(random, maxTotal);
   }
-  const [change, rest] = pickParts(random, maxTotal);
+  const [change, remainder] = pickParts(random, maxTotal);
   const askForm =
     level === 'easy' || random.pickBoolean()
       ? askStartBeforeLoss
       : askStartBeforeGain;
-  const problem = askForm(random.pickOne(SMALL_CHANGES), change, rest);
-  return { ...problem, identity: `${problem.form}:${change}:${rest}` };
+  const problem = askForm(random.pickOne(SMALL_CHANGES), change, remainder);
+  return { ...problem, identity: `${problem.form}:${change}:${remainder}` };
 }

@@ -12,7 +12,7 @@ import {
 /** A situation whose English text gives `Numbers` in order, and whose answer is in `unit`. */
 export interface Story<Numbers extends Value[]> {
   unit: Unit;
-  tell: (...numbers: Numbers) => Sentence;
+  describeStory: (...numbers: Numbers) => Sentence;
 }
 
 /** An answer's unit: the noun in English, and only its measure word in Chinese. */

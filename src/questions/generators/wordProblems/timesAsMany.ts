@@ -10,8 +10,8 @@ import {
 } from '../../authoring';
 import {
   createEqualParts,
-  hideAmount,
-  showAmount,
+  createKnownAmount,
+  createUnknownAmount,
   type Amount,
 } from './barModels';
 import {
@@ -50,12 +50,12 @@ function askMultiple(
   const larger = smaller * multiple;
   return {
     form: 'multiple',
-    prompt: situation.tellMultiple(smaller, larger),
+    prompt: situation.describeMultiple(smaller, larger),
     diagram: {
       type: 'barModel',
       bars: [smaller, larger].map((size, index) => ({
         name: situation.names[index],
-        parts: [showAmount(size)],
+        parts: [createKnownAmount(size)],
       })),
     },
     answer: createNumberAnswer(multiple, {
@@ -72,8 +72,8 @@ function askMultiple(
         zh: text`把${smaller}看作一份，看${larger}里面有几个${smaller}。`,
         diagram: createSplitModel(
           situation,
-          showAmount(smaller),
-          showAmount(larger),
+          createKnownAmount(smaller),
+          createKnownAmount(larger),
         ),
       },
       {
@@ -94,11 +94,11 @@ function askLarger(
   const larger = smaller * multiple;
   return {
     form: 'larger',
-    prompt: situation.tellLarger(smaller, multiple),
+    prompt: situation.describeLarger(smaller, multiple),
     diagram: createSplitModel(
       situation,
-      showAmount(smaller),
-      hideAmount(larger),
+      createKnownAmount(smaller),
+      createUnknownAmount(larger),
     ),
     answer: createNumberAnswer(larger, { unit: situation.unit }),
     hint: {
@@ -128,11 +128,11 @@ function askSmaller(
   const larger = smaller * multiple;
   return {
     form: 'smaller',
-    prompt: situation.tellSmaller(larger, multiple),
+    prompt: situation.describeSmaller(larger, multiple),
     diagram: createSplitModel(
       situation,
-      hideAmount(smaller),
-      showAmount(larger),
+      createUnknownAmount(smaller),
+      createKnownAmount(larger),
     ),
     answer: createNumberAnswer(smaller, {
       unit: situation.unit,

@@ -84,7 +84,7 @@ function explainRule(layout: PostLayout, known: number, result: number): Step {
   };
 }
 
-function tellArrangement({
+function describeArrangement({
   noun,
   verbZh,
   line,
@@ -116,7 +116,7 @@ function askPostCount(arrangement: Arrangement): Problem {
   return {
     form: `${layout}Count`,
     prompt: joinSentences([
-      tellArrangement(arrangement),
+      describeArrangement(arrangement),
       {
         en: text`The ${site.en} is ${length} ${extent.en}. How many ${noun.other} are there?`,
         zh: text`${extent.zh}是${length}，一共有多少${noun.measureWord}${noun.zh}？`,
@@ -162,7 +162,7 @@ function askLength(arrangement: Arrangement): Problem {
   return {
     form: `${layout}Length`,
     prompt: joinSentences([
-      tellArrangement(arrangement),
+      describeArrangement(arrangement),
       { en: text`There are ${posts}.`, zh: text`一共有${posts}，` },
       question,
     ]),
@@ -194,7 +194,8 @@ function askLength(arrangement: Arrangement): Problem {
 }
 
 function askIntervalTime(random: Random): Problem {
-  const { unit, durations, rule, tell } = random.pickOne(INTERVAL_STORIES);
+  const { unit, durations, rule, describeStory } =
+    random.pickOne(INTERVAL_STORIES);
   const [duration, count] = [
     random.pickOne(durations),
     random.pickInteger(4, 9),
@@ -202,7 +203,7 @@ function askIntervalTime(random: Random): Problem {
   const total = duration * (count - 1);
   return {
     form: 'intervalTime',
-    prompt: tell(duration, count),
+    prompt: describeStory(duration, count),
     answer: createNumberAnswer(total, { unit }),
     hint: {
       en: 'Sketch a small case. How many times does the work really happen?',

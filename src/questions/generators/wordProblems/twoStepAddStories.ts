@@ -10,11 +10,15 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { hideAmount, showAmount, type Amount } from './barModels';
+import {
+  createKnownAmount,
+  createUnknownAmount,
+  type Amount,
+} from './barModels';
 import {
   createCurrentCountQuestion,
+  describeUnknownStart,
   LARGE_CHANGES,
-  tellUnknownStart,
   type ChangeSituation,
 } from './changeSituations';
 
@@ -41,13 +45,13 @@ function createModel(
     bars: [
       {
         braces: [{ label: { en: 'at first', zh: '原来' }, span: [0, 0] }],
-        parts: [start, { ...showAmount(gain), color: 'mint' }],
+        parts: [start, { ...createKnownAmount(gain), color: 'mint' }],
       },
       {
         braces: [
           { label: { en: 'now', zh: '现在' }, span: [0, 0], isBelow: true },
         ],
-        parts: [end, { ...showAmount(loss), isDashed: true }],
+        parts: [end, { ...createKnownAmount(loss), isDashed: true }],
       },
     ],
   };
@@ -58,17 +62,17 @@ function askEnd(
   changes: Changes,
   isGainFirst: boolean,
 ): Problem {
-  const { noun, tellStart, tellGain, tellLoss } = situation;
+  const { noun, describeStart, describeGain, describeLoss } = situation;
   const { start, gain, loss, end } = changes;
   const gainEvent = {
-    sentence: tellGain(gain),
+    sentence: describeGain(gain),
     operator: '+',
     count: gain,
     en: 'add the new ones',
     zh: '算增加以后有多少',
   };
   const lossEvent = {
-    sentence: tellLoss(loss),
+    sentence: describeLoss(loss),
     operator: '-',
     count: loss,
     en: 'subtract the ones that are gone',
@@ -81,12 +85,16 @@ function askEnd(
   return {
     form: isGainFirst ? 'gainThenLoss' : 'lossThenGain',
     prompt: joinSentences([
-      tellStart(toQuantity(start, noun)),
+      describeStart(toQuantity(start, noun)),
       first.sentence,
       second.sentence,
       createCurrentCountQuestion(noun),
     ]),
-    diagram: createModel(changes, showAmount(start), hideAmount(end)),
+    diagram: createModel(
+      changes,
+      createKnownAmount(start),
+      createUnknownAmount(end),
+    ),
     answer: createNumberAnswer(end, { unit: omitChineseNoun(noun) }),
     hint: {
       en: 'Take one change at a time. Does it make more, or fewer?',
@@ -115,12 +123,16 @@ function askStart(situation: ChangeSituation, changes: Changes): Problem {
   const { start, gain, loss, end } = changes;
   return {
     form: 'startBeforeGainAndLoss',
-    prompt: tellUnknownStart(
+    prompt: describeUnknownStart(
       situation,
-      [situation.tellGain(gain), situation.tellLoss(loss)],
+      [situation.describeGain(gain), situation.describeLoss(loss)],
       end,
     ),
-    diagram: createModel(changes, hideAmount(start), showAmount(end)),
+    diagram: createModel(
+      changes,
+      createUnknownAmount(start),
+      createKnownAmount(end),
+    ),
     answer: createNumberAnswer(start, {
       unit: omitChineseNoun(situation.noun),
     }),

@@ -11,7 +11,7 @@ import {
   type Random,
   type Step,
 } from '../../authoring';
-import { createEqualParts, showAmount } from './barModels';
+import { createEqualParts, createKnownAmount } from './barModels';
 import { explainGrouping } from './story';
 import {
   RATE_SITUATIONS,
@@ -43,13 +43,20 @@ function explainRate({ rate, count, countUnit }: RateData): Step {
 }
 
 function askNewAmount(data: RateData): Problem {
-  const { rate, count, newCount, countUnit, amountUnit, tellRate, askAmount } =
-    data;
+  const {
+    rate,
+    count,
+    newCount,
+    countUnit,
+    amountUnit,
+    describeRate,
+    askAmount,
+  } = data;
   const target = toQuantity(newCount, countUnit);
   return {
     form: 'amountForCount',
     prompt: joinSentences([
-      tellRate(count, toQuantity(rate * count, amountUnit)),
+      describeRate(count, toQuantity(rate * count, amountUnit)),
       askAmount(newCount),
     ]),
     diagram: {
@@ -83,13 +90,20 @@ function askNewAmount(data: RateData): Problem {
 }
 
 function askNewCount(data: RateData): Problem {
-  const { rate, count, newCount, countUnit, amountUnit, tellRate, askCount } =
-    data;
+  const {
+    rate,
+    count,
+    newCount,
+    countUnit,
+    amountUnit,
+    describeRate,
+    askCount,
+  } = data;
   const amount = rate * newCount;
   return {
     form: 'countForAmount',
     prompt: joinSentences([
-      tellRate(count, toQuantity(rate * count, amountUnit)),
+      describeRate(count, toQuantity(rate * count, amountUnit)),
       askCount(toQuantity(amount, amountUnit)),
     ]),
     diagram: {
@@ -97,11 +111,11 @@ function askNewCount(data: RateData): Problem {
       // Undivided bars, so that `newCount` cannot be counted off the upper one.
       bars: [
         {
-          parts: [showAmount(rate * count)],
+          parts: [createKnownAmount(rate * count)],
           braces: [{ label: toQuantity(count, countUnit) }],
         },
         {
-          parts: [showAmount(amount)],
+          parts: [createKnownAmount(amount)],
           braces: [{ label: math`?`, isBelow: true }],
         },
       ],
@@ -122,17 +136,22 @@ function askRegrouping(random: Random, { maxFactor }: Params): Problem {
       first * second > divisor,
   );
   const total = size * count;
-  const { unit, tell } = random.pickOne(REGROUPING_STORIES);
+  const { unit, describeStory } = random.pickOne(REGROUPING_STORIES);
   return {
     form: 'regroupTotal',
-    prompt: tell(size, count, newSize),
+    prompt: describeStory(size, count, newSize),
     diagram: {
       type: 'barModel',
       bars: [
-        { parts: [showAmount(size), ...createEqualParts(count - 1, size)] },
         {
           parts: [
-            showAmount(newSize),
+            createKnownAmount(size),
+            ...createEqualParts(count - 1, size),
+          ],
+        },
+        {
+          parts: [
+            createKnownAmount(newSize),
             { size: total - newSize, isDashed: true },
           ],
         },

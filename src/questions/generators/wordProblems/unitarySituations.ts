@@ -11,7 +11,7 @@ export interface RateSituation {
   countUnit: Unit;
   /** The session's money by default. */
   amountUnit?: Unit;
-  tellRate: (count: number, amount: Value) => Sentence;
+  describeRate: (count: number, amount: Value) => Sentence;
   askAmount: (count: number) => Sentence;
   askCount: (amount: Value) => Sentence;
 }
@@ -19,7 +19,7 @@ export interface RateSituation {
 export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('notebook', '本'),
-    tellRate: (count, amount) => ({
+    describeRate: (count, amount) => ({
       en: text`${count} notebooks cost ${amount}.`,
       zh: text`买${count}本笔记本用了${amount}。`,
     }),
@@ -35,7 +35,7 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: UNITS.hour,
     amountUnit: UNITS.meter,
-    tellRate: (count, amount) => ({
+    describeRate: (count, amount) => ({
       en: text`In ${count} hours, a farmer builds ${amount} of fence.`,
       zh: text`王叔叔${count}小时修了${amount}篱笆。`,
     }),
@@ -51,7 +51,7 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('hive', '箱'),
     amountUnit: UNITS.kilogram,
-    tellRate: (count, amount) => ({
+    describeRate: (count, amount) => ({
       en: text`${count} beehives give ${amount} of honey.`,
       zh: text`${count}箱蜜蜂酿了${amount}蜂蜜。`,
     }),
@@ -67,7 +67,7 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('bucket', '个'),
     amountUnit: UNITS.liter,
-    tellRate: (count, amount) => ({
+    describeRate: (count, amount) => ({
       en: text`${count} matching buckets hold ${amount} of water.`,
       zh: text`${count}个同样的水桶能装${amount}水。`,
     }),
@@ -87,28 +87,28 @@ export const REGROUPING_STORIES: Story<
 >[] = [
   {
     unit: UNITS.day,
-    tell: (size, count, newSize) => ({
+    describeStory: (size, count, newSize) => ({
       en: text`Reading ${size} pages a day, I finish a book in ${count} days. How long would it take at ${newSize} pages a day?`,
       zh: text`一本书，每天看${size}页，${count}天看完。如果每天看${newSize}页，几天能看完？`,
     }),
   },
   {
     unit: defineCountUnit('row', '行'),
-    tell: (size, count, newSize) => ({
+    describeStory: (size, count, newSize) => ({
       en: text`Students stand ${size} to a row in ${count} rows. If they stand ${newSize} to a row, how many rows are there?`,
       zh: text`同学们排队，每行${size}人，排成${count}行。如果每行${newSize}人，能排几行？`,
     }),
   },
   {
     unit: defineCountUnit('bag', '袋'),
-    tell: (size, count, newSize) => ({
+    describeStory: (size, count, newSize) => ({
       en: text`With ${size} oranges in each bag, a grocer fills ${count} bags. How many bags would the same oranges fill with ${newSize} in each?`,
       zh: text`一些橙子，每袋装${size}个，正好装${count}袋。如果每袋装${newSize}个，能装几袋？`,
     }),
   },
   {
     unit: defineCountUnit('trip', '次'),
-    tell: (size, count, newSize) => ({
+    describeStory: (size, count, newSize) => ({
       en: text`Carrying ${size} boxes a trip, a cart clears a pile in ${count} trips. How many trips would it take with ${newSize} boxes a trip?`,
       zh: text`一堆货物，每次运${size}箱，${count}次运完。如果每次运${newSize}箱，几次能运完？`,
     }),

@@ -43,8 +43,8 @@ function listGridValues({ minimum, maximum, step = 1 }: Axis): number[] {
 
 function listScaleValues(axis: Axis): number[] {
   const hasWideLabels = axis.minimum < 0 || axis.maximum > 10;
-  const isCrowded = countCells(axis) > (hasWideLabels ? 7 : 10);
-  const interval = (axis.step ?? 1) * (isCrowded ? 2 : 1);
+  const skipsAlternateLabels = countCells(axis) > (hasWideLabels ? 7 : 10);
+  const interval = (axis.step ?? 1) * (skipsAlternateLabels ? 2 : 1);
   return listGridValues(axis).filter(
     value => value !== 0 && value % interval === 0,
   );
@@ -125,22 +125,34 @@ export function drawCoordPlane(
   language: Language,
 ): Scene {
   const { xAxis, yAxis, points = [], curves = [], paths = [] } = diagram;
-  const project = (point: Point) => toScenePoint(diagram, point);
-  const xAxisEnd: Point = [project([xAxis.maximum, 0])[0] + AXIS_OVERHANG, 0];
-  const yAxisEnd: Point = [0, project([0, yAxis.maximum])[1] - AXIS_OVERHANG];
+  const projectPoint = (point: Point) => toScenePoint(diagram, point);
+  const xAxisEnd: Point = [
+    projectPoint([xAxis.maximum, 0])[0] + AXIS_OVERHANG,
+    0,
+  ];
+  const yAxisEnd: Point = [
+    0,
+    projectPoint([0, yAxis.maximum])[1] - AXIS_OVERHANG,
+  ];
   const curveParts = curves.map(curve =>
-    traceCurve(diagram, curve).map(part => part.map(project)),
+    traceCurve(diagram, curve).map(part => part.map(projectPoint)),
   );
   const elements: SceneElement[] = [
-    ...drawArrow([project([xAxis.minimum, 0]), xAxisEnd], { weight: 'thin' }),
-    ...drawArrow([project([0, yAxis.minimum]), yAxisEnd], { weight: 'thin' }),
+    ...drawArrow([projectPoint([xAxis.minimum, 0]), xAxisEnd], {
+      weight: 'thin',
+    }),
+    ...drawArrow([projectPoint([0, yAxis.minimum]), yAxisEnd], {
+      weight: 'thin',
+    }),
     ...curves.flatMap((curve, index) =>
       curveParts[index].map(part =>
         drawLine(part, { ...curve, color: curve.color ?? 'sky' }),
       ),
     ),
-    ...paths.flatMap(path => drawPath(path, path.vertices.map(project))),
-    ...points.map(({ at, color = 'coral' }) => drawDot(project(at), color, 4)),
+    ...paths.flatMap(path => drawPath(path, path.vertices.map(projectPoint))),
+    ...points.map(({ at, color = 'coral' }) =>
+      drawDot(projectPoint(at), color, 4),
+    ),
   ];
 
   for (const { at, label: content, color = 'coral' } of points) {
@@ -153,7 +165,7 @@ export function drawCoordPlane(
       elements.push(
         placeLabel(
           label,
-          listPositionsAround(project(at), outward, label),
+          listPositionsAround(projectPoint(at), outward, label),
           elements,
         ),
       );
@@ -162,7 +174,7 @@ export function drawCoordPlane(
   for (const { vertices, label: content, color = 'sky' } of paths) {
     if (content !== undefined) {
       const label = drawValueLabel(content, [0, 0], language, { color });
-      const [start, end] = vertices.map(project);
+      const [start, end] = vertices.map(projectPoint);
       const normal = measureDirection(start, end) + 90;
       elements.push(
         placeLabel(

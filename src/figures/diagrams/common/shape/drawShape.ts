@@ -79,9 +79,9 @@ function createProjection(diagram: ShapeDiagram): Projection {
 function locatePoints(
   { points }: ShapeDiagram,
   names: string,
-  project: Projection,
+  projectPoint: Projection,
 ): Point[] {
-  return splitPointNames(names).map(name => project(points[name]));
+  return splitPointNames(names).map(name => projectPoint(points[name]));
 }
 
 /** A segment that only labels or marks a polygon's side is not drawn a second time. */
@@ -109,7 +109,7 @@ function isPlainPolygonSide(
 function findLabelOrigin(
   diagram: ShapeDiagram,
   names: string,
-  project: Projection,
+  projectPoint: Projection,
 ): Point {
   const groups = (diagram.polygons ?? []).map(({ vertices }) =>
     splitPointNames(vertices),
@@ -124,12 +124,14 @@ function findLabelOrigin(
     areSeparate && ownGroups.length === 1
       ? ownGroups[0]
       : Object.keys(diagram.points);
-  return findCentroid(pointNames.map(name => project(diagram.points[name])));
+  return findCentroid(
+    pointNames.map(name => projectPoint(diagram.points[name])),
+  );
 }
 
 function drawOutlines(
   diagram: ShapeDiagram,
-  project: Projection,
+  projectPoint: Projection,
 ): SceneElement[] {
   const {
     points,
@@ -142,14 +144,14 @@ function drawOutlines(
   return [
     ...regions.map<SceneElement>(({ rings, color }) => ({
       kind: 'fill',
-      rings: rings.map(ring => ring.map(project)),
+      rings: rings.map(ring => ring.map(projectPoint)),
       color,
       style: 'hatch',
     })),
     ...circles.flatMap(circle => {
-      const outline = listCirclePoints(diagram, circle).map(project);
+      const outline = listCirclePoints(diagram, circle).map(projectPoint);
       const area = circle.arc
-        ? [project(points[circle.center]), ...outline]
+        ? [projectPoint(points[circle.center]), ...outline]
         : outline;
       return [
         drawLine(outline, circle),
@@ -157,20 +159,20 @@ function drawOutlines(
       ];
     }),
     ...polygons.flatMap(polygon => {
-      const vertices = locatePoints(diagram, polygon.vertices, project);
+      const vertices = locatePoints(diagram, polygon.vertices, projectPoint);
       return [
         drawPolygon(vertices, polygon),
         ...(polygon.fill ? [fillPolygon(vertices, polygon.fill)] : []),
       ];
     }),
     ...segments.flatMap(segment => {
-      const ends = locatePoints(diagram, segment.ends, project);
+      const ends = locatePoints(diagram, segment.ends, projectPoint);
       const marks = drawSegmentMarks(ends, segment);
       return isPlainPolygonSide(diagram, segment)
         ? marks
         : [drawLine(ends, segment), ...marks];
     }),
-    ...locatePoints(diagram, dots, project).map(point =>
+    ...locatePoints(diagram, dots, projectPoint).map(point =>
       drawDot(point, 'chalk', 3),
     ),
   ];
@@ -187,11 +189,11 @@ function drawMeasureLabel(value: Value, language: Language): Label {
 
 export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
   const { points, segments = [], angles = [], notes = [] } = diagram;
-  const project = createProjection(diagram);
+  const projectPoint = createProjection(diagram);
   const markedAngles = angles.map((angle, index) => ({
     angle,
     wedge: createWedge(
-      locatePoints(diagram, angle.vertices, project),
+      locatePoints(diagram, angle.vertices, projectPoint),
       findArcOffset(angles, index),
     ),
     label:
@@ -200,15 +202,15 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
         : drawMeasureLabel(angle.label, language),
   }));
   const elements = [
-    ...drawOutlines(diagram, project),
+    ...drawOutlines(diagram, projectPoint),
     ...markedAngles.flatMap(({ angle, wedge, label }) =>
       drawAngleMark(wedge, angle, angle.color ?? label?.color ?? 'mint'),
     ),
   ];
 
   function listPositionsNear(name: string, label: Label): Point[] {
-    const point = project(points[name]);
-    const center = findLabelOrigin(diagram, name, project);
+    const point = projectPoint(points[name]);
+    const center = findLabelOrigin(diagram, name, projectPoint);
     const outward =
       measureDistance(center, point) < 1 ? 90 : measureDirection(center, point);
     return [point, ...listPositionsAround(point, outward, label)];
@@ -228,13 +230,13 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
   }
   for (const segment of segments) {
     if (segment.label !== undefined) {
-      const ends = locatePoints(diagram, segment.ends, project);
+      const ends = locatePoints(diagram, segment.ends, projectPoint);
       elements.push(
         ...placeSegmentLabel(
           ends,
           segment,
           drawMeasureLabel(segment.label, language),
-          findLabelOrigin(diagram, segment.ends, project),
+          findLabelOrigin(diagram, segment.ends, projectPoint),
           elements,
         ),
       );

@@ -96,7 +96,7 @@ export function drawSolidElements(
     'radius' in diagram
       ? projectRoundSolid(diagram)
       : projectPolyhedron(diagram);
-  const project = createProjection(wireframe, size);
+  const projectPoint = createProjection(wireframe, size);
   const labeledLines = DIMENSIONS.flatMap(dimension => {
     const line = wireframe.dimensionLines[dimension];
     const value = labels[dimension];
@@ -104,18 +104,24 @@ export function drawSolidElements(
       return [];
     }
     const labelEnds = line.ends.map(end =>
-      project(addPoints(end, line.barOffset ?? [0, 0])),
+      projectPoint(addPoints(end, line.barOffset ?? [0, 0])),
     );
     return [
-      { ...line, ends: line.ends.map(project), labelEnds, dimension, value },
+      {
+        ...line,
+        ends: line.ends.map(projectPoint),
+        labelEnds,
+        dimension,
+        value,
+      },
     ];
   });
   const elements: SceneElement[] = [
     ...wireframe.visibleFaces.map(face =>
-      fillPolygon(face.map(project), color ?? 'dim', 'tint'),
+      fillPolygon(face.map(projectPoint), color ?? 'dim', 'tint'),
     ),
     ...wireframe.hiddenEdges.map(edge =>
-      drawLine(edge.map(project), {
+      drawLine(edge.map(projectPoint), {
         color: color ?? 'dim',
         weight: 'thin',
         isDashed: true,
@@ -128,7 +134,7 @@ export function drawSolidElements(
       barOffset ? drawDimensionBar(ends, labelEnds) : [],
     ),
     ...wireframe.visibleEdges.map(edge =>
-      drawLine(edge.map(project), { color }),
+      drawLine(edge.map(projectPoint), { color }),
     ),
   ];
   for (const { labelEnds, value } of labeledLines) {

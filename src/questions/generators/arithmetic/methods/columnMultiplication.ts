@@ -21,8 +21,8 @@ import {
 } from '../placeValue';
 import {
   COLUMN_INSTRUCTION,
+  createCompletedColumns,
   explainColumns,
-  finishColumns,
   joinColumnValues,
   type ColumnWork,
 } from './columnWork';
@@ -88,7 +88,7 @@ function explainShortMultiplication(
       en: 'Read the product under the line.',
       zh: '横线下面的数就是积。',
       equation: math`${multiplicand} × ${factor} = ${product}`,
-      diagram: finishColumns(setup, columns, String(product)),
+      diagram: createCompletedColumns(setup, columns, String(product)),
     },
   ];
 }

@@ -20,8 +20,8 @@ import { listAdditionColumns } from './columnAddition';
 import { listSubtractionColumns } from './columnSubtraction';
 import {
   COLUMN_INSTRUCTION,
+  createCompletedColumns,
   explainColumns,
-  finishColumns,
   joinColumnValues,
   type ColumnWork,
 } from './columnWork';
@@ -83,12 +83,16 @@ function listColumnSlips({
   );
   const lastColumn = columns.length - 1;
   const combineDigits = (
-    combine: (top: number, bottom: number, column: number) => number,
+    combineDigitPair: (top: number, bottom: number, column: number) => number,
   ) =>
     createDecimal(
       joinColumnValues(
         createRange(0, lastColumn).map(column =>
-          combine(topDigits[column] ?? 0, bottomDigits[column] ?? 0, column),
+          combineDigitPair(
+            topDigits[column] ?? 0,
+            bottomDigits[column] ?? 0,
+            column,
+          ),
         ),
       ),
       places,
@@ -143,7 +147,7 @@ export function countRegroupings(sum: ColumnSum): number {
 
 export function createFinishedColumns(sum: ColumnSum): ColumnDiagram {
   const { setup, columns, result } = layOutColumns(sum);
-  return finishColumns(setup, columns, result);
+  return createCompletedColumns(setup, columns, result);
 }
 
 export function solveInColumns(sum: ColumnSum): WorkedCalculation {
@@ -160,7 +164,7 @@ export function solveInColumns(sum: ColumnSum): WorkedCalculation {
       {
         ...describeResult(layout),
         equation: toEquation(sum),
-        diagram: finishColumns(setup, columns, result),
+        diagram: createCompletedColumns(setup, columns, result),
       },
     ],
     slips: listColumnSlips(layout),

@@ -36,7 +36,7 @@ export function explainColumns(
   );
 }
 
-export function finishColumns(
+export function createCompletedColumns(
   setup: ColumnDiagram,
   columns: ColumnWork[],
   result: string,

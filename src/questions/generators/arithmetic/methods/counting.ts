@@ -53,14 +53,14 @@ export function createStartLine(
   };
 }
 
-export function createHopLine(
+export function createJumpLine(
   calculation: AdditiveCalculation,
 ): NumberLineDiagram {
-  const landings = listCountedNumbers(calculation);
-  const starts = [calculation.left, ...landings];
+  const endValues = listCountedNumbers(calculation);
+  const starts = [calculation.left, ...endValues];
   return {
     ...createStartLine(calculation),
-    jumps: landings.map((to, index) => ({
+    jumps: endValues.map((to, index) => ({
       from: starts[index],
       to,
       color: 'coral',
@@ -75,6 +75,6 @@ export function explainCounting(calculation: AdditiveCalculation): Step {
     en: text`Start at ${left} and count ${operator === '+' ? 'on' : 'back'} ${right}: ${counted.en}.`,
     zh: text`从${left}起，${operator === '+' ? '接着' : '倒着'}数${right}个：${counted.zh}。`,
     equation: toEquation(calculation),
-    diagram: createHopLine(calculation),
+    diagram: createJumpLine(calculation),
   };
 }

@@ -29,7 +29,7 @@ export const DEFINING_FEATURES: Record<BasicKind, Bilingual> = {
   hexagon: { en: 'six sides and six corners', zh: '有六条边、六个角' },
 };
 
-export function stateFeatures(kind: BasicKind): Bilingual {
+export function describeFeatures(kind: BasicKind): Bilingual {
   const { name } = FLAT_SHAPES[kind];
   const features = DEFINING_FEATURES[kind];
   return {

@@ -22,7 +22,7 @@ import {
   type FigureParts,
   type FigurePolygon,
 } from '../unletteredFigure';
-import { BASIC_KINDS, stateFeatures, type BasicKind } from './basicShapes';
+import { BASIC_KINDS, describeFeatures, type BasicKind } from './basicShapes';
 import { FLAT_SHAPES } from './flatShapes';
 import { constructCircle, toPoints } from './outlines';
 
@@ -115,7 +115,7 @@ function askPieceCount(random: Random, { maxColumnCount }: Params): Problem {
       zh: '一节一节地找，找到一个就点着数一个。',
     },
     steps: [
-      stateFeatures(kind),
+      describeFeatures(kind),
       {
         en: text`The train has ${total}.`,
         zh: text`小火车里一共有${total}。`,

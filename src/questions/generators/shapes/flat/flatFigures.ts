@@ -152,18 +152,18 @@ export function createOpenFigure(
 }
 
 /** Not a polygon: the last side of the counterclockwise `outline` bulges outward. */
-export function createBulgingFigure(
+export function createCurvedSideFigure(
   outline: readonly Point[],
   color: ChalkColor,
 ): ShapeDiagram {
   const [start, end] = [outline[outline.length - 1], outline[0]];
   const radius = measureDistance(start, end) / Math.SQRT2;
   const center = movePoint(start, measureDirection(start, end) + 45, radius);
-  const bulge = createRange(10, 80, 10).map(degrees =>
+  const arcPoints = createRange(10, 80, 10).map(degrees =>
     rotatePoint(start, degrees, center),
   );
   return createUnletteredFigure({
-    polygons: [{ outline: [...outline, ...bulge], color }],
+    polygons: [{ outline: [...outline, ...arcPoints], color }],
     size: FIGURE_SIZES.option,
     description: {
       en: 'a closed shape with a curved side',

@@ -50,7 +50,7 @@ function createPiecesFigure(
   });
 }
 
-function canMake(
+function canComposeShape(
   { whole, rearrangements }: Dissection,
   kind: FlatKind,
 ): boolean {
@@ -74,14 +74,14 @@ function pickUnrelatedDissections(
   { whole }: Dissection,
 ): Dissection[] {
   return random.pickMany(
-    listDissections().filter(other => !canMake(other, whole)),
+    listDissections().filter(other => !canComposeShape(other, whole)),
     3,
   );
 }
 
 function askWhole(random: Random, dissection: Dissection): Problem {
   const otherKinds = random.shuffleItems(
-    WHOLE_KINDS.filter(kind => !canMake(dissection, kind)),
+    WHOLE_KINDS.filter(kind => !canComposeShape(dissection, kind)),
   );
   const isSquarePair =
     dissection.whole === 'rectangle' && otherKinds.includes('square');

@@ -10,7 +10,7 @@ import {
 } from '../../../authoring';
 import { pickOthers } from '../selection';
 import { SHAPE_COLORS } from '../unletteredFigure';
-import { stateFeatures } from './basicShapes';
+import { describeFeatures } from './basicShapes';
 import {
   createFlatFigure,
   createSmallOption,
@@ -56,7 +56,7 @@ function pickObjectPicture(random: Random, kind: FirstKind) {
 function explainObjectShape(noun: PicturedNoun, kind: FirstKind): Step[] {
   const { name } = FLAT_SHAPES[kind];
   return [
-    stateFeatures(kind),
+    describeFeatures(kind),
     {
       en: `The ${noun.one} is shaped like a ${name.en}.`,
       zh: `${noun.zh}的形状像${name.zh}。`,
@@ -78,9 +78,9 @@ function askByName(random: Random, kind: FirstKind): Problem {
         pickUprightFigure(random, other),
       ),
     ),
-    hint: stateFeatures(kind),
+    hint: describeFeatures(kind),
     steps: [
-      stateFeatures(kind),
+      describeFeatures(kind),
       {
         en: `This is the ${name.en}.`,
         zh: `这个就是${name.zh}。`,
@@ -132,7 +132,7 @@ function askObjectOfShape(random: Random, kind: FirstKind): Problem {
         pickObjectPicture(random, other),
       ),
     ),
-    hint: stateFeatures(kind),
+    hint: describeFeatures(kind),
     steps: explainObjectShape(correct.noun, kind),
     identity: `object ${correct.noun.one}`,
   };

@@ -41,13 +41,13 @@ export function constructCircle(center: Point, radius: number): Point[] {
   return listArcPoints(center, radius).slice(1);
 }
 
-/** `twist` turns the inner vertices away from the middle of the tips, in degrees. */
-function constructStar(tipCount: number, twist: number): Point[] {
+/** `angleOffset` turns the inner vertices away from the middle of the tips, in degrees. */
+function constructStar(tipCount: number, angleOffset: number): Point[] {
   return createRange(0, tipCount - 1).flatMap(index => {
     const direction = 90 + (360 * index) / tipCount;
     return [
       movePoint([0, 0], direction, 1),
-      movePoint([0, 0], direction + 180 / tipCount + twist, 0.42),
+      movePoint([0, 0], direction + 180 / tipCount + angleOffset, 0.42),
     ];
   });
 }

@@ -14,8 +14,8 @@ import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   BASIC_KINDS,
   DEFINING_FEATURES,
+  describeFeatures,
   pickContrastingKinds,
-  stateFeatures,
   type BasicKind,
 } from './basicShapes';
 import { createSmallOption, pickTiltedFigure } from './flatFigures';
@@ -35,7 +35,7 @@ const CHANGES = [
   { en: 'turns it and paints it', zh: '把它转了一下，又涂上颜色' },
 ];
 
-function claimFeatures(kind: BasicKind): Bilingual {
+function createFeatureOption(kind: BasicKind): Bilingual {
   const { en, zh } = DEFINING_FEATURES[kind];
   return { en: `It has ${en}`, zh };
 }
@@ -57,8 +57,8 @@ function askAlwaysTrue(random: Random): Problem {
       zh: `所有的${name.zh}都有什么特点？`,
     },
     diagram: createSmallOption(kind),
-    answer: createChoiceAnswer(claimFeatures(kind), [
-      claimFeatures(otherKind),
+    answer: createChoiceAnswer(createFeatureOption(kind), [
+      createFeatureOption(otherKind),
       random.pickOne(SIZE_CLAIMS),
     ]),
     hint: {
@@ -70,13 +70,13 @@ function askAlwaysTrue(random: Random): Problem {
         en: 'Color, pattern and size can change without changing the shape.',
         zh: '颜色、花纹、大小变了，形状不会变。',
       },
-      stateFeatures(kind),
+      describeFeatures(kind),
     ],
     slips: { choseNonDefiningAttribute: random.pickOne(DECORATION_CLAIMS) },
   };
 }
 
-function askRiddle(random: Random): Problem {
+function askShapeFromFeatures(random: Random): Problem {
   const kind = random.pickOne(BASIC_KINDS);
   const features = DEFINING_FEATURES[kind];
   const correct = pickTiltedFigure(random, kind);
@@ -96,7 +96,7 @@ function askRiddle(random: Random): Problem {
       en: 'Count the sides and corners of each shape.',
       zh: '数一数每个图形的边和角。',
     },
-    steps: [stateFeatures(kind)],
+    steps: [describeFeatures(kind)],
     identity: `riddle ${kind}`,
     hidesNumberWords: true,
   };
@@ -122,7 +122,7 @@ function askAfterChange(random: Random): Problem {
     ),
     hint: { en: 'Look only at the sides and corners.', zh: '只看它的边和角。' },
     steps: [
-      stateFeatures(kind),
+      describeFeatures(kind),
       {
         en: `Turning does not change that, so it is a ${name.en}.`,
         zh: `转动以后这些特点没有变，所以它是${name.zh}。`,
@@ -144,7 +144,7 @@ export function generateShapeAttributes(
   return pickForLevel(
     random,
     level,
-    [askRiddle, askAfterChange, askTrueTriangle],
+    [askShapeFromFeatures, askAfterChange, askTrueTriangle],
     [askAlwaysTrue, askAlwaysTrue],
   )(random);
 }

@@ -10,8 +10,8 @@ import { pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
 import {
   BASIC_KINDS,
+  describeFeatures,
   pickContrastingKinds,
-  stateFeatures,
   type BasicKind,
 } from './basicShapes';
 import {
@@ -69,9 +69,9 @@ function askByName(random: Random, { kinds }: Params): Problem {
         pickTiltedFigure(random, other),
       ),
     ),
-    hint: stateFeatures(kind),
+    hint: describeFeatures(kind),
     steps: [
-      stateFeatures(kind),
+      describeFeatures(kind),
       {
         en: `This is a ${name.en}, however it is turned.`,
         zh: `不管怎么转，它都是${name.zh}。`,
@@ -135,7 +135,7 @@ function askNonTriangle(random: Random): Problem {
       zh: '数一数每个图形有几个角。',
     },
     steps: [
-      stateFeatures('triangle'),
+      describeFeatures('triangle'),
       {
         en: 'This shape has a different number of corners. It is not a triangle.',
         zh: '这个图形的角不是三个，所以它不是三角形。',

@@ -36,7 +36,7 @@ const PART_NOUNS = {
   side: defineNoun('side', '条', '边'),
   corner: defineNoun('corner', '个', '角'),
 };
-const FAMILIAR_KINDS: readonly FlatKind[] = [
+const COMMON_KINDS: readonly FlatKind[] = [
   'triangle',
   'rightTriangle',
   'isoscelesTriangle',
@@ -62,7 +62,7 @@ function pickCountedShape(random: Random, { maxSideCount }: Params) {
     return { key: sideCount, outline: pickIrregularOutline(random, sideCount) };
   }
   const kind = random.pickOne(
-    FAMILIAR_KINDS.filter(
+    COMMON_KINDS.filter(
       other => constructOutline(other).length <= maxSideCount,
     ),
   );

@@ -74,13 +74,13 @@ function getAxisName({ axisIndex }: Mirror): Sentence {
 
 function explainAxisRule(mirror: Mirror): Step {
   const axis = getAxisName(mirror);
-  const [changed, kept] = [
+  const [changed, unchanged] = [
     COORDINATES[mirror.axisIndex],
     COORDINATES[1 - mirror.axisIndex],
   ];
   return {
-    en: text`Reflecting across ${axis.en} keeps ${math`${kept.letter}`} and changes the sign of ${math`${changed.letter}`}.`,
-    zh: text`关于${axis.zh}对称的点，${kept.zh}相同，${changed.zh}互为相反数。`,
+    en: text`Reflecting across ${axis.en} keeps ${math`${unchanged.letter}`} and changes the sign of ${math`${changed.letter}`}.`,
+    zh: text`关于${axis.zh}对称的点，${unchanged.zh}相同，${changed.zh}互为相反数。`,
   };
 }
 

@@ -79,13 +79,17 @@ function pickParts(random: Random, { maxPartLength }: Params): number[] {
 }
 
 function askWhole(random: Random, params: Params): Problem {
-  const [half, rest] = pickParts(random, params);
-  const total = 2 * half + rest;
+  const [half, remainder] = pickParts(random, params);
+  const total = 2 * half + remainder;
   return {
     form: 'whole',
     ...createLengthQuestion(
       { A: 0, M: half, C: 2 * half, B: total },
-      [math`AM = ${half}`, math`CB = ${rest}`, describeMidpoint('M', 'AC')],
+      [
+        math`AM = ${half}`,
+        math`CB = ${remainder}`,
+        describeMidpoint('M', 'AC'),
+      ],
       'AB',
     ),
     hint: {
@@ -101,11 +105,11 @@ function askWhole(random: Random, params: Params): Problem {
       {
         en: text`Add ${math`AC`} and ${math`CB`}.`,
         zh: text`把${math`AC`}和${math`CB`}相加。`,
-        equation: math`AB = ${2 * half} + ${rest} = ${total}`,
+        equation: math`AB = ${2 * half} + ${remainder} = ${total}`,
       },
     ],
     slips: {
-      ignoredMidpoint: half + rest,
+      ignoredMidpoint: half + remainder,
       gaveIntermediateLength: 2 * half,
     },
   };

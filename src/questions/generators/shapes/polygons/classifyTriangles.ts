@@ -67,13 +67,13 @@ function pickAngles(
     right: 90,
     obtuse: random.pickInteger(105, 120, angleStep),
   }[kind];
-  const rest = 180 - largest;
+  const remainder = 180 - largest;
   const smallest = random.pickInteger(
-    Math.max(25, rest - largest),
-    Math.floor(rest / 2),
+    Math.max(25, remainder - largest),
+    Math.floor(remainder / 2),
     angleStep,
   );
-  return [largest, ...random.shuffleItems([smallest, rest - smallest])];
+  return [largest, ...random.shuffleItems([smallest, remainder - smallest])];
 }
 
 function createAnglesFigure(angles: number[]): ShapeDiagram {

@@ -8,8 +8,8 @@ import {
   type Step,
 } from '../../../authoring';
 import {
-  createBulgingFigure,
   createCountedFigure,
+  createCurvedSideFigure,
   createOpenFigure,
   createPolygonFigure,
   pickPolygonFigure,
@@ -64,7 +64,7 @@ export function askTruePolygon(random: Random, sideCount: number): Problem {
     ],
     slips: {
       acceptedOpenShape: createOpenFigure(pickOutline(), colors[1]),
-      acceptedCurvedSide: createBulgingFigure(pickOutline(), colors[2]),
+      acceptedCurvedSide: createCurvedSideFigure(pickOutline(), colors[2]),
     },
     hidesNumberWords: true,
   };

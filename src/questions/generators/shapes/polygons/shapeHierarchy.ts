@@ -168,7 +168,7 @@ function askExcludedFrequency(random: Random): Problem {
 
 function askTrueStatement(random: Random): Problem {
   const [member, family] = random.pickOne(listPairs(true));
-  const stateInclusion = (pair: Family[]) => {
+  const describeInclusion = (pair: Family[]) => {
     const [first, second] = pair.map(getName);
     return {
       en: `Every ${first.en} is a ${second.en}`,
@@ -179,12 +179,12 @@ function askTrueStatement(random: Random): Problem {
     form: 'trueStatement',
     prompt: { en: 'Which statement is true?', zh: '下面哪种说法是正确的？' },
     answer: createChoiceAnswer(
-      stateInclusion([member, family]),
-      random.pickMany(listPairs(false), 3).map(stateInclusion),
+      describeInclusion([member, family]),
+      random.pickMany(listPairs(false), 3).map(describeInclusion),
     ),
     hint: FAMILY_HINT,
     steps: explainMembership(member, family),
-    slips: { reversedShapeFamily: stateInclusion([family, member]) },
+    slips: { reversedShapeFamily: describeInclusion([family, member]) },
   };
 }
 

@@ -74,15 +74,15 @@ function isDeterminedByViews(heights: Heights): boolean {
     listViewHeights(heights, 'front'),
     listViewHeights(heights, 'left'),
   ];
-  const isSoleTallest = (line: number[], height: number) =>
+  const isUniqueMaximum = (line: number[], height: number) =>
     line.filter(other => other >= height).length === 1;
   return heights.every((row, rowIndex) =>
     row.every((height, columnIndex) => {
       const column = heights.map(other => other[columnIndex]);
       const isForced =
         height === 1 ||
-        isSoleTallest(row, height) ||
-        isSoleTallest(column, height);
+        isUniqueMaximum(row, height) ||
+        isUniqueMaximum(column, height);
       return (
         height === 0 ||
         (height === Math.min(front[columnIndex], left[rowIndex]) && isForced)

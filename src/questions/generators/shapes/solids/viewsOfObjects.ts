@@ -50,7 +50,7 @@ function pickPictureBox(random: Random) {
   return { diagram, face, noun, from, steps };
 }
 
-function askFaceSeen(random: Random): Problem {
+function askVisibleFace(random: Random): Problem {
   const { diagram, face, noun, from, steps } = pickPictureBox(random);
   return {
     form: 'faceSeen',
@@ -154,7 +154,7 @@ export function generateViewsOfObjects(
   return pickForLevel(
     random,
     level,
-    [askFaceSeen, askViewpoint, askViewOfSolid],
+    [askVisibleFace, askViewpoint, askViewOfSolid],
     [askSolidFromView],
   )(random);
 }
