@@ -44,6 +44,6 @@ export function describeLayeredSquare({
   const sizes = joinAsList(createRange(1, 2 * layerCount - 1, 2));
   return {
     en: text`A square is built out from one corner in layers of ${sizes.en} dots.`,
-    zh: text`一个正方形点阵，从一角起一层层向外，各层的点数是${sizes.zh}。`,
+    zh: text`一个正方形点阵从一个角开始一层层向外扩大，各层的点数依次是${sizes.zh}。`,
   };
 }

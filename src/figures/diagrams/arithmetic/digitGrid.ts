@@ -113,6 +113,6 @@ export function describeNumeral(numeral: string): Sentence {
   );
   return {
     en: text`the number written as ${digits.en}`,
-    zh: text`依次写着${digits.zh}的数`,
+    zh: text`各位上依次是${digits.zh}的数`,
   };
 }

@@ -176,7 +176,7 @@ export function describeBalance({
   const state = lowerSide
     ? {
         en: `The ${lowerSide} pan is lower.`,
-        zh: `${lowerSide === 'left' ? '左' : '右'}盘比较低。`,
+        zh: `${lowerSide === 'left' ? '左' : '右'}边的托盘比较低。`,
       }
     : { en: 'The pans are level.', zh: '天平平衡。' };
   return {

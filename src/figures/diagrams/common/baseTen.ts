@@ -36,10 +36,10 @@ interface Cluster {
 }
 
 const BLOCK_NAMES: Record<BlockKind, Bilingual> = {
-  thousands: { en: 'thousand', zh: '一千' },
-  hundreds: { en: 'hundred', zh: '一百' },
-  tens: { en: 'ten', zh: '十' },
-  ones: { en: 'one', zh: '一' },
+  thousands: { en: 'thousand', zh: '一个千' },
+  hundreds: { en: 'hundred', zh: '一个百' },
+  tens: { en: 'ten', zh: '一个十' },
+  ones: { en: 'one', zh: '一个一' },
 };
 const BLOCK_KINDS = ['thousands', 'hundreds', 'tens', 'ones'] as const;
 const MAX_WIDTH = 296;

@@ -124,10 +124,10 @@ export function describeClock({ hour, minute }: ClockTime): Sentence {
       ? { en: text`points to ${minuteNumeral}`, zh: text`指向${minuteNumeral}` }
       : {
           en: text`is ${extraTicks} small ${extraTicks === 1 ? 'mark' : 'marks'} past ${minuteNumeral}`,
-          zh: text`走过${minuteNumeral}又${extraTicks}小格`,
+          zh: text`指向${minuteNumeral}后面的第${extraTicks}小格`,
         };
   return {
     en: text`The short hand ${hourHand.en} and the long hand ${minuteHand.en}.`,
-    zh: text`时针${hourHand.zh}，分针${minuteHand.zh}。`,
+    zh: text`短针${hourHand.zh}，长针${minuteHand.zh}。`,
   };
 }

@@ -84,7 +84,7 @@ export function describeGraphSketch({ curve }: GraphSketchDiagram): Sentence {
       const isAbove = curve.interceptSign > 0;
       return {
         en: `A line that ${isRising ? 'rises' : 'falls'} to the right and passes ${isAbove ? 'above' : 'below'} the origin`,
-        zh: `从左向右${isRising ? '上升' : '下降'}、经过原点${isAbove ? '上' : '下'}方的直线`,
+        zh: `从左向右${isRising ? '上升' : '下降'}、从原点${isAbove ? '上' : '下'}方穿过的直线`,
       };
     }
     case 'circle':

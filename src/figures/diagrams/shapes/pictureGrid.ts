@@ -91,7 +91,7 @@ export function describePictureGrid({
       ? [
           {
             en: 'A map with north at the top, row by row from the top.',
-            zh: '一张上方是北的地图，从上往下一行一行看。',
+            zh: '一张平面图，上方是北。从上往下一行一行看。',
           },
           ...rowDescriptions,
         ]

@@ -99,7 +99,7 @@ export function describeBoxPlot({
         describeHeading({ en: 'A box plot', zh: '箱线图' }, name ?? title),
         {
           en: text`The whiskers end at ${minimum} and ${maximum}. The box runs from ${lower} to ${upper}, with a line at ${median}.`,
-          zh: text`两端分别在${minimum}和${maximum}，箱体从${lower}到${upper}，箱内的竖线在${median}。`,
+          zh: text`两条须的端点分别在${minimum}和${maximum}处，箱体从${lower}到${upper}，箱内的竖线在${median}处。`,
         },
       ];
     }),

@@ -106,7 +106,7 @@ export function describePlaceValueTable({
       const place = getPlaceName(digits.length - 1 - index);
       return {
         en: text`${digit} in the ${place.en}`,
-        zh: text`${place.zh}是${digit}`,
+        zh: text`${place.zh}上是${digit}`,
       };
     }),
   );

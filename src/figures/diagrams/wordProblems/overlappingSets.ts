@@ -82,7 +82,7 @@ export function describeOverlappingSets({
     ...sets.flatMap(({ name, size, exclusiveSize }) => [
       {
         en: text`The whole ${name.en} ring`,
-        zh: text`${name.zh}的整个圈`,
+        zh: text`表示${name.zh}的整个圈`,
         value: size,
       },
       {

@@ -138,7 +138,7 @@ function askRing(random: Random, { maxRadius }: RadiusParams): Problem {
       dots: 'o',
       description: {
         en: 'Two circles share a center. The ring between them is shaded.',
-        zh: '两个同心圆，它们之间的圆环涂有阴影。',
+        zh: '两个同心圆，阴影部分是它们之间的圆环。',
       },
     },
     answer: createMeasureAnswer(area, UNITS.squareCentimeter),

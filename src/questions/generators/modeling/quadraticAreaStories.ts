@@ -95,7 +95,7 @@ export function askPenDepth(random: Random): Problem {
       size: [200, 85],
       description: {
         en: text`Each of the two sides that meet the wall is ${math`x`} meters long.`,
-        zh: text`与墙垂直的两条边都长${math`x`}米。`,
+        zh: text`与墙垂直的两条边各长${math`x`}米。`,
       },
     },
     answer: createNumberAnswer(depth, { unit: UNITS.meter }),

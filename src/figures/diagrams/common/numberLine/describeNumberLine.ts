@@ -34,7 +34,7 @@ function describePosition(diagram: NumberLineDiagram, value: Value): Sentence {
   return wholeSteps === stepCount
     ? {
         en: text`${toQuantity(stepCount, STEP)} from the left end`,
-        zh: text`左起${toQuantity(stepCount, STEP)}处`,
+        zh: text`从左端往右${toQuantity(stepCount, STEP)}处`,
       }
     : {
         en: text`partway through step ${wholeSteps + 1} from the left end`,
@@ -101,7 +101,7 @@ export function describeNumberLine(diagram: NumberLineDiagram): Sentence {
   return joinSentences([
     {
       en: text`A number line of ${tickCount} equal steps is labeled ${labels.en}.`,
-      zh: text`一条直线平均分成${tickCount}格，依次标着${labels.zh}。`,
+      zh: text`一条数线上画有${toQuantity(tickCount, STEP)}，每格一样长，依次标着${labels.zh}。`,
     },
     ...describeLabelPositions(diagram),
     ...marks.map(mark => describeMark(diagram, mark)),

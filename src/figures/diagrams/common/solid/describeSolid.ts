@@ -39,10 +39,10 @@ export const DIMENSION_NAMES: Record<Dimension, Bilingual> = {
   length: { en: 'length', zh: '长' },
   width: { en: 'width', zh: '宽' },
   height: { en: 'height', zh: '高' },
-  slantHeight: { en: 'slant height', zh: '母线' },
+  slantHeight: { en: 'slant height', zh: '母线长' },
 };
 
-export const SLANTED_SIDE_NAME = { en: 'slanted side', zh: '斜边' };
+export const SLANTED_SIDE_NAME = { en: 'slanted side', zh: '斜着的边长' };
 
 export function getSolidName(solid: Solid): Bilingual {
   if (solid.shape === 'horizontalPrism') {

@@ -146,7 +146,7 @@ export function createOpenFigure(
     size: FIGURE_SIZES.option,
     description: {
       en: 'straight sides with a gap',
-      zh: '边是直的、但有缺口的图形',
+      zh: '边是直的但没有封口的图形',
     },
   });
 }
@@ -167,7 +167,7 @@ export function createCurvedSideFigure(
     size: FIGURE_SIZES.option,
     description: {
       en: 'a closed shape with a curved side',
-      zh: '有一条弯边的封闭图形',
+      zh: '有一条边是弯曲的封闭图形',
     },
   });
 }

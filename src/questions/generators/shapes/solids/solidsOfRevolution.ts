@@ -73,7 +73,7 @@ function createProfileFigure({
     size: [104, 78],
     description: {
       en: `a ${profileName.en} with its upright side on the axis`,
-      zh: `竖直的边在轴上的${profileName.zh}`,
+      zh: `竖直边与轴重合的${profileName.zh}`,
     },
   });
 }
