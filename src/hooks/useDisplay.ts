@@ -11,6 +11,7 @@ export interface Display extends Size {
   isYoung: boolean;
   isTablet: boolean;
   isLandscape: boolean;
+  isPhoneLandscape: boolean;
   /** An upright phone too short for four rows of keys under a full board. */
   isShort: boolean;
   typeScale: number;
@@ -40,6 +41,7 @@ export function createDisplay(
     isYoung,
     isTablet,
     isLandscape,
+    isPhoneLandscape: isLandscape && !isTablet,
     isShort: !isLandscape && height < SHORT_MAX_HEIGHT,
     typeScale:
       (isTablet ? TABLET_TYPE_SCALE : 1) * (isYoung ? YOUNG_TYPE_SCALE : 1),

@@ -32,14 +32,14 @@ export function Keypad({
   isDigitsOnly,
   isDisabled,
 }: KeypadProps) {
-  const { isShort, isLandscape, isTablet, touchSize } = useDisplay();
+  const { isShort, isPhoneLandscape, touchSize } = useDisplay();
   const rows = KEY_ROWS[isShort ? 'short' : 'tall'][
     isDigitsOnly ? 'digitsOnly' : 'full'
   ].map(row => row.split(' '));
   const pressKey = useStableCallback(onKeyPress);
   const keyWidth = `${100 / rows[0].length}%` as const;
   const minHeight =
-    (isLandscape && !isTablet ? TOUCH_SIZE.standard : touchSize) + KEY_GAP;
+    (isPhoneLandscape ? TOUCH_SIZE.standard : touchSize) + KEY_GAP;
   return (
     <View style={styles.keypad}>
       {rows.map((keys, rowIndex) => (

@@ -18,9 +18,9 @@ export function BoardScroll({
   followsEnd,
   minContentHeight,
 }: BoardScrollProps) {
-  const { isShort, isTablet, isLandscape, typeScale } = useDisplay();
+  const { isShort, isPhoneLandscape, typeScale } = useDisplay();
   const scrollView = useRef<ScrollView>(null);
-  const isTight = isCompact && (isShort || (isLandscape && !isTablet));
+  const isTight = isCompact && (isShort || isPhoneLandscape);
   const gap = isTight ? 4 : 12 * typeScale;
   const scrollToEnd = followsEnd
     ? () => scrollView.current?.scrollToEnd({ animated: false })

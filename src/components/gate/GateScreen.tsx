@@ -32,7 +32,7 @@ function pickFactors(seed: number): [number, number] {
 }
 
 export function GateScreen({ purpose, onCancel }: GateScreenProps) {
-  const { translate, isLandscape, isTablet, typeScale } = useDisplay();
+  const { translate, isLandscape, isPhoneLandscape, typeScale } = useDisplay();
   const { createSeed } = useRuntime().services;
   const wrongCount = useGateStore(state => state.lock.wrongCount);
   const recordAnswer = useGateStore(state => state.recordAnswer);
@@ -74,7 +74,7 @@ export function GateScreen({ purpose, onCancel }: GateScreenProps) {
       />
       <View style={[styles.layout, isLandscape && styles.sideBySide]}>
         <ScrollView style={styles.pane} contentContainerStyle={styles.question}>
-          {(isTablet || !isLandscape) && (
+          {!isPhoneLandscape && (
             <RingedIcon icon="lock-outline" color="yellow" size={68} />
           )}
           <ChalkText role="heading" size={24} isBold isCentered>

@@ -33,14 +33,14 @@ export function TopicTile({
     isYoung,
     isShort,
     isLandscape,
-    isTablet,
+    isPhoneLandscape,
     typeScale,
   } = useDisplay();
   const startPractice = useStartPractice();
   const title = getTitle(topic, language);
-  const isPhoneOnSide = isLandscape && !isTablet;
-  const isStacked = isAlone && !isPhoneOnSide;
-  const isCompact = !isStacked && (isShort || isPhoneOnSide);
+
+  const isStacked = isAlone && !isPhoneLandscape;
+  const isCompact = !isStacked && (isShort || isPhoneLandscape);
   const roomyIconSize = isStacked ? 104 : 76;
   return (
     <PressableCard

@@ -29,12 +29,11 @@ export const QuestionBody = memo(function QuestionBody({
   showsNumberWords,
   showsBothLanguages,
 }: QuestionBodyProps) {
-  const { isYoung, isShort, isLandscape, isTablet } = useDisplay();
+  const { isYoung, isShort, isPhoneLandscape } = useDisplay();
   const { display, diagram, answer } = question;
   const isInDisplay = isAnsweredInDisplay(question);
   const wordLine = showsNumberWords ? getWordLine(question) : '';
-  const maxMathSize =
-    (diagram && isShort) || (isLandscape && !isTablet) ? 24 : 32;
+  const maxMathSize = (diagram && isShort) || isPhoneLandscape ? 24 : 32;
   const renderBox = useCallback<BoxRenderer>(
     (index, font) => (
       <AnswerBox index={index} font={font} isCorrect={isCorrect} />

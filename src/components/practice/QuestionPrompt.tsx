@@ -16,14 +16,14 @@ interface QuestionPromptProps {
 }
 
 /** Longer prompts get smaller type, so that a story leaves room for its picture. */
-function getPromptSize(widthInEms: number, isShortScreen: boolean): number {
+function getPromptSize(widthInEms: number, isCompact: boolean): number {
   if (widthInEms <= 26) {
-    return isShortScreen ? 19 : 21;
+    return isCompact ? 19 : 21;
   }
   if (widthInEms <= 52) {
-    return isShortScreen ? 16 : 19;
+    return isCompact ? 16 : 19;
   }
-  return isShortScreen ? 15 : 17;
+  return isCompact ? 15 : 17;
 }
 
 /** A width in ems that evens out the lines, so that no word or character is left alone on the last. */
@@ -37,8 +37,7 @@ export function QuestionPrompt({
   showsBothLanguages,
 }: QuestionPromptProps) {
   const display = useDisplay();
-  const { language, isShort, isLandscape, isTablet, typeScale, fontScale } =
-    display;
+  const { language, isShort, isPhoneLandscape, typeScale, fontScale } = display;
 
   const { onTermPress } = useQuestionEvents();
   const terms = useMemo(
@@ -48,7 +47,11 @@ export function QuestionPrompt({
   const otherLanguage = getOtherLanguage(language);
   const line = question.prompt[language];
   const widthInEms = measureRuns(typesetLine(line, language), 1).width;
-  const size = getPromptSize(widthInEms, isShort || (isLandscape && !isTablet));
+  const hasSpareRoom = !question.diagram && question.answer.kind === 'keypad';
+  const size = getPromptSize(
+    widthInEms,
+    isPhoneLandscape || (isShort && !hasSpareRoom),
+  );
   const fontSize = size * typeScale;
   const maxWidth =
     balanceLineWidth(widthInEms, getBoardContentWidth(display) / fontSize) *

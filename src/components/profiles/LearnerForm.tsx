@@ -39,7 +39,7 @@ export function LearnerForm({
   onSave,
   children,
 }: LearnerFormProps) {
-  const { translate, isLandscape, isTablet } = useDisplay();
+  const { translate, isPhoneLandscape } = useDisplay();
   const [draft, setDraft] = useState(initialValues);
   const [wasSubmitted, setSubmitted] = useState(false);
   const leaving = useLeaveConfirmation(
@@ -65,7 +65,7 @@ export function LearnerForm({
   }
 
   // Above the keyboard of a phone in landscape, fixed bars would leave no height for the name field.
-  const hasFixedBars = isTablet || !isLandscape;
+  const hasFixedBars = !isPhoneLandscape;
   const saveButton = (
     <Button
       variant="main"
