@@ -1,9 +1,9 @@
+import { describeMeasures } from '../../../figures/diagrams/common/describeMeasures';
 import type { ShapeSegment } from '../../../figures/diagrams/common/shape/shapeDiagram';
 import {
   DIMENSION_NAMES,
   SLANTED_SIDE_NAME,
 } from '../../../figures/diagrams/common/solid/describeSolid';
-import { describeMeasures } from '../../../figures/diagrams/measurement/describeMeasures';
 import {
   applyColor,
   math,

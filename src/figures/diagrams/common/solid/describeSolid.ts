@@ -1,6 +1,6 @@
 import type { Bilingual } from '../../../../types/language';
 import type { Sentence } from '../../../../wording/text';
-import { describeMeasures } from '../../measurement/describeMeasures';
+import { describeMeasures } from '../describeMeasures';
 import {
   DIMENSIONS,
   type Dimension,
