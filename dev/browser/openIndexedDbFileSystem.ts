@@ -60,19 +60,13 @@ export async function openIndexedDbFileSystem(
 
     async list(directory) {
       const range = getDescendantRange(directory);
-      const names: string[] = [];
-      let cursor = await database
-        .transaction(STORE_NAME)
-        .store.openKeyCursor(range);
-      while (cursor) {
-        const [name, child] = cursor.key.slice(range.lower.length).split('/');
-        names.push(name);
-        // Skips a subdirectory's files, as a real directory listing does.
-        cursor = await cursor.continue(
-          child === undefined ? undefined : `${range.lower}${name}/\uffff`,
-        );
-      }
-      return names;
+      const paths = await database.getAllKeys(STORE_NAME, range);
+      const prefixLength = range.lower.length;
+      return [
+        ...new Set(
+          paths.map(path => path.slice(prefixLength).split('/', 1)[0]),
+        ),
+      ];
     },
   };
 }

@@ -41,9 +41,20 @@ export function countDaysInARow({ days }: Progress, today: string): number {
   const lastDate = [1, 0, -1]
     .map(offset => addDays(today, offset))
     .find(date => days[date]);
-  let dayCount = 0;
-  while (lastDate && days[addDays(lastDate, -dayCount)]) {
-    dayCount++;
+  if (!lastDate) {
+    return 0;
   }
-  return dayCount;
+  const dates = Object.keys(days).sort();
+  const lastIndex = dates.lastIndexOf(lastDate);
+  // A binary search for the longest unbroken tail, since a run can last years.
+  let [shortest, longest] = [1, lastIndex + 1];
+  while (shortest < longest) {
+    const length = Math.ceil((shortest + longest) / 2);
+    if (dates[lastIndex + 1 - length] === addDays(lastDate, 1 - length)) {
+      shortest = length;
+    } else {
+      longest = length - 1;
+    }
+  }
+  return shortest;
 }

@@ -26,6 +26,7 @@ const GATE_PATH = 'gate.json';
 /** The Repository on JSON files, with a directory for each learner. */
 export class FileRepository implements Repository {
   private readonly tasks = new TaskQueue();
+  private readonly gateTasks = new TaskQueue();
   private readonly problems = new Set<StorageProblem>();
   private readonly documents: DocumentFiles;
   /** Whatever holds changes that are not on disk yet, by learner id. */
@@ -122,14 +123,14 @@ export class FileRepository implements Repository {
   }
 
   loadGateLock(): Promise<GateLock> {
-    return this.tasks.run(
+    return this.gateTasks.run(
       async () =>
         (await this.documents.load(GATE_PATH, isGateLock)) ?? OPEN_GATE,
     );
   }
 
   saveGateLock(lock: GateLock): Promise<void> {
-    return this.tasks.run(async () => {
+    return this.gateTasks.run(async () => {
       // Loading first rejects for a file that must not be replaced.
       await this.documents.load(GATE_PATH, isGateLock);
       await this.documents.save(GATE_PATH, lock);

@@ -68,18 +68,16 @@ export class SessionHistory {
       storedSummary ?? EMPTY_SUMMARY,
       [],
     );
-    const isSummaryCurrent =
-      storedSummary &&
-      !directory.hasFoundDamage &&
-      !(await history.hasSegmentAfterOpen());
-    if (!isSummaryCurrent) {
+    const [openSessions, isSummaryBehind] = await Promise.all([
+      history.loadSegment(history.summary.segmentCount),
+      history.hasSegmentAfterOpen(),
+    ]);
+    history.openSessions = openSessions;
+    if (!storedSummary || isSummaryBehind || directory.hasFoundDamage) {
       await history.summarizeSegmentsBefore(
         await findLastSegmentIndex(directory),
       );
     }
-    history.openSessions = await history.loadSegment(
-      history.summary.segmentCount,
-    );
     return history;
   }
 
@@ -171,6 +169,7 @@ export class SessionHistory {
         await this.loadSegment(this.summary.segmentCount),
       );
     }
+    this.openSessions = await this.loadSegment(openIndex);
     this.directory.queueSave(SUMMARY_NAME, this.summary);
   }
 

@@ -55,9 +55,9 @@ function matchArray<Item>(check: Check): Validator<Item[]> {
 }
 
 function matchFields<Data>(checks: Record<keyof Data, Check>): Validator<Data> {
-  const entries = Object.entries<Check>(checks);
+  const fields = Object.keys(checks) as (keyof Data & string)[];
   return (value): value is Data =>
-    isObject(value) && entries.every(([field, check]) => check(value[field]));
+    isObject(value) && fields.every(field => checks[field](value[field]));
 }
 
 const isTally = matchFields<Tally>({ attempts: isNumber, correct: isNumber });

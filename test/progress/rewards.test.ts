@@ -89,6 +89,18 @@ describe('days in a row', () => {
     expect(countRun(['2026-12-31', '2027-01-01'], '2027-01-02')).toBe(2);
   });
 
+  test('start again after a gap', () => {
+    expect(
+      countRun([
+        '2027-01-01',
+        '2027-01-02',
+        '2027-01-04',
+        '2027-01-05',
+        '2027-01-06',
+      ]),
+    ).toBe(3);
+  });
+
   test('end when a whole day is skipped', () => {
     expect(countRun(['2026-12-31', '2027-01-01'], '2027-01-03')).toBe(0);
   });

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { listFormSamples } from '../../dev/gallery/formSamples';
+import { buildSeededQuestion } from '../../dev/gallery/formSamples';
 import { TOPICS } from '../../src/curriculum/catalog';
+import { createRange } from '../../src/math/integers';
 
 const FAMILIES = readdirSync('src/questions/generators').filter(
   name => !name.includes('.'),
@@ -49,7 +50,9 @@ test.each([
 ])('at least 80%% of the topics of %s name a slip', modes => {
   const topics = TOPICS.filter(({ mode }) => modes.includes(mode));
   const topicsWithSlips = topics.filter(topic =>
-    listFormSamples(topic, 1, 5).some(({ slips }) => slips.length > 0),
+    createRange(1, 50).some(
+      seed => buildSeededQuestion(topic, seed).slips.length > 0,
+    ),
   );
   expect(topicsWithSlips.length / topics.length).toBeGreaterThanOrEqual(0.8);
 });

@@ -17,7 +17,6 @@ export function AppRoot() {
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    // The repository answers in order, so the lock is known before any screen shows.
     gateStore.getState().loadLock();
     loadLearners();
   }, [gateStore, loadLearners]);

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { isYoungGrade } from '../../curriculum/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -14,12 +14,15 @@ interface LearnerScopeProps {
 
 /** Gives a screen the active learner, in that learner's language. Returns to Profiles once the learner is deleted. */
 export function LearnerScope({ children, isForAdult }: LearnerScopeProps) {
-  const learner = useLearnerStore(({ learners, activeLearnerId }) =>
+  const activeLearner = useLearnerStore(({ learners, activeLearnerId }) =>
     learners.find(({ id }) => id === activeLearnerId),
   );
   const { voiceQueue } = useRuntime();
   const navigation = useAppNavigation();
   const isActive = useIsScreenActive();
+  // A covered screen catches up after the top one has painted.
+  const deferredLearner = useDeferredValue(activeLearner);
+  const learner = isActive ? activeLearner : deferredLearner;
   // Cleanups run before effects, so this stops the old screen's speech before the new screen speaks.
   useEffect(
     () => (isActive ? () => voiceQueue.flushOnLeavingScreen() : undefined),

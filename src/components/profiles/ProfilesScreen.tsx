@@ -37,7 +37,8 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           </View>
           <FlatList
             data={learners}
-            initialNumToRender={6}
+            initialNumToRender={4}
+            windowSize={3}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
               <>

@@ -19,6 +19,8 @@ export function TopicList({ topics, header, showsGrades }: TopicListProps) {
     <FlatList
       data={topics}
       extraData={progress}
+      initialNumToRender={8}
+      windowSize={5}
       ListHeaderComponent={header}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

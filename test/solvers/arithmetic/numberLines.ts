@@ -12,12 +12,12 @@ export function solveDrawnHops({ diagram: { jumps }, display }) {
   return verifyBoxes(display, [jumps.length, jumps.at(-1).to]);
 }
 
-/** The position after every jump, with `missingSize` for an unlabeled one. Throws on a false landing label. */
+/** The position after every jump, with `missingSize` for an unlabeled one. Throws on a false end label. */
 function simulateJumps({ start, direction, jumps }, missingSize = NaN) {
-  return jumps.reduce((position, { size = missingSize, landing }) => {
+  return jumps.reduce((position, { size = missingSize, endValue }) => {
     const next = direction === 'forward' ? position + size : position - size;
-    if (landing !== undefined && landing !== next) {
-      throw new Error(`Expected landing ${next}, found ${landing}`);
+    if (endValue !== undefined && endValue !== next) {
+      throw new Error(`Expected endValue ${next}, found ${endValue}`);
     }
     return next;
   }, start);

@@ -8,8 +8,8 @@ import { drawNumberLine } from '../common/numberLine';
 export interface OpenJump {
   /** Undefined draws a question mark. */
   size?: number;
-  /** Undefined leaves the landing point unlabeled. */
-  landing?: number;
+  /** Undefined leaves the end of the jump unlabeled. */
+  endValue?: number;
 }
 
 /** Consecutive jumps on a number line that has no scale. */
@@ -32,7 +32,7 @@ export function drawOpenNumberLine(
   const widths = jumps.map(getJumpWidth);
   const length = sumNumbers(widths);
   const sign = direction === 'forward' ? '+' : '-';
-  const endpoints = [start, ...jumps.map(({ landing }) => landing)].map(
+  const endpoints = [start, ...jumps.map(({ endValue }) => endValue)].map(
     (label, index) => {
       const distance = sumNumbers(widths.slice(0, index));
       return {
@@ -75,9 +75,9 @@ export function describeOpenNumberLine({
       en: text`A number line starts at ${start}.`,
       zh: text`在数线上从${start}出发。`,
     },
-    ...jumps.map(({ size, landing }) => ({
-      en: text`Jump ${direction} by ${size ?? 'an unknown amount'}${landing === undefined ? '' : text`, landing on ${landing}`}.`,
-      zh: text`向${direction === 'forward' ? '右' : '左'}跳${size ?? '一段未知的距离'}${landing === undefined ? '' : text`，到${landing}`}。`,
+    ...jumps.map(({ size, endValue }) => ({
+      en: text`Jump ${direction} by ${size ?? 'an unknown amount'}${endValue === undefined ? '' : text`, endValue on ${endValue}`}.`,
+      zh: text`向${direction === 'forward' ? '右' : '左'}跳${size ?? '一段未知的距离'}${endValue === undefined ? '' : text`，到${endValue}`}。`,
     })),
   ]);
 }

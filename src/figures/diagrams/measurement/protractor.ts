@@ -82,12 +82,12 @@ function drawArm(direction: number, labels: readonly Label[]): Stroke[] {
     drawLine([locatePoint(direction, start), locatePoint(direction, end)], {
       color: 'yellow',
     });
+  const crossedBounds = labels
+    .map(getElementBounds)
+    .filter(bounds => doesObstruct(drawSpan(0, ARM_LENGTH), bounds));
   const blockedDistances = createRange(0, ARM_LENGTH).filter(distance =>
-    labels.some(label =>
-      doesObstruct(
-        drawSpan(distance - 1, distance + 1),
-        getElementBounds(label),
-      ),
+    crossedBounds.some(bounds =>
+      doesObstruct(drawSpan(distance - 1, distance + 1), bounds),
     ),
   );
   const stops = [0, ...blockedDistances, ARM_LENGTH];

@@ -57,7 +57,7 @@ function createJumpLine(
 }
 
 function toLabeledJump(jump: AdditiveCalculation): OpenJump {
-  return { size: jump.right, landing: calculateInteger(jump) };
+  return { size: jump.right, endValue: calculateInteger(jump) };
 }
 
 function describeJump(index: number, jumpCount: number): Sentence {

@@ -7,7 +7,6 @@ import type { StrokeStyle } from '../../../figures/draw';
 import type { LabelContent } from '../../../figures/scene';
 import {
   addPoints,
-  measureDistance,
   wrapNumber,
   type ChalkColor,
   type Point,
@@ -67,12 +66,12 @@ export function createUnletteredFigure({
   ...layout
 }: FigureParts): ShapeDiagram {
   const points: Record<string, Point> = {};
+  const namesByPosition = new Map<string, string>();
 
   function registerPoint(point: Point): string {
-    const names = Object.keys(points);
-    const name =
-      names.find(other => measureDistance(points[other], point) < 1e-6) ??
-      `p${names.length}`;
+    const positionKey = point.map(value => Math.round(value * 1e6)).join();
+    const name = namesByPosition.get(positionKey) ?? `p${namesByPosition.size}`;
+    namesByPosition.set(positionKey, name);
     points[name] = point;
     return name;
   }
