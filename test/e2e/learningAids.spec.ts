@@ -24,7 +24,7 @@ async function countInkStrokes(app) {
   return pathData.join('').split('M').length - 1;
 }
 
-describeInBothLanguages(language => {
+function declareTests(language) {
   test('an example is worked step by step, and returns to the untouched question', async ({
     app,
     page,
@@ -244,4 +244,7 @@ describeInBothLanguages(language => {
       prompt,
     ]);
   });
-});
+}
+
+// The Chinese run belongs to `npm run sweep`, which keeps `npm test` within five minutes on two cores.
+describeInBothLanguages(declareTests, ['@sweep']);

@@ -1,10 +1,10 @@
-// RANDOM_ACTION_COUNT lengthens the run, and RANDOM_SEED varies it.
+// RANDOM_ACTION_COUNT lengthens the run. Each repeat from --repeat-each has its own seed.
 import { Random } from '../../src/math/random';
 import { expect, test } from './support/fixtures';
 import { readFiles, readSessions } from './support/storedFiles';
 
 const ACTION_COUNT = Number(process.env.RANDOM_ACTION_COUNT ?? 150);
-const SEED = Number(process.env.RANDOM_SEED ?? 1);
+
 const BACK_LABELS = /^(Back|Quit|Close|返回|退出|关闭)$/;
 const LANGUAGE_LABELS = /^(切换到中文|Switch to English)$/;
 const GATED_TEXT =
@@ -71,7 +71,7 @@ test('random taps, backs, rotations and language switches break nothing', async 
   practice,
 }) => {
   test.setTimeout(60_000 + ACTION_COUNT * 500);
-  const random = new Random(SEED);
+  const random = new Random(test.info().repeatEachIndex + 1);
   await practice.open('make-ten-addition');
   for (let index = 0; index < ACTION_COUNT; index++) {
     let screen;

@@ -36,12 +36,16 @@ export const test = baseTest.extend({
 });
 
 /** Declares the tests once for an English device and once for a Chinese one. */
-export function describeInBothLanguages(declareTests) {
+export function describeInBothLanguages(declareTests, chineseTags = []) {
   for (const locale of ['en-US', 'zh-CN']) {
-    test.describe(locale, () => {
-      test.use({ locale });
-      declareTests(locale.slice(0, 2));
-    });
+    test.describe(
+      locale,
+      { tag: locale === 'zh-CN' ? chineseTags : [] },
+      () => {
+        test.use({ locale });
+        declareTests(locale.slice(0, 2));
+      },
+    );
   }
 }
 
