@@ -18,6 +18,8 @@ export function createBrowserServices(
   fileSystem: FileSystem,
   query: URLSearchParams,
 ): Services {
+  const logError = createErrorLogger(fileSystem);
+  addEventListener('error', ({ error }) => logError(error));
   return {
     repository: new FileRepository(fileSystem),
     speaker: webSpeaker,
@@ -27,7 +29,13 @@ export function createBrowserServices(
     },
     deviceLanguage: navigator.language.startsWith('zh') ? 'zh' : 'en',
     shareText: showSharedText,
-    logError: createErrorLogger(fileSystem),
+    logError,
+    subscribeToFatalErrors(listener) {
+      // A ResizeObserver notice arrives as an error event without an error.
+      const handleError = ({ error }: ErrorEvent) => error && listener();
+      addEventListener('error', handleError);
+      return () => removeEventListener('error', handleError);
+    },
     createSeed: query.has('seed')
       ? () => Number(query.get('seed'))
       : createRandomSeed,

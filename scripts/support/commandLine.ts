@@ -9,6 +9,8 @@ export function parseIntegerOption(name: string, text: string): number {
 export async function runCommand(
   command: () => void | Promise<void>,
 ): Promise<void> {
+  // A reader such as `head` may close the pipe early.
+  process.stdout.on('error', () => process.exit());
   try {
     await command();
   } catch (error) {

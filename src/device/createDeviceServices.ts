@@ -7,13 +7,12 @@ import { createDeviceFileSystem } from './createDeviceFileSystem';
 import { createScreenReader } from './createScreenReader';
 import { DeviceSpeaker } from './DeviceSpeaker';
 import { getDeviceLanguage } from './getDeviceLanguage';
-import { logUncaughtErrors } from './logUncaughtErrors';
+import { handleUncaughtErrors } from './handleUncaughtErrors';
 
 /** Call once: it installs listeners and error handlers that last as long as the process. */
 export function createDeviceServices(): Services {
   const fileSystem = createDeviceFileSystem();
   const logError = createErrorLogger(fileSystem);
-  logUncaughtErrors(logError);
   return {
     repository: new FileRepository(fileSystem),
     speaker: new DeviceSpeaker(logError),
@@ -24,6 +23,7 @@ export function createDeviceServices(): Services {
       await Share.share({ message });
     },
     logError,
+    subscribeToFatalErrors: handleUncaughtErrors(logError),
     createSeed: createRandomSeed,
   };
 }

@@ -19,6 +19,8 @@ export interface Services {
   /** Opens the share sheet. It may never settle, so nothing waits for it. */
   shareText(text: string): Promise<void>;
   logError(error: unknown): void;
+  /** For an exception that escapes an event handler or timer. Returns the function that unsubscribes. */
+  subscribeToFatalErrors(listener: () => void): () => void;
   /** A seed for a new session or gate question. */
   createSeed(): number;
   /** Absent where there are no hardware key events. Returns the function that unsubscribes. */

@@ -77,6 +77,17 @@ describe('uncaught errors', () => {
     );
   });
 
+  test('a fatal error goes to the app once it has subscribed, and the process lives', async () => {
+    const { services, errorHandler, defaultErrorHandler } =
+      await launchDevice('android');
+    const listener = jest.fn();
+    services.subscribeToFatalErrors(listener);
+    errorHandler(error, true);
+    await flushPromises();
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(defaultErrorHandler).not.toHaveBeenCalled();
+  });
+
   test('the default handler runs even if the log write hangs', async () => {
     const { errorHandler, defaultErrorHandler, nativeFs } =
       await launchDevice('ios');

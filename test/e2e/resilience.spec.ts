@@ -105,3 +105,16 @@ test.describe('with no Chinese voice', () => {
     await expect(app.getText('settings.voiceHelpAndroid')).toBeVisible();
   });
 });
+
+test.describe('an error outside rendering', () => {
+  test.use({ expectedConsoleError: /Injected failure/ });
+
+  test('shows a way back', async ({ app, page }) => {
+    await app.openWithLearner();
+    await page.evaluate(() =>
+      window.reportError(new Error('Injected failure')),
+    );
+    await app.tapButton('crash.restart');
+    await expect(app.getByTestId('learner')).toContainText('Mia');
+  });
+});

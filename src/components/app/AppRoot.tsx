@@ -14,7 +14,7 @@ export function AppRoot() {
   const guestLanguage = useLearnerStore(state => state.guestLanguage);
   const loadLearners = useLearnerStore(state => state.loadLearners);
   const isInForeground = useIsAppInForeground();
-  const [restartCount, setRestartCount] = useState(0);
+  const [hasCrashed, setCrashed] = useState(false);
 
   useEffect(() => {
     gateStore.getState().loadLock();
@@ -23,27 +23,35 @@ export function AppRoot() {
 
   useEffect(
     () => gateStore.getState().revokePass(),
-    [gateStore, isInForeground, restartCount],
+    [gateStore, isInForeground, hasCrashed],
   );
 
   useEffect(() => voiceQueue.flush(), [voiceQueue, isInForeground]);
 
+  useEffect(
+    () => services.subscribeToFatalErrors(() => setCrashed(true)),
+    [services],
+  );
+
+  function handleRenderError(error: unknown) {
+    services.logError(error);
+    setCrashed(true);
+  }
+
   return (
     <DisplayProvider language={guestLanguage}>
-      <RenderGuard
-        key={restartCount}
-        onError={services.logError}
-        fallback={
-          <CrashScreen onRestart={() => setRestartCount(restartCount + 1)} />
-        }
-      >
-        {status === 'ready' && <AppNavigator />}
-        {status === 'failed' && (
-          <Screen>
-            <LoadFailure onRetry={loadLearners} />
-          </Screen>
-        )}
-      </RenderGuard>
+      {hasCrashed ? (
+        <CrashScreen onRestart={() => setCrashed(false)} />
+      ) : (
+        <RenderGuard onError={handleRenderError} fallback={null}>
+          {status === 'ready' && <AppNavigator />}
+          {status === 'failed' && (
+            <Screen>
+              <LoadFailure onRetry={loadLearners} />
+            </Screen>
+          )}
+        </RenderGuard>
+      )}
     </DisplayProvider>
   );
 }

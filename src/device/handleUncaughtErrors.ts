@@ -1,3 +1,4 @@
+import type { Services } from '../services/Services';
 import { waitWithTimeout } from './waitWithTimeout';
 
 interface RejectionTracking {
@@ -9,12 +10,22 @@ interface RejectionTracking {
 
 const LOG_TIMEOUT_MS = 1000;
 
-/** Sends uncaught exceptions and unhandled promise rejections to `logError`. */
-export function logUncaughtErrors(
+/**
+ * Sends uncaught exceptions and unhandled promise rejections to `logError`.
+ * Returns the subscription with which the app takes over fatal errors.
+ */
+export function handleUncaughtErrors(
   logError: (error: unknown) => Promise<void>,
-): void {
+): Services['subscribeToFatalErrors'] {
+  let fatalErrorListener: (() => void) | undefined;
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
+    // In development, the default handler shows the stack instead.
+    if (isFatal && fatalErrorListener && !__DEV__) {
+      logError(error);
+      fatalErrorListener();
+      return;
+    }
     // The default handler ends the process on a fatal error, so the entry is written first.
     const forwardError = () => defaultHandler(error, isFatal);
     waitWithTimeout(logError(error), LOG_TIMEOUT_MS).then(
@@ -31,4 +42,11 @@ export function logUncaughtErrors(
       onUnhandled: (_, error) => logError(error),
     });
   }
+
+  return listener => {
+    fatalErrorListener = listener;
+    return () => {
+      fatalErrorListener = undefined;
+    };
+  };
 }
