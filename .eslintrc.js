@@ -29,12 +29,14 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['build', 'test-results'],
   settings: {
+    'import/ignore': ['node_modules'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': {
       node: { extensions: ['.ts', '.tsx', '.js', '.json'] },
     },
   },
   rules: {
+    'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': [
       'error',

@@ -33,7 +33,7 @@ export function PulsingPointer({ target }: PulsingPointerProps) {
         { transform: [{ translateX }, { translateY }, { scale }] },
       ]}
     >
-      <Icon name="hand-pointing-up" size={36} color="room" />
+      <Icon name="gesture-tap" size={36} color="room" />
     </Animated.View>
   );
 }

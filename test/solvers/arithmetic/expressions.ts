@@ -1,4 +1,4 @@
-import { collectNumbers, evaluate } from '../evaluate';
+import { collectNodes, collectNumbers, evaluate } from '../evaluate';
 
 function removeBrackets(node) {
   return node.kind === 'group' ? node.operand : node;
@@ -19,7 +19,12 @@ function traceOperations(node) {
 
 /** Accepts every option that the display evaluates, so a second valid first step is a failure. */
 export function solveFirstOperation({ display }) {
-  const operations = traceOperations(display);
+  // An operation can come first only if both of its operands are written numbers.
+  const operations = collectNodes(display)
+    .filter(
+      ({ left, right }) => left?.kind === 'number' && right.kind === 'number',
+    )
+    .flatMap(node => traceOperations(node));
   return ({ expression }) =>
     traceOperations(expression).every(step => operations.includes(step));
 }
