@@ -16,7 +16,7 @@
 }
 @font-face {
   font-family: 'MaterialDesignIcons';
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('../assets/fonts/MaterialDesignIcons.ttf');
 }
 
 html,

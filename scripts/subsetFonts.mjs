@@ -1,7 +1,12 @@
 // Rebuilds assets/fonts. Usage: npm run fonts -- <path to LXGWWenKai-Bold.ttf>
-import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createFont } from 'fonteditor-core';
 import subsetFont from 'subset-font';
+import {
+  listIconNames,
+  readSourceText,
+  toIconCharacter,
+} from './support/sourceText';
 
 const GOOGLE_FONTS = 'node_modules/@expo-google-fonts';
 const LATIN_ASCENT = 1.17;
@@ -27,13 +32,6 @@ function getCommonChineseCharacters() {
     }
   }
   return new TextDecoder('gbk').decode(Uint8Array.from(bytes));
-}
-
-function readSourceText() {
-  return readdirSync('src', { recursive: true })
-    .filter(path => /\.(tsx?|json)$/.test(path))
-    .map(path => readFileSync(`src/${path}`, 'utf8'))
-    .join('');
 }
 
 /** Skipping layout closure drops contextual alternates, so a digit has one shape. */
@@ -89,10 +87,11 @@ const latinCharacters =
   getCharacterRange(0x20, 0x17f) +
   getCharacterRange(0x1cd, 0x1dc) +
   LATIN_SYMBOLS;
+const sourceText = readSourceText();
 const chineseCharacters =
   getCommonChineseCharacters() +
   CHINESE_SYMBOLS +
-  readSourceText().replace(/[ -~]/g, '');
+  sourceText.replace(/[ -~]/g, '');
 
 const fonts = {
   'PlaypenSans-Regular': await createSubset(
@@ -114,6 +113,10 @@ const fonts = {
   'ChalktrailKai-Bold': deriveFont(
     await createSubset(chineseFontPath, chineseCharacters),
     'ChalktrailKai-Bold',
+  ),
+  MaterialDesignIcons: await createSubset(
+    'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
+    listIconNames(sourceText).map(toIconCharacter),
   ),
 };
 

@@ -22,6 +22,7 @@ export const FONTS = {
   bold: 'PlaypenSans-SemiBold',
   chinese: 'ChalktrailKai-Bold',
   variable: 'ChalktrailMath-Italic',
+  icons: 'MaterialDesignIcons',
 } as const;
 
 export const RADII = {

@@ -8,7 +8,12 @@ import {
   findPackagesWithoutNotice,
 } from '../../scripts/support/licenses';
 import { findDevelopmentSources } from '../../scripts/support/releaseBundle';
+import {
+  listIconNames,
+  readSourceText,
+} from '../../scripts/support/sourceText';
 import { FONTS } from '../../src/config/theme';
+import { findMissingIcons } from '../topics/checks/fontCoverage';
 import { FONT_FILE_NAMES, readText } from './projectFiles';
 
 test('the app and both native projects have the package version', () => {
@@ -35,6 +40,14 @@ describe('fonts', () => {
         .map(family => `${family}.ttf`)
         .sort(),
     );
+  });
+
+  test('the icon font has every icon that the source names', () => {
+    const iconNames = listIconNames(readSourceText());
+    expect(iconNames).toContain('volume-high');
+    expect(findMissingIcons([...iconNames, 'ab-testing'])).toEqual([
+      'ab-testing',
+    ]);
   });
 
   test.each(Object.values(FONTS))(

@@ -20,10 +20,10 @@ interface PointSteppersProps {
 }
 
 const ARROWS = [
-  { name: 'left', direction: 180 },
-  { name: 'up', direction: 270 },
-  { name: 'down', direction: 90 },
-  { name: 'right', direction: 0 },
+  { name: 'left', icon: 'arrow-left', direction: 180 },
+  { name: 'up', icon: 'arrow-up', direction: 270 },
+  { name: 'down', icon: 'arrow-down', direction: 90 },
+  { name: 'right', icon: 'arrow-right', direction: 0 },
 ] as const;
 
 /** Shows the chosen point, and moves it one cell at a time without dragging. */
@@ -57,10 +57,10 @@ export function PointSteppers({ plane }: PointSteppersProps) {
         )}
       </View>
       <View style={[styles.steppers, styles.row]}>
-        {ARROWS.map(({ name, direction }) => (
+        {ARROWS.map(({ name, icon, direction }) => (
           <RoundButton
             key={name}
-            icon={`arrow-${name}`}
+            icon={icon}
             label={translate(`point.${name}`)}
             onPress={() => stepPoint(direction)}
           />

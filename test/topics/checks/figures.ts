@@ -4,6 +4,7 @@ import { expandRect } from '../../../src/figures/vectors';
 import { LANGUAGES } from '../../../src/types/language';
 import { formatRuns } from '../../../src/wording/plainText';
 import { getScene, listDiagrams } from './content';
+import { findMissingIcons } from './fontCoverage';
 import { checkScale } from './scale';
 
 /** A scene of this size is shrunk by about a tenth on the board of a 360-point phone. */
@@ -15,6 +16,11 @@ function* checkScene(scene, type) {
   const { width, height } = getSceneSize(scene);
   if (!(width <= MAX_SCENE_SIZE.width && height <= MAX_SCENE_SIZE.height)) {
     yield `${type} is ${Math.round(width)} × ${Math.round(height)}, too large for the board`;
+  }
+  for (const name of findMissingIcons(
+    scene.elements.flatMap(({ icon }) => icon ?? []),
+  )) {
+    yield `${type}: the icon font lacks "${name}"`;
   }
   for (const label of scene.elements.filter(
     element => element.kind === 'label' && element.width > 0,

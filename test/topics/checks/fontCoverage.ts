@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createFont } from 'fonteditor-core';
+import { toIconCharacter } from '../../../scripts/support/sourceText';
 import { FONTS } from '../../../src/config/theme';
 import { splitFontRuns } from '../../../src/wording/fontRuns';
 
@@ -16,6 +17,11 @@ function readCharacters(postScriptName) {
 
 const LATIN_CHARACTERS = readCharacters(FONTS.regular);
 const CHINESE_CHARACTERS = readCharacters(FONTS.chinese);
+const ICON_CHARACTERS = readCharacters(FONTS.icons);
+
+export function findMissingIcons(iconNames) {
+  return iconNames.filter(name => !ICON_CHARACTERS.has(toIconCharacter(name)));
+}
 
 /** The characters of `text` that the font chosen for them lacks. */
 export function findMissingCharacters(text) {
