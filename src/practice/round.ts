@@ -24,23 +24,21 @@ export function startRound(question: Question): Round {
 }
 
 export function isWithinDoubleTap(
-  { lastCheck }: Round,
-  timestamp: number,
+  firstTime: number,
+  secondTime: number,
 ): boolean {
-  return (
-    lastCheck !== undefined &&
-    Math.abs(timestamp - lastCheck.timestamp) < DOUBLE_TAP_MS
-  );
+  return Math.abs(secondTime - firstTime) < DOUBLE_TAP_MS;
 }
 
 function isDoubleTap(
-  round: Round,
+  { lastCheck }: Round,
   response: Response,
   timestamp: number,
 ): boolean {
   return (
-    isWithinDoubleTap(round, timestamp) &&
-    JSON.stringify(round.lastCheck?.response) === JSON.stringify(response)
+    lastCheck !== undefined &&
+    isWithinDoubleTap(lastCheck.timestamp, timestamp) &&
+    JSON.stringify(lastCheck.response) === JSON.stringify(response)
   );
 }
 

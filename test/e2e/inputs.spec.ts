@@ -36,6 +36,24 @@ test('a double tap on Check spends one try', async ({
   ]);
 });
 
+test('a double tap neither skips the steps nor checks the next question', async ({
+  app,
+  page,
+  practice,
+}) => {
+  await practice.open('add-unlike-fractions');
+  await practice.missOnce();
+  await practice.checkWithClockPaused();
+  await app.tapButton('practice.next');
+  await expect(app.getByTestId('revealed-answer')).toBeVisible();
+
+  await page.clock.fastForward(1000);
+  await app.tapButton('practice.next');
+  await app.tapButton('practice.check');
+  await practice.expectPosition(2);
+  await expect(app.getByTestId('feedback')).toHaveCount(0);
+});
+
 test('the keypad stops at its stated length', async ({
   app,
   page,

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
-import { DOUBLE_TAP_MS, NEXT_QUESTION_DELAY_MS } from '../../config/practice';
+import { useEffect, useState } from 'react';
+import { NEXT_QUESTION_DELAY_MS } from '../../config/practice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { useHesitation } from '../../hooks/useHesitation';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -11,8 +12,7 @@ import { useRoundSpeech } from '../../hooks/useRoundSpeech';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTimeout } from '../../hooks/useTimeout';
 import { wasResponseUnfinished } from '../../practice/feedback';
-import { isWithinDoubleTap, type Round } from '../../practice/round';
-
+import type { Round } from '../../practice/round';
 import { isUntouched } from '../../stores/responseStore';
 import type { Response } from '../../types/records';
 import { QuestionScope } from './QuestionScope';
@@ -45,7 +45,8 @@ export function RoundPlayer({
   const navigation = useAppNavigation();
   const { voiceQueue } = useRuntime();
   const replaySpeech = useRoundSpeech(round, praise);
-  const solutionLeftAt = useRef(0);
+  // Check and Next take each other's place.
+  const isSecondTap = useDoubleTapGuard(status === 'revealed');
   const [openTermId, setOpenTermId] = useState<string>();
   const isRunning =
     useIsScreenActive() && !isPaused && openTermId === undefined;
@@ -62,19 +63,14 @@ export function RoundPlayer({
   );
 
   function leaveSolution() {
-    // Next appears where Check was, so the second half of a double tap would skip the steps.
-    if (!isWithinDoubleTap(round, Date.now())) {
-      solutionLeftAt.current = Date.now();
+    if (!isSecondTap()) {
       voiceQueue.flush();
       onNext();
     }
   }
 
   function checkUnlessDoubleTap() {
-    const isDoubleTap =
-      Math.abs(Date.now() - solutionLeftAt.current) < DOUBLE_TAP_MS &&
-      isUntouched(responseStore);
-    if (!isDoubleTap) {
+    if (!(isSecondTap() && isUntouched(responseStore))) {
       checkResponse();
     }
   }

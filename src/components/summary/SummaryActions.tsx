@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '../../config/practice';
 import {
   useAppNavigation,
   useStartPractice,
 } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useTimeout } from '../../hooks/useTimeout';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { findNextTopic } from '../../progress/recommendation';
 import type { Topic } from '../../types/curriculum';
 import { Button } from '../common/Button';
@@ -25,13 +23,14 @@ export function SummaryActions({ topic, missedCount }: SummaryActionsProps) {
   const navigation = useAppNavigation();
   const startPractice = useStartPractice();
   const nextTopic = findNextTopic(topic);
-  // These buttons appear under the finger that double-tapped to get here.
-  const [isReady, setReady] = useState(false);
-  useTimeout(() => setReady(true), DOUBLE_TAP_MS, true);
+  const isSecondTap = useDoubleTapGuard();
+  const guardAction = (action: () => void) => () => isSecondTap() || action();
   return (
-    <View style={[styles.actions, !isReady && styles.locked]}>
+    <View style={styles.actions}>
       {missedCount > 0 && (
-        <PressableCard onPress={() => navigation.navigate('Review')}>
+        <PressableCard
+          onPress={guardAction(() => navigation.navigate('Review'))}
+        >
           <Icon
             name="lightbulb-on-outline"
             size={22 * typeScale}
@@ -48,20 +47,20 @@ export function SummaryActions({ topic, missedCount }: SummaryActionsProps) {
           variant="main"
           icon="arrow-right"
           label={translate('summary.nextTopic')}
-          onPress={() => startPractice(nextTopic)}
+          onPress={guardAction(() => startPractice(nextTopic))}
         />
       )}
       <View style={styles.row}>
         <Button
           icon="refresh"
           label={translate('summary.retry')}
-          onPress={() => startPractice(topic)}
+          onPress={guardAction(() => startPractice(topic))}
           style={styles.half}
         />
         <Button
           icon="home"
           label={translate('summary.home')}
-          onPress={() => navigation.popTo('Home')}
+          onPress={guardAction(() => navigation.popTo('Home'))}
           style={styles.half}
         />
       </View>
@@ -71,7 +70,6 @@ export function SummaryActions({ topic, missedCount }: SummaryActionsProps) {
 
 const styles = StyleSheet.create({
   actions: { gap: KEY_GAP },
-  locked: { pointerEvents: 'none' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: KEY_GAP },
   flexible: { flex: 1 },
   half: { flexGrow: 1, minWidth: '40%' },

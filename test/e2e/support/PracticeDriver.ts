@@ -4,6 +4,7 @@ import {
   createWrongResponse,
 } from '../../../dev/sample/responses';
 import {
+  DOUBLE_TAP_MS,
   NEXT_QUESTION_DELAY_MS,
   SESSION_LENGTH,
 } from '../../../src/config/practice';
@@ -56,6 +57,7 @@ export class PracticeDriver {
     this.source = this.createSource(topicId, this.app.seed);
     this.questions = [pickNextQuestion(this.source, [])];
     await this.expectPosition(1);
+    await this.page.clock.fastForward(DOUBLE_TAP_MS);
   }
 
   /** Starts on the search screen. */
@@ -201,6 +203,7 @@ export class PracticeDriver {
     }
     if (isLast) {
       await expect(this.app.getButton('summary.retry')).toBeVisible();
+      await this.page.clock.fastForward(DOUBLE_TAP_MS);
     } else {
       this.questions.push(pickNextQuestion(this.source, this.questions));
       await this.expectPosition(this.questions.length);
