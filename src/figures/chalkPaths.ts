@@ -33,7 +33,7 @@ const PAINT_ORDER: ChalkPaint[] = [
 const MIN_CURVED_LENGTH = 24;
 const MAX_CURVE_OFFSET = 1.3;
 
-function formatPoint([x, y]: Point): string {
+export function formatPoint([x, y]: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 

@@ -52,19 +52,19 @@ const CHART_DAY_COUNT = 30;
 const MAX_SLIP_COUNT = 3;
 
 /** Rounds the exact quotient, where rounding a float times 100 would turn 28.5% into 28%. */
-export function toPercent(count: number, total: number): number {
+export function roundToPercent(count: number, total: number): number {
   return Math.floor((200 * count + total) / (2 * total));
 }
 
 export function getAccuracyPercent({ correct, attempts }: Tally): number {
-  return toPercent(correct, attempts);
+  return roundToPercent(correct, attempts);
 }
 
 export function getFirstTryPercent({
   firstTryCorrect,
   attempts,
 }: Totals): number {
-  return toPercent(firstTryCorrect, attempts);
+  return roundToPercent(firstTryCorrect, attempts);
 }
 
 export function isSignificant({ attempts }: Tally): boolean {

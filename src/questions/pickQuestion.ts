@@ -79,17 +79,21 @@ function formatAnswer({ answer }: Question): string {
   );
 }
 
-/** True when `example` has the answer of `original`, or a step with all of its numbers, as 3 + 3 = 6 has. */
-function doesSolutionReveal(example: Question, original: Question): boolean {
+/** Tests whether an example has the answer of `original`, or a step with all of its numbers, as 3 + 3 = 6 has. */
+function createGiveawayTest(
+  original: Question,
+): (example: Question) => boolean {
+  const answer = formatAnswer(original);
   const numbers = [getFullPrompt(original), describeAnswer(original)].flatMap(
     listNumbers,
   );
-  const hasAllNumbers = (step: Step) =>
-    numbers.every(number => listNumbers(getFullStep(step)).includes(number));
-  return (
-    formatAnswer(example) === formatAnswer(original) ||
-    (numbers.length > 2 && example.steps.some(hasAllNumbers))
-  );
+  function hasAllNumbers(step: Step) {
+    const stepNumbers = listNumbers(getFullStep(step));
+    return numbers.every(number => stepNumbers.includes(number));
+  }
+  return example =>
+    formatAnswer(example) === answer ||
+    (numbers.length > 2 && example.steps.some(hasAllNumbers));
 }
 
 /** Picks a different question, of the same form and with another answer where the topic has one. */
@@ -99,9 +103,8 @@ export function pickSimilarQuestion(
   seed: number,
 ): Question {
   const random = new Random(seed);
-
   const originalIdentity = getIdentity(original);
-
+  const doesRevealOriginal = createGiveawayTest(original);
   const candidates: { question: Question; penalty: number }[] = [];
   for (let drawCount = 0; drawCount < MAX_DRAWS_PER_LEVEL; drawCount++) {
     const question = buildQuestion(topic, {
@@ -110,7 +113,7 @@ export function pickSimilarQuestion(
     });
     const penalty =
       (getIdentity(question) === originalIdentity ? 4 : 0) +
-      (doesSolutionReveal(question, original) ? 2 : 0) +
+      (doesRevealOriginal(question) ? 2 : 0) +
       (question.form === original.form ? 0 : 1);
     if (penalty === 0) {
       return question;

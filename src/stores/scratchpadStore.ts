@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { formatPoint } from '../figures/chalkPaths';
 import type { Point } from '../figures/vectors';
 
 interface ScratchpadState {
@@ -13,10 +14,6 @@ interface ScratchpadState {
 }
 
 export type ScratchpadStore = StoreApi<ScratchpadState>;
-
-function formatPoint([x, y]: Point): string {
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
-}
 
 export function createScratchpadStore(): ScratchpadStore {
   return createStore<ScratchpadState>(set => ({

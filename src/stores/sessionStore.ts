@@ -79,7 +79,6 @@ export function createSessionStore(
 
     submitResponse(response) {
       const previous = get().session;
-
       const session =
         previous && submitToSession(previous, response, Date.now());
       if (!session || session === previous) {

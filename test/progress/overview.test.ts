@@ -6,7 +6,7 @@ import {
   createOverview,
   getAccuracyPercent,
   getFirstTryPercent,
-  toPercent,
+  roundToPercent,
 } from '../../src/progress/overview';
 import { createReport } from '../../src/progress/report';
 import { createTestLearner, createTestSessionLog } from '../fakes/records';
@@ -29,7 +29,7 @@ const OVERVIEW = createOverview(
 );
 
 test('a percent is rounded from the exact quotient', () => {
-  expect(toPercent(57, 200)).toBe(29);
+  expect(roundToPercent(57, 200)).toBe(29);
 });
 
 test('a second try counts for accuracy but not for first-try accuracy', () => {

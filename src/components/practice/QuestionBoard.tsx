@@ -1,14 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useResponse } from '../../hooks/useResponse';
+import { useResponse, useResponseStore } from '../../hooks/useResponse';
 import {
   getRetryFeedback,
   wasResponseUnfinished,
 } from '../../practice/feedback';
 import { isEntryFull, MAX_ENTRY_LENGTH } from '../../practice/keypadEntry';
 import type { Round } from '../../practice/round';
-import type { ResponseStore } from '../../stores/responseStore';
 import { createScratchpadStore } from '../../stores/scratchpadStore';
 import { BoardScroll } from '../board/BoardScroll';
 import { MathText } from '../board/MathText';
@@ -22,7 +21,6 @@ import { Scratchpad } from './Scratchpad';
 
 export interface QuestionBoardProps {
   round: Round;
-  responseStore: ResponseStore;
   /** Shown once the round is answered correctly. */
   praise: string;
   showsNumberWords: boolean;
@@ -34,7 +32,6 @@ export interface QuestionBoardProps {
 
 export function QuestionBoard({
   round,
-  responseStore,
   praise,
   showsNumberWords,
   showsBothLanguages,
@@ -43,6 +40,7 @@ export function QuestionBoard({
   onShowExample,
 }: QuestionBoardProps) {
   const { language, translate, isLandscape } = useDisplay();
+  const responseStore = useResponseStore();
   const [scratchpad] = useState(createScratchpadStore);
   const [isScratchpadOpen, setScratchpadOpen] = useState(false);
   const [inkedHeight, setInkedHeight] = useState<number>();

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { ResponseContext } from '../../hooks/useResponse';
 import { selectTryToExplain } from '../../practice/round';
-import { isUntouched } from '../../stores/responseStore';
+import { isUntouched, type ResponseStore } from '../../stores/responseStore';
 import { AnswerControls } from '../answers/AnswerControls';
 import { BoardScroll } from '../board/BoardScroll';
 import { Chalkboard } from '../board/Chalkboard';
@@ -16,6 +16,7 @@ import { ReplayButton } from './ReplayButton';
 import { WorkedSolution } from './WorkedSolution';
 
 interface QuestionViewProps extends QuestionBoardProps {
+  responseStore: ResponseStore;
   /** Points at the input, for a young learner who hesitates. */
   showsPointer?: boolean;
   onCheck: () => void;
@@ -25,13 +26,14 @@ interface QuestionViewProps extends QuestionBoardProps {
 
 /** The board and controls of one round. */
 export function QuestionView({
+  responseStore,
   showsPointer,
   onCheck,
   nextLabel,
   onNext,
   ...boardProps
 }: QuestionViewProps) {
-  const { round, responseStore, onReplay } = boardProps;
+  const { round, onReplay } = boardProps;
   const { question, status } = round;
   const { isLandscape } = useDisplay();
   const isRevealed = status === 'revealed';

@@ -7,7 +7,7 @@ import { useSessionStore } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSpeech } from '../../hooks/useSpeech';
 import { listOutcomes } from '../../practice/session';
-import { toPercent } from '../../progress/overview';
+import { roundToPercent } from '../../progress/overview';
 import {
   countFirstTryCorrect,
   countStars,
@@ -90,7 +90,7 @@ export function SummaryScreen() {
             <StatTiles
               stats={[
                 {
-                  value: `${toPercent(correctCount, SESSION_LENGTH)}%`,
+                  value: `${roundToPercent(correctCount, SESSION_LENGTH)}%`,
                   label: translate('summary.accuracy'),
                 },
                 {
