@@ -3,8 +3,6 @@ import { countFirstTryCorrect, countStars } from './sessionLog';
 
 export const EMPTY_PROGRESS: Progress = { topics: {}, days: {} };
 
-const TREND_LENGTH = 10;
-
 function accumulateTopic(
   previous: TopicProgress | undefined,
   session: SessionLog,
@@ -31,15 +29,8 @@ function accumulateTopic(
     ),
     lastPracticedAt: answeredAt,
     lastPracticedDate: localDate,
+    lastSession: { attempts: session.total, correct: session.correctCount },
     slipCounts,
-    trend: [
-      ...(previous?.trend ?? []),
-      {
-        date: localDate,
-        attempts: session.total,
-        correct: session.correctCount,
-      },
-    ].slice(-TREND_LENGTH),
   };
 }
 

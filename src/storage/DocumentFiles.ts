@@ -1,7 +1,6 @@
 import type { FileSystem } from './FileSystem';
+import { FORMAT_VERSION, migrateData } from './migrations';
 import type { StorageProblem } from './Repository';
-
-export const FORMAT_VERSION = 1;
 
 export type Validator<Data> = (value: unknown) => value is Data;
 
@@ -11,6 +10,7 @@ class NewerFormatError extends Error {}
 
 /** Undefined when `text` is damaged. */
 function parseDocument<Data>(
+  path: string,
   text: string,
   isValid: Validator<Data>,
 ): Data | undefined {
@@ -26,7 +26,8 @@ function parseDocument<Data>(
       `formatVersion ${formatVersion} is newer than ${FORMAT_VERSION}`,
     );
   }
-  return formatVersion === FORMAT_VERSION && isValid(data) ? data : undefined;
+  const migrated = migrateData(path, formatVersion, data);
+  return isValid(migrated) ? migrated : undefined;
 }
 
 /** Versioned JSON files that survive a kill at any point. Calls on one path must not overlap. */
@@ -74,7 +75,8 @@ export class DocumentFiles {
   ): Promise<Data | undefined> {
     for (const copyPath of [path, `${path}.tmp`, `${path}.bak`]) {
       const text = await this.fileSystem.read(copyPath);
-      const data = text === null ? undefined : parseDocument(text, isValid);
+      const data =
+        text === null ? undefined : parseDocument(path, text, isValid);
       if (data !== undefined) {
         if (copyPath !== path) {
           await this.fileSystem.move(copyPath, path);

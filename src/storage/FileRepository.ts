@@ -1,11 +1,12 @@
 import { EMPTY_PROGRESS } from '../progress/accumulateProgress';
+import { EMPTY_TOPIC_HISTORY } from '../progress/topicHistory';
 import type {
   Attempt,
   GateLock,
   Learner,
-  MissedAttempt,
   Progress,
   Session,
+  TopicHistory,
 } from '../types/records';
 import { DocumentFiles } from './DocumentFiles';
 import type { FileSystem } from './FileSystem';
@@ -18,6 +19,7 @@ import {
   type StorageProblem,
 } from './Repository';
 import { isGateLock, isProfile } from './schemas';
+import type { SessionHistory } from './SessionHistory';
 import { TaskQueue } from './TaskQueue';
 
 const LEARNERS_DIRECTORY = 'learners';
@@ -102,24 +104,17 @@ export class FileRepository implements Repository {
   }
 
   progressFor({ id }: Pick<Learner, 'id'>): Promise<Progress> {
-    return this.tasks.run(async () => {
-      const history = await (await this.loadRecords()).get(id)?.loadHistory();
-      return history?.getProgress() ?? EMPTY_PROGRESS;
-    });
+    return this.tasks.run(
+      async () => (await this.loadHistory(id))?.getProgress() ?? EMPTY_PROGRESS,
+    );
   }
 
-  listRecentMisses(
-    learnerId: string,
-    topicId: string,
-  ): Promise<MissedAttempt[]> {
-    return this.tasks.run(async () => {
-      const history = await (
-        await this.loadRecords()
-      )
-        .get(learnerId)
-        ?.loadHistory();
-      return history?.listRecentMisses(topicId) ?? [];
-    });
+  loadTopicHistory(learnerId: string, topicId: string): Promise<TopicHistory> {
+    return this.tasks.run(
+      async () =>
+        (await this.loadHistory(learnerId))?.loadTopicHistory(topicId) ??
+        EMPTY_TOPIC_HISTORY,
+    );
   }
 
   loadGateLock(): Promise<GateLock> {
@@ -141,6 +136,12 @@ export class FileRepository implements Repository {
     const problems = [...this.problems];
     this.problems.clear();
     return problems;
+  }
+
+  private async loadHistory(
+    learnerId: string,
+  ): Promise<SessionHistory | undefined> {
+    return (await this.loadRecords()).get(learnerId)?.loadHistory();
   }
 
   private editRecords(

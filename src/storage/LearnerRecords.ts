@@ -73,7 +73,10 @@ export class LearnerRecords {
 
   /** The history with every pending edit applied. */
   async loadHistory(): Promise<SessionHistory> {
-    this.history ??= await SessionHistory.load(this.directory);
+    this.history ??= await SessionHistory.load(
+      this.directory,
+      this.profile.learner.id,
+    );
     while (this.pendingEdits.length > 0) {
       await this.pendingEdits[0](this.history);
       this.pendingEdits.shift();

@@ -2,9 +2,9 @@ import type {
   Attempt,
   GateLock,
   Learner,
-  MissedAttempt,
   Progress,
   Session,
+  TopicHistory,
 } from '../types/records';
 
 export type StorageProblem = 'damaged' | 'unreadable' | 'newerFormat';
@@ -29,17 +29,11 @@ export interface Repository {
   markActiveSessionsQuit(): Promise<void>;
   progressFor(learner: Pick<Learner, 'id'>): Promise<Progress>;
   resetTopic(learnerId: string, topicId: string): Promise<void>;
-  /** At most `MAX_RECENT_MISSES`, newest first. */
-  listRecentMisses(
-    learnerId: string,
-    topicId: string,
-  ): Promise<MissedAttempt[]>;
+  loadTopicHistory(learnerId: string, topicId: string): Promise<TopicHistory>;
   loadGateLock(): Promise<GateLock>;
   saveGateLock(lock: GateLock): Promise<void>;
   /** The kinds of problem met since the last call. */
   takeProblems(): StorageProblem[];
 }
-
-export const MAX_RECENT_MISSES = 5;
 
 export const OPEN_GATE: GateLock = { wrongCount: 0, lockedAt: null };

@@ -1,19 +1,18 @@
-import {
-  accumulateProgress,
-  EMPTY_PROGRESS,
-} from '../progress/accumulateProgress';
-import type { MissedAttempt, Progress, SessionLog } from '../types/records';
+import { accumulateProgress } from '../progress/accumulateProgress';
+import { createTopicHistory } from '../progress/topicHistory';
+import type { Progress, SessionLog, TopicHistory } from '../types/records';
 import type { LearnerDirectory } from './LearnerDirectory';
-import { MAX_RECENT_MISSES } from './Repository';
-import { isSegment, isSummary, type Summary } from './schemas';
+import { packSummary, unpackSummary } from './packedSummary';
+import { isPackedSummary, isSegment } from './schemas';
+import {
+  appendSegment,
+  EMPTY_SUMMARY,
+  listTopicSegments,
+  SUMMARY_NAME,
+  type Summary,
+} from './summary';
 
 const SESSIONS_PER_SEGMENT = 10;
-const SUMMARY_NAME = 'summary.json';
-const EMPTY_SUMMARY: Summary = {
-  segmentCount: 0,
-  progress: EMPTY_PROGRESS,
-  missSegments: {},
-};
 
 function getSegmentName(index: number): string {
   return `sessions-${index}.json`;
@@ -30,26 +29,6 @@ async function findLastSegmentIndex(
   );
 }
 
-function appendSegment(
-  { segmentCount, progress, missSegments }: Summary,
-  sessions: readonly SessionLog[],
-): Summary {
-  const updatedMissSegments = { ...missSegments };
-  for (const { topicId } of sessions.filter(
-    ({ correctCount, total }) => correctCount < total,
-  )) {
-    updatedMissSegments[topicId] = [
-      ...(missSegments[topicId] ?? []),
-      segmentCount,
-    ].slice(-MAX_RECENT_MISSES);
-  }
-  return {
-    segmentCount: segmentCount + 1,
-    progress: accumulateProgress(progress, sessions),
-    missSegments: updatedMissSegments,
-  };
-}
-
 /**
  * A learner's sessions, in numbered segment files. Only the last segment is open and rewritten,
  * and the summary stands for all the others, so no everyday call grows with the history.
@@ -61,19 +40,23 @@ export class SessionHistory {
     private openSessions: SessionLog[],
   ) {}
 
-  static async load(directory: LearnerDirectory): Promise<SessionHistory> {
-    const storedSummary = await directory.load(SUMMARY_NAME, isSummary);
-    const history = new SessionHistory(
-      directory,
-      storedSummary ?? EMPTY_SUMMARY,
-      [],
-    );
+  static async load(
+    directory: LearnerDirectory,
+    learnerId: string,
+  ): Promise<SessionHistory> {
+    const packed = await directory.load(SUMMARY_NAME, isPackedSummary);
+    const summary = packed ? unpackSummary(packed, learnerId) : EMPTY_SUMMARY;
+    const history = new SessionHistory(directory, summary, []);
     const [openSessions, isSummaryBehind] = await Promise.all([
-      history.loadSegment(history.summary.segmentCount),
+      history.loadSegment(summary.segmentCount),
       history.hasSegmentAfterOpen(),
     ]);
     history.openSessions = openSessions;
-    if (!storedSummary || isSummaryBehind || directory.hasFoundDamage) {
+    if (
+      summary.segmentCount === 0 ||
+      isSummaryBehind ||
+      directory.hasFoundDamage
+    ) {
       await history.summarizeSegmentsBefore(
         await findLastSegmentIndex(directory),
       );
@@ -92,7 +75,7 @@ export class SessionHistory {
   addSession(session: SessionLog): void {
     if (this.openSessions.length >= SESSIONS_PER_SEGMENT) {
       this.summary = appendSegment(this.summary, this.openSessions);
-      this.directory.queueSave(SUMMARY_NAME, this.summary);
+      this.directory.queueSave(SUMMARY_NAME, packSummary(this.summary));
       this.openSessions = [];
     }
     this.saveOpenSessions([...this.openSessions, session]);
@@ -128,25 +111,20 @@ export class SessionHistory {
     changedSegments.forEach((sessions, index) =>
       this.directory.queueSaveWithBackup(getSegmentName(index), sessions),
     );
-    this.directory.queueSaveWithBackup(SUMMARY_NAME, summary);
+    this.directory.queueSaveWithBackup(SUMMARY_NAME, packSummary(summary));
     this.directory.queueRemovalOfDamagedCopies(JSON.stringify(topicId));
   }
 
-  async listRecentMisses(topicId: string): Promise<MissedAttempt[]> {
+  async loadTopicHistory(topicId: string): Promise<TopicHistory> {
     const segments = await Promise.all(
-      (this.summary.missSegments[topicId] ?? []).map(index =>
+      listTopicSegments(this.summary, topicId).map(index =>
         this.loadSegment(index),
       ),
     );
-    return [...segments.flat(), ...this.openSessions]
-      .filter(session => session.topicId === topicId)
-      .flatMap(({ attempts, currency }) =>
-        attempts
-          .filter(({ correct }) => !correct)
-          .map(attempt => ({ ...attempt, currency })),
-      )
-      .slice(-MAX_RECENT_MISSES)
-      .reverse();
+    return createTopicHistory(
+      [...segments.flat(), ...this.openSessions],
+      topicId,
+    );
   }
 
   private async hasSegmentAfterOpen(): Promise<boolean> {
@@ -170,7 +148,7 @@ export class SessionHistory {
       );
     }
     this.openSessions = await this.loadSegment(openIndex);
-    this.directory.queueSave(SUMMARY_NAME, this.summary);
+    this.directory.queueSave(SUMMARY_NAME, packSummary(this.summary));
   }
 
   private async loadSegment(index: number): Promise<SessionLog[]> {

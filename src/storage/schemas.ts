@@ -4,13 +4,11 @@ import {
   AVATAR_COLORS,
   type GateLock,
   type Learner,
-  type Progress,
   type SessionAttempt,
   type SessionLog,
-  type Tally,
-  type TopicProgress,
 } from '../types/records';
 import type { Validator } from './DocumentFiles';
+import type { PackedSummary } from './packedSummary';
 
 export interface Profile {
   learner: Learner;
@@ -18,14 +16,6 @@ export interface Profile {
   hasActiveSession: boolean;
   /** Set while a reset rewrites the history, so that an interrupted reset is finished later. */
   resettingTopicId: string | null;
-}
-
-/** The cache of everything in the full segments. */
-export interface Summary {
-  segmentCount: number;
-  progress: Progress;
-  /** By topic id, the indexes of the latest segments that hold a miss. */
-  missSegments: Record<string, number[]>;
 }
 
 type Check = (value: unknown) => boolean;
@@ -54,13 +44,16 @@ function matchArray<Item>(check: Check): Validator<Item[]> {
   return (value): value is Item[] => Array.isArray(value) && value.every(check);
 }
 
+function matchTuple(checks: Check[]): Check {
+  return value =>
+    Array.isArray(value) && checks.every((check, index) => check(value[index]));
+}
+
 function matchFields<Data>(checks: Record<keyof Data, Check>): Validator<Data> {
   const fields = Object.keys(checks) as (keyof Data & string)[];
   return (value): value is Data =>
     isObject(value) && fields.every(field => checks[field](value[field]));
 }
-
-const isTally = matchFields<Tally>({ attempts: isNumber, correct: isNumber });
 
 const isLearner = matchFields<Learner>({
   id: isString,
@@ -104,21 +97,21 @@ const isSessionLog = matchFields<SessionLog>({
   attempts: matchArray(isAttempt),
 });
 
-const isTopicProgress = matchFields<TopicProgress>({
-  learnerId: isString,
-  topicId: isString,
-  attempts: isNumber,
-  correct: isNumber,
-  accuracy: isNumber,
-  firstTryCorrect: isNumber,
-  stars: isNumber,
-  lastPracticedAt: isString,
-  lastPracticedDate: isString,
-  slipCounts: matchRecord(isNumber),
-  trend: matchArray(
-    matchFields({ date: isString, attempts: isNumber, correct: isNumber }),
-  ),
-});
+const isNumberList = matchArray(isNumber);
+
+const isPackedTopic = matchTuple([
+  isNumber,
+  isNumber,
+  isNumber,
+  isNumber,
+  isString,
+  isString,
+  isNumber,
+  isNumber,
+  matchRecord(isNumber),
+  isNumberList,
+  isNumberList,
+]);
 
 export const isProfile = matchFields<Profile>({
   learner: isLearner,
@@ -128,13 +121,10 @@ export const isProfile = matchFields<Profile>({
 
 export const isSegment = matchArray<SessionLog>(isSessionLog);
 
-export const isSummary = matchFields<Summary>({
+export const isPackedSummary = matchFields<PackedSummary>({
   segmentCount: isNumber,
-  progress: matchFields<Progress>({
-    topics: matchRecord(isTopicProgress),
-    days: matchRecord(isTally),
-  }),
-  missSegments: matchRecord(matchArray(isNumber)),
+  topics: matchRecord(isPackedTopic),
+  months: matchRecord(isNumberList),
 });
 
 export const isGateLock = matchFields<GateLock>({

@@ -96,9 +96,15 @@ export interface TopicProgress extends Tally {
   stars: number;
   lastPracticedAt: string;
   lastPracticedDate: string;
+  lastSession: Tally;
   slipCounts: Record<string, number>;
+}
+
+export interface TopicHistory {
   /** The latest sessions, oldest first. */
-  trend: (Tally & { date: string })[];
+  trend: { date: string; tally: Tally }[];
+  /** The latest misses, newest first. */
+  misses: MissedAttempt[];
 }
 
 /** Derived from the session logs, and rebuilt from them when needed. */

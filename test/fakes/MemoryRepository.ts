@@ -3,7 +3,8 @@ import {
   EMPTY_PROGRESS,
 } from '../../src/progress/accumulateProgress';
 import { appendAttempt, closeSession } from '../../src/progress/sessionLog';
-import { MAX_RECENT_MISSES, OPEN_GATE } from '../../src/storage/Repository';
+import { createTopicHistory } from '../../src/progress/topicHistory';
+import { OPEN_GATE } from '../../src/storage/Repository';
 
 /** The Repository in memory. It has no cache: progress is always rebuilt from every session. */
 export class MemoryRepository {
@@ -65,18 +66,11 @@ export class MemoryRepository {
     );
   }
 
-  async listRecentMisses(learnerId, topicId) {
-    return this.sessions
-      .filter(
-        session =>
-          session.learnerId === learnerId && session.topicId === topicId,
-      )
-      .flatMap(({ attempts, currency }) =>
-        attempts.map(attempt => ({ ...attempt, currency })),
-      )
-      .filter(({ correct }) => !correct)
-      .reverse()
-      .slice(0, MAX_RECENT_MISSES);
+  async loadTopicHistory(learnerId, topicId) {
+    return createTopicHistory(
+      this.sessions.filter(session => session.learnerId === learnerId),
+      topicId,
+    );
   }
 
   async loadGateLock() {

@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../../src/storage/migrations';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import {
   createTestAttempt,
@@ -26,7 +27,8 @@ const NEW_CALLS = [
 const DAMAGES = {
   empty: () => '',
   'cut short': text => text.slice(0, -20),
-  'of the wrong shape': () => '{"formatVersion":1,"data":[{"id":3}]}',
+  'of the wrong shape': () =>
+    `{"formatVersion":${FORMAT_VERSION},"data":[{"id":3}]}`,
   null: () => 'null',
 };
 
@@ -75,7 +77,7 @@ describe.each([
   });
 
   test('from a newer version is reported and never replaced', async () => {
-    const newerText = '{"formatVersion":2,"data":{}}';
+    const newerText = `{"formatVersion":${FORMAT_VERSION + 1},"data":{}}`;
     const fileSystem = new MemoryFileSystem({ ...files, [path]: newerText });
     const repository = await launchRepository(fileSystem);
     await tryNewCalls(repository);

@@ -1,18 +1,71 @@
 import { createRange } from '../../src/math/integers';
-import { FORMAT_VERSION } from '../../src/storage/DocumentFiles';
+import { FORMAT_VERSION } from '../../src/storage/migrations';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
-import { launchRepository, readState } from './repositoryCalls';
+import { launchRepository, readState, TOPIC_IDS } from './repositoryCalls';
+
+/** A repository's state as fixtures record it, with each trend beside its topic's totals. */
+async function readFixtureState(repository) {
+  return (await readState(repository)).map(
+    ({ learner, progress, histories }) => {
+      const topics = Object.entries(progress.topics).map(
+        ([topicId, totals]) => {
+          const trend = histories[TOPIC_IDS.indexOf(topicId)].trend.map(
+            ({ date, tally }) => ({ date, ...tally }),
+          );
+          return [topicId, { ...totals, trend }];
+        },
+      );
+      return {
+        learner,
+        progress: { ...progress, topics: Object.fromEntries(topics) },
+        misses: histories.map(({ misses }) => misses),
+      };
+    },
+  );
+}
+
+function joinHistoryFiles(files) {
+  return Object.entries(files)
+    .filter(([path]) => !path.includes('profile'))
+    .join();
+}
 
 // A fixture holds the files that a release wrote and the records in them. It is never regenerated.
-test.each(createRange(1, FORMAT_VERSION))(
-  'data stored in format %i opens whole',
-  async version => {
+describe.each(createRange(1, FORMAT_VERSION))(
+  'data stored in format %i',
+  version => {
     const { files, state, gateLock } = require(
       `./fixtures/format-${version}.json`,
     );
-    const repository = await launchRepository(new MemoryFileSystem(files));
-    expect(await readState(repository)).toMatchObject(state);
-    expect(await repository.loadGateLock()).toEqual(gateLock);
-    expect(repository.takeProblems()).toEqual([]);
+
+    test('opens whole', async () => {
+      const repository = await launchRepository(new MemoryFileSystem(files));
+      expect(await readFixtureState(repository)).toMatchObject(state);
+      expect(await repository.loadGateLock()).toEqual(gateLock);
+      expect(repository.takeProblems()).toEqual([]);
+    });
+
+    test('is still whole after this release has saved over it', async () => {
+      const fileSystem = new MemoryFileSystem(files);
+      const repository = await launchRepository(fileSystem);
+      for (const { learner } of await readState(repository)) {
+        await repository.saveLearner(learner);
+      }
+      expect(
+        await readFixtureState(await launchRepository(fileSystem)),
+      ).toMatchObject(state);
+    });
+
+    test('keeps no record of a topic that is reset', async () => {
+      const fileSystem = new MemoryFileSystem(files);
+      const repository = await launchRepository(fileSystem);
+      for (const { learner } of state) {
+        await repository.resetTopic(learner.id, 'slope');
+      }
+      expect(joinHistoryFiles(files)).toContain('slope');
+      expect(joinHistoryFiles(fileSystem.snapshotFiles())).not.toContain(
+        'slope',
+      );
+    });
   },
 );

@@ -9,7 +9,7 @@ import {
   createTestSession,
 } from '../fakes/records';
 
-const TOPIC_IDS = ['perimeter', 'slope', 'discounts'];
+export const TOPIC_IDS = ['perimeter', 'slope', 'discounts'];
 
 /** A seeded sequence of Repository calls, each as [methodName, ...arguments]. */
 export function createRandomCalls(seed, callCount) {
@@ -50,7 +50,7 @@ export function createRandomCalls(seed, callCount) {
       return [
         'recordAttempt',
         createTestAttempt(session, index, {
-          localDate: addDays('2027-01-01', Math.floor(index / 20)),
+          localDate: addDays('2026-12-27', Math.floor(index / 20)),
           ...miss,
         }),
       ];
@@ -90,15 +90,15 @@ export async function applyCalls(repository, calls) {
 export async function readState(repository) {
   const state = [];
   for (const learner of await repository.listLearners()) {
-    const misses = await Promise.all(
+    const histories = await Promise.all(
       TOPIC_IDS.map(topicId =>
-        repository.listRecentMisses(learner.id, topicId),
+        repository.loadTopicHistory(learner.id, topicId),
       ),
     );
     state.push({
       learner,
       progress: await repository.progressFor(learner),
-      misses,
+      histories,
     });
   }
   return state;

@@ -19,7 +19,7 @@ export function HomeSuggestions({ progress }: HomeSuggestionsProps) {
   const { translate, isLandscape } = useDisplay();
   const { grade, lastTopicId } = useLearner();
   const lastTopic = lastTopicId === null ? undefined : findTopic(lastTopicId);
-  const lastResult = lastTopic && progress.topics[lastTopic.id]?.trend.at(-1);
+  const lastResult = lastTopic && progress.topics[lastTopic.id]?.lastSession;
   const { topic: recommended, reason } = recommendTopic(grade, progress);
   const { accuracy, stars } = progress.topics[recommended.id] ?? {};
   const isMastered = accuracy === 1 || stars === MAX_STARS;

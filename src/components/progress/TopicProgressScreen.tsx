@@ -7,6 +7,7 @@ import {
 } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useLearnerStore } from '../../hooks/useRuntime';
+import { useTopicHistory } from '../../hooks/useTopicHistory';
 import { isSignificant, listFrequentSlips } from '../../progress/overview';
 import { Button } from '../common/Button';
 import { ChalkText } from '../common/ChalkText';
@@ -34,6 +35,7 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
   const progress = useLearnerStore(
     state => state.progressByLearnerId[learnerId],
   );
+  const history = useTopicHistory(learnerId, topicId);
   const resetTopic = useLearnerStore(state => state.resetTopic);
   const [resetStatus, setResetStatus] = useState<
     'idle' | 'confirming' | 'running'
@@ -81,7 +83,7 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
             />
           )}
         </ScreenHeader>
-        {learner && topicProgress && resetStatus !== 'running' ? (
+        {learner && topicProgress && history && resetStatus !== 'running' ? (
           <ScreenScroll>
             <TotalsTiles totals={topicProgress} />
             {!isSignificant(topicProgress) && (
@@ -91,10 +93,7 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
             )}
             <AccuracyChart
               title={translate('progress.trend')}
-              entries={topicProgress.trend.map(tally => ({
-                date: tally.date,
-                tally,
-              }))}
+              entries={history.trend}
             />
             <Button
               variant="main"
@@ -107,7 +106,7 @@ export function TopicProgressScreen({ route }: ScreenProps<'TopicProgress'>) {
               learner={learner}
             />
             <StandardsCard topic={topic} />
-            <RecentMisses learnerId={learnerId} topic={topic} />
+            <RecentMisses topic={topic} attempts={history.misses} />
           </ScreenScroll>
         ) : (
           <Spinner />
