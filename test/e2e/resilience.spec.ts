@@ -1,20 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
   readFiles,
+  setDiskFull,
   waitForStoredSessions,
   writeFiles,
 } from './support/storedFiles';
-
-function setDiskFull(page, isFull) {
-  return page.evaluate(shouldFail => {
-    window.originalPut ??= IDBObjectStore.prototype.put;
-    IDBObjectStore.prototype.put = shouldFail
-      ? () => {
-          throw new DOMException('No space left', 'QuotaExceededError');
-        }
-      : window.originalPut;
-  }, isFull);
-}
 
 test('a reload in mid-session marks it quit and keeps its attempts', async ({
   app,

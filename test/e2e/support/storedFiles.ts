@@ -23,6 +23,17 @@ export function writeFiles(page, changes) {
   return page.evaluate(accessFiles, changes);
 }
 
+export function setDiskFull(page, isFull) {
+  return page.evaluate(shouldFail => {
+    window.originalPut ??= IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = shouldFail
+      ? () => {
+          throw new DOMException('No space left', 'QuotaExceededError');
+        }
+      : window.originalPut;
+  }, isFull);
+}
+
 export async function readSessions(page) {
   return Object.entries(await readFiles(page))
     .filter(([path]) => /sessions-\d+\.json$/.test(path))

@@ -1,4 +1,12 @@
 import { expect } from '@playwright/test';
+import { HESITATION_DELAY_MS } from '../../../src/config/practice';
+import { FORMAT_VERSION } from '../../../src/storage/migrations';
+import {
+  readFiles,
+  setDiskFull,
+  waitForStoredSessions,
+  writeFiles,
+} from './storedFiles';
 
 async function tourFirstLaunch({ app, page }, visit) {
   await app.open();
@@ -123,6 +131,70 @@ async function tourSession({ app, practice }, visit) {
   await visit('similar-question');
 }
 
+async function tourTransientStates({ app, page, practice }, visit) {
+  await app.openWithLearner({ grade: 'K' });
+  await app.tapButton('home.settings');
+  await page
+    .getByRole('switch', { name: app.translate('settings.bothLanguages') })
+    .tap();
+  await app.tapButton('common.back');
+  await app.tapButton('home.browse');
+  await app.tapButton('search.title');
+  await page.getByRole('textbox').fill('calculus');
+  await expect(app.getText('search.emptyMessage')).toBeVisible();
+  await visit('search-no-results');
+  await practice.startFromSearch('count-to-5');
+  await page.clock.fastForward(HESITATION_DELAY_MS);
+  await app.getByTestId('countable').first().tap();
+  await visit('practice-hesitation');
+  await app.tapButton('scratchpad.open');
+  const { x, y } = await app.getByTestId('scratchpad').boundingBox();
+  await app.dragFinger([
+    [x + 30, y + 110],
+    [x + 60, y + 150],
+    [x + 110, y + 90],
+  ]);
+  await visit('practice-scratchpad');
+  await setDiskFull(page, true);
+  await practice.missOnce();
+  await visit('practice-hint');
+  await practice.answerCorrectly();
+  await practice.advance();
+  await visit('save-failed');
+  await setDiskFull(page, false);
+  await practice.quit();
+  await waitForStoredSessions(page, [{ status: 'quit' }]);
+}
+
+async function tourFailures({ app, page }, visit) {
+  const path = Object.keys(await readFiles(page)).find(name =>
+    name.endsWith('sessions-0.json'),
+  );
+  await writeFiles(page, {
+    [path]: JSON.stringify({ formatVersion: FORMAT_VERSION + 1 }),
+  });
+  await page.reload();
+  await app.selectLearner();
+  await app.openProgress();
+  await visit('progress-failed');
+  await app.tapButton('common.ok');
+  await page.evaluate(() =>
+    dispatchEvent(
+      new ErrorEvent('error', { error: new Error('Injected failure') }),
+    ),
+  );
+  await visit('crash');
+  await app.tapButton('crash.restart');
+  await app.tapButton('profiles.edit', { name: 'Mia' });
+  await app.passGate();
+  await visit('form-edit');
+  await app.tapButton('common.back');
+  await app.tapButton('profiles.edit', { name: 'Mia' });
+  await expect(app.getByTestId('gate-question')).toBeVisible();
+  await page.keyboard.type('11\n11\n11\n');
+  await visit('gate-locked');
+}
+
 /** Between them, these open every screen, dialog and empty state, calling `visit(name)` on each. */
 export const TOURS = {
   'first launch': async (fixtures, visit) => {
@@ -132,5 +204,9 @@ export const TOURS = {
   'sample family': async (fixtures, visit) => {
     await tourParentScreens(fixtures, visit);
     await tourSession(fixtures, visit);
+  },
+  'rare states': async (fixtures, visit) => {
+    await tourTransientStates(fixtures, visit);
+    await tourFailures(fixtures, visit);
   },
 };
