@@ -9,8 +9,8 @@ import { findOverflow } from './support/findOverflow';
 import { selectTopics, TOPIC_OPTIONS } from './support/selectTopics';
 
 const OUTPUT_DIRECTORY = 'build/sheets';
-const CARD_WIDTH = 360;
-const COLUMN_COUNT = 6;
+/** Six upright phones, or three on their side. */
+const SHEET_WIDTH = 2220;
 const CARDS_PER_SHEET = 12;
 
 async function saveSheets(page: Page): Promise<void> {
@@ -45,7 +45,7 @@ async function saveSheets(page: Page): Promise<void> {
       clip: {
         x: 0,
         y: top,
-        width: CARD_WIDTH * COLUMN_COUNT,
+        width: SHEET_WIDTH,
         height: bottom - top,
       },
     });
@@ -61,6 +61,7 @@ runCommand(async () => {
       language: { type: 'string', default: 'en,zh' },
       forms: { type: 'string', default: '99' },
       solution: { type: 'boolean' },
+      landscape: { type: 'boolean' },
     },
   });
   const query = new URLSearchParams({
@@ -71,6 +72,7 @@ runCommand(async () => {
     language: options.language,
     forms: options.forms,
     ...(options.solution && { solution: 'on' }),
+    ...(options.landscape && { landscape: 'on' }),
   });
   const browser = await chromium.launch(getChromiumLaunchOptions());
   const server = await createServer({
@@ -80,7 +82,7 @@ runCommand(async () => {
   try {
     await server.listen();
     const page = await browser.newPage({
-      viewport: { width: CARD_WIDTH * COLUMN_COUNT, height: 800 },
+      viewport: { width: SHEET_WIDTH, height: 800 },
     });
     page.setDefaultTimeout(120_000);
     page.on('pageerror', error => console.error(error));

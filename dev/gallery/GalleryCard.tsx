@@ -18,18 +18,21 @@ interface GalleryCardProps {
   question: Question;
   language: Language;
   showsSolution: boolean;
+  isLandscape: boolean;
 }
 
 const SMALL_PHONE = { width: 360, height: 640 };
+const LANDSCAPE_PHONE = { width: 740, height: 360 };
 
 export function GalleryCard({
   question,
   language,
   showsSolution,
+  isLandscape,
 }: GalleryCardProps) {
   const [display] = useState(() =>
     createDisplay(
-      SMALL_PHONE,
+      isLandscape ? LANDSCAPE_PHONE : SMALL_PHONE,
       language,
       isYoungGrade(getTopic(question.topicId).gradeId),
     ),
@@ -38,7 +41,7 @@ export function GalleryCard({
   const [round, setRound] = useState(() => startRound(question));
   const restartRound = () => setRound(startRound(question));
   return (
-    <figure className="card">
+    <figure className={isLandscape ? 'card landscape' : 'card'}>
       <figcaption>{`${question.topicId} / ${question.form} / ${question.seed} / ${language}`}</figcaption>
       <DisplayContext value={display}>
         {showsSolution ? (

@@ -28,3 +28,11 @@
   display: flex;
   height: 564px;
 }
+
+/* The same on a 740 × 360 phone. */
+.landscape {
+  width: 716px;
+}
+.landscape .question {
+  height: 284px;
+}

@@ -53,6 +53,7 @@ function Gallery() {
               question={question}
               language={language}
               showsSolution={showsSolution}
+              isLandscape={query.has('landscape')}
             />
           )),
         )}
