@@ -1,3 +1,4 @@
+import { MAX_CONTENT_WIDTH } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useToday } from '../../hooks/useToday';
 import { drawAccuracyChart } from '../../progress/accuracyChart';
@@ -12,8 +13,13 @@ interface AccuracyChartProps {
   entries: Overview['days'];
 }
 
+/** The screen's and the card's padding, on both sides. */
+const CHART_INSET = 56;
+
 export function AccuracyChart({ title, entries }: AccuracyChartProps) {
-  const { translate } = useDisplay();
+  const { translate, width, typeScale } = useDisplay();
+  const chartWidth =
+    (Math.min(width, MAX_CONTENT_WIDTH) - CHART_INSET) / typeScale;
   const today = useToday();
   const dates = entries.map(({ date }) =>
     formatRelativeDate(date, today, translate),
@@ -32,7 +38,11 @@ export function AccuracyChart({ title, entries }: AccuracyChartProps) {
         <ChalkText color="dim">{translate('progress.chartEmpty')}</ChalkText>
       ) : (
         <FittedScene
-          scene={drawAccuracyChart(percents, dates[0], dates[dates.length - 1])}
+          scene={drawAccuracyChart(
+            percents,
+            [dates[0], dates[dates.length - 1]],
+            chartWidth,
+          )}
           description={description}
         />
       )}
