@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BoardScroll } from '../../src/components/board/BoardScroll';
 import { Chalkboard } from '../../src/components/board/Chalkboard';
@@ -7,6 +7,7 @@ import { MathText } from '../../src/components/board/MathText';
 import { FeedbackNote } from '../../src/components/feedback/FeedbackNote';
 import { QuestionView } from '../../src/components/practice/QuestionView';
 import { WorkedSolution } from '../../src/components/practice/WorkedSolution';
+import { TOUCH_SIZE } from '../../src/config/theme';
 import { getTopic, isYoungGrade } from '../../src/curriculum/catalog';
 import { createDisplay, DisplayContext } from '../../src/hooks/useDisplay';
 import { startRound, submitResponse } from '../../src/practice/round';
@@ -62,6 +63,7 @@ export function GalleryCard({
           <div className="question">
             <GestureHandlerRootView style={styles.root}>
               <QuestionView
+                header={isLandscape && <View style={styles.headerSpace} />}
                 round={round}
                 responseStore={responseStore}
                 praise=""
@@ -90,4 +92,5 @@ export function GalleryCard({
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  headerSpace: { height: TOUCH_SIZE.standard },
 });

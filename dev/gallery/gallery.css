@@ -29,10 +29,10 @@
   height: 564px;
 }
 
-/* The same on a 740 × 360 phone. */
+/* On a 740 × 360 phone the header is beside the board. */
 .landscape {
   width: 716px;
 }
 .landscape .question {
-  height: 284px;
+  height: 340px;
 }

@@ -28,7 +28,13 @@ export function AnswerControls({
   const { answer, diagram, topicId } = question;
   const { onDiagramError } = useQuestionEvents();
   const pressKey = useResponse(state => state.pressKey);
-  const checkButton = <CheckButton isDisabled={isAnswered} onPress={onCheck} />;
+  const checkButton = (
+    <CheckButton
+      isInKeypad={answer.kind === 'keypad'}
+      isDisabled={isAnswered}
+      onPress={onCheck}
+    />
+  );
   if (answer.kind === 'keypad') {
     const isDigitsOnly = compareGrades(getTopic(topicId).gradeId, 'G2') <= 0;
     return (

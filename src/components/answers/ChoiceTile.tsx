@@ -29,12 +29,14 @@ export function ChoiceTile({
   isAnswered,
   onSelect,
 }: ChoiceTileProps) {
-  const { language, touchSize, isShort, isTablet } = useDisplay();
+  const { language, touchSize, isShort, isPhoneLandscape, isTablet } =
+    useDisplay();
   const isSelected = useResponse(state => state.response.choiceIndex === index);
   const line = describeChoice(choice)[language];
   const spokenName = speakLine(line, language);
   const scene = layout.scenes[index];
-  const listHeight = isShort ? TOUCH_SIZE.standard : touchSize;
+  const listHeight =
+    isShort || isPhoneLandscape ? TOUCH_SIZE.standard : touchSize;
   const textHeight =
     layout.fontSize > 20 ? touchSize * (isTablet ? 2 : 1.3) : listHeight;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../config/theme';
-import { useDisplay } from '../../hooks/useDisplay';
+import { useDisplay, type Display } from '../../hooks/useDisplay';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { KeypadKey } from '../../practice/keypadEntry';
 import { KEY_GAP } from '../layout/boardMetrics';
@@ -26,20 +26,26 @@ const KEY_ROWS = {
   },
 };
 
+function getKeyHeight({ isLandscape, isTablet, touchSize }: Display): number {
+  if (!isLandscape) {
+    return touchSize;
+  }
+  return isTablet ? 88 : TOUCH_SIZE.standard;
+}
+
 export function Keypad({
   onKeyPress,
   action,
   isDigitsOnly,
   isDisabled,
 }: KeypadProps) {
-  const { isShort, isPhoneLandscape, touchSize } = useDisplay();
-  const rows = KEY_ROWS[isShort ? 'short' : 'tall'][
+  const display = useDisplay();
+  const rows = KEY_ROWS[display.isShort ? 'short' : 'tall'][
     isDigitsOnly ? 'digitsOnly' : 'full'
   ].map(row => row.split(' '));
   const pressKey = useStableCallback(onKeyPress);
   const keyWidth = `${100 / rows[0].length}%` as const;
-  const minHeight =
-    (isPhoneLandscape ? TOUCH_SIZE.standard : touchSize) + KEY_GAP;
+  const minHeight = getKeyHeight(display) + KEY_GAP;
   return (
     <View style={styles.keypad}>
       {rows.map((keys, rowIndex) => (

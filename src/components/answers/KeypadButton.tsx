@@ -54,7 +54,7 @@ export const KeypadButton = memo(function KeypadButton({
       aria-label={nameKey ? translate(nameKey) : keypadKey}
       disabled={isDisabled}
       onPress={() => onPress(keypadKey)}
-      style={styles.key}
+      style={[styles.key, isDisabled && styles.disabled]}
     >
       {renderFace()}
     </Touchable>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.key,
     backgroundColor: COLORS.raised,
   },
+  disabled: { opacity: 0.4 },
   fraction: { alignItems: 'center', gap: 3 },
   fractionPart: {
     width: 9,

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
-import { BOARD_PADDING } from '../layout/boardMetrics';
+import { getBoardPadding } from '../layout/boardMetrics';
 
 interface BoardScrollProps {
   children: ReactNode;
@@ -18,7 +18,8 @@ export function BoardScroll({
   followsEnd,
   minContentHeight,
 }: BoardScrollProps) {
-  const { isShort, isPhoneLandscape, typeScale } = useDisplay();
+  const display = useDisplay();
+  const { isShort, isPhoneLandscape, typeScale } = display;
   const scrollView = useRef<ScrollView>(null);
   const isTight = isCompact && (isShort || isPhoneLandscape);
   const gap = isTight ? 4 : 12 * typeScale;
@@ -37,7 +38,11 @@ export function BoardScroll({
       contentContainerStyle={[
         styles.content,
         isCompact ? styles.spread : styles.padded,
-        { gap, minHeight: minContentHeight },
+        {
+          gap,
+          minHeight: minContentHeight,
+          paddingHorizontal: getBoardPadding(display),
+        },
       ]}
     >
       {children}
@@ -50,7 +55,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: BOARD_PADDING,
     paddingBottom: 6,
   },
   spread: { justifyContent: 'space-evenly' },

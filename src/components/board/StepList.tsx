@@ -4,6 +4,7 @@ import { COLORS, RADII } from '../../config/theme';
 import { useDisplay } from '../../hooks/useDisplay';
 import { listEquations, type Step } from '../../questions/problem';
 import { ChalkText } from '../common/ChalkText';
+import { MAX_NOTE_WIDTH } from '../layout/boardMetrics';
 import { DiagramView } from './DiagramView';
 import type { BoxRenderer } from './MathRow';
 import { MathText } from './MathText';
@@ -57,7 +58,7 @@ export function StepList({ steps, renderBox }: StepListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  step: { alignSelf: 'stretch', gap: 4 },
+  step: { width: '100%', maxWidth: MAX_NOTE_WIDTH, gap: 4 },
   row: { flexDirection: 'row', gap: 8 },
   badge: {
     alignItems: 'center',

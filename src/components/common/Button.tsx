@@ -12,6 +12,8 @@ interface ButtonProps {
   icon?: IconName;
   variant?: 'main' | 'quiet' | 'destructive';
   isDisabled?: boolean;
+  /** Takes the height of the keys beside it, and fits a narrow cell. */
+  isInKeypad?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function Button({
   icon,
   variant = 'quiet',
   isDisabled,
+  isInKeypad,
   style,
 }: ButtonProps) {
   const { touchSize, typeScale } = useDisplay();
@@ -33,6 +36,7 @@ export function Button({
       style={[
         styles.button,
         isDisabled ? styles.disabled : styles[variant],
+        isInKeypad && styles.key,
         { minHeight: touchSize },
         style,
       ]}
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.button,
   },
+  key: { flexGrow: 1, paddingHorizontal: 4 },
   main: { backgroundColor: COLORS.yellow },
   quiet: { backgroundColor: COLORS.raised },
   destructive: { backgroundColor: COLORS.coral },

@@ -37,6 +37,7 @@ export function Dialog({ title, children, onClose }: DialogProps) {
             styles.dialog,
             {
               maxWidth: MAX_WIDTH * typeScale,
+              padding: 16 * typeScale,
               marginTop: top,
               marginBottom: bottom,
             },
@@ -63,7 +64,6 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     gap: 12,
-    padding: 16,
     borderWidth: 2,
     borderColor: COLORS.dim,
     borderRadius: RADII.board,

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: 16,
   },
-  action: { minWidth: 200, marginTop: 8 },
+  action: { minWidth: 200, marginTop: 8, paddingHorizontal: 24 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../config/theme';
 import type { ChalkColor } from '../../types/chalk';
+import { MAX_NOTE_WIDTH } from '../layout/boardMetrics';
 
 interface FeedbackNoteProps {
   children: ReactNode;
@@ -21,7 +22,9 @@ export function FeedbackNote({ children, color }: FeedbackNoteProps) {
 
 const styles = StyleSheet.create({
   note: {
-    alignSelf: 'stretch',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_NOTE_WIDTH,
     gap: 4,
     paddingHorizontal: 8,
     paddingVertical: 4,

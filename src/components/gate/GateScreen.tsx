@@ -80,15 +80,15 @@ export function GateScreen({ purpose, onCancel }: GateScreenProps) {
           <ChalkText role="heading" size={24} isBold isCentered>
             {translate('gate.title')}
           </ChalkText>
-          <ChalkText size={15} color="dim" isCentered>
-            {translate(`gate.${purpose}`)}
-          </ChalkText>
           {isLocked ? (
             <ChalkText role="timer" size={19} color="coral" isCentered>
               {translate('gate.locked', { count: lockSeconds })}
             </ChalkText>
           ) : (
             <>
+              <ChalkText size={15} color="dim" isCentered>
+                {translate(`gate.${purpose}`)}
+              </ChalkText>
               <MathText
                 testID="gate-question"
                 line={math`${left} × ${right}`}
@@ -119,6 +119,7 @@ export function GateScreen({ purpose, onCancel }: GateScreenProps) {
             onKeyPress={pressKey}
             action={
               <Button
+                isInKeypad
                 variant="main"
                 label={translate('gate.open')}
                 isDisabled={isLocked}

@@ -16,7 +16,7 @@ import { HomeSuggestions } from './HomeSuggestions';
 import { RewardStats } from './RewardStats';
 
 export function HomeScreen() {
-  const { translate, isLandscape } = useDisplay();
+  const { translate, isLandscape, isPhoneLandscape } = useDisplay();
   const learner = useLearner();
   const progress = useLearnerProgress();
   const goBack = useGoBack();
@@ -45,11 +45,16 @@ export function HomeScreen() {
             {translate(`grades.${learner.grade}`)}
           </ChalkText>
         </View>
+        {progress && isPhoneLandscape && (
+          <View style={styles.stats}>
+            <RewardStats progress={progress} />
+          </View>
+        )}
         <LanguageButton />
       </View>
       {progress ? (
         <ScreenScroll>
-          <RewardStats progress={progress} />
+          {!isPhoneLandscape && <RewardStats progress={progress} />}
           <HomeSuggestions progress={progress} />
         </ScreenScroll>
       ) : (
@@ -63,6 +68,7 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   greeting: { flex: 1 },
+  stats: { flex: 2 },
   switchBadge: {
     position: 'absolute',
     right: -4,

@@ -32,6 +32,7 @@ export function TopicTile({
     translate,
     isYoung,
     isShort,
+    isTablet,
     isLandscape,
     isPhoneLandscape,
     typeScale,
@@ -39,7 +40,7 @@ export function TopicTile({
   const startPractice = useStartPractice();
   const title = getTitle(topic, language);
 
-  const isStacked = isAlone && !isPhoneLandscape;
+  const isStacked = (isAlone || isLandscape) && !isPhoneLandscape;
   const isCompact = !isStacked && (isShort || isPhoneLandscape);
   const roomyIconSize = isStacked ? 104 : 76;
   return (
@@ -60,7 +61,7 @@ export function TopicTile({
         )
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isTablet && styles.roomy]}>
         <ChalkText size={15} color={isHighlighted ? 'yellow' : 'dim'} isBold>
           {heading}
         </ChalkText>
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 2,
   },
+  roomy: { padding: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   column: { alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 6 },

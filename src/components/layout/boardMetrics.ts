@@ -1,10 +1,15 @@
 import type { Display } from '../../hooks/useDisplay';
 
 export const SCREEN_PADDING = 12;
-export const BOARD_PADDING = 10;
 export const KEY_GAP = 6;
+/** Steps and notes stay this narrow on a wide board, near the question above them. */
+export const MAX_NOTE_WIDTH = 680;
 
 const BOARD_BORDER = 3;
+
+export function getBoardPadding({ isTablet }: Display): number {
+  return isTablet ? 24 : 10;
+}
 
 export function getControlsWidth({ width, isLandscape }: Display): number {
   return isLandscape
@@ -19,6 +24,6 @@ export function getBoardContentWidth(display: Display): number {
   return (
     display.width -
     sideWidth -
-    2 * (SCREEN_PADDING + BOARD_PADDING + BOARD_BORDER)
+    2 * (SCREEN_PADDING + getBoardPadding(display) + BOARD_BORDER)
   );
 }

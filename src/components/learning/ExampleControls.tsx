@@ -32,6 +32,7 @@ export function ExampleControls({
         onKeyPress={pressKey}
         action={
           <Button
+            isInKeypad
             variant="main"
             label={translate(hasEntry ? 'practice.check' : 'example.reveal')}
             onPress={onCheck}

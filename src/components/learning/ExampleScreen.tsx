@@ -87,15 +87,17 @@ export function ExampleScreen({ route }: ScreenProps<'Example'>) {
 
   return (
     <Screen isFullWidth>
-      <ScreenHeader
-        title={translate('example.title')}
-        subtitle={translate('review.notScored')}
-      >
-        <LanguageButton />
-      </ScreenHeader>
       <QuestionScope openTermId={openTermId} onOpenTerm={setOpenTermId}>
         <ResponseContext value={responseStore}>
           <BoardLayout
+            header={
+              <ScreenHeader
+                title={translate('example.title')}
+                subtitle={translate('review.notScored')}
+              >
+                <LanguageButton />
+              </ScreenHeader>
+            }
             board={
               <>
                 <ReplayButton onPress={speakFrame} />

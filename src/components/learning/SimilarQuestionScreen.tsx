@@ -21,13 +21,15 @@ export function SimilarQuestionScreen({
   const [round, setRound] = useState(() => startRound(question));
   return (
     <Screen isFullWidth>
-      <ScreenHeader
-        title={translate('review.similarTitle')}
-        subtitle={translate('review.notScored')}
-      >
-        <LanguageButton />
-      </ScreenHeader>
       <RoundPlayer
+        header={
+          <ScreenHeader
+            title={translate('review.similarTitle')}
+            subtitle={translate('review.notScored')}
+          >
+            <LanguageButton />
+          </ScreenHeader>
+        }
         round={round}
         praise={translate(getPraiseKey(1, grade, question.seed))}
         nextLabel={translate('review.done')}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDisplay } from '../../hooks/useDisplay';
 import type { Try } from '../../practice/round';
 import type { Question } from '../../questions/question';
 import { Chalkboard } from '../board/Chalkboard';
-import { BOARD_PADDING } from '../layout/boardMetrics';
+import { getBoardPadding } from '../layout/boardMetrics';
 import { WorkedSolution } from '../practice/WorkedSolution';
 
 interface SolutionCardProps {
@@ -18,8 +19,9 @@ export function SolutionCard({
   wrongTry,
   children,
 }: SolutionCardProps) {
+  const padding = getBoardPadding(useDisplay());
   return (
-    <Chalkboard style={styles.card}>
+    <Chalkboard style={[styles.card, { padding }]}>
       <WorkedSolution question={question} wrongTry={wrongTry} />
       {children}
     </Chalkboard>
@@ -27,10 +29,5 @@ export function SolutionCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: BOARD_PADDING,
-    paddingVertical: 12,
-  },
+  card: { alignItems: 'center', gap: 12 },
 });

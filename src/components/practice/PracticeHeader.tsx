@@ -72,8 +72,8 @@ export function PracticeHeader({ rounds, streak }: PracticeHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  segments: { flex: 1, flexDirection: 'row', gap: 3 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  segments: { flex: 1, flexDirection: 'row', gap: 2 },
   segment: { flex: 1, height: 8, borderRadius: RADII.pill },
   streak: { flexDirection: 'row', alignItems: 'center' },
 });

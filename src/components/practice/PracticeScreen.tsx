@@ -64,8 +64,8 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
 
   return (
     <Screen isFullWidth>
-      <PracticeHeader rounds={session.rounds} streak={streak} />
       <RoundPlayer
+        header={<PracticeHeader rounds={session.rounds} streak={streak} />}
         round={getCurrentRound(session)}
         praise={translate(
           getPraiseKey(streak, session.learnerGrade, session.seed + position),

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { ResponseContext } from '../../hooks/useResponse';
@@ -16,6 +17,7 @@ import { ReplayButton } from './ReplayButton';
 import { WorkedSolution } from './WorkedSolution';
 
 interface QuestionViewProps extends QuestionBoardProps {
+  header?: ReactNode;
   responseStore: ResponseStore;
   /** Points at the input, for a young learner who hesitates. */
   showsPointer?: boolean;
@@ -26,6 +28,7 @@ interface QuestionViewProps extends QuestionBoardProps {
 
 /** The board and controls of one round. */
 export function QuestionView({
+  header,
   responseStore,
   showsPointer,
   onCheck,
@@ -40,6 +43,7 @@ export function QuestionView({
   return (
     <ResponseContext value={responseStore}>
       <BoardLayout
+        header={header}
         board={
           isRevealed ? (
             <>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { NEXT_QUESTION_DELAY_MS } from '../../config/practice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -19,6 +19,7 @@ import { QuestionScope } from './QuestionScope';
 import { QuestionView } from './QuestionView';
 
 interface RoundPlayerProps {
+  header: ReactNode;
   round: Round;
   praise: string;
   nextLabel: string;
@@ -31,6 +32,7 @@ interface RoundPlayerProps {
 
 /** Plays a round with speech, timers and the keyboard. */
 export function RoundPlayer({
+  header,
   round,
   praise,
   nextLabel,
@@ -105,6 +107,7 @@ export function RoundPlayer({
       onOpenTerm={setOpenTermId}
     >
       <QuestionView
+        header={header}
         round={round}
         responseStore={responseStore}
         praise={praise}

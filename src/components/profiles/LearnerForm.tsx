@@ -70,6 +70,7 @@ export function LearnerForm({
     <Button
       variant="main"
       label={translate('common.save')}
+      style={styles.save}
       onPress={submitForm}
     />
   );
@@ -140,5 +141,6 @@ export function LearnerForm({
 }
 
 const styles = StyleSheet.create({
+  save: { minWidth: 112 },
   form: { flex: 1 },
 });

@@ -22,7 +22,7 @@ import { TopicList } from './TopicList';
 type ModeFilter = Mode | 'all';
 
 export function BrowserScreen({ navigation }: ScreenProps<'Browser'>) {
-  const { language, translate } = useDisplay();
+  const { language, translate, isPhoneLandscape } = useDisplay();
   const learner = useLearner();
   const [gradeId, setGradeId] = useState(learner.grade);
   const [chosenMode, setChosenMode] = useState<ModeFilter>('all');
@@ -54,20 +54,26 @@ export function BrowserScreen({ navigation }: ScreenProps<'Browser'>) {
         )}
         header={
           <View style={styles.filters}>
-            <OptionGroup
-              label={translate('topics.stage')}
-              options={STAGES.map(stage => ({
-                value: stage.id,
-                label: getTitle(stage, language),
-              }))}
-              selectedValue={stageId}
-              onSelect={selectStage}
-            />
-            <GradePicker
-              stages={STAGES.filter(({ id }) => id === stageId)}
-              gradeId={gradeId}
-              onSelect={setGradeId}
-            />
+            <View style={[styles.filters, isPhoneLandscape && styles.row]}>
+              <View style={isPhoneLandscape && styles.half}>
+                <OptionGroup
+                  label={translate('topics.stage')}
+                  options={STAGES.map(stage => ({
+                    value: stage.id,
+                    label: getTitle(stage, language),
+                  }))}
+                  selectedValue={stageId}
+                  onSelect={selectStage}
+                />
+              </View>
+              <View style={isPhoneLandscape && styles.half}>
+                <GradePicker
+                  stages={STAGES.filter(({ id }) => id === stageId)}
+                  gradeId={gradeId}
+                  onSelect={setGradeId}
+                />
+              </View>
+            </View>
             <OptionGroup<ModeFilter>
               variant="chips"
               label={translate('topics.mode')}
@@ -91,4 +97,6 @@ export function BrowserScreen({ navigation }: ScreenProps<'Browser'>) {
 
 const styles = StyleSheet.create({
   filters: { gap: 8 },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createCorrectResponse } from '../../../dev/sample/responses';
 import { HESITATION_DELAY_MS } from '../../../src/config/practice';
 import { FORMAT_VERSION } from '../../../src/storage/migrations';
 import {
@@ -32,15 +33,21 @@ async function tourFirstLaunch({ app, page }, visit) {
 async function tourInputs({ app, practice }, visit) {
   await app.tapButton('search.title');
   await visit('search-empty');
-  for (const topicId of [
-    'count-to-5',
-    'name-basic-shapes',
-    'half-hour',
-    'pay-exact-amount',
+  for (const [topicId, answerKind] of [
+    ['count-to-5', 'choice'],
+    ['name-basic-shapes', 'choice'],
+    ['half-hour', 'time'],
+    ['pay-exact-amount', 'money'],
+    ['four-quadrants', 'point'],
   ]) {
     await practice.startFromSearch(topicId);
+    while (practice.question.answer.kind !== answerKind) {
+      await practice.play(1);
+    }
+    await practice.enterResponse(
+      createCorrectResponse(practice.question.answer),
+    );
     await visit(`practice-${topicId}`);
-    await practice.play(1);
     await practice.quit();
   }
 }
@@ -104,7 +111,7 @@ async function tourSession({ app, practice }, visit) {
   await app.tapButton('search.title');
   await practice.startFromSearch('parabola-vertex');
   await practice.missOnce();
-  await visit('practice-grid');
+  await visit('practice-hint-algebra');
   await app.getByTestId('prompt').getByRole('link').first().tap();
   await visit('glossary');
   await app.tapButton('common.ok');
