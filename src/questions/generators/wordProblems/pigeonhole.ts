@@ -1,6 +1,7 @@
 import {
   createNumberAnswer,
   createRange,
+  joinSentences,
   math,
   text,
   toRemainder,
@@ -70,9 +71,11 @@ const MATCHING_STORIES: Story<[kindCount: number, matchCount: number]>[] = [
     }),
   },
 ];
+/** Without this, "the top scorer" can mean a sole leader, who needs one more. */
+const TIES_NOTE = { en: 'Ties are allowed.', zh: '（可以并列最多）' };
 const WORST_CASE_HINT = {
   en: 'Imagine the worst luck. How long could you go without getting what you need?',
-  zh: '从最不利的情况想：最多到多少时还不能满足要求？',
+  zh: '先想最不利的情况是怎样的，再想还差多少就一定能满足要求。',
 };
 
 function createSharesModel(
@@ -105,7 +108,7 @@ function askFullestHole(
   const itemCount = holeCount * share + remainder;
   return {
     form: 'fullestHole',
-    prompt: describeStory(itemCount, holeCount),
+    prompt: joinSentences([describeStory(itemCount, holeCount), TIES_NOTE]),
     answer: createNumberAnswer(share + 1, { unit }),
     hint: {
       en: 'Spread them out as evenly as you can. Where do the extra ones go?',
@@ -113,14 +116,14 @@ function askFullestHole(
     },
     steps: [
       {
-        en: 'To keep the greatest share small, share equally first.',
+        en: 'To keep the largest group small, first make the groups equal.',
         zh: '要让最多的一份尽量少，就先平均分。',
         equation: math`${itemCount} ÷ ${holeCount} = ${toRemainder(share, remainder)}`,
         diagram: createSharesModel(holeCount, share, remainder),
       },
       {
-        en: 'Spread the remainder out too. At least one share still grows by one.',
-        zh: '余下的再分散开，总有一份要再多一个。',
+        en: 'Give out the remainder, one to a group. The largest group gets one more.',
+        zh: `余下的也尽量分开，总有一份要再多一${unit.zh}。`,
         equation: math`${share} + 1 = ${share + 1}`,
       },
     ],
