@@ -4,6 +4,7 @@ import {
   text,
   toQuantity,
   toRemainder,
+  UNITS,
   type Problem,
   type Random,
   type Step,
@@ -14,7 +15,7 @@ import {
   createFirstGroupModel,
   createKnownAmount,
 } from './barModels';
-import { defineCountUnit, type Story } from './story';
+import { defineCountUnit, PERSON, type Story } from './story';
 
 interface Params {
   maxDivisor: number;
@@ -25,15 +26,35 @@ interface DivisionStory extends Story<[total: number, size: number]> {
   sizeRange: [minimum: number, maximum: number];
 }
 
+/** Its answer is a number of groups. */
+interface RoundingStory extends DivisionStory {
+  /** What the total and the remainder count. */
+  itemUnit: Unit;
+  /** Making one more group, as a verb phrase. */
+  oneMoreZh: string;
+}
+
 interface Interpretation {
   result: number;
   step: Step;
   slips: Problem['slips'];
 }
 
-const ROUND_UP_STORIES: DivisionStory[] = [
+interface DivisionForm<Situation extends DivisionStory> {
+  form: string;
+  stories: Situation[];
+  interpret: (
+    quotient: number,
+    remainder: number,
+    story: Situation,
+  ) => Interpretation;
+}
+
+const ROUND_UP_STORIES: RoundingStory[] = [
   {
     unit: defineCountUnit('bus', '辆', 'buses'),
+    itemUnit: PERSON,
+    oneMoreZh: '再加一辆车',
     sizeRange: [30, 45],
     describeStory: (total, size) => ({
       en: text`${total} people go on a school trip. Each bus seats ${size}. How many buses are needed to seat everyone?`,
@@ -42,6 +63,8 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('table', '张'),
+    itemUnit: defineCountUnit('guest', '位客人'),
+    oneMoreZh: '再加一张桌子',
     sizeRange: [6, 12],
     describeStory: (total, size) => ({
       en: text`${total} guests come to a party. A table seats ${size}. How many tables are needed to seat everyone?`,
@@ -50,6 +73,8 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('trip', '次'),
+    itemUnit: defineCountUnit('crate', '箱'),
+    oneMoreZh: '再运一次',
     sizeRange: [12, 25],
     describeStory: (total, size) => ({
       en: text`A van must move ${total} crates and can carry ${size} at a time. What is the least number of trips it can make?`,
@@ -58,6 +83,8 @@ const ROUND_UP_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('page', '页'),
+    itemUnit: defineCountUnit('photo', '张照片'),
+    oneMoreZh: '再用一页',
     sizeRange: [4, 9],
     describeStory: (total, size) => ({
       en: text`I have ${total} photos. An album page holds ${size}. How many pages are needed to hold them all?`,
@@ -65,9 +92,11 @@ const ROUND_UP_STORIES: DivisionStory[] = [
     }),
   },
 ];
-const ROUND_DOWN_STORIES: DivisionStory[] = [
+const ROUND_DOWN_STORIES: RoundingStory[] = [
   {
     unit: defineCountUnit('bow', '个'),
+    itemUnit: UNITS.centimeter,
+    oneMoreZh: '再做一个蝴蝶结',
     sizeRange: [25, 45],
     describeStory: (total, size) => ({
       en: text`A ribbon is ${total} centimeters long. One bow takes ${size} centimeters. How many whole bows can you make?`,
@@ -76,6 +105,8 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('bouquet', '束'),
+    itemUnit: defineCountUnit('rose', '枝'),
+    oneMoreZh: '再扎一束',
     sizeRange: [6, 12],
     describeStory: (total, size) => ({
       en: text`A florist has ${total} roses. A bouquet needs ${size}. How many full bouquets can she make?`,
@@ -84,6 +115,8 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('prize', '份'),
+    itemUnit: defineCountUnit('ticket', '张奖券'),
+    oneMoreZh: '再换一份奖品',
     sizeRange: [12, 30],
     describeStory: (total, size) => ({
       en: text`You have ${total} game tickets. A prize costs ${size}. What is the greatest number of prizes you can get?`,
@@ -92,6 +125,8 @@ const ROUND_DOWN_STORIES: DivisionStory[] = [
   },
   {
     unit: defineCountUnit('cake', '个'),
+    itemUnit: defineCountUnit('egg', '个鸡蛋'),
+    oneMoreZh: '再做一个蛋糕',
     sizeRange: [4, 8],
     describeStory: (total, size) => ({
       en: text`A bakery has ${total} eggs. One cake takes ${size}. How many whole cakes can it bake?`,
@@ -121,13 +156,14 @@ const REMAINDER_STORIES: DivisionStory[] = [
 function roundQuotientUp(
   quotient: number,
   remainder: number,
-  unit: Unit,
+  { unit, itemUnit, oneMoreZh }: RoundingStory,
 ): Interpretation {
+  const leftover = toQuantity(remainder, itemUnit);
   return {
     result: quotient + 1,
     step: {
-      en: text`The remainder of ${remainder} needs one more ${unit.one}.`,
-      zh: text`余下的${remainder}也不能丢下，还要再加一${unit.zh}，用“进一法”。`,
+      en: text`One more ${unit.one} is needed for the ${leftover} left over.`,
+      zh: text`还剩${leftover}，要${oneMoreZh}，用“进一法”。`,
       equation: math`${quotient} + 1 = ${quotient + 1}`,
     },
     slips: { droppedNeededRemainder: quotient },
@@ -137,14 +173,15 @@ function roundQuotientUp(
 function roundQuotientDown(
   quotient: number,
   remainder: number,
-  unit: Unit,
+  { unit, itemUnit, oneMoreZh }: RoundingStory,
 ): Interpretation {
   const result = toQuantity(quotient, unit);
+  const leftover = toQuantity(remainder, itemUnit);
   return {
     result: quotient,
     step: {
-      en: text`The remainder of ${remainder} is not enough for another ${unit.one}, so the most is ${result}.`,
-      zh: text`余下的${remainder}不够一${unit.zh}，用“去尾法”，最多是${result}。`,
+      en: text`With only ${leftover} left, there is not enough for another ${unit.one}. That makes ${result}.`,
+      zh: text`剩下的${leftover}不够${oneMoreZh}，用“去尾法”，最多是${result}。`,
     },
     slips: {
       countedIncompleteGroup: quotient + 1,
@@ -156,7 +193,7 @@ function roundQuotientDown(
 function keepRemainder(
   quotient: number,
   remainder: number,
-  unit: Unit,
+  { unit }: DivisionStory,
 ): Interpretation {
   const result = toQuantity(remainder, unit);
   return {
@@ -169,24 +206,15 @@ function keepRemainder(
   };
 }
 
-const FORMS = [
-  { form: 'roundUp', stories: ROUND_UP_STORIES, interpret: roundQuotientUp },
-  {
-    form: 'roundDown',
-    stories: ROUND_DOWN_STORIES,
-    interpret: roundQuotientDown,
-  },
-  { form: 'leftover', stories: REMAINDER_STORIES, interpret: keepRemainder },
-];
-
-export function generateInterpretRemainders(
+function askDivision<Situation extends DivisionStory>(
   random: Random,
   { maxDivisor, maxQuotient }: Params,
+  { form, stories, interpret }: DivisionForm<Situation>,
 ): Problem {
-  const { form, stories, interpret } = random.pickOne(FORMS);
-  const { unit, sizeRange, describeStory } = random.pickOne(
-    stories.filter(story => story.sizeRange[0] <= maxDivisor),
+  const story = random.pickOne(
+    stories.filter(({ sizeRange }) => sizeRange[0] <= maxDivisor),
   );
+  const { unit, sizeRange, describeStory } = story;
   const size = random.pickInteger(
     sizeRange[0],
     Math.min(sizeRange[1], maxDivisor),
@@ -196,7 +224,7 @@ export function generateInterpretRemainders(
     random.pickInteger(Math.ceil(size / 4), size - 1),
   ];
   const total = size * quotient + remainder;
-  const { result, step, slips } = interpret(quotient, remainder, unit);
+  const { result, step, slips } = interpret(quotient, remainder, story);
   return {
     form,
     prompt: describeStory(total, size),
@@ -208,7 +236,7 @@ export function generateInterpretRemainders(
     },
     steps: [
       {
-        en: 'Divide, and keep the remainder.',
+        en: 'Find the quotient and the remainder.',
         zh: '先算出商和余数。',
         equation: math`${total} ÷ ${size} = ${toRemainder(quotient, remainder)}`,
         diagram: {
@@ -229,4 +257,30 @@ export function generateInterpretRemainders(
     ],
     slips,
   };
+}
+
+export function generateInterpretRemainders(
+  random: Random,
+  params: Params,
+): Problem {
+  return random.pickOne([
+    () =>
+      askDivision(random, params, {
+        form: 'roundUp',
+        stories: ROUND_UP_STORIES,
+        interpret: roundQuotientUp,
+      }),
+    () =>
+      askDivision(random, params, {
+        form: 'roundDown',
+        stories: ROUND_DOWN_STORIES,
+        interpret: roundQuotientDown,
+      }),
+    () =>
+      askDivision(random, params, {
+        form: 'leftover',
+        stories: REMAINDER_STORIES,
+        interpret: keepRemainder,
+      }),
+  ])();
 }

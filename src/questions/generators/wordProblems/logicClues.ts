@@ -164,19 +164,26 @@ function explainElimination(
   situation: Situation,
   names: Expression[],
   solution: Solution,
+  indirectClue?: Sentence,
 ): Step[] {
   const [first, second, third] = solution;
+  const therefore = { en: 'So', zh: '所以' };
   return [
     joinSentences([
       {
         en: 'Start with the clue that settles one child.',
         zh: '先看能确定一个人的那条信息。',
       },
+      ...(indirectClue ? [indirectClue, therefore] : []),
       describeMatch(situation, first),
     ]),
     joinSentences([
-      describeMismatch(situation, second.name, [first.item, third.item]),
-      { en: 'So', zh: '所以' },
+      {
+        en: `That leaves ${second.item.phraseEn} and ${third.item.phraseEn}.`,
+        zh: `还剩${second.item.label.zh}和${third.item.label.zh}。`,
+      },
+      describeMismatch(situation, second.name, [third.item]),
+      therefore,
       describeMatch(situation, second),
     ]),
     {
@@ -204,11 +211,12 @@ export function generateLogicClues(
     .shuffleItems(names)
     .map((name, index) => ({ name, item: items[index] }));
   const [first, second, third] = solution;
-  const isIndirect = level === 'full' && random.pickBoolean();
-  const clues = [
-    isIndirect
+  const indirectClue =
+    level === 'full' && random.pickBoolean()
       ? describeMismatch(situation, first.name, [second.item, third.item])
-      : describeMatch(situation, first),
+      : undefined;
+  const clues = [
+    indirectClue ?? describeMatch(situation, first),
     describeMismatch(situation, second.name, [third.item]),
   ];
   const [asked, other] = random.shuffleItems([second, third]);
@@ -234,7 +242,7 @@ export function generateLogicClues(
       en: 'Find the child you can be sure about. Then rule out choices for the others.',
       zh: '先找出能确定的那个人，再用排除法想另外两人。',
     },
-    steps: explainElimination(situation, names, solution),
+    steps: explainElimination(situation, names, solution, indirectClue),
     slips: { overlookedNegativeClue: toOption(other) },
   };
 }

@@ -78,7 +78,7 @@ export function generateMoreThanLessThanStories(
     steps: [
       ...(isInverted ? [inversionStep] : []),
       {
-        en: text`The amount for ${askedSubject.en} is ${gap} ${asksLarger ? 'more' : 'less'} than ${known}.`,
+        en: text`You need the number that is ${gap} ${asksLarger ? 'more' : 'less'} than ${known}.`,
         zh: text`要求的是比${known}${asksLarger ? '多' : '少'}${gap}的数。`,
       },
       asksLarger

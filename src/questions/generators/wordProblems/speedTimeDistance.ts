@@ -70,7 +70,7 @@ function askDistance(journey: Journey): Problem {
     diagram: createEqualGroupsModel(time, unitDistance, math`?`),
     answer: createNumberAnswer(distance, { unit: units.distance }),
     hint: {
-      en: `The same distance is covered in every ${units.time.one}.`,
+      en: `Every ${units.time.one} adds the same distance. How many ${units.time.other} are there?`,
       zh: `每${units.time.zh}的路程相同，想一想一共有几个这样的路程。`,
     },
     steps: [

@@ -103,7 +103,7 @@ function askLarger(
     answer: createNumberAnswer(larger, { unit: situation.unit }),
     hint: {
       en: 'Each part of the long bar is the same as the short bar.',
-      zh: '长线段的每一份都和短线段同样多。',
+      zh: '长的那条里，每一份都和短的同样多。',
     },
     steps: [
       {
@@ -140,7 +140,7 @@ function askSmaller(
     }),
     hint: {
       en: 'You know the long bar. The short bar is one of its equal parts.',
-      zh: '已知的是长线段，短线段相当于其中的一份。',
+      zh: '已知的是长的那条，短的是其中的一份。',
     },
     steps: [
       {

@@ -29,15 +29,9 @@ interface RateData extends Required<RateSituation> {
   newCount: number;
 }
 
-const RATE_HINT = {
-  en: 'First find the amount for just one.',
-  zh: '先求出一份是多少。',
-};
-
-function explainRate({ rate, count, countUnit }: RateData): Step {
+function explainRate({ rate, count, findRateInstruction }: RateData): Step {
   return {
-    en: `Find the amount for one ${countUnit.one}.`,
-    zh: `先求每${countUnit.zh}是多少。`,
+    ...findRateInstruction,
     equation: math`${rate * count} ÷ ${count} = ${rate}`,
   };
 }
@@ -73,12 +67,12 @@ function askNewAmount(data: RateData): Problem {
       ],
     },
     answer: createNumberAnswer(rate * newCount, { unit: amountUnit }),
-    hint: RATE_HINT,
+    hint: data.findRateInstruction,
     steps: [
       explainRate(data),
       {
         en: text`Multiply to find the amount for ${target}.`,
-        zh: text`再求${target}是多少。`,
+        zh: text`${target}就是${newCount}个${toQuantity(rate, amountUnit)}，用乘法。`,
         equation: math`${rate} × ${newCount} = ${rate * newCount}`,
       },
     ],
@@ -121,7 +115,7 @@ function askNewCount(data: RateData): Problem {
       ],
     },
     answer: createNumberAnswer(newCount, { unit: countUnit, form: 'integer' }),
-    hint: RATE_HINT,
+    hint: data.findRateInstruction,
     steps: [explainRate(data), explainGrouping(amount, rate)],
     slips: { stoppedAfterFirstStep: rate },
   };

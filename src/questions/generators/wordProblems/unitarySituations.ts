@@ -11,6 +11,7 @@ export interface RateSituation {
   countUnit: Unit;
   /** The session's money by default. */
   amountUnit?: Unit;
+  findRateInstruction: Sentence;
   describeRate: (count: number, amount: Value) => Sentence;
   askAmount: (count: number) => Sentence;
   askCount: (amount: Value) => Sentence;
@@ -19,6 +20,10 @@ export interface RateSituation {
 export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('notebook', '本'),
+    findRateInstruction: {
+      en: 'First find the cost of one notebook.',
+      zh: '先求一本笔记本多少钱。',
+    },
     describeRate: (count, amount) => ({
       en: text`${count} notebooks cost ${amount}.`,
       zh: text`买${count}本笔记本用了${amount}。`,
@@ -35,6 +40,10 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: UNITS.hour,
     amountUnit: UNITS.meter,
+    findRateInstruction: {
+      en: 'First find how much he builds in one hour.',
+      zh: '先求一小时修多少米。',
+    },
     describeRate: (count, amount) => ({
       en: text`In ${count} hours, a farmer builds ${amount} of fence.`,
       zh: text`王叔叔${count}小时修了${amount}篱笆。`,
@@ -51,6 +60,10 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('hive', '箱'),
     amountUnit: UNITS.kilogram,
+    findRateInstruction: {
+      en: 'First find how much one hive gives.',
+      zh: '先求一箱蜜蜂酿多少千克蜂蜜。',
+    },
     describeRate: (count, amount) => ({
       en: text`${count} beehives give ${amount} of honey.`,
       zh: text`${count}箱蜜蜂酿了${amount}蜂蜜。`,
@@ -67,6 +80,10 @@ export const RATE_SITUATIONS: RateSituation[] = [
   {
     countUnit: defineCountUnit('bucket', '个'),
     amountUnit: UNITS.liter,
+    findRateInstruction: {
+      en: 'First find how much one bucket holds.',
+      zh: '先求一个水桶能装多少升水。',
+    },
     describeRate: (count, amount) => ({
       en: text`${count} matching buckets hold ${amount} of water.`,
       zh: text`${count}个同样的水桶能装${amount}水。`,
