@@ -27,11 +27,11 @@ export const LARGE_CHANGES: ChangeSituation[] = [
     }),
     describeGain: count => ({
       en: text`Then ${count} got on.`,
-      zh: text`上来了${count}人。`,
+      zh: text`上来了${count}名。`,
     }),
     describeLoss: count => ({
       en: text`Then ${count} got off.`,
-      zh: text`下去了${count}人。`,
+      zh: text`下去了${count}名。`,
     }),
   },
   {

@@ -66,7 +66,7 @@ const SITUATIONS: Situation[] = [
     greater: { noun: defineNoun('spider', '只', '蜘蛛'), rate: 8 },
     unit: defineCountUnit('leg', '条腿'),
     describeStory: (lowRate, highRate, count, total) => ({
-      en: text`Beetles have ${lowRate} legs and spiders have ${highRate}. On a log are ${count} of them, with ${total} legs in all.`,
+      en: text`Beetles have ${lowRate} legs and spiders have ${highRate}. There are ${count} of these bugs on a log, with ${total} legs in all.`,
       zh: text`甲虫有${lowRate}条腿，蜘蛛有${highRate}条腿。甲虫和蜘蛛共${count}只，有${total}条腿。`,
     }),
   },
@@ -156,6 +156,8 @@ export function generateChickensAndRabbits(
   const asksGreater = level === 'easy' || random.pickBoolean();
   const { noun } = asksGreater ? greater : lesser;
   const askedCount = asksGreater ? greaterCount : lesserCount;
+  const lesserQuantity = toQuantity(lesserCount, lesser.noun);
+  const greaterQuantity = toQuantity(greaterCount, greater.noun);
   const remainderStep = {
     en: `The rest are ${lesser.noun.other}.`,
     zh: `其余的是${lesser.noun.zh}。`,
@@ -179,8 +181,8 @@ export function generateChickensAndRabbits(
       ...explainAssumption(situation, count, greaterCount),
       ...(asksGreater ? [] : [remainderStep]),
       {
-        en: 'Check the total.',
-        zh: '检验总数。',
+        en: text`Check with ${lesserQuantity} and ${greaterQuantity}, ${count} in all.`,
+        zh: text`检验：${lesserQuantity}和${greaterQuantity}，共${count}${lesser.noun.measureWord}。`,
         equation: math`${lesserCount} × ${lesser.rate} + ${greaterCount} × ${greater.rate} = ${total}`,
       },
     ],

@@ -55,12 +55,17 @@ export const SPACING_SITUATIONS: SpacingSituation[] = [
 ];
 
 export const INTERVAL_STORIES: (Story<[duration: number, count: number]> & {
+  hint: Bilingual;
   rule: Bilingual;
   durations: number[];
 })[] = [
   {
     unit: UNITS.minute,
     durations: [2, 3, 4, 5, 6],
+    hint: {
+      en: 'Draw the log. How many cuts make that many pieces?',
+      zh: '画一画：锯成这么多段，要锯几次？',
+    },
     rule: {
       en: 'There is one cut fewer than there are pieces.',
       zh: '锯的次数比段数少一。',
@@ -73,6 +78,10 @@ export const INTERVAL_STORIES: (Story<[duration: number, count: number]> & {
   {
     unit: UNITS.second,
     durations: [12, 15, 18, 20],
+    hint: {
+      en: 'Draw the floors. How many times do you climb from one to the next?',
+      zh: '画一画：从一楼出发，实际要上几层？',
+    },
     rule: {
       en: 'You start on the first floor, so there is one climb fewer than the floor number.',
       zh: '从一楼出发，要爬的层数比楼层数少一。',

@@ -33,25 +33,30 @@ interface Arrangement extends SpacingSituation {
   gapCount: number;
 }
 
+/** A number of posts or of gaps. `zh` names the number, as in 间隔数. */
+interface Tally {
+  count: number;
+  one: string;
+  other: string;
+  zh: string;
+}
+
 const LAYOUTS: Record<
   PostLayout,
-  { extraPostCount: number; ends: Bilingual; rule: Bilingual }
+  { extraPostCount: number; ends: Bilingual; condition: Bilingual }
 > = {
   bothEnds: {
     extraPostCount: 1,
     ends: { en: ', with one at each end', zh: '（两端都有）' },
-    rule: {
-      en: 'With both ends filled, the count is one more than the number of gaps.',
-      zh: '两端都有，数量比间隔数多一。',
-    },
+    condition: { en: 'With one at each end', zh: '两端都有' },
   },
   oneEnd: {
     extraPostCount: 0,
-    ends: { en: ', with one at just one end', zh: '（一端有，一端没有）' },
-    rule: {
-      en: 'With just one end filled, the count equals the number of gaps.',
-      zh: '只有一端有，数量等于间隔数。',
+    ends: {
+      en: ', with one at the start but none at the end',
+      zh: '（一端有，一端没有）',
     },
+    condition: { en: 'With one end empty', zh: '只有一端有' },
   },
   noEnds: {
     extraPostCount: -1,
@@ -59,28 +64,41 @@ const LAYOUTS: Record<
       en: ', leaving a full gap at both ends',
       zh: '（两端各空一个间隔）',
     },
-    rule: {
-      en: 'With neither end filled, the count is one less than the number of gaps.',
-      zh: '两端都没有，数量比间隔数少一。',
-    },
+    condition: { en: 'With both ends empty', zh: '两端都没有' },
   },
   loop: {
     extraPostCount: 0,
     ends: { en: '', zh: '' },
-    rule: {
-      en: 'Around a loop, the count equals the number of gaps.',
-      zh: '围成一圈，数量等于间隔数。',
-    },
+    condition: { en: 'Around a loop', zh: '围成一圈' },
   },
 };
 
-function explainRule(layout: PostLayout, known: number, result: number): Step {
+function tallyGaps({ gapCount }: Arrangement): Tally {
+  return { count: gapCount, one: 'gap', other: 'gaps', zh: '间隔数' };
+}
+
+function tallyPosts({ noun, layout, gapCount }: Arrangement): Tally {
   return {
-    ...LAYOUTS[layout].rule,
-    equation:
-      known === result
-        ? undefined
-        : math`${known} ${result > known ? '+' : '-'} 1 = ${result}`,
+    count: gapCount + LAYOUTS[layout].extraPostCount,
+    one: noun.one,
+    other: noun.other,
+    zh: `${noun.zh}的${noun.measureWord}数`,
+  };
+}
+
+function explainRule(layout: PostLayout, known: Tally, sought: Tally): Step {
+  const { condition } = LAYOUTS[layout];
+  if (sought.count === known.count) {
+    return {
+      en: text`${condition.en}, there are as many ${sought.other} as ${known.other}: ${sought.count}.`,
+      zh: text`${condition.zh}，${sought.zh}等于${known.zh}，也是${sought.count}。`,
+    };
+  }
+  const isMore = sought.count > known.count;
+  return {
+    en: `${condition.en}, there is one ${isMore ? 'more' : 'fewer'} ${sought.one} than there are ${known.other}.`,
+    zh: text`${condition.zh}，${sought.zh}比${known.zh}${isMore ? '多' : '少'}${1}。`,
+    equation: math`${known.count} ${isMore ? '+' : '-'} 1 = ${sought.count}`,
   };
 }
 
@@ -108,7 +126,8 @@ function askPostCount(arrangement: Arrangement): Problem {
   const { noun, line, loop, layout, spacing, gapCount } = arrangement;
   const site = layout === 'loop' ? loop : line;
   const length = toQuantity(spacing * gapCount, UNITS.meter);
-  const postCount = gapCount + LAYOUTS[layout].extraPostCount;
+  const postTally = tallyPosts(arrangement);
+  const postCount = postTally.count;
   const extent =
     layout === 'loop'
       ? { en: 'around', zh: '周长' }
@@ -143,7 +162,7 @@ function askPostCount(arrangement: Arrangement): Problem {
         zh: '总长除以间距，求出间隔数。',
         equation: math`${spacing * gapCount} ÷ ${spacing} = ${gapCount}`,
       },
-      explainRule(layout, gapCount, postCount),
+      explainRule(layout, tallyGaps(arrangement), postTally),
     ],
     slips: {
       mismatchedPostsAndGaps: postCount === gapCount ? gapCount + 1 : gapCount,
@@ -153,7 +172,8 @@ function askPostCount(arrangement: Arrangement): Problem {
 
 function askLength(arrangement: Arrangement): Problem {
   const { noun, line, layout, spacing, gapCount } = arrangement;
-  const postCount = gapCount + LAYOUTS[layout].extraPostCount;
+  const postTally = tallyPosts(arrangement);
+  const postCount = postTally.count;
   const posts = toQuantity(postCount, noun);
   const question =
     layout === 'loop'
@@ -179,7 +199,7 @@ function askLength(arrangement: Arrangement): Problem {
       zh: '总长是由间隔组成的，先想有多少个间隔。',
     },
     steps: [
-      explainRule(layout, postCount, gapCount),
+      explainRule(layout, postTally, tallyGaps(arrangement)),
       {
         en: 'Multiply one gap by the number of gaps.',
         zh: '间距乘间隔数等于总长。',
@@ -194,7 +214,7 @@ function askLength(arrangement: Arrangement): Problem {
 }
 
 function askIntervalTime(random: Random): Problem {
-  const { unit, durations, rule, describeStory } =
+  const { unit, durations, hint, rule, describeStory } =
     random.pickOne(INTERVAL_STORIES);
   const [duration, count] = [
     random.pickOne(durations),
@@ -205,10 +225,7 @@ function askIntervalTime(random: Random): Problem {
     form: 'intervalTime',
     prompt: describeStory(duration, count),
     answer: createNumberAnswer(total, { unit }),
-    hint: {
-      en: 'Sketch a small case. How many times does the work really happen?',
-      zh: '画个简单的图看一看：实际要做几次？',
-    },
+    hint,
     steps: [
       { ...rule, equation: math`${count} - 1 = ${count - 1}` },
       {
