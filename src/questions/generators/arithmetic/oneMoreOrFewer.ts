@@ -93,11 +93,11 @@ function createChangeProblem(
       operator === '+'
         ? {
             en: 'Count how many there are at first, then say the next number.',
-            zh: `先数一数原来有几${noun.measureWord}，再接着往下数一个。`,
+            zh: `先数一数原来有几${noun.measureWord}，再添一${noun.measureWord}。`,
           }
         : {
-            en: 'Leave one out, and count the rest.',
-            zh: '去掉一个不数，数一数剩下的。',
+            en: 'Cover one with your finger, and count the rest.',
+            zh: `用手遮住一${noun.measureWord}，数一数剩下的。`,
           },
     steps: [
       {
@@ -132,7 +132,7 @@ function askShownChange(calculation: Change, noun: CountableNoun): Problem {
     form: isJoining ? 'oneJoins' : 'oneLeaves',
     prompt: isJoining
       ? {
-          en: text`You see ${animals}. One more comes. How many now?`,
+          en: text`There ${calculation.left === 1 ? 'was' : 'were'} ${animals}. One more came. How many now?`,
           zh: text`有${animals}，又来了一${measureWord}。现在有几${measureWord}？`,
         }
       : {

@@ -46,7 +46,7 @@ function solveInUnits(
     ...calculation,
     diagram: hasBlocks ? createOperandBlocks(calculation) : undefined,
     hint: {
-      en: `How many ${unit.other} are in each number? Work with those.`,
+      en: `How many ${unit.other} make each number? Work with those.`,
       zh: `把两个数都看成几个${unit.zh}，再相${operator === '+' ? '加' : '减'}。`,
     },
     steps: [
@@ -77,7 +77,8 @@ function askUnitCount(
   return {
     form: 'countUnits',
     prompt: {
-      en: `How many ${unit.other} are in the answer?`,
+      // "How many hundreds are in 1,400?" can also mean its hundreds digit.
+      en: `The answer is equal to how many ${unit.other}?`,
       zh: `得数是几个${unit.zh}？`,
     },
     display: toColoredOperation(worked),
