@@ -22,6 +22,7 @@ import {
   createDivisionSetup,
   dropQuotientZeros,
   explainLongDivision,
+  getTrialDivisor,
   listDivisionStages,
   LONG_DIVISION_HINT,
   solveByLongDivision,
@@ -33,12 +34,11 @@ interface Params {
   maxDividend: number;
 }
 
-/** 试商: a divisor that is not a digit or a multiple of ten is rounded to estimate each quotient digit. */
 function explainTrialDivisor(divisor: number): Step[] {
-  if (divisor < 10 || divisor % 10 === 0) {
+  const rounded = getTrialDivisor(divisor);
+  if (rounded === divisor) {
     return [];
   }
-  const rounded = Math.round(divisor / 10) * 10;
   return [
     rounded < divisor
       ? {
@@ -98,7 +98,7 @@ function askFirstQuotientPlace({
     },
     steps: [
       {
-        en: text`From the left of ${dividend}, the first number that is at least ${divisor} is ${partialDividend}.`,
+        en: text`Take digits from the left of ${dividend}. You can stop at ${partialDividend}, which is enough to divide by ${divisor}.`,
         zh: text`从${dividend}的最高位看起，看到${partialDividend}就够除了。`,
       },
       explainLongDivision(dividend, divisor)[0],

@@ -20,6 +20,16 @@ export const LONG_DIVISION_HINT = {
   zh: '从最高位除起，除到哪一位，商就写在那一位上面。每次的余数都要比除数小。',
 };
 
+const DECIMAL_POINT_STEP = {
+  en: 'Put the decimal point of the quotient straight above the one in the dividend.',
+  zh: '点上商的小数点，和被除数的小数点对齐。',
+};
+
+/** 试商: a two-digit divisor is rounded to estimate each quotient digit. */
+export function getTrialDivisor(divisor: number): number {
+  return divisor < 10 ? divisor : Math.round(divisor / 10) * 10;
+}
+
 export function createDivisionSetup(
   dividend: Value,
   divisor: Value,
@@ -58,6 +68,38 @@ export function listDivisionStages(
   return stages;
 }
 
+function describeStart(
+  { partialDividend }: DivisionStage,
+  divisor: number,
+): Sentence {
+  const leadingDigits = Math.floor(partialDividend / 10);
+  return String(partialDividend).length > String(divisor).length
+    ? {
+        en: text`${leadingDigits} is less than ${divisor}, so start with ${partialDividend}.`,
+        zh: text`${leadingDigits}比${divisor}小，不够除，要多看一位。`,
+      }
+    : { en: text`Start with ${partialDividend}.`, zh: '从被除数的高位除起。' };
+}
+
+/** Empty where the estimate needs no adjusting, or where the digit is plain without one. */
+function describeWrongEstimate(
+  { partialDividend, quotientDigit }: DivisionStage,
+  divisor: number,
+): Sentence[] {
+  const trialDivisor = getTrialDivisor(divisor);
+  const estimate = Math.min(9, Math.floor(partialDividend / trialDivisor));
+  if (estimate === quotientDigit || estimate === 0 || quotientDigit === 0) {
+    return [];
+  }
+  const isTooBig = estimate > quotientDigit;
+  return [
+    {
+      en: text`Rounding ${divisor} to ${trialDivisor} suggests ${estimate}, which is too ${isTooBig ? 'big' : 'small'}.`,
+      zh: text`把${divisor}看作${trialDivisor}，试商${estimate}，${isTooBig ? '商大了，要调小' : '商小了，要调大'}。`,
+    },
+  ];
+}
+
 function describeBringingDown(
   { partialDividend }: DivisionStage,
   isAppendedZero: boolean,
@@ -88,7 +130,7 @@ function explainQuotientDigit(
     };
   }
   return {
-    en: text`Since ${divisor} goes into it ${quotientDigit === 1 ? 'once' : text`${quotientDigit} times`}, write ${quotientDigit} in the ${en} place.`,
+    en: text`Since ${divisor} fits ${quotientDigit === 1 ? 'once' : text`${quotientDigit} times`}, write ${quotientDigit} in the ${en} place.`,
     zh: text`${partialDividend}除以${divisor}，在${zh}上商${quotientDigit}。`,
     equation: [
       math`${divisor} × ${quotientDigit} = ${product}`,
@@ -97,40 +139,33 @@ function explainQuotientDigit(
   };
 }
 
-/** One step for each digit of the quotient, down to `places` decimal places. */
+/** One step for each digit of the quotient and one for its point, down to `places` decimal places. */
 export function explainLongDivision(
   dividend: Value,
   divisor: number,
   places = 0,
 ): Step[] {
   const stages = listDivisionStages(dividend, divisor, places);
-  return stages.map((stage, index) => {
+  return stages.flatMap((stage, index): Step[] => {
     const exponent = stage.column - places;
-    const pointSentences =
-      exponent === -1
-        ? [
-            {
-              en: 'Line up the decimal point of the quotient with that of the dividend.',
-              zh: '点上商的小数点，和被除数的小数点对齐。',
-            },
-          ]
-        : [];
     const firstSentence =
       index === 0
-        ? {
-            en: text`Start with ${stage.partialDividend}.`,
-            zh: '从被除数的高位除起。',
-          }
+        ? describeStart(stage, divisor)
         : describeBringingDown(stage, -exponent > countPlaces(dividend));
     const digitStep = explainQuotientDigit(stage, divisor, exponent);
-    return {
-      ...joinSentences([...pointSentences, firstSentence, digitStep]),
+    const step = {
+      ...joinSentences([
+        firstSentence,
+        ...describeWrongEstimate(stage, divisor),
+        digitStep,
+      ]),
       equation: digitStep.equation,
       diagram: {
         ...createDivisionSetup(dividend, divisor, places),
         stages: stages.slice(0, index + 1),
       },
     };
+    return exponent === -1 ? [DECIMAL_POINT_STEP, step] : [step];
   });
 }
 
