@@ -96,7 +96,7 @@ function askCheck(random: Random, calculation: AdditiveCalculation): Problem {
           }
         : {
             en: 'The difference plus the number taken away must give the starting number.',
-            zh: '差加减数，应该等于被减数。',
+            zh: '差与减数相加，应该等于被减数。',
           },
       {
         en: text`This leads back to ${left}, so the answer is right.`,

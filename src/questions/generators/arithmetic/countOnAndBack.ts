@@ -1,7 +1,6 @@
 import {
   applyColor,
   createBoxesAnswer,
-  defineNoun,
   math,
   text,
   toQuantity,
@@ -23,14 +22,13 @@ import {
   createJumpLine,
   createStartLine,
   explainCounting,
+  HOP,
 } from './methods/counting';
 
 interface Params {
   maxTotal: number;
   maxJumpCount: number;
 }
-
-const HOP = defineNoun('hop', '格', '');
 
 function askSumOnLine(calculation: AdditiveCalculation): Problem {
   const isForward = calculation.operator === '+';

@@ -7,6 +7,7 @@ import {
   text,
   toQuantity,
   toRemainder,
+  type CountableNoun,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -31,15 +32,16 @@ interface Params {
 const MAX_PICTURED_COUNT = 24;
 const MAX_PICTURED_GROUP_COUNT = 5;
 
-function askDivision(division: RemainderDivision): Problem {
+function askDivisionOf(
+  noun: CountableNoun,
+  division: RemainderDivision,
+): Problem {
   const { dividend, divisor, quotient, remainder } = division;
   const product = divisor * quotient;
   const isPictured =
     dividend <= MAX_PICTURED_COUNT && quotient <= MAX_PICTURED_GROUP_COUNT;
   return askQuotientAndRemainder(division, {
-    diagram: isPictured
-      ? createUndividedPicture(OBJECTS.apple, dividend)
-      : undefined,
+    diagram: isPictured ? createUndividedPicture(noun, dividend) : undefined,
     hint: {
       en: text`Go up the ${divisor} times table as far as you can without passing ${dividend}.`,
       zh: text`想：${divisor}和几相乘的积最接近${dividend}，又比它小？`,
@@ -50,7 +52,7 @@ function askDivision(division: RemainderDivision): Problem {
         zh: text`想口诀：${formatRhyme(divisor, quotient)}。${dividend}里面最多有${quotient}个${divisor}。`,
         equation: math`${quotient} × ${divisor} = ${product}`,
         diagram: isPictured
-          ? createGroupedPicture(OBJECTS.apple, quotient, divisor, remainder)
+          ? createGroupedPicture(noun, quotient, divisor, remainder)
           : undefined,
       },
       {
@@ -62,11 +64,15 @@ function askDivision(division: RemainderDivision): Problem {
   });
 }
 
+function askDivision(division: RemainderDivision): Problem {
+  return askDivisionOf(OBJECTS.apple, division);
+}
+
 function askPackingStory(division: RemainderDivision, random: Random): Problem {
   const noun = random.pickOne(FOODS);
   const total = toQuantity(division.dividend, noun);
   return {
-    ...askDivision(division),
+    ...askDivisionOf(noun, division),
     form: 'remainderStory',
     prompt: {
       en: text`Pack ${total} into as many bags of ${division.divisor} as you can. How many bags are full, and how many ${noun.other} are left?`,
@@ -126,7 +132,7 @@ function askLargestRemainder({ divisor }: RemainderDivision): Problem {
         zh: text`剩下${divisor}个就又能分一份，所以余数要比除数${divisor}小。`,
       },
       {
-        en: 'The largest such number is one less.',
+        en: text`The largest remainder is one less than ${divisor}.`,
         zh: text`最大的余数比除数少${1}。`,
         equation: math`${divisor} - 1 = ${divisor - 1}`,
       },

@@ -48,7 +48,7 @@ function askShareSize({ total, groupCount, size, noun }: Sharing): Problem {
     },
     steps: [
       {
-        en: text`One on every plate uses ${groupCount} each round: ${runningTotals.en}.`,
+        en: text`Put one on each plate. Each round uses ${groupCount} more: ${runningTotals.en}.`,
         zh: text`每盘放一${noun.measureWord}，一轮分掉${groupCount}${noun.measureWord}：${runningTotals.zh}。`,
       },
       {

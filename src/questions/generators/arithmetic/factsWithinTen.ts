@@ -1,4 +1,5 @@
 import {
+  math,
   pickForLevel,
   text,
   type GeneratorContext,
@@ -39,15 +40,18 @@ function solveByCountingOn(
     left: Math.max(left, right),
     right: Math.min(left, right),
   };
+  const swapStep = {
+    en: 'Put the bigger number first. The total stays the same.',
+    zh: '把大的数换到前面，得数不变。',
+    equation: math`${left} + ${right} = ${right} + ${left}`,
+  };
   return {
     ...calculation,
     hint: {
       en: text`Start at ${largerFirst.left} and count on.`,
       zh: text`记住${largerFirst.left}，再接着往后数。`,
     },
-    steps: [
-      { ...explainCounting(largerFirst), equation: toEquation(calculation) },
-    ],
+    steps: [...(left < right ? [swapStep] : []), explainCounting(largerFirst)],
     slips: { countedStartingNumber: countFromStartingNumber(largerFirst) },
   };
 }

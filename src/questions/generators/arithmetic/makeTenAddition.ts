@@ -40,18 +40,19 @@ function solveByMakingTen(calculation: AdditiveCalculation): WorkedCalculation {
   const [larger, smaller] = [Math.max(left, right), Math.min(left, right)];
   const complement = 10 - larger;
   const excess = smaller - complement;
+  const isDouble = left === right;
   return {
     ...calculation,
     instruction: { en: 'Make a ten to add.', zh: '用凑十法算一算。' },
     diagram: createAddendGrids(calculation),
     hint: {
       en: text`How many does ${larger} need to make ten? Take them from the other number.`,
-      zh: text`看大数，拆小数：${larger}和几凑成十？`,
+      zh: text`${larger}和几凑成十？就从另一个数里分出几。`,
     },
     steps: [
       {
-        en: text`${larger} needs ${complement} to make ${10}, so split ${smaller} into ${complement} and ${excess}.`,
-        zh: text`${larger}和${complement}凑成${10}，把${smaller}分成${complement}和${excess}。`,
+        en: text`${larger} needs ${complement} to make ${10}, so split the ${isDouble ? 'other ' : ''}${smaller} into ${complement} and ${excess}.`,
+        zh: text`${larger}和${complement}凑成${10}，把${isDouble ? '另一个' : ''}${smaller}分成${complement}和${excess}。`,
         equation: math`${smaller} = ${complement} + ${excess}`,
       },
       {

@@ -62,7 +62,7 @@ function toLabeledJump(jump: AdditiveCalculation): OpenJump {
 
 function describeJump(index: number, jumpCount: number): Sentence {
   if (index === 0) {
-    return { en: 'Jump the tens first.', zh: '先跳几个十。' };
+    return { en: 'Jump the tens first.', zh: '先跳整十数。' };
   }
   return index < jumpCount - 1
     ? {
@@ -121,7 +121,7 @@ function askLastJump(calculation: AdditiveCalculation): Problem {
     },
     steps: [
       {
-        en: text`Take the jumps already made from ${right}.`,
+        en: text`The jumps must make ${right}. Subtract the ones that are shown.`,
         zh: text`一共要跳${right}，去掉已经跳过的。`,
         equation: math`${joinValues([right, ...shownJumps.map(jump => jump.right)], '-')} = ${lastJump.right}`,
       },

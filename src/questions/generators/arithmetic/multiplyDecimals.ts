@@ -79,7 +79,11 @@ function askPointPosition(worked: WorkedCalculation): Problem {
     },
     { ...explainProductPoint(left, right), diagram: undefined },
   ];
-  return askFromKnownFact({ ...worked, steps }, fact);
+  const hint = {
+    en: 'You already have the digits. Count the decimal places in both factors.',
+    zh: '不用重新算，看因数中一共有几位小数。',
+  };
+  return askFromKnownFact({ ...worked, hint, steps }, fact);
 }
 
 export function generateMultiplyDecimals(

@@ -4,6 +4,7 @@ import {
   createNumberAnswer,
   createRange,
   math,
+  text,
   toRational,
   type Bilingual,
   type Expression,
@@ -131,7 +132,7 @@ function askLawName(random: Random): Problem {
       otherLaws.map(({ name }) => name),
     ),
     hint: {
-      en: 'Compare the sides. Did the order change, did the grouping change, or was a factor shared out?',
+      en: 'Compare the sides. Did the order change, did the grouping change, or was each addend multiplied?',
       zh: '比一比等号两边：是数的位置变了，运算顺序变了，还是分别去乘了？',
     },
     steps: [
@@ -164,9 +165,9 @@ function askLawCompletion(random: Random): Problem {
     steps: [
       law.statement,
       {
-        en: 'So the same numbers appear on both sides.',
-        zh: `根据${law.name.zh}填数。`,
-        equation: math`${left} = ${right}`,
+        en: text`Both sides use the same numbers, so the right side needs ${hidden}.`,
+        zh: text`根据${law.name.zh}，方框里填${hidden}。`,
+        equation: right,
       },
     ],
     slips: { gaveTotalForPart: toRational(left) },

@@ -62,6 +62,13 @@ function askFoldedFingers(count: number): Problem {
     },
     diagram: undefined,
     hint: { en: 'Try it with your own hands.', zh: '用自己的小手试一试。' },
+    steps: [
+      {
+        ...explainComplement(count),
+        en: text`Draw a dot for each finger. With ${count} down and ${10 - count} up, that makes ${10}.`,
+        zh: text`一个圆片表示一根手指。弯下${count}根，还伸着${10 - count}根，合起来是${10}根。`,
+      },
+    ],
   };
 }
 

@@ -103,7 +103,7 @@ function askPictureEquation(
   noun: CountableNoun,
 ): Problem {
   const { left, operator, right } = calculation;
-  const { diagram, hint, steps } = solveWithPicture(calculation, noun);
+  const { diagram, steps } = solveWithPicture(calculation, noun);
   const result = calculateInteger(calculation);
   const form = operator === '+' ? 'completeAddition' : 'completeSubtraction';
   return {
@@ -122,7 +122,16 @@ function askPictureEquation(
     display: math`${applyColor(left, 'sky')} ${operator} □ = □`,
     diagram,
     answer: createBoxesAnswer([right, result], { equivalents: 'reject' }),
-    hint,
+    hint:
+      operator === '+'
+        ? {
+            en: 'Count the second group. Then count both groups together.',
+            zh: '先数右边添上的，再把两边合起来数。',
+          }
+        : {
+            en: 'Count the crossed-out ones first. Then count the others.',
+            zh: '先数划掉的，再数没有划掉的。',
+          },
     steps: [
       operator === '+'
         ? {

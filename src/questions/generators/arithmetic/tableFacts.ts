@@ -37,16 +37,16 @@ function pickFactors(
 
 function askMissingFactor(missingFactor: number, knownFactor: number): Problem {
   const product = missingFactor * knownFactor;
-  const {
-    hint,
-    steps: [recallStep],
-  } = solveDivisionFact(product, knownFactor);
+  const [recallStep] = solveDivisionFact(product, knownFactor).steps;
   return {
     form: 'missingFactor',
     prompt: MISSING_NUMBER_PROMPT,
     display: math`${knownFactor} × □ = ${product}`,
     answer: createNumberAnswer(missingFactor),
-    hint,
+    hint: {
+      en: text`Go up the ${knownFactor} times table until you reach ${product}.`,
+      zh: text`带有${knownFactor}的乘法口诀里，哪一句的得数是${product}？`,
+    },
     steps: [
       recallStep,
       {
@@ -78,7 +78,7 @@ function askNextFact(count: number, size: number): Problem {
     {
       ...worked,
       hint: {
-        en: text`How many more groups of ${size} is this than the fact you are given?`,
+        en: text`Start from the fact you are given. How many more groups of ${size} do you need?`,
         zh: text`和已知的算式比一比，多了几个${size}？`,
       },
       steps: [addingStep, ...worked.steps.slice(-1)],

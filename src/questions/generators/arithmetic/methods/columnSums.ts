@@ -40,11 +40,11 @@ interface ColumnLayout {
 const HINTS = {
   '+': {
     en: 'Start at the right. When a column makes ten or more, carry to the next column.',
-    zh: '相同数位对齐，从最低位加起。哪一位满十，就向前一位进一。',
+    zh: '相同数位对齐，从个位加起。哪一位满十，就向前一位进一。',
   },
   '-': {
     en: 'Start at the right. When the top digit is too small, borrow from the next column.',
-    zh: '相同数位对齐，从最低位减起。哪一位不够减，就从前一位退一当十。',
+    zh: '相同数位对齐，从个位减起。哪一位不够减，就从前一位退一当十。',
   },
 };
 

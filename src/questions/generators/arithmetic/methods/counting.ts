@@ -2,8 +2,10 @@ import type { NumberLineDiagram } from '../../../../figures/diagrams/common/numb
 import {
   clampNumber,
   createRange,
+  defineNoun,
   joinAsList,
   text,
+  toQuantity,
   type Step,
 } from '../../../authoring';
 import {
@@ -15,6 +17,8 @@ import {
 const LINE_SPAN = 10;
 const LINE_START_INTERVAL = 5;
 const MAX_LINE_START = 10;
+
+export const HOP = defineNoun('hop', '格', '');
 
 /** The numbers said aloud when counting on or back. The starting number is not among them. */
 function listCountedNumbers({
@@ -72,7 +76,7 @@ export function explainCounting(calculation: AdditiveCalculation): Step {
   const { left, operator, right } = calculation;
   const counted = joinAsList(listCountedNumbers(calculation));
   return {
-    en: text`Start at ${left} and count ${operator === '+' ? 'on' : 'back'} ${right}: ${counted.en}.`,
+    en: text`Start at ${left} and count ${operator === '+' ? 'on' : 'back'} ${toQuantity(right, HOP)}: ${counted.en}.`,
     zh: text`从${left}起，${operator === '+' ? '接着' : '倒着'}数${right}个：${counted.zh}。`,
     equation: toEquation(calculation),
     diagram: createJumpLine(calculation),

@@ -9,6 +9,7 @@ import {
   math,
   toExpression,
   toRational,
+  type Bilingual,
   type Expression,
   type Problem,
   type Rational,
@@ -18,11 +19,20 @@ import {
 
 type Operation = ExpressionOf<'operation'>;
 
+type Bracket = ExpressionOf<'group'>['bracket'];
+
 /** The numbers in reading order, and the operators between them, without brackets. */
 interface FlatExpression {
   numbers: Expression[];
   operators: string[];
 }
+
+const OPERATION_NAMES: Record<string, Bilingual> = {
+  '+': { en: 'add', zh: '加法' },
+  '−': { en: 'subtract', zh: '减法' },
+  '×': { en: 'multiply', zh: '乘法' },
+  '÷': { en: 'divide', zh: '除法' },
+};
 
 function isOperation(node: Expression): node is Operation {
   return node.kind === 'operation';
@@ -32,7 +42,7 @@ function isMultiplicative({ operator }: Operation): boolean {
   return operator === '×' || operator === '÷';
 }
 
-function listGroups(expression: Expression): ExpressionOf<'group'>[] {
+export function listGroups(expression: Expression): ExpressionOf<'group'>[] {
   return listNodes(expression).filter(node => node.kind === 'group');
 }
 
@@ -71,7 +81,11 @@ function applyOperation(node: Expression, operation: Operation): Expression {
     : reduced;
 }
 
-function describeRule(expression: Expression): Sentence {
+/** `previousBracket` is the kind that the step before worked inside. */
+function describeRule(
+  expression: Expression,
+  previousBracket?: Bracket,
+): Sentence {
   const group = findInnermostGroup(expression);
   const operations = listNodes(group ?? expression).filter(isOperation);
   const hasMixedPrecedence =
@@ -81,13 +95,20 @@ function describeRule(expression: Expression): Sentence {
       group.bracket === '('
         ? { en: 'parentheses', zh: '小括号' }
         : { en: 'brackets', zh: '中括号' };
+    if (group.bracket === previousBracket) {
+      return {
+        en: `There is still work to do inside ${name.en}.`,
+        zh: `接着算${name.zh}里面的。`,
+      };
+    }
     return {
       en: `Work inside the ${name.en}${hasMixedPrecedence ? ', multiplying or dividing first' : ' before anything outside them'}.`,
       zh: `有${name.zh}，要先算${name.zh}里面的${hasMixedPrecedence ? '，里面也是先乘除、后加减' : ''}。`,
     };
   }
   if (operations.length === 1) {
-    return { en: 'Do the last operation.', zh: '算出最后一步。' };
+    const { en, zh } = OPERATION_NAMES[operations[0].operator];
+    return { en: `Last, ${en}.`, zh: `最后算${zh}。` };
   }
   return hasMixedPrecedence
     ? {
@@ -100,17 +121,23 @@ function describeRule(expression: Expression): Sentence {
       };
 }
 
-export function explainEvaluation(expression: Expression): Step[] {
+export function explainEvaluation(
+  expression: Expression,
+  previousBracket?: Bracket,
+): Step[] {
   if (expression.kind === 'number') {
     return [];
   }
   const operation = findNextOperation(expression);
   return [
     {
-      ...describeRule(expression),
+      ...describeRule(expression, previousBracket),
       equation: math`${operation} = ${toRational(operation)}`,
     },
-    ...explainEvaluation(applyOperation(expression, operation)),
+    ...explainEvaluation(
+      applyOperation(expression, operation),
+      findInnermostGroup(expression)?.bracket,
+    ),
   ];
 }
 

@@ -57,7 +57,7 @@ export function explainPictureCount(calculation: AdditiveCalculation): Step {
         zh: text`合起来数一数：${counted.zh}。`,
       }
     : {
-        en: text`Count the ones that are left: ${counted.en}.`,
+        en: text`Count what is left: ${counted.en}.`,
         zh: text`数一数剩下的：${counted.zh}。`,
       };
 }

@@ -37,10 +37,15 @@ function explainGroups(count: number, size: number): Step {
       equation: math`${toRepeatedSum(count, size)} = ${count * size}`,
     };
   }
+  const extraCount = count - 5;
   return {
-    en: text`${count} groups of ${size} are ${5} groups and ${count - 5} more.`,
-    zh: text`${count}个${size}，就是${5}个${size}再加${count - 5}个${size}。`,
-    equation: math`${5 * size} + ${(count - 5) * size} = ${count * size}`,
+    en: text`Split ${count} groups of ${size} into ${5} groups and ${extraCount} ${extraCount === 1 ? 'group' : 'groups'}.`,
+    zh: text`${count}个${size}，就是${5}个${size}再加${extraCount}个${size}。`,
+    equation: [
+      math`5 × ${size} = ${5 * size}`,
+      math`${extraCount} × ${size} = ${extraCount * size}`,
+      math`${5 * size} + ${extraCount * size} = ${count * size}`,
+    ],
   };
 }
 
