@@ -39,7 +39,7 @@ export const COMMON_FACTOR_STORIES: PairStory[] = [
     operandUnits: [OBJECTS.apple, OBJECTS.pear],
     answerUnit: COUNT_UNITS.bag,
     describeOperands: (first, second) => ({
-      en: text`${first} and ${second} are packed into identical bags with no fruit left over. What is the greatest possible number of bags?`,
+      en: text`${first} and ${second} are all packed into bags. The apples are shared equally among the bags, and so are the pears. What is the greatest possible number of bags?`,
       zh: text`把${first}和${second}装袋，每袋苹果同样多，梨也同样多，正好装完。最多能装多少袋？`,
     }),
   },
@@ -99,7 +99,7 @@ export const COMMON_MULTIPLE_STORIES: PairStory[] = [
     operandUnits: [COOKIE, COOKIE],
     answerUnit: COOKIE,
     describeOperands: (first, second) => ({
-      en: text`A batch fills boxes of ${first} or boxes of ${second} with none left over. What is the least number of cookies it could have?`,
+      en: text`A baker can pack a batch in boxes of ${first} or in boxes of ${second}. Either way, none are left over. What is the least number of cookies in the batch?`,
       zh: text`一批饼干，每盒装${first}或每盒装${second}，都正好装完。这批饼干至少有多少块？`,
     }),
   },
