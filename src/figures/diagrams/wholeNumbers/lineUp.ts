@@ -2,8 +2,8 @@ import { toOrdinal } from '../../../math/values';
 import type { ChalkColor } from '../../../types/chalk';
 import type { Language } from '../../../types/language';
 import { joinAsList, text, type Sentence } from '../../../wording/text';
-import { drawArrow, drawGlyph, drawLabel } from '../../draw';
-import { createScene, type Scene } from '../../scene';
+import { drawGlyph, drawLabel, drawLine, fillPolygon } from '../../draw';
+import { createScene, type Scene, type SceneElement } from '../../scene';
 import type { PicturedNoun } from '../common/counters';
 
 interface LineMember {
@@ -24,13 +24,34 @@ const MAX_WIDTH = 296;
 const MAX_CELL_SIZE = 70;
 const FLAG = { en: 'flag', zh: '小旗' };
 
+/** Taller than the animals, so that it is not counted as one of them. */
+function drawFlag(pitch: number, groundY: number): SceneElement[] {
+  const cellSize = Math.abs(pitch);
+  const [poleX, topY] = [0.3 * pitch, -1.05 * cellSize];
+  return [
+    fillPolygon(
+      [
+        [poleX, topY],
+        [-0.45 * pitch, topY + 0.3 * cellSize],
+        [poleX, topY + 0.6 * cellSize],
+      ],
+      'coral',
+      'solid',
+    ),
+    drawLine([
+      [poleX, topY],
+      [poleX, groundY],
+    ]),
+  ];
+}
+
 export function drawLineUp(
   { members, flagSide, showsOrdinals }: LineUpDiagram,
   language: Language,
 ): Scene {
   const cellSize = Math.min(MAX_CELL_SIZE, MAX_WIDTH / (members.length + 1));
   const pitch = flagSide === 'left' ? cellSize : -cellSize;
-  const groundY = cellSize / 2 + 8;
+  const groundY = cellSize / 2 + 4;
   const ordinals = members.map((_, index) =>
     drawLabel(
       toOrdinal(index + 1),
@@ -39,19 +60,17 @@ export function drawLineUp(
     ),
   );
   return createScene([
-    drawGlyph('flag-variant', [0, 0], cellSize * 0.9, {
-      color: 'coral',
-      isMirrored: flagSide === 'left',
-    }),
+    ...drawFlag(pitch, groundY),
     ...members.map(({ noun, color }, index) =>
       drawGlyph(noun.icon, [(index + 1) * pitch, 0], cellSize * 0.88, {
         color,
       }),
     ),
-    ...drawArrow(
+    // No arrowhead: a child could take it for the way to count, or the way the line faces.
+    drawLine(
       [
+        [-0.4 * pitch, groundY],
         [(members.length + 0.4) * pitch, groundY],
-        [0, groundY],
       ],
       { color: 'dim' },
     ),
