@@ -13,7 +13,10 @@ export interface PlaceValueTableDiagram {
   highlightedExponent?: number;
 }
 
-const PERIODS: Record<Language, { names: string[]; columnNames: string[] }> = {
+export const PERIODS: Record<
+  Language,
+  { names: string[]; columnNames: string[] }
+> = {
   en: {
     names: ['Ones', 'Thousands', 'Millions'],
     columnNames: ['O', 'T', 'H'],

@@ -20,7 +20,7 @@ import {
 } from '../../common/comparisons';
 import {
   askExtremeNumber,
-  COMPARISON_HINT,
+  describeComparingMethod,
   explainComparison,
 } from './comparisons';
 import { concatenateNumbers, getDigitValue, listPlaces } from './places';
@@ -61,7 +61,7 @@ function askSign(random: Random, params: Params): Problem {
     prompt: SIGN_PROMPT,
     display: math`${applyColor(left, 'sky')} ○ ${applyColor(right, 'coral')}`,
     answer: createSignAnswer(left, right),
-    hint: COMPARISON_HINT,
+    hint: describeComparingMethod([left, right]),
     steps: [
       explainComparison(left, right),
       {
@@ -140,7 +140,7 @@ function askOrder(random: Random, params: Params): Problem {
       toListOption(ordered),
       random.shuffleItems(unordered).map(toListOption),
     ),
-    hint: COMPARISON_HINT,
+    hint: describeComparingMethod(ordered),
     steps: [
       explainComparison(first, second),
       explainComparison(second, third),

@@ -5,6 +5,7 @@ import {
   text,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
 } from '../../authoring';
 import { describeExtreme } from './comparisons';
@@ -14,10 +15,17 @@ interface Params {
   optionCount: number;
 }
 
-const HINT = {
-  en: 'Count from zero. The later you say a number, the greater it is.',
-  zh: '从零开始数一数，越往后数到的数越大。',
-};
+function describeCountingOrder(isGreater: boolean): Sentence {
+  return isGreater
+    ? {
+        en: 'Count from zero. The later you say a number, the greater it is.',
+        zh: '从零开始数一数，越往后数到的数越大。',
+      }
+    : {
+        en: 'Count from zero. The sooner you say a number, the smaller it is.',
+        zh: '从零开始数一数，越先数到的数越小。',
+      };
+}
 
 function explainOrder(
   values: readonly number[],
@@ -51,7 +59,7 @@ function askExtreme(
   return {
     ...task,
     identity: `${task.form}:${values}`,
-    hint: HINT,
+    hint: describeCountingOrder(isGreater),
     steps: [explainOrder(values, target, maxValue), conclusion],
     slips: { confusedGreaterAndLess: opposite },
   };
@@ -78,7 +86,7 @@ function askInequality(
       zh: text`哪个数比${reference}${word.zh}？`,
     },
     answer: createChoiceAnswer(target, others),
-    hint: HINT,
+    hint: describeCountingOrder(isGreater),
     steps: [
       explainOrder([reference, target], target, maxValue),
       {

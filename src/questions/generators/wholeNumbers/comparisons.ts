@@ -8,6 +8,7 @@ import {
   text,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
 } from '../../authoring';
 import { findComparisonSign } from '../../common/comparisons';
@@ -19,10 +20,17 @@ interface Extreme extends Pick<Problem, 'form' | 'prompt' | 'answer'> {
   conclusion: Step;
 }
 
-export const COMPARISON_HINT = {
-  en: 'A number with more digits is greater. Otherwise compare digits from the left.',
-  zh: '先看位数，位数多的数大；位数相同，就从最高位比起。',
-};
+export function describeComparingMethod(values: readonly number[]): Sentence {
+  return values.every(value => listDigits(value).length === 2)
+    ? {
+        en: 'Compare the tens first. If they match, compare the ones.',
+        zh: '先比十位，十位相同再比个位。',
+      }
+    : {
+        en: 'A number with more digits is greater. Otherwise compare digits from the left.',
+        zh: '先看位数，位数多的数大；位数相同，就从最高位比起。',
+      };
+}
 
 /** `count` distinct numbers that have the first digit of `value` and its other digits in any order. */
 export function pickRearrangements(
@@ -103,12 +111,14 @@ export function askExtremeNumber(
     values,
     random.pickBoolean(),
   );
+  // The farthest first, so that the steps go from the highest place down.
   const comparisons = values
     .filter(value => value !== target)
+    .sort((left, right) => Math.abs(right - target) - Math.abs(left - target))
     .map(value => explainComparison(target, value));
   return {
     ...task,
-    hint: COMPARISON_HINT,
+    hint: describeComparingMethod(values),
     steps: [...comparisons, conclusion],
     slips: { confusedGreaterAndLess: opposite },
   };

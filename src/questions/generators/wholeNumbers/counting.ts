@@ -1,6 +1,8 @@
+import { DOT } from '../../../figures/diagrams/common/dotNoun';
 import {
   clampNumber,
   createRange,
+  omitChineseNoun,
   sortAscending,
   text,
   toList,
@@ -87,8 +89,8 @@ export function explainCounting(count: number, noun: Unit): Step[] {
 
 export function explainCountingOn(start: number, end: number): Step {
   return {
-    en: text`Start with ${start} and count on.`,
-    zh: text`从${start}接着往后数。`,
+    en: text`Start with ${start} and count on ${end - start} more.`,
+    zh: text`从${start}接着往后数${toQuantity(end - start, omitChineseNoun(DOT))}。`,
     equation: toList(createRange(start + 1, end)),
   };
 }

@@ -97,7 +97,7 @@ function askMissingFactor(random: Random, { maxValue }: Params): Problem {
       explainFactorPairs(value),
       {
         en: text`The missing factor is ${missing}.`,
-        zh: text`少的因数是${missing}。`,
+        zh: text`缺少的因数是${missing}。`,
         equation: highlightInList(factors, missing),
       },
     ],

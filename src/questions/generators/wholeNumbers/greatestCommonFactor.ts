@@ -46,7 +46,7 @@ function askDirectly(left: number, right: number): Problem {
     answer: createNumberAnswer(gcd),
     hint: {
       en: 'List the factors of the smaller number. Test them on the other, from the greatest down.',
-      zh: '先写出较小数的因数，再从大到小看哪个也是另一个数的因数。',
+      zh: '先写出较小的那个数的因数，再从大到小看哪个也是另一个数的因数。',
     },
     steps: explainGreatestCommonFactor(left, right),
     slips: {
@@ -68,8 +68,8 @@ function askStory(random: Random, left: number, right: number): Problem {
     },
     steps: [
       {
-        en: text`Nothing is left over, so find the greatest common factor of ${left} and ${right}.`,
-        zh: text`没有剩余，又要最大，就是求${left}和${right}的最大公因数。`,
+        en: text`Nothing is left over, so the answer is a factor of both ${left} and ${right}. Find the greatest one.`,
+        zh: text`没有剩余，要求的数就是${left}和${right}的公因数，再找出其中最大的。`,
       },
       ...problem.steps,
     ],

@@ -1,4 +1,5 @@
 import {
+  applyColor,
   createNumberAnswer,
   math,
   text,
@@ -8,6 +9,7 @@ import {
   type Problem,
   type Random,
   type Step,
+  type Value,
 } from '../../authoring';
 
 interface Params {
@@ -32,7 +34,7 @@ function explainMove(start: number, change: number): Step {
 /** The 3 × 3 piece of the chart around `center`. */
 function createChartPiece(
   center: number,
-  getCell: (value: number) => number | string,
+  getCell: (value: number) => Value | string,
 ): Diagram {
   return {
     type: 'table',
@@ -42,11 +44,13 @@ function createChartPiece(
   };
 }
 
-function explainChart(center: number): Step {
+function explainChart(center: number, target: number): Step {
   return {
-    en: 'Each row of a hundred chart has ten numbers.',
-    zh: '百数表每行有十个数。',
-    diagram: createChartPiece(center, value => value),
+    en: text`A hundred chart has rows of ten. Here is the piece around ${center}.`,
+    zh: text`百数表每行有十个数，这是${center}周围的一部分。`,
+    diagram: createChartPiece(center, value =>
+      value === target ? applyColor(value, 'mint') : value,
+    ),
   };
 }
 
@@ -72,11 +76,11 @@ function askSquare(
     ),
     answer: createNumberAnswer(target),
     hint: {
-      en: 'Going up or down changes the tens. Going left or right changes the ones.',
-      zh: '上下相邻的数相差十，左右相邻的数相差一。',
+      en: 'Numbers grow by ten as you go down, and by one as you go right.',
+      zh: '往下一格多十，往右一格多一。',
     },
     steps: [
-      explainChart(center),
+      explainChart(center, target),
       explainMove(center, rowChange),
       ...(isDiagonal ? [explainMove(rowValue, columnChange)] : []),
     ],
@@ -102,7 +106,7 @@ function askTenMoreOrLess(start: number, change: number): Problem {
       en: 'Only the tens digit changes.',
       zh: '个位不变，只有十位在变。',
     },
-    steps: [explainChart(start), explainMove(start, change)],
+    steps: [explainChart(start, start + change), explainMove(start, change)],
     slips: {
       changedOnesInsteadOfTens: start + change / 10,
       countedInWrongDirection: start - change,

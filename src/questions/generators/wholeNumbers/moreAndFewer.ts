@@ -2,9 +2,9 @@ import {
   COUNTABLE_NOUNS,
   createChoiceAnswer,
   createRange,
+  joinAsList,
   sortAscending,
   text,
-  toList,
   toQuantity,
   type Diagram,
   type Problem,
@@ -38,6 +38,7 @@ function askExtremeGroup(
   const word = isMore
     ? { en: 'most', zh: '最多' }
     : { en: 'fewest', zh: '最少' };
+  const countList = joinAsList(counts.slice(0, lastIndex));
   const target = toQuantity(counts[targetIndex], noun);
   return {
     form: isMore ? 'findMost' : 'findFewest',
@@ -48,14 +49,13 @@ function askExtremeGroup(
     },
     answer: createChoiceAnswer(pictures[targetIndex], pictures),
     hint: {
-      en: 'Count each group. The longer you count, the more there are.',
-      zh: '每一组都数一数，数到的数越大，就越多。',
+      en: `Count each group. Which one ends on the ${isMore ? 'biggest' : 'smallest'} number?`,
+      zh: `每一组都数一数，哪一组数到的数最${isMore ? '大' : '小'}？`,
     },
     steps: [
       {
-        en: 'Count each group.',
-        zh: '数一数每组有几个。',
-        equation: toList(counts),
+        en: text`Count each group. The groups have ${countList.en} and ${counts[lastIndex]}.`,
+        zh: text`数一数，这几组从少到多是${countList.zh}和${counts[lastIndex]}。`,
       },
       {
         en: text`The group with ${target} has the ${word.en}.`,
@@ -92,8 +92,8 @@ function askRow(random: Random, params: CountRange, isMore: boolean): Problem {
     diagram: createMatchedRows(nouns, counts),
     answer: createChoiceAnswer(pictures[targetIndex], pictures),
     hint: {
-      en: 'Match each one on top with one below. Which row has some left over?',
-      zh: '上下一个对一个，看看哪一行有多出来的。',
+      en: `Match each one on top with one below. Which row ${isMore ? 'has some left over' : 'runs out first'}?`,
+      zh: `上下一个对一个，哪一行${isMore ? '有多出来的' : '不够'}？`,
     },
     steps: [
       explainMatching(nouns, counts),

@@ -29,6 +29,7 @@ function askPart(random: Random, whole: number): Problem {
   const known = random.pickInteger(1, whole - 1);
   const missing = whole - known;
   const parts = random.shuffleItems([known, null]);
+  const [left, right] = parts.map(part => part ?? missing);
   return {
     form: 'missingPart',
     identity: `missingPart:${whole}:${known}`,
@@ -44,17 +45,17 @@ function askPart(random: Random, whole: number): Problem {
     },
     steps: [
       {
-        en: text`Take ${toQuantity(whole, DOT)} and color ${known} blue. Count the rest: ${missing}.`,
+        en: text`Take ${toQuantity(whole, DOT)} and set ${known} aside. Count the rest: ${missing}.`,
         zh: text`${toQuantity(whole, DOT)}，先分出${toQuantity(known, omitChineseNoun(DOT))}，还剩${toQuantity(missing, omitChineseNoun(DOT))}。`,
         diagram: {
           type: 'tenGrid',
           groups: [
-            { count: known, color: 'sky' },
-            { count: missing, color: 'coral' },
+            { count: left, color: 'sky' },
+            { count: right, color: 'coral' },
           ],
         },
       },
-      explainBond(known, missing),
+      explainBond(left, right),
     ],
     slips: { addedWholeAndPart: whole + known },
   };

@@ -1,11 +1,14 @@
-import { PERIOD_LENGTHS } from '../../../figures/diagrams/wholeNumbers/placeValueTable';
+import {
+  PERIOD_LENGTHS,
+  PERIODS,
+} from '../../../figures/diagrams/wholeNumbers/placeValueTable';
+import type { Language } from '../../../types/language';
 import { integerInChinese } from '../../../wording/chineseNumbers';
 import { integerInEnglish } from '../../../wording/englishNumbers';
 import { groupDigits, spellEachDigit } from '../../../wording/numerals';
 import {
   createChoiceAnswer,
   createNumberAnswer,
-  createRange,
   joinLines,
   listDigits,
   text,
@@ -21,6 +24,7 @@ import {
   describePlaces,
   dropZeros,
   explainWritingDigits,
+  getDigitValue,
   listNonZeroPlaces,
   reverseDigits,
 } from './places';
@@ -44,14 +48,18 @@ function toNumberName(value: number): Expression {
   });
 }
 
-/** The non-zero parts when the digits are cut into groups of `groupLength`, highest first. */
-function splitIntoGroups(value: number, groupLength: number): number[] {
-  return createRange(0, listDigits(value).length - 1, groupLength)
-    .map(
-      exponent =>
-        (value % 10 ** (exponent + groupLength)) - (value % 10 ** exponent),
-    )
-    .filter(part => part > 0)
+/** The periods that are not empty, highest first: 8,060,045 has 8, 60 and 45. */
+function listPeriods(
+  value: number,
+  language: Language,
+): { name: string; count: number }[] {
+  const periodSize = 10 ** PERIOD_LENGTHS[language];
+  return PERIODS[language].names
+    .map((name, index) => ({
+      name: name.toLowerCase(),
+      count: Math.floor(value / periodSize ** index) % periodSize,
+    }))
+    .filter(({ count }) => count > 0)
     .reverse();
 }
 
@@ -63,14 +71,15 @@ function explainNameParts(value: number): Step {
       zh: text`这个数里有${parts.zh}。`,
     };
   }
-  const english = joinLines(
-    splitIntoGroups(value, PERIOD_LENGTHS.en),
-    ', then ',
+  const english = listPeriods(value, 'en').map(
+    ({ name, count }) => text`${count} in the ${name}`,
   );
-  const chinese = joinLines(splitIntoGroups(value, PERIOD_LENGTHS.zh), '、');
+  const chinese = listPeriods(value, 'zh').map(
+    ({ name, count }) => text`${name}上是${count}`,
+  );
   return {
-    en: text`Take one group of three digits at a time: ${english}.`,
-    zh: text`四位一级，从高到低一级一级地看：${chinese}。`,
+    en: text`Take one group of three digits at a time: ${joinLines(english, ', ')}.`,
+    zh: text`四位一级，一级一级地看：${joinLines(chinese, '，')}。`,
   };
 }
 
@@ -87,7 +96,7 @@ export function askDigitsFromWords(value: number): Problem {
     hint: isLarge
       ? {
           en: 'After the first group, every group needs three digits. Fill empty places with zeros.',
-          zh: '先找“亿”字和“万”字分级，后面每级都要写满四位，不够用零占位。',
+          zh: '先找“亿”字和“万”字分级，后面每级都要写满四位，空位用零占位。',
         }
       : {
           en: 'Write one digit for each place, starting with the highest.',
@@ -98,7 +107,7 @@ export function askDigitsFromWords(value: number): Problem {
       droppedPlaceholderZero: dropZeros(value),
       wroteEachPartInFull: isLarge
         ? undefined
-        : concatenateNumbers(splitIntoGroups(value, 1)),
+        : concatenateNumbers(listNonZeroPlaces(value).map(getDigitValue)),
       reversedDigits: value < 100 ? reverseDigits(value) : undefined,
     },
   };
@@ -128,7 +137,7 @@ export function askWordsFromDigits(random: Random, value: number): Problem {
       value >= MIN_LARGE_NUMBER
         ? {
             en: 'Read each group of three digits, then say the name of its group.',
-            zh: '从右边起四位一级，先分级，再从最高级读起。',
+            zh: '先分级，从最高级读起。每级末尾的零不读，其他数位连续几个零只读一个。',
           }
         : {
             en: 'Find the place of each digit, then read from the highest place.',

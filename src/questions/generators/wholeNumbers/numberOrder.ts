@@ -100,7 +100,7 @@ function askStepsBack(start: number, stepCount: number): Problem {
     },
     answer: createNumberAnswer(end),
     hint: {
-      en: 'Say one smaller number for each jump.',
+      en: 'Count backward, one number for each jump.',
       zh: '每往回跳一格，就倒着数一个数。',
     },
     steps: [

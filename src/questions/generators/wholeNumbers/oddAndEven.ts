@@ -53,8 +53,8 @@ function askNumber(
     prompt: { en: `Which number is ${name.en}?`, zh: `哪个数是${name.zh}？` },
     answer: createChoiceAnswer(target, others),
     hint: {
-      en: 'Look at the ones digit. Can that many be put in pairs with none left over?',
-      zh: '看个位上的数，两个两个地分，能正好分完吗？',
+      en: `Look at each ones digit and put that many in pairs. Which has ${parity === 0 ? 'none' : 'one'} left over?`,
+      zh: `看个位上的数，两个两个地分，哪个${parity === 0 ? '正好分完' : '会剩下一个'}？`,
     },
     steps: [
       explainEndings(parity),

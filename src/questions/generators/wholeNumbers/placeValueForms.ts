@@ -43,10 +43,10 @@ function listRegroupings(value: number, exponent: number): number[][] {
 export function askPlaceDigits(value: number): Problem {
   const places = listPlaces(value);
   const digits = listDigits(value);
-  const units =
-    places.length === 2
-      ? { en: 'tens and ones', zh: '几个十和几个一' }
-      : { en: 'hundreds, tens and ones', zh: '几个百、几个十和几个一' };
+  const hasHundreds = places.length > 2;
+  const units = hasHundreds
+    ? { en: 'hundreds, tens and ones', zh: '几个百、几个十和几个一' }
+    : { en: 'tens and ones', zh: '几个十和几个一' };
   const parts = describePlaces(places);
   return {
     form: 'splitIntoPlaces',
@@ -62,8 +62,8 @@ export function askPlaceDigits(value: number): Problem {
     }),
     identity: `splitIntoPlaces:${value}`,
     hint: {
-      en: 'The digit on the right counts the ones. The digit next to it counts the tens.',
-      zh: '从右边起，第一位是个位，第二位是十位。',
+      en: `From the right, the digits count the ones, then the tens${hasHundreds ? ', then the hundreds' : ''}.`,
+      zh: `从右边起，第一位是个位，第二位是十位${hasHundreds ? '，第三位是百位' : ''}。`,
     },
     steps: [
       {

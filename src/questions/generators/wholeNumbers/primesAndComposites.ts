@@ -16,6 +16,7 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
 } from '../../authoring';
 import { pickOptions } from './numberLists';
@@ -25,10 +26,13 @@ interface Params {
 }
 
 const TRIAL_DIVISORS = [2, 3, 5, 7];
-const HINT = {
-  en: 'A prime has no factors but one and itself. Try dividing by small primes.',
-  zh: '质数只有一和它本身两个因数。用较小的质数去除一除。',
-};
+
+function describePrimeTest(): Sentence {
+  return {
+    en: text`A prime has no factors but ${1} and itself. Try dividing by small primes.`,
+    zh: text`质数只有${1}和它本身两个因数。用较小的质数试除，看有没有余数。`,
+  };
+}
 
 function isPrime(value: number): boolean {
   return listFactors(value).length === 2;
@@ -74,11 +78,11 @@ function askPrime(random: Random, { maxValue }: Params): Problem {
     form: 'findPrime',
     prompt: { en: 'Which number is prime?', zh: '哪个数是质数？' },
     answer: createChoiceAnswer(prime, composites),
-    hint: HINT,
+    hint: describePrimeTest(),
     steps: [
       {
-        en: 'These have other factors, so they are composite.',
-        zh: '这些数还有别的因数，是合数。',
+        en: text`These have factors besides ${1} and themselves, so they are composite.`,
+        zh: text`这些数除了${1}和它本身，还有别的因数，是合数。`,
         equation: listFactorings(composites),
       },
       ...(offersOne ? [aboutOne] : []),
@@ -102,8 +106,8 @@ function askComposite(random: Random, { maxValue }: Params): Problem {
     prompt: { en: 'Which number is composite?', zh: '哪个数是合数？' },
     answer: createChoiceAnswer(composite, primes),
     hint: {
-      en: 'A composite number has a factor besides one and itself. Try dividing by small primes.',
-      zh: '合数除了一和它本身，还有别的因数。用较小的质数去除一除。',
+      en: text`A composite number has a factor besides ${1} and itself. Try dividing by small primes.`,
+      zh: text`合数除了${1}和它本身，还有别的因数。用较小的质数试除，看有没有余数。`,
     },
     steps: [
       {
@@ -134,7 +138,7 @@ function askNextPrime(random: Random, { maxValue }: Params): Problem {
       zh: text`比${start}大的质数中，最小的是多少？`,
     },
     answer: createNumberAnswer(prime),
-    hint: HINT,
+    hint: describePrimeTest(),
     steps: [
       {
         en: text`Go up from ${start} and skip each composite number.`,

@@ -86,6 +86,7 @@ function askMissingPart(random: Random, value: number): Problem {
       },
     ],
     slips: { gaveDigitForItsValue: place.digit },
+    hidesNumberWords: true,
   };
 }
 

@@ -106,6 +106,11 @@ export function generateRecognizeNumerals(
       {
         en: text`The number ${value} ${shape.en}.`,
         zh: text`${value}${shape.zh}。`,
+      },
+      {
+        ...(value === 0
+          ? { en: 'It means none at all.', zh: '它表示一个也没有。' }
+          : { en: 'It means this many.', zh: '它表示这么多。' }),
         diagram: { type: 'tenGrid', groups: [{ count: value }] },
       },
     ],

@@ -68,7 +68,9 @@ function askRoundingLimit(
   isGreatest: boolean,
 ): Problem {
   const half = 10 ** exponent / 2;
-  const limit = isGreatest ? rounded + half - 1 : rounded - half;
+  const halfway = isGreatest ? rounded + half : rounded - half;
+  const [lower, upper] = [halfway - half, halfway + half];
+  const limit = isGreatest ? halfway - 1 : halfway;
   const word = isGreatest
     ? { en: 'greatest', zh: '最大' }
     : { en: 'least', zh: '最小' };
@@ -90,17 +92,15 @@ function askRoundingLimit(
         },
     steps: [
       {
-        en: text`Find the halfway point ${isGreatest ? 'above' : 'below'} ${rounded}.`,
-        zh: text`先找出${rounded}和${rounded + (isGreatest ? 2 : -2) * half}正中间的数。`,
-        equation: isGreatest
-          ? math`${rounded} + ${half} = ${rounded + half}`
-          : math`${rounded} - ${half} = ${limit}`,
+        en: text`Find the point halfway between ${lower} and ${upper}.`,
+        zh: text`先找出${lower}和${upper}正中间的数。`,
+        equation: math`${lower} + ${half} = ${halfway}`,
       },
       isGreatest
         ? {
             en: 'The halfway point itself rounds up, so take one less.',
             zh: '这个数要“五入”，比它少一的数才能“四舍”。',
-            equation: math`${rounded + half} - 1 = ${limit}`,
+            equation: math`${halfway} - 1 = ${limit}`,
           }
         : {
             en: text`${limit} just rounds up, and any smaller number rounds down.`,

@@ -4,6 +4,7 @@ import {
   text,
   toQuantity,
   type Bilingual,
+  type Diagram,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -38,28 +39,29 @@ const HINT = {
   zh: '看看圆点排成了什么样子，再数一数。',
 };
 
-function explainFace(face: number): Step[] {
+function explainFace(face: number, diagram?: Diagram): Step[] {
   return [
     DOT_PATTERNS[face],
     {
       en: text`That pattern is ${face}.`,
       zh: text`这样的点子图就是${face}。`,
-      diagram: { type: 'dice', faces: [face] },
+      diagram,
     },
   ];
 }
 
 function askDotCount(random: Random, face: number): Problem {
+  const diagram: Diagram = { type: 'dice', faces: [face] };
   return {
     form: 'readDie',
     prompt: {
       en: 'Take a quick look. How many dots?',
       zh: '看一眼，有几个圆点？',
     },
-    diagram: { type: 'dice', faces: [face] },
+    diagram,
     ...pickNumeralOptions(random, face, MAX_FACE),
     hint: HINT,
-    steps: explainFace(face),
+    steps: explainFace(face, diagram),
   };
 }
 
