@@ -10,6 +10,7 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
+  type Step,
 } from '../../authoring';
 import {
   appendResult,
@@ -120,6 +121,21 @@ function askOverlappingJobs(random: Random, { sideJobCount }: Params): Problem {
   };
 }
 
+/** How an odd `count` keeps the pan full. */
+function explainTakingTurns(count: number): Step {
+  const opening =
+    count > 3
+      ? {
+          en: 'Cook pairs until three are left. Those take turns',
+          zh: '两张两张地烙，剩下三张时轮换着烙',
+        }
+      : { en: 'The three take turns', zh: '三张饼轮换着烙' };
+  return {
+    en: `${opening.en}: first and second, then first and third, then second and third.`,
+    zh: `${opening.zh}：先烙第一、二张，再烙第一、三张，最后烙第二、三张，每次各烙一面。`,
+  };
+}
+
 function askPancakes(random: Random, { maxPancakeCount }: Params): Problem {
   const count = random.pickInteger(3, maxPancakeCount);
   const sideTime = random.pickInteger(2, 4);
@@ -142,9 +158,10 @@ function askPancakes(random: Random, { maxPancakeCount }: Params): Problem {
         zh: '先算一共要烙几个面。',
         equation: appendResult(math`${count} × 2`),
       },
+      ...(isOdd ? [explainTakingTurns(count)] : []),
       {
-        en: `Each round cooks two sides. ${isOdd ? 'Let three flatbreads take turns, so the pan stays full.' : 'Cook them in pairs.'} Count the rounds.`,
-        zh: `每次烙两个面，${isOdd ? '其中三张饼轮换着烙，锅里就没有空位' : '两张两张地烙'}。算出要烙几次。`,
+        en: 'A full pan cooks two sides in each round. Count the rounds.',
+        zh: '锅里不留空位，每次烙两个面，算出要烙几次。',
         equation: appendResult(math`${2 * count} ÷ 2`),
       },
       {

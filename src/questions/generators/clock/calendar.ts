@@ -144,6 +144,7 @@ function askDaysBetweenDates(random: Random): Problem {
     describeDate(month + 1, lastDay),
   ];
   const dayCount = countDaysInMonth(year, month);
+  const nextMonth = MONTH_NAMES[month];
   const firstMonthDays = math`${dayCount} - ${firstDay} + 1`;
   const total = math`${toDecimal(firstMonthDays)} + ${lastDay}`;
   return {
@@ -165,8 +166,8 @@ function askDaysBetweenDates(random: Random): Problem {
         equation: appendResult(firstMonthDays, UNITS.day),
       },
       {
-        en: 'Add the days in the next month.',
-        zh: '再加上下个月展出的天数。',
+        en: `Add the days in ${nextMonth.en}.`,
+        zh: `再加上${nextMonth.zh}展出的天数。`,
         equation: appendResult(total, UNITS.day),
       },
     ],

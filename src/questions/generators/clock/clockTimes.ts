@@ -4,6 +4,8 @@ import {
   type ClockTime,
 } from '../../../figures/diagrams/common/clock';
 import {
+  createRange,
+  joinAsList,
   math,
   text,
   toDigitalTime,
@@ -21,11 +23,6 @@ export interface ClockParams {
   minuteStep: number;
   maxMinute: number;
 }
-
-export const HANDS_HINT = {
-  en: 'The short hand shows the hour. The long hand shows the minutes.',
-  zh: '短针是时针，表示几时；长针是分针，表示几分。',
-};
 
 export const SAY_TIME_PROMPT = {
   en: 'How do you say this time?',
@@ -104,6 +101,27 @@ export function describeTimePast({ hour, minute }: ClockTime): Sentence {
   }
 }
 
+/** The hint for reading or setting a time. */
+export function describeHands({ minute }: ClockTime): Sentence {
+  if (minute === 0) {
+    return {
+      en: 'The short hand shows the hour. The long hand shows the minutes.',
+      zh: '短针是时针，长针是分针。时针指向几，就是几时。',
+    };
+  }
+  if (minute === 30) {
+    return {
+      en: 'The hour is the number the short hand just passed. The long hand shows the minutes.',
+      zh: '短针是时针，走过几就是几时多；长针是分针。',
+    };
+  }
+  const hasOnes = minute % 5 > 0;
+  return {
+    en: `The hour is the last number the short hand passed. For the long hand, count by fives${hasOnes ? ', then by ones' : ''}.`,
+    zh: `较短的时针走过几，就是几时多；分针走一大格是五分${hasOnes ? '，一小格是一分' : ''}。`,
+  };
+}
+
 export function explainMinuteHand(minute: number): Step {
   if (minute === 0) {
     return {
@@ -119,15 +137,17 @@ export function explainMinuteHand(minute: number): Step {
   }
   const [fives, ones] = [Math.floor(minute / 5), minute % 5];
   if (ones === 0) {
+    // Counted, not multiplied: grade 2 has not met 11 × 5.
+    const counts = joinAsList(createRange(5, minute, 5));
     return {
-      en: text`Count by fives. The long hand on ${fives} means ${toMinutes(minute)}.`,
-      zh: text`分针走一大格是${5}分，指向${fives}就是${minute}分。`,
-      equation: math`${fives} × 5 = ${minute}`,
+      en: text`Count by fives${fives > 1 ? text`: ${counts.en}` : ''}. The long hand on ${fives} means ${toMinutes(minute)}.`,
+      zh: text`分针走一大格是${5}分${fives > 1 ? text`，数一数：${counts.zh}` : ''}。指向${fives}就是${minute}分。`,
     };
   }
+  const numeral = toDialNumeral(fives);
   return {
-    en: text`The long hand ${ones} small ${ones === 1 ? 'mark' : 'marks'} past ${toDialNumeral(fives)} means ${toMinutes(minute)}.`,
-    zh: text`分针走过${toDialNumeral(fives)}又${ones}小格，是${minute}分。`,
+    en: text`The long hand is ${ones} small ${ones === 1 ? 'mark' : 'marks'} past ${numeral}. That means ${toMinutes(minute)}.`,
+    zh: text`分针过了${numeral}，又走了${ones}小格，是${minute}分。`,
     equation: fives > 0 ? math`${fives} × 5 + ${ones} = ${minute}` : undefined,
   };
 }

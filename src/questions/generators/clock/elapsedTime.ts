@@ -93,14 +93,23 @@ function createDurationTask(span: TimeSpan): Omit<Problem, 'form' | 'prompt'> {
 
 function askBetweenClocks(random: Random, params: SpanParams): Problem {
   const span = pickTimeSpan(random, params);
+  const task = createDurationTask(span);
+  const [from, to] = [span.start, span.end].map(toDigitalValue);
   return {
+    ...task,
     form: 'betweenClocks',
     prompt: {
       en: 'How many minutes have passed?',
       zh: '从开始到结束，经过了多少分钟？',
     },
     diagram: { type: 'clockPair', start: span.start, end: span.end },
-    ...createDurationTask(span),
+    steps: [
+      {
+        en: text`Read the clocks. The start is ${from} and the end is ${to}.`,
+        zh: text`先看钟面：开始是${from}，结束是${to}。`,
+      },
+      ...task.steps,
+    ],
   };
 }
 
@@ -197,12 +206,12 @@ function askOvernightHours(random: Random): Problem {
     answer: createMeasureAnswer(total, UNITS.hour),
     hint: {
       en: 'Split the night at midnight.',
-      zh: '以半夜为界，分成两段来算。',
+      zh: '分成两段来算：夜里十二时以前和十二时以后。',
     },
     steps: [
       {
         en: 'Count the hours up to midnight.',
-        zh: '先算第一天睡了几小时。',
+        zh: '先算到夜里十二时睡了几小时。',
         equation: appendResult(math`12 - ${bedHour}`, UNITS.hour),
       },
       {

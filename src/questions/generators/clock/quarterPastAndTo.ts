@@ -36,10 +36,6 @@ interface SpokenTime {
 }
 
 const QUARTER = 15;
-const HINT = {
-  en: '"Past" is after the hour and "to" is before it. A quarter is one fourth of the way around.',
-  zh: '一刻是分针走一圈的四分之一；“差”表示还没到那个整时。',
-};
 
 function pickQuarterTime(random: Random): SpokenTime {
   return {
@@ -67,7 +63,19 @@ function describeSpokenTime({ hour, offset }: SpokenTime): Sentence {
   }
 }
 
-function explainSpokenTime(spoken: SpokenTime): Step {
+function describeOffsetWords({ offset }: SpokenTime): Sentence {
+  return Math.abs(offset) === QUARTER
+    ? {
+        en: '"Past" is after the hour and "to" is before it. A quarter is one fourth of the way around.',
+        zh: '一刻是十五分钟；“差”表示还没到那个整时。',
+      }
+    : {
+        en: '"To" means before the hour. Set that hour, then turn the long hand back.',
+        zh: '“差”表示还没到那个整时。先拨出整时，再把分针往回拨。',
+      };
+}
+
+function explainWordsAsTime(spoken: SpokenTime): Step {
   const { hour, offset } = spoken;
   const words = describeSpokenTime(spoken);
   const [gap, wholeHour, time] = [
@@ -77,13 +85,28 @@ function explainSpokenTime(spoken: SpokenTime): Step {
   ];
   return offset > 0
     ? {
-        en: text`We say ${words.en} for ${gap} after ${wholeHour}, which is ${time}.`,
+        en: text`The time is ${gap} after ${wholeHour}, which is ${time}.`,
         zh: text`${words.zh}是${wholeHour}过了${gap}，也就是${time}。`,
       }
     : {
-        en: text`We say ${words.en} for ${gap} before ${wholeHour}, which is ${time}.`,
+        en: text`The time is ${gap} before ${wholeHour}, which is ${time}.`,
         zh: text`${words.zh}是再过${gap}才到${wholeHour}，也就是${time}。`,
         equation: appendResult(math`60 - ${-offset}`),
+      };
+}
+
+function explainQuarterInWords(spoken: SpokenTime): Step {
+  const words = describeSpokenTime(spoken);
+  const [gap, wholeHour] = [toMinutes(QUARTER), toTime(spoken.hour, 0)];
+  return spoken.offset > 0
+    ? {
+        en: text`It is ${gap} after ${wholeHour}, so we say ${words.en}.`,
+        zh: text`${gap}是一刻，所以说${words.zh}。`,
+      }
+    : {
+        en: text`It is ${gap} before ${wholeHour}, so we say ${words.en}.`,
+        zh: text`再过${gap}才到${wholeHour}，所以说${words.zh}。`,
+        equation: appendResult(math`60 - ${60 - QUARTER}`, UNITS.minute),
       };
 }
 
@@ -97,8 +120,8 @@ function askSetSpokenTime(form: string, spoken: SpokenTime): Problem {
       zh: text`现在是${words.zh}，请在钟面上拨出来。`,
     },
     answer: createTimeAnswer(time.hour, time.minute, 5),
-    hint: HINT,
-    steps: [explainSpokenTime(spoken), ...explainSetting(time)],
+    hint: describeOffsetWords(spoken),
+    steps: [explainWordsAsTime(spoken), ...explainSetting(time)],
     slips: {
       confusedPastAndTo: toSlipResult(
         toClockTime({ ...spoken, offset: -spoken.offset }),
@@ -137,8 +160,8 @@ function askReadQuarter(random: Random): Problem {
       describeSpokenTime({ hour: otherHour, offset }),
       describeSpokenTime({ hour: otherHour, offset: -offset }),
     ]),
-    hint: HINT,
-    steps: [...explainReading(time), explainSpokenTime(spoken)],
+    hint: describeOffsetWords(spoken),
+    steps: [...explainReading(time), explainQuarterInWords(spoken)],
     slips: { confusedPastAndTo: describeSpokenTime({ hour, offset: -offset }) },
   };
 }
@@ -156,8 +179,8 @@ function askMinutesToHour(random: Random): Problem {
     diagram: createClock(time),
     answer: createNumberAnswer(gap, { unit: UNITS.minute }),
     hint: {
-      en: 'Count by fives from the long hand on to the top of the clock.',
-      zh: '从分针的位置起，五分五分地数到钟面最上面。',
+      en: 'Start at the long hand and count by fives to the top of the clock.',
+      zh: '从分针的位置起，五分五分地数到整时。',
     },
     steps: [
       ...explainReading(time),

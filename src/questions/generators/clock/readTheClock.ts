@@ -14,11 +14,10 @@ import {
 import {
   addMinutes,
   createClock,
+  describeHands,
   describeTimePast,
   explainMinuteHand,
   explainReading,
-  explainSetting,
-  HANDS_HINT,
   pickTime,
   SAY_TIME_PROMPT,
   swapHands,
@@ -62,7 +61,7 @@ export function askReadClock(random: Random, params: ClockParams): Problem {
       toTimeValue(time),
       pickNearbyTimes(random, time, params).map(toTimeValue),
     ),
-    hint: HANDS_HINT,
+    hint: describeHands(time),
     steps: explainReading(time),
     slips: {
       readNextHour:
@@ -88,7 +87,7 @@ function askReadInWords(random: Random, params: ClockParams): Problem {
       words,
       pickNearbyTimes(random, time, params).map(describeTimePast),
     ),
-    hint: HANDS_HINT,
+    hint: describeHands(time),
     steps: [
       ...explainReading(time),
       { en: text`We say ${words.en}.`, zh: text`也可以说${words.zh}。` },
@@ -114,8 +113,8 @@ function askFindClock(random: Random, params: ClockParams): Problem {
       createSmallClock(time),
       pickNearbyTimes(random, time, params).map(createSmallClock),
     ),
-    hint: HANDS_HINT,
-    steps: explainSetting(time),
+    hint: describeHands(time),
+    steps: explainReading(time),
     slips: {
       swappedClockHands: swapped && createSmallClock(swapped),
       hourHandBeforeTheHour:

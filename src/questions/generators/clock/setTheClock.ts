@@ -17,9 +17,9 @@ import {
 import { appendResult } from '../../common/measures/measures';
 import {
   addMinutes,
+  describeHands,
   describeTimePast,
   explainSetting,
-  HANDS_HINT,
   pickTime,
   swapHands,
   toDigitalValue,
@@ -47,7 +47,7 @@ function createSettingTask(
   const swapped = swapHands(time);
   return {
     answer: createTimeAnswer(hour, minute, minuteStep),
-    hint: HANDS_HINT,
+    hint: describeHands(time),
     steps: explainSetting(time),
     slips: {
       hourHandBeforeTheHour: minute >= 30 ? [hour - 1, minute] : undefined,
@@ -156,7 +156,7 @@ function askSetLater(random: Random, params: ClockParams): Problem {
     answer: createTimeAnswer(later.hour, later.minute, minuteStep),
     hint: {
       en: 'Set the time it is now. Then turn the long hand forward.',
-      zh: '先拨出现在的时间，再顺着分针走的方向拨。',
+      zh: '先拨出现在的时间，再顺着钟表走的方向拨动分针。',
     },
     steps: [
       ...explainAdvance(now, minuteCount),

@@ -25,9 +25,9 @@ interface Params {
   minuteStep: number;
 }
 
-const HINT = {
-  en: 'After noon, the hours keep counting on from twelve instead of starting again.',
-  zh: '过了中午，二十四时计时法接着十二往下数，不再从头数起。',
+const TO_TWELVE_HOUR_HINT = {
+  en: 'After noon, the hours keep counting on from twelve. How many hours past noon is this?',
+  zh: '中午是十二时。想一想，这个时刻比中午晚几小时？',
 };
 
 function pickAfternoonTime(random: Random, { minuteStep }: Params): ClockTime {
@@ -85,7 +85,7 @@ function askSetClock(random: Random, params: Params): Problem {
       zh: text`${event.zh}是${toDigitalValue(time)}，请在钟面上拨出来。`,
     },
     answer: createTimeAnswer(time.hour - 12, time.minute, 5),
-    hint: HINT,
+    hint: TO_TWELVE_HOUR_HINT,
     steps: [explainToTwelveHour(time), ...explainSetting(toDialTime(time))],
     slips: { shiftedByTenHours: [time.hour - 10, time.minute] },
     identity: `set ${time.hour}:${time.minute}`,
@@ -105,7 +105,7 @@ function askToTwelveHour(random: Random, params: Params): Problem {
       describeTwelveHourTime(time),
       pickOtherTimes(random, time).map(describeTwelveHourTime),
     ),
-    hint: HINT,
+    hint: TO_TWELVE_HOUR_HINT,
     steps: [
       {
         en: text`${hour} is more than ${12}, so it is after noon.`,
@@ -137,7 +137,10 @@ function askToTwentyFourHour(random: Random, time: ClockTime): Problem {
       toDigitalTime(hour - 2, minute),
       ...pickOtherTimes(random, time).map(toDigitalValue),
     ]),
-    hint: HINT,
+    hint: {
+      en: 'Is it before or after noon? Only after noon do the hours count on from twelve.',
+      zh: '先看是中午以前还是中午以后。过了中午，时数要从十二接着数。',
+    },
     steps: [
       isAfterNoon
         ? {
