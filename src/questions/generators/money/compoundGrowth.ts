@@ -82,7 +82,7 @@ function askStartValue(change: YearlyChange): Problem {
     answer: createAmountAnswer(start, currency),
     hint: {
       en: 'Find the yearly factor, then undo it once for each year.',
-      zh: '先想每年是上一年的多少倍，再用除法倒推两次。',
+      zh: '先想每年的数是上一年的百分之几，再用除法倒推两次。',
     },
     steps: [
       explainFactor(change),

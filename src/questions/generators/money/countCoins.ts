@@ -13,11 +13,12 @@ import {
   type Problem,
   type Random,
 } from '../../authoring';
-import { createTwoUnitAnswer, getCoinUnit, toNamedUnits } from './amounts';
+import { createTwoUnitAnswer, getCoinUnit } from './amounts';
 import {
   COIN_UNIT_DENOMINATIONS,
   createCoinsPicture,
   createPilePicture,
+  explainCountingMoney,
   explainTotal,
   MAIN_UNIT_DENOMINATIONS,
 } from './pieces';
@@ -49,7 +50,6 @@ function askTotal(
   pieces: readonly number[],
   currency: Currency,
 ): Omit<Problem, 'form' | 'answer'> {
-  const total = toNamedUnits(sumNumbers(pieces), currency);
   return {
     identity: pieces.join(),
     prompt: { en: 'How much money is here?', zh: '数一数，一共有多少钱？' },
@@ -58,10 +58,7 @@ function askTotal(
       en: 'Start with the piece that is worth the most, then count on.',
       zh: '先数面值大的，再接着数面值小的。',
     },
-    steps: [
-      explainTotal(pieces, currency),
-      { en: text`That is ${total} in all.`, zh: text`一共是${total}。` },
-    ],
+    steps: explainCountingMoney(pieces, currency),
   };
 }
 
@@ -141,14 +138,13 @@ function askGreatestTotal(
       zh: '先数出每一堆是多少钱，再比一比。',
     },
     steps: [
-      { en: 'Count each group in turn.', zh: '一堆一堆地数。' },
       ...piles.map(pile => ({
         ...explainTotal(pile, currency),
         diagram: createCoinsPicture(pile, currency),
       })),
       {
-        en: text`${total} is the most.`,
-        zh: text`最多的是${total}。`,
+        en: text`The group with ${total} is worth the most.`,
+        zh: text`${total}的那一堆钱最多。`,
       },
     ],
     slips: {

@@ -13,7 +13,11 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import { createPercentAnswer, describeDiscount } from './percents';
+import {
+  createPercentAnswer,
+  createPercentEquation,
+  describeDiscount,
+} from './percents';
 
 interface Params {
   percentsOff: number[];
@@ -87,7 +91,7 @@ function askSaving(discount: Discount): Problem {
     ]),
     answer: createAmountAnswer(saving, currency),
     hint: {
-      en: 'The saving is a percent of the original price.',
+      en: 'The percent off tells what part of the original price you save.',
       zh: '先想现价比原价少了百分之几。',
     },
     steps: [
@@ -157,7 +161,7 @@ function askPercentOff({
     },
     answer: createPercentAnswer(percentOff),
     hint: {
-      en: 'Compare the saving with the original price.',
+      en: 'Find the saving first. What percent of the original price is it?',
       zh: '先求便宜了多少钱，再看它占原价的百分之几。',
     },
     steps: [
@@ -169,7 +173,7 @@ function askPercentOff({
       {
         en: 'Divide it by the original price.',
         zh: '再除以原价。',
-        equation: math`${saving} ÷ ${price} = ${percentOff}%`,
+        equation: createPercentEquation(saving, price),
       },
     ],
     slips: {

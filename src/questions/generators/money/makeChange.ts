@@ -53,7 +53,7 @@ const MAX_PRICE = 69;
 const MAX_TOY_PRICES: Record<Currency, number> = { USD: 35, CNY: MAX_PRICE };
 const HINT = {
   en: 'Count up from the cost to the amount paid.',
-  zh: '找回的钱等于付的钱减去花的钱，也可以从价钱往上数。',
+  zh: '想一想：付的钱比花的钱多多少？',
 };
 
 function sumPrices(items: readonly PricedItem[]): number {

@@ -11,6 +11,7 @@ import {
   toQuantity,
   toSymbol,
   type Currency,
+  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -65,24 +66,46 @@ function describeRate(currency: Currency): Sentence {
   };
 }
 
-function explainConversion(cents: number, currency: Currency): Step[] {
+/** The amounts that a conversion names: 3 yuan 2 jiao, 3 yuan, 30 jiao, 2 jiao and 32 jiao. */
+function splitAmount(
+  cents: number,
+  currency: Currency,
+): Record<'mixed' | 'main' | 'traded' | 'rest' | 'total', Expression> {
   const remainder = cents % 100;
-  const [whole, part, total] = [cents - remainder, remainder, cents].map(
-    amount => toCoinUnits(amount, currency),
-  );
-  const [main, mixed] = [
-    toNamedUnits(cents - remainder, currency),
-    toNamedUnits(cents, currency),
-  ];
+  return {
+    mixed: toNamedUnits(cents, currency),
+    main: toNamedUnits(cents - remainder, currency),
+    traded: toCoinUnits(cents - remainder, currency),
+    rest: toCoinUnits(remainder, currency),
+    total: toCoinUnits(cents, currency),
+  };
+}
+
+function explainToCoinUnit(cents: number, currency: Currency): Step[] {
+  const { mixed, main, traded, rest, total } = splitAmount(cents, currency);
   return [
     {
-      en: text`${main} can be traded for ${whole}.`,
-      zh: text`${main}就是${whole}。`,
+      en: text`${main} can be traded for ${traded}.`,
+      zh: text`${main}就是${traded}。`,
     },
     {
-      en: text`So ${mixed} and ${total} are the same amount.`,
+      en: text`So ${mixed} is the same as ${total}.`,
       zh: text`所以${mixed}就是${total}。`,
-      equation: math`${whole} + ${part} = ${total}`,
+      equation: math`${traded} + ${rest} = ${total}`,
+    },
+  ];
+}
+
+function explainToTwoUnits(cents: number, currency: Currency): Step[] {
+  const { mixed, main, traded, rest, total } = splitAmount(cents, currency);
+  return [
+    {
+      en: text`Split ${total} into ${traded} and ${rest}.`,
+      zh: text`把${total}分成${traded}和${rest}。`,
+    },
+    {
+      en: text`Trade the ${traded} for ${main}. Now you have ${mixed}.`,
+      zh: text`${traded}就是${main}，合起来是${mixed}。`,
     },
   ];
 }
@@ -144,7 +167,7 @@ function askCoinUnits(random: Random, currency: Currency): Problem {
     },
     answer: createNumberAnswer(cents / unit.baseAmount, { unit }),
     hint: describeRate(currency),
-    steps: explainConversion(cents, currency),
+    steps: explainToCoinUnit(cents, currency),
     slips: {
       ignoredMoneyUnit:
         Math.floor(cents / 100) + (cents % 100) / unit.baseAmount,
@@ -167,7 +190,7 @@ function askMixedUnits(random: Random, currency: Currency): Problem {
       en: text`Every ${toCoinUnits(100, currency)} make one ${main.one}. See what is left over.`,
       zh: text`每${toCoinUnits(100, currency)}可以换一${main.zh}，再看看还剩多少。`,
     },
-    steps: explainConversion(cents, currency),
+    steps: explainToTwoUnits(cents, currency),
   };
 }
 
@@ -191,7 +214,7 @@ function askComparison(random: Random, currency: Currency): Problem {
       zh: `先把左边换成多少${unit.zh}，再比较。`,
     },
     steps: [
-      ...explainConversion(left, currency),
+      ...explainToCoinUnit(left, currency),
       {
         en: 'Now the units match, so compare the numbers.',
         zh: '单位相同了，再比大小。',

@@ -19,6 +19,7 @@ import {
   COIN_UNIT_DENOMINATIONS,
   createMoneyEquation,
   createPilePicture,
+  explainCountingMoney,
   explainPaying,
   listFewestPieces,
 } from './pieces';
@@ -31,7 +32,7 @@ interface Params {
 const MIN_PRICE = 11;
 const MAX_PILE_COUNT = 5;
 const HINT = {
-  en: 'Start with the largest piece that fits, then count on.',
+  en: 'Start with the piece of greatest value that is not too much, then count on.',
   zh: '先付面值大的，再用面值小的凑够。',
 };
 
@@ -115,6 +116,7 @@ function askPile(random: Random, params: Params, currency: Currency): Problem {
   const { noun, cents } = pickItem(random, params, currency);
   const denominations = COIN_UNIT_DENOMINATIONS[currency];
   const price = toMoney(cents, currency);
+  const pieces = listFewestPieces(cents, denominations);
   const otherPiles = createRange(-10, 10)
     .map(offset =>
       listFewestPieces(cents + offset * denominations[0], denominations),
@@ -130,7 +132,7 @@ function askPile(random: Random, params: Params, currency: Currency): Problem {
       zh: text`${noun.zh}的价钱是${price}，哪一堆钱正好？`,
     },
     answer: createChoiceAnswer(
-      createPilePicture(listFewestPieces(cents, denominations), currency),
+      createPilePicture(pieces, currency),
       random
         .shuffleItems(otherPiles)
         .map(pile => createPilePicture(pile, currency)),
@@ -139,7 +141,7 @@ function askPile(random: Random, params: Params, currency: Currency): Problem {
       en: 'Count each group, starting with the piece that is worth the most.',
       zh: '每一堆都从面值大的数起。',
     },
-    steps: explainPaying(cents, denominations, currency),
+    steps: explainCountingMoney(pieces, currency),
   };
 }
 

@@ -18,7 +18,7 @@ import {
 import { getCoinUnit } from './amounts';
 import { LOW_PRICE_GOODS, SMALL_GOODS, TOYS } from './goods';
 import { askPayingForOne, askPayingForTwo } from './paying';
-import { createPilePicture, explainPaying } from './pieces';
+import { createPilePicture, explainCountingMoney } from './pieces';
 
 interface Params {
   maxCount: number;
@@ -73,6 +73,8 @@ function askPile(
   const count = random.pickInteger(2, Math.min(maxCount, MAX_PILE_COUNT));
   const cents = count * pieceCents;
   const price = toMoney(cents, currency);
+  const listPieces = (pieceCount: number) =>
+    createRange(1, pieceCount).map(() => pieceCents);
   return {
     form: 'findPile',
     identity: `findPile:${cents}`,
@@ -84,14 +86,10 @@ function askPile(
     ...createPictureOptions(
       count,
       pickNearbyCounts(random, count, MAX_PILE_COUNT),
-      option =>
-        createPilePicture(
-          createRange(1, option).map(() => pieceCents),
-          currency,
-        ),
+      option => createPilePicture(listPieces(option), currency),
     ),
     hint: describePieceHint(context),
-    steps: explainPaying(cents, [pieceCents], currency),
+    steps: explainCountingMoney(listPieces(count), currency),
   };
 }
 

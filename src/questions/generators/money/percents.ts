@@ -1,9 +1,11 @@
 import { spellEachDigit } from '../../../wording/numerals';
 import {
   createNumberAnswer,
+  decimal,
   math,
   text,
   toPercent,
+  type Expression,
   type KeypadAnswer,
   type Sentence,
   type Value,
@@ -11,6 +13,12 @@ import {
 
 export function createPercentAnswer(percent: Value): KeypadAnswer {
   return createNumberAnswer(percent, { layout: math`□%` });
+}
+
+/** 36 ÷ 80 = 0.45 = 45%. */
+export function createPercentEquation(part: Value, whole: Value): Expression {
+  const share = decimal`${part} ÷ ${whole}`;
+  return math`${part} ÷ ${whole} = ${share} = ${decimal`${share} × 100`}%`;
 }
 
 /** English names the part taken off and Chinese the part paid: 15% off is 八五折. */

@@ -10,6 +10,7 @@ import {
   type Expression,
   type Step,
 } from '../../authoring';
+import { toNamedUnits } from './amounts';
 
 /** Ascending, in cents or fen. */
 export const ALL_DENOMINATIONS: Record<Currency, number[]> = {
@@ -78,8 +79,19 @@ export function explainTotal(
   );
   return {
     en: text`Count on, one piece at a time: ${runningTotals.en}.`,
-    zh: text`一个接一个地往上数：${runningTotals.zh}。`,
+    zh: text`一边加一边数：${runningTotals.zh}。`,
   };
+}
+
+export function explainCountingMoney(
+  pieces: readonly number[],
+  currency: Currency,
+): Step[] {
+  const total = toNamedUnits(sumNumbers(pieces), currency);
+  return [
+    explainTotal(pieces, currency),
+    { en: text`That is ${total} in all.`, zh: text`一共是${total}。` },
+  ];
 }
 
 export function explainPaying(

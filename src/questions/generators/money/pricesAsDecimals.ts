@@ -24,6 +24,7 @@ import {
 import {
   ALL_DENOMINATIONS,
   createCoinsPicture,
+  explainTotal,
   listFewestPieces,
 } from './pieces';
 
@@ -102,6 +103,7 @@ function askDecimal(cents: number, currency: Currency): Problem {
 function askPicturedDecimal(cents: number, currency: Currency): Problem {
   const unit = getMainMoneyUnit(currency);
   const pieces = listFewestPieces(cents, ALL_DENOMINATIONS[currency]);
+  const smallCoins = pieces.filter(piece => piece < 100);
   const problem = askDecimal(cents, currency);
   const amount = toNamedUnits(cents, currency);
   return {
@@ -113,9 +115,10 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
     },
     diagram: createCoinsPicture(pieces, currency),
     steps: [
+      ...(smallCoins.length > 1 ? [explainTotal(smallCoins, currency)] : []),
       {
-        en: text`The money adds up to ${amount}.`,
-        zh: text`这些钱一共是${amount}。`,
+        en: text`All the money together is ${amount}.`,
+        zh: text`所有的钱合起来是${amount}。`,
       },
       ...problem.steps,
     ],
@@ -125,6 +128,7 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
 function askUnits(cents: number, currency: Currency): Problem {
   const [main, coin] = [getMainMoneyUnit(currency), getCoinUnit(currency)];
   const price = toMainUnits(cents, currency);
+  const amount = toNamedUnits(cents, currency);
   const remainder = cents % 100;
   return {
     form: 'decimalToUnits',
@@ -141,9 +145,8 @@ function askUnits(cents: number, currency: Currency): Problem {
         equation: math`${toMainUnits(remainder, currency)} = ${toCoinUnits(remainder, currency)}`,
       },
       {
-        en: `The part before the point tells the ${main.other}.`,
-        zh: `小数点左边的部分表示多少${main.zh}。`,
-        equation: math`${price} = ${toNamedUnits(cents, currency)}`,
+        en: text`The part before the point tells the ${main.other}. Together, that is ${amount}.`,
+        zh: text`小数点左边的部分表示多少${main.zh}，合起来是${amount}。`,
       },
     ],
     slips: {

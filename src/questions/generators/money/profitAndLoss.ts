@@ -2,6 +2,7 @@ import {
   decimal,
   exact,
   getMainMoneyUnit,
+  joinSentences,
   math,
   pickForLevel,
   text,
@@ -9,16 +10,20 @@ import {
   toQuantity,
   type Bilingual,
   type Currency,
-  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
+  type Sentence,
   type Step,
   type Value,
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import { createPercentAnswer, describeDiscount } from './percents';
+import {
+  createPercentAnswer,
+  createPercentEquation,
+  describeDiscount,
+} from './percents';
 
 interface Params {
   /** Of the cost. A negative percent is a loss. */
@@ -32,11 +37,6 @@ interface Trade extends Offer {
   outcome: Bilingual;
   sellingPrice: number;
 }
-
-const HINT = {
-  en: 'A profit or loss percent is always a percent of the cost.',
-  zh: '盈利或亏损的百分之几，都是以进价为标准的。',
-};
 
 function pickTrade(
   random: Random,
@@ -75,7 +75,10 @@ function askSellingPrice({
       zh: text`一${noun.measureWord}${noun.zh}的进价是${cost}，卖出后${outcome.zh}${rate}。售价是多少？`,
     },
     answer: createAmountAnswer(sellingPrice, currency),
-    hint: HINT,
+    hint: {
+      en: `Find the ${outcome.en} in money first. Is the selling price above or below the cost?`,
+      zh: `${outcome.zh}的百分数以进价为标准，先求${outcome.zh}了多少钱。`,
+    },
     steps: [
       {
         en: `Find the ${outcome.en}.`,
@@ -118,7 +121,10 @@ function askRate({
       zh: text`一${noun.measureWord}${noun.zh}的进价是${cost}，售价是${sold}，${outcome.zh}的钱是进价的百分之几？`,
     },
     answer: createPercentAnswer(percent),
-    hint: HINT,
+    hint: {
+      en: `Find the ${outcome.en} in money first. Divide by the cost, not by the selling price.`,
+      zh: `先求${outcome.zh}了多少钱，再除以进价，注意不是除以售价。`,
+    },
     steps: [
       {
         en: `Find the ${outcome.en}.`,
@@ -128,7 +134,7 @@ function askRate({
       {
         en: 'Divide it by the cost.',
         zh: '再除以进价。',
-        equation: math`${difference} ÷ ${price} = ${percent}%`,
+        equation: createPercentEquation(difference, price),
       },
     ],
     slips: {
@@ -138,19 +144,20 @@ function askRate({
   };
 }
 
-function explainCostEquation(
-  equation: Expression,
+function describeUnknownCost(currency: Currency): Sentence {
+  const unknown = toQuantity(math`x`, getMainMoneyUnit(currency));
+  return {
+    en: text`Let the cost be ${unknown}.`,
+    zh: text`设进价是${unknown}。`,
+  };
+}
+
+function explainSolvingForCost(
   coefficient: Value,
   constant: Value,
-  { price, currency }: Offer,
+  cost: number,
 ): Step[] {
-  const unknown = toQuantity(math`x`, getMainMoneyUnit(currency));
   return [
-    {
-      en: text`Let the cost be ${unknown} and write an equation.`,
-      zh: text`设进价是${unknown}，列方程。`,
-      equation,
-    },
     {
       en: 'Simplify the left side.',
       zh: '化简方程的左边。',
@@ -159,14 +166,20 @@ function explainCostEquation(
     {
       en: text`Divide both sides by ${coefficient}.`,
       zh: text`系数化为${1}。`,
-      equation: math`x = ${price}`,
+      equation: math`x = ${cost}`,
     },
   ];
 }
 
-function askCost(trade: Trade): Problem {
-  const { noun, price, currency, percent, operator, outcome, sellingPrice } =
-    trade;
+function askCost({
+  noun,
+  price,
+  currency,
+  percent,
+  operator,
+  outcome,
+  sellingPrice,
+}: Trade): Problem {
   const [sold, rate] = [toAmount(sellingPrice, currency), toPercent(percent)];
   return {
     form: 'findCost',
@@ -175,13 +188,24 @@ function askCost(trade: Trade): Problem {
       zh: text`一${noun.measureWord}${noun.zh}以${sold}卖出，${outcome.zh}${rate}。它的进价是多少？`,
     },
     answer: createAmountAnswer(price, currency),
-    hint: HINT,
-    steps: explainCostEquation(
-      math`(1 ${operator} ${rate})x = ${sellingPrice}`,
-      decimal`1 ${operator} ${rate}`,
-      sellingPrice,
-      trade,
-    ),
+    hint: {
+      en: `The ${outcome.en} is a percent of the cost, not of the selling price. Write an equation for the cost.`,
+      zh: `${outcome.zh}的百分数以进价为标准。把进价设为未知数，列方程。`,
+    },
+    steps: [
+      {
+        ...joinSentences([
+          describeUnknownCost(currency),
+          { en: 'Write an equation.', zh: '根据题意列方程。' },
+        ]),
+        equation: math`(1 ${operator} ${rate})x = ${sellingPrice}`,
+      },
+      ...explainSolvingForCost(
+        decimal`1 ${operator} ${rate}`,
+        sellingPrice,
+        price,
+      ),
+    ],
     slips: {
       usedNewAmountAsBase: exact`${sellingPrice} × (1 ${operator === '+' ? '-' : '+'} ${rate})`,
     },
@@ -189,11 +213,13 @@ function askCost(trade: Trade): Problem {
 }
 
 function askCostBeforeMarkup(random: Random, currency: Currency): Problem {
-  const offer = pickOffer(random, COSTLY_PRODUCTS, currency);
-  const { noun, price } = offer;
+  const { noun, price } = pickOffer(random, COSTLY_PRODUCTS, currency);
   const markup = random.pickOne([40, 50, 60]);
   const percentOff = random.pickOne([10, 20, 25]);
-  const margin = decimal`(1 + ${markup}%) × ${100 - percentOff}% - 1`;
+  const paidShare = toPercent(100 - percentOff);
+  const markedFactor = decimal`1 + ${markup}%`;
+  const sellingFactor = decimal`${markedFactor} × ${paidShare}`;
+  const margin = decimal`${sellingFactor} - 1`;
   const profit = decimal`${margin} × ${price}`;
   const discount = describeDiscount(percentOff);
   return {
@@ -207,12 +233,26 @@ function askCostBeforeMarkup(random: Random, currency: Currency): Problem {
       en: 'Write the marked price, then the selling price, in terms of the cost. The profit is the selling price minus the cost.',
       zh: '先用进价表示标价和售价，再根据售价减进价等于利润列方程。',
     },
-    steps: explainCostEquation(
-      math`(1 + ${markup}%)x × ${100 - percentOff}% - x = ${profit}`,
-      margin,
-      profit,
-      offer,
-    ),
+    steps: [
+      {
+        ...joinSentences([
+          describeUnknownCost(currency),
+          { en: 'Write the marked price.', zh: '先表示出标价。' },
+        ]),
+        equation: math`(1 + ${markup}%)x = ${markedFactor}x`,
+      },
+      {
+        en: text`At ${discount.en}, the selling price is ${paidShare} of that.`,
+        zh: text`打${discount.zh}，售价是标价的${paidShare}。`,
+        equation: math`${markedFactor}x × ${paidShare} = ${sellingFactor}x`,
+      },
+      {
+        en: 'The selling price minus the cost is the profit.',
+        zh: '根据售价减进价等于利润，列方程。',
+        equation: math`${sellingFactor}x - x = ${profit}`,
+      },
+      ...explainSolvingForCost(margin, profit, price),
+    ],
     slips: {
       addedSuccessivePercents: exact`${profit} ÷ ${markup - percentOff}%`,
     },

@@ -65,6 +65,7 @@ function getFaceNumber(cents: number, currency: Currency): number {
 function askCoin(random: Random, currency: Currency): Problem {
   const [target, ...others] = random.shuffleItems(COINS[currency]);
   const coin = describeCoin(target, currency);
+  const value = toMoney(target, currency);
   const confusable = others.find(
     cents => getFaceNumber(cents, currency) === getFaceNumber(target, currency),
   );
@@ -77,7 +78,12 @@ function askCoin(random: Random, currency: Currency): Problem {
     ),
     hidesNumberWords: true,
     hint: READING_HINTS[currency],
-    steps: [explainCoin(target, currency)],
+    steps: [
+      {
+        en: text`A coin shows what it is worth. This one says ${value}.`,
+        zh: text`硬币上写着它的面值，这一枚写的是${value}。`,
+      },
+    ],
     slips: {
       ignoredMoneyUnit:
         confusable && createCoinsPicture([confusable], currency),
@@ -127,7 +133,7 @@ function askExtremeCoin(random: Random, currency: Currency): Problem {
           },
     steps: [
       {
-        en: 'Here they are from the least value to the most.',
+        en: 'Line them up by value, from least to greatest.',
         zh: '按面值从小到大排一排。',
         diagram: createCoinsPicture(coins, currency),
       },

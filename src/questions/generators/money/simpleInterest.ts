@@ -18,7 +18,7 @@ import {
   type Step,
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
-import { createPercentAnswer } from './percents';
+import { createPercentAnswer, createPercentEquation } from './percents';
 
 interface Params {
   /** Yearly rates in hundredths of a percent: 275 is 2.75%. */
@@ -170,7 +170,7 @@ function askRate(deposit: Deposit): Problem {
     },
     answer: createPercentAnswer(percent),
     hint: {
-      en: 'Compare the interest for one year with the deposit.',
+      en: 'Find the interest for one year. What percent of the deposit is it?',
       zh: '年利率是一年的利息占本金的百分比。',
     },
     steps: [
@@ -178,7 +178,7 @@ function askRate(deposit: Deposit): Problem {
       {
         en: 'Divide it by the deposit.',
         zh: '再除以本金。',
-        equation: math`${yearlyInterest} ÷ ${principal} = ${percent}%`,
+        equation: createPercentEquation(yearlyInterest, principal),
       },
     ],
     slips: { ignoredNumberOfYears: exact`${percent} × ${yearCount}` },

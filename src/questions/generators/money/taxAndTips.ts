@@ -17,7 +17,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer } from './goods';
-import { createPercentAnswer } from './percents';
+import { createPercentAnswer, createPercentEquation } from './percents';
 
 interface Params {
   taxPercents: number[];
@@ -104,7 +104,7 @@ function askCharge(surcharge: Surcharge): Problem {
     ]),
     answer: createAmountAnswer(exact`${price} × ${percent}%`, currency),
     hint: {
-      en: `The ${name.en} is that percent of the price.`,
+      en: 'To find a percent of a price, write the percent as a decimal and multiply.',
       zh: '求一个数的百分之几是多少，用乘法。',
     },
     steps: explainCharge(surcharge),
@@ -160,7 +160,7 @@ function askTaxRate({ price, percent, currency }: Surcharge): Problem {
     },
     answer: createPercentAnswer(percent),
     hint: {
-      en: 'Compare the tax with the price before tax.',
+      en: 'Find the tax first. What percent of the price before tax is it?',
       zh: '先求税款，再看它占不含税金额的百分之几。',
     },
     steps: [
@@ -172,7 +172,7 @@ function askTaxRate({ price, percent, currency }: Surcharge): Problem {
       {
         en: 'Divide it by the price before tax.',
         zh: '再除以不含税的金额。',
-        equation: math`${tax} ÷ ${price} = ${percent}%`,
+        equation: createPercentEquation(tax, price),
       },
     ],
     slips: {
