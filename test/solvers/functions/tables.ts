@@ -100,7 +100,7 @@ function classifyProportion(columns) {
   }
   return columns.every(([x, y]) => isClose(y / y0, x0 / x))
     ? 'Inverse proportion'
-    : 'Not proportional';
+    : 'Neither direct nor inverse';
 }
 
 export function solveDirectOrInverse({ form, text, diagram }) {

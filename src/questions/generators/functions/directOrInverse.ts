@@ -6,10 +6,12 @@ import {
   pickForLevel,
   sortAscending,
   text,
+  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
   type Sentence,
+  type Step,
 } from '../../authoring';
 import { createValueTable } from './graphs';
 import { SITUATIONS, type Relation } from './proportionSituations';
@@ -21,7 +23,7 @@ interface Params {
 const NAMES: Record<Relation, Sentence> = {
   direct: { en: 'Direct proportion', zh: '成正比例' },
   inverse: { en: 'Inverse proportion', zh: '成反比例' },
-  neither: { en: 'Not proportional', zh: '不成比例' },
+  neither: { en: 'Neither direct nor inverse', zh: '不成比例' },
 };
 
 const CONCLUSIONS: Record<Relation, Sentence> = {
@@ -34,14 +36,14 @@ const CONCLUSIONS: Record<Relation, Sentence> = {
     zh: '乘积一定，所以成反比例。',
   },
   neither: {
-    en: 'Neither the ratio nor the product stays the same, so they are not proportional.',
-    zh: '比值和乘积都不一定，所以不成比例。',
+    en: 'The ratio and the product both change, so this is neither direct nor inverse proportion.',
+    zh: '比值和乘积都在变化，所以不成比例。',
   },
 };
 
 const HINT = {
   en: 'Check what stays the same: the ratio, the product, or neither.',
-  zh: '看一看：是比值一定，乘积一定，还是都不一定？',
+  zh: '是比值一定，乘积一定，还是都在变化？',
 };
 
 function pickColumns(random: Random, relation: Relation, maxConstant: number) {
@@ -81,6 +83,22 @@ function createClassification(
   };
 }
 
+function explainRatios(equation: Expression[]): Step {
+  return {
+    en: text`Compare the ratios of ${math`y`} to ${math`x`}.`,
+    zh: text`算出${math`y`}与${math`x`}的比值，比一比。`,
+    equation,
+  };
+}
+
+function explainProducts(equation: Expression[]): Step {
+  return {
+    en: text`Compare the products of ${math`x`} and ${math`y`}.`,
+    zh: text`算出${math`x`}与${math`y`}的乘积，比一比。`,
+    equation,
+  };
+}
+
 function askTableRelation(random: Random, { maxConstant }: Params): Problem {
   const relation = random.pickOne(['direct', 'inverse', 'neither']);
   const { xValues, yValues } = pickColumns(random, relation, maxConstant);
@@ -91,10 +109,13 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
   const products = xValues.map(
     (x, index) => math`${x} × ${yValues[index]} = ${x * yValues[index]}`,
   );
-  const equationsByRelation = {
-    direct: ratios,
-    inverse: products,
-    neither: [...ratios.slice(0, 2), ...products.slice(0, 2)],
+  const comparisons = {
+    direct: [explainRatios(ratios)],
+    inverse: [explainProducts(products)],
+    neither: [
+      explainRatios(ratios.slice(0, 2)),
+      explainProducts(products.slice(0, 2)),
+    ],
   };
   return {
     form: 'table',
@@ -104,14 +125,7 @@ function askTableRelation(random: Random, { maxConstant }: Params): Problem {
     },
     diagram: createValueTable(xValues, yValues),
     ...createClassification(relation, yValues[1] > yValues[0]),
-    steps: [
-      {
-        en: 'Compare the pairs of values.',
-        zh: '把对应的两个数算一算，比一比。',
-        equation: equationsByRelation[relation],
-      },
-      CONCLUSIONS[relation],
-    ],
+    steps: [...comparisons[relation], CONCLUSIONS[relation]],
   };
 }
 
