@@ -182,23 +182,25 @@ function askArea(random: Random, { maxLength }: LengthParams): Problem {
   const base = random.pickInteger(2 * height + 1, 3 * height);
   const { O, A, B } = constructRays({ A: 60, B: 0 }, base);
   const P = movePoint(O, 30, 2 * height);
-  const figure = createFigure(random, {
+  const bisectedAngle = createFigure(random, {
     points: { O, A, B, P, C: projectOntoLine(P, O, A) },
     polygons: [{ vertices: 'OPB' }],
-    segments: [
-      { ends: 'OA' },
-      markLength('PC', height),
-      markLength('OB', base),
-    ],
+    segments: [{ ends: 'OA' }, markLength('PC', height)],
     angles: [markRightAngle('PCO'), ...markEqualAngles(['AOP', 'POB'])],
     description: {
       en: text`${math`OP`} bisects ${math`∠AOB`}, and ${math`PC ⊥ OA`}.`,
       zh: text`${math`OP`}平分${math`∠AOB`}，${math`PC ⊥ OA`}，垂足为${math`C`}。`,
     },
   });
-  const workedFigure = extendFigure(figure, {
+  const figure = extendFigure(bisectedAngle, {
+    segments: [markLength('OB', base)],
+  });
+  const workedFigure = extendFigure(bisectedAngle, {
     points: { D: projectOntoLine(P, O, B) },
-    segments: [markAuxiliaryLine('PD')],
+    segments: [
+      { ...markLength('OB', base), hasBrace: true },
+      markAuxiliaryLine('PD'),
+    ],
     angles: [markRightAngle('PDO')],
   });
   const area = decimal`${base} × ${height} ÷ 2`;

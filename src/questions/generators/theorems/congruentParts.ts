@@ -77,7 +77,11 @@ function askMatchingSide(random: Random, { maxLength }: Params): Problem {
 }
 
 function askMatchingAngle(random: Random, { angleStep }: Params): Problem {
-  const [angleB, angleC] = random.pickMany(createRange(45, 75, angleStep), 2);
+  // With closer angles, a mirrored triangle looks unmirrored and the labels seem to disagree.
+  const [angleB, angleC] = random.pickWhere(
+    () => random.pickMany(createRange(45, 75, angleStep), 2),
+    ([first, second]) => Math.abs(first - second) >= 15,
+  );
   const angleA = 180 - angleB - angleC;
   const image = random.pickOne(IMAGE_NAMES);
   const [imageA, imageB, imageC] = image;

@@ -167,9 +167,10 @@ function askAngle(random: Random): Problem {
   const angleB = random.pickInteger(45, 65);
   const angleC = random.pickInteger(40, 55);
   const angleA = 180 - angleB - angleC;
+  // △ADE has room for one label, so both givens lie outside it.
   const figure = extendFigure(
     createMidsegmentFigure(random, constructTriangleFromAngles(angleB, angleC)),
-    { angles: [markAngle('ADE', angleB), markAngle('ACB', angleC)] },
+    { angles: [markAngle('BDE', 180 - angleB), markAngle('ACB', angleC)] },
   );
   return {
     form: 'angle',
@@ -178,8 +179,8 @@ function askAngle(random: Random): Problem {
     steps: [
       { ...THEOREM, equation: math`DE ∥ BC` },
       {
-        ...THEOREMS.correspondingAngles,
-        equation: math`∠B = ∠ADE = ${angleB}°`,
+        ...THEOREMS.sameSideAngles,
+        equation: math`∠B = 180° - ${180 - angleB}° = ${angleB}°`,
       },
       explainTriangleSum(
         math`∠A = 180° - ${angleB}° - ${angleC}° = ${angleA}°`,

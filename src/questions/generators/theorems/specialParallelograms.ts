@@ -93,7 +93,8 @@ function askRhombusSide(random: Random, { maxLength }: Params): Problem {
 
 function askRhombusArea(random: Random, { maxLength }: Params): Problem {
   const bd = random.pickInteger(6, maxLength, 2);
-  const ac = random.pickInteger(bd / 2, bd - 1);
+  // Closer diagonals would draw a square.
+  const ac = random.pickInteger(bd / 2, Math.floor((3 * bd) / 4));
   return {
     form: 'rhombusArea',
     ...createFigurePrompt(createRhombus(random, ac, bd), {
