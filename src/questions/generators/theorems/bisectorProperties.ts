@@ -118,9 +118,9 @@ function askPerimeterBySubstitution(
     steps: [
       { ...PERPENDICULAR_BISECTOR, equation: math`AD = DC` },
       {
-        en: text`So two sides of ${math`△ABD`} together are as long as ${math`BC`}.`,
-        zh: text`所以${math`△ABD`}中这两条边的和等于${math`BC`}。`,
-        equation: math`BD + AD = BC = ${bc}`,
+        en: text`Replace ${math`AD`} with ${math`DC`}. Together, ${math`BD`} and ${math`DC`} make ${math`BC`}.`,
+        zh: text`把${math`AD`}换成${math`DC`}，${math`BD`}与${math`DC`}的和就是${math`BC`}。`,
+        equation: math`BD + AD = BD + DC = ${bc}`,
       },
       {
         en: text`Add ${math`AB`}.`,

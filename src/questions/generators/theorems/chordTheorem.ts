@@ -69,7 +69,7 @@ function createChordFigure(
 function explainRadius(figure: ShapeDiagram, radius: Value): Step {
   return {
     en: text`Draw radius ${math`OA`} to make right triangle ${math`OMA`}.`,
-    zh: text`连接半径${math`OA`}，得到直角三角形${math`OMA`}。`,
+    zh: text`连接${math`OA`}，得到直角三角形${math`OMA`}。`,
     equation: math`OA = ${radius}`,
     diagram: extendFigure(figure, { segments: [markAuxiliaryLine('OA')] }),
   };
@@ -190,7 +190,8 @@ function askRadiusFromArcHeight(
         en: text`Expand. The ${math`r^2`} terms cancel.`,
         zh: text`展开后消去${math`r^2`}，解方程。`,
         equation: [
-          math`${2 * height}r = ${height ** 2} + ${half ** 2}`,
+          math`r^2 = r^2 - ${2 * height}r + ${height ** 2} + ${half ** 2}`,
+          math`${2 * height}r = ${height ** 2 + half ** 2}`,
           math`r = ${radius}`,
         ],
       },

@@ -99,8 +99,8 @@ function askOnLine(random: Random, { angleStep }: AngleParams): Problem {
     },
     steps: [
       {
-        en: text`${math`∠AOB`} is a straight angle, so the two outer angles are complementary.`,
-        zh: text`${math`∠AOB`}是平角，所以两旁的两个角互余。`,
+        en: text`${math`∠AOB`} is a straight angle and ${math`∠COD`} is a right angle, so the other two are complementary.`,
+        zh: text`${math`∠AOB`}是平角，${math`∠COD`}是直角，所以剩下的两个角互余。`,
         equation: math`∠AOC + ∠BOD = 90°`,
       },
       {
@@ -164,7 +164,11 @@ function askFromDifference(random: Random): Problem {
     steps: [
       {
         en: text`If the angle is ${math`x°`}, its ${noun.en} is ${math`(${total} - x)°`}.`,
-        zh: text`设这个角为${math`x°`}，则它的${noun.zh}为${math`(${total} - x)°`}。`,
+        zh: text`设这个角为${math`x°`}，则${noun.zh}为${math`(${total} - x)°`}。`,
+      },
+      {
+        en: text`The angle plus ${math`${difference}°`} equals its ${noun.en}.`,
+        zh: text`这个角加上${math`${difference}°`}等于它的${noun.zh}。`,
         equation: math`x + ${difference} = ${total} - x`,
       },
       {

@@ -24,7 +24,7 @@ const IMAGE_NAMES = ['DEF', 'EFD', 'FDE', 'DFE', 'PQR', 'QRP'];
 
 const HINT = {
   en: 'The order of the letters in the congruence tells you which vertices match.',
-  zh: '全等式中，对应顶点的字母写在对应的位置上。',
+  zh: '记两个三角形全等时，对应顶点的字母写在对应的位置上。',
 };
 
 const CORRESPONDING_SIDES = {
@@ -63,8 +63,8 @@ function askMatchingSide(random: Random, { maxLength }: Params): Problem {
     hint: HINT,
     steps: [
       {
-        en: text`Match the letters in order: ${math`${side.match}`} corresponds to ${math`${side.name}`}.`,
-        zh: text`按字母顺序找对应边：${math`${side.match}`}的对应边是${math`${side.name}`}。`,
+        en: text`In ${math`△ABC ≌ △${image}`}, the letters ${math`${side.match}`} are in the same positions as ${math`${side.name}`}.`,
+        zh: text`由${math`△ABC ≌ △${image}`}中字母的位置可知，${math`${side.match}`}的对应边是${math`${side.name}`}。`,
       },
       {
         ...CORRESPONDING_SIDES,

@@ -50,8 +50,8 @@ function plotSegment([start, end]: Point[]): CoordPlaneDiagram {
 
 function explainLegs([start, end]: Point[]): Step {
   return {
-    en: 'Subtract the coordinates to get the horizontal and vertical distances.',
-    zh: '横、纵坐标分别相减，得到水平距离和竖直距离。',
+    en: 'Subtract the coordinates to get the horizontal and vertical legs of a right triangle.',
+    zh: '横、纵坐标分别相减，得到直角三角形两条直角边的长。',
     equation: [0, 1].map(
       axis =>
         math`${Math.max(start[axis], end[axis])} - ${Math.min(start[axis], end[axis])} = ${Math.abs(end[axis] - start[axis])}`,

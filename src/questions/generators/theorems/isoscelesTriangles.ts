@@ -153,7 +153,10 @@ function askEquilateralAngle(
       },
       {
         ...THEOREMS.exteriorAngle,
-        equation: math`∠ADC = 60° + ${known}° = ${60 + known}°`,
+        equation: [
+          math`∠ADC = ∠B + ∠BAD`,
+          math`∠ADC = 60° + ${known}° = ${60 + known}°`,
+        ],
       },
     ],
     slips: { gaveAdjacentInteriorAngle: 120 - known },

@@ -145,9 +145,9 @@ function askInnerPerimeter(
       {
         ...THEOREM,
         equation: [
-          math`EF = ${2 * ef} ÷ 2 = ${ef}`,
-          math`DE = ${2 * de} ÷ 2 = ${de}`,
-          math`DF = ${2 * df} ÷ 2 = ${df}`,
+          math`EF = AB ÷ 2 = ${ef}`,
+          math`DE = BC ÷ 2 = ${de}`,
+          math`DF = AC ÷ 2 = ${df}`,
         ],
       },
       {

@@ -231,7 +231,7 @@ function askBend(random: Random, { angleStep }: AngleParams): Problem {
       },
       {
         ...THEOREMS.alternateAngles,
-        equation: [math`∠AEF = ${upper}°`, math`∠CEF = ${lower}°`],
+        equation: [math`∠AEF = ∠A = ${upper}°`, math`∠CEF = ∠C = ${lower}°`],
       },
       {
         en: 'Add the two parts.',

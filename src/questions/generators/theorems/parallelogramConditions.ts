@@ -42,6 +42,10 @@ export function askCondition(random: Random): Problem {
     },
     steps: [
       {
+        en: text`Adding ${trapezoidCondition} is not enough: the shape could be an isosceles trapezoid.`,
+        zh: text`添加${trapezoidCondition}不能判定，因为它还可能是等腰梯形。`,
+      },
+      {
         en: text`A quadrilateral with ${test.en} is a parallelogram.`,
         zh: text`${test.zh}的四边形是平行四边形。`,
       },

@@ -181,7 +181,12 @@ function askBisectedSide(random: Random, { maxLength }: Params): Problem {
       zh: text`利用对边平行，在${math`△ABE`}中找两个相等的角。`,
     },
     steps: [
-      { ...THEOREMS.alternateAngles, equation: math`∠AEB = ∠EBC = ∠ABE` },
+      { ...THEOREMS.alternateAngles, equation: math`∠AEB = ∠EBC` },
+      {
+        en: text`${math`BE`} bisects ${math`∠ABC`}.`,
+        zh: text`${math`BE`}平分${math`∠ABC`}。`,
+        equation: math`∠ABE = ∠EBC = ∠AEB`,
+      },
       {
         en: 'Sides opposite equal angles are equal.',
         zh: '等角对等边。',

@@ -30,7 +30,7 @@ import {
 } from './rightTriangles';
 
 const HINT = {
-  en: 'Find the hypotenuse first: it is opposite the right angle. Then relate the squares of the sides.',
+  en: 'The hypotenuse is opposite the right angle. How is its square related to the squares of the legs?',
   zh: '先找准斜边，它是直角所对的边；再想三边的平方有什么关系。',
 };
 

@@ -94,7 +94,7 @@ export function explainLeg(
   const square = hypotenuse ** 2 - otherLeg ** 2;
   return [
     {
-      en: text`${math`${side}`} is a leg. By the Pythagorean theorem, subtract from the square of the hypotenuse.`,
+      en: text`${math`${side}`} is a leg. By the Pythagorean theorem, subtract the square of the other leg from the square of the hypotenuse.`,
       zh: text`${math`${side}`}是直角边。由勾股定理，用斜边的平方减去另一条直角边的平方。`,
       equation: math`${side}^2 = ${hypotenuse}^2 - ${otherLeg}^2 = ${square}`,
     },

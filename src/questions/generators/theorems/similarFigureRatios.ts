@@ -9,6 +9,7 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
+  type Step,
 } from '../../authoring';
 import { createFigure, markLength } from './figureMarks';
 import {
@@ -23,6 +24,14 @@ const AREA_THEOREM = {
   en: 'The ratio of the areas of similar triangles is the square of the ratio of their sides.',
   zh: '相似三角形面积的比等于相似比的平方。',
 };
+
+function explainScaleFactor(bc: number, ef: number): Step {
+  return {
+    en: 'Compare corresponding sides.',
+    zh: '求对应边的比。',
+    equation: math`EF/BC = ${ef}/${bc} = ${createRational(ef, bc)}`,
+  };
+}
 
 function askSide(random: Random, { maxTerm }: RatioParams): Problem {
   const [from, to] = random.shuffleItems(pickRatio(random, maxTerm));
@@ -96,11 +105,7 @@ function askPerimeter(random: Random, { maxTerm }: RatioParams): Problem {
       zh: '每条边都按相同的比放大或缩小，周长会怎样变化？',
     },
     steps: [
-      {
-        en: 'Compare corresponding sides.',
-        zh: '求对应边的比。',
-        equation: math`EF/BC = ${long * to}/${long * from} = ${factor}`,
-      },
+      explainScaleFactor(long * from, long * to),
       {
         en: 'The perimeters of similar triangles have the same ratio as their sides.',
         zh: '相似三角形周长的比等于相似比。',
@@ -145,15 +150,11 @@ function askArea(random: Random, { maxTerm }: RatioParams): Problem {
     form: 'area',
     ...createAreaQuestion(figure, 'DEF', unknown),
     hint: {
-      en: 'Both the base and the height are scaled.',
+      en: 'The base and the height are both scaled by the same factor. What happens to the area?',
       zh: '底和高都按相似比变化，面积会怎样变化？',
     },
     steps: [
-      {
-        en: 'Compare corresponding sides.',
-        zh: '求对应边的比。',
-        equation: math`EF/BC = ${base * to}/${base * from} = ${factor}`,
-      },
+      explainScaleFactor(base * from, base * to),
       { ...AREA_THEOREM, equation: math`${known} × ${factor}^2 = ${unknown}` },
     ],
     slips: { confusedLengthAndAreaRatio: exact`${known} × ${factor}` },

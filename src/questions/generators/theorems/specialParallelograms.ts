@@ -143,7 +143,10 @@ function askRectangleAngle(random: Random, { angleStep }: Params): Problem {
       { ...THEOREMS.baseAngles, equation: math`∠OBC = ∠OCB = ${known}°` },
       {
         ...THEOREMS.exteriorAngle,
-        equation: math`∠AOB = ${known}° + ${known}° = ${2 * known}°`,
+        equation: [
+          math`∠AOB = ∠OBC + ∠OCB`,
+          math`∠AOB = ${known}° + ${known}° = ${2 * known}°`,
+        ],
       },
     ],
     slips: { gaveIntermediateAngle: 180 - 2 * known },
@@ -167,10 +170,18 @@ function askRectangleHalfDiagonal(
       zh: text`先求对角线${math`AC`}，再想两条对角线有什么关系。`,
     },
     steps: [
+      {
+        en: 'Every angle of a rectangle is a right angle.',
+        zh: '矩形的四个角都是直角。',
+        equation: math`∠ABC = 90°`,
+      },
       ...explainHypotenuse('AC', ab, bc),
       {
         ...RECTANGLE_DIAGONALS,
-        equation: math`OD = ${diagonal} ÷ 2 = ${half}`,
+        equation: [
+          math`BD = AC = ${diagonal}`,
+          math`OD = ${diagonal} ÷ 2 = ${half}`,
+        ],
       },
     ],
     slips: { gaveWholeSegmentForHalf: diagonal },

@@ -168,7 +168,14 @@ function askFromTwoSides(random: Random, { maxLength }: LengthParams): Problem {
       ? explainHypotenuse('AB', opposite.length, adjacent.length)
       : explainLeg(hidden.name, hypotenuse.length, otherLeg.length);
   const problem = askRatio(triangle, hidden.name);
-  return { ...problem, steps: [...sideSteps, ...problem.steps] };
+  return {
+    ...problem,
+    hint: {
+      en: 'Find the third side with the Pythagorean theorem. Then pick the two sides that the ratio uses.',
+      zh: '先用勾股定理求出第三边，再分清这个角的对边、邻边和斜边。',
+    },
+    steps: [...sideSteps, ...problem.steps],
+  };
 }
 
 function askSideFromRatio(
