@@ -1,10 +1,18 @@
 import {
   algebra,
+  joinSentences,
   math,
   text,
   type Expression,
   type Step,
 } from '../../authoring';
+
+const REVERSED_SIGNS = { '=': '=', '≠': '≠', '>': '<', '≥': '≤' };
+
+const REVERSAL_RULE = {
+  en: 'Dividing by a negative number reverses the inequality.',
+  zh: '除以负数，不等号的方向要改变。',
+};
 
 /** A polynomial with `x` written in and nothing calculated. `coefficients` start with the highest degree. */
 export function substituteInto(coefficients: number[], x: number): Expression {
@@ -30,24 +38,27 @@ export function substituteInto(coefficients: number[], x: number): Expression {
     );
 }
 
-/** The last lines of a linear equation whose terms in x combine to `coefficient` · x. */
+/** Solves a relation whose left side is `coefficient` · x plus a constant. */
 export function explainLinearSolution(
   coefficient: number,
   solution: number,
+  sign: keyof typeof REVERSED_SIGNS = '=',
 ): Step {
-  const result = math`x = ${solution}`;
-  return coefficient === 1
-    ? {
-        en: text`Collect ${math`x`} on the left and the numbers on the right.`,
-        zh: '移项，合并同类项。',
-        equation: result,
-      }
-    : {
-        en: text`Collect ${math`x`} on the left and the numbers on the right, then divide both sides by ${coefficient}.`,
-        zh: text`移项并合并，两边再同时除以${coefficient}。`,
-        equation: [
-          algebra`${coefficient}x = ${coefficient * solution}`,
-          result,
-        ],
-      };
+  const isolated = algebra`${coefficient}x ${sign} ${coefficient * solution}`;
+  if (coefficient === 1) {
+    return {
+      en: 'Move the constant to the other side.',
+      zh: '把常数项移到右边。',
+      equation: isolated,
+    };
+  }
+  const finalSign = coefficient < 0 ? REVERSED_SIGNS[sign] : sign;
+  const method = {
+    en: text`Move the constant to the other side, then divide both sides by ${coefficient}.`,
+    zh: text`移项后，两边同时除以${coefficient}。`,
+  };
+  return {
+    ...joinSentences(finalSign === sign ? [method] : [method, REVERSAL_RULE]),
+    equation: [isolated, math`x ${finalSign} ${solution}`],
+  };
 }

@@ -1,7 +1,6 @@
 import {
   algebra,
   createChoiceAnswer,
-  joinSentences,
   math,
   pickForLevel,
   text,
@@ -9,8 +8,8 @@ import {
   type GeneratorContext,
   type Problem,
   type Random,
-  type Step,
 } from '../../authoring';
+import { explainLinearSolution } from './equationSteps';
 import type { CoefficientParams } from './graphs';
 
 const HINT = {
@@ -65,26 +64,6 @@ function pickExpression(random: Random, maxCoefficient: number) {
       };
 }
 
-function explainDomain(coefficient: number, domain: Expression): Step {
-  const isReversed =
-    coefficient < 0 && domain.kind === 'relation' && domain.signs[0] !== '≠';
-  const method =
-    coefficient === 1
-      ? { en: 'Move the constant to the other side.', zh: '把常数项移到右边。' }
-      : {
-          en: text`Move the constant to the other side, then divide both sides by ${coefficient}.`,
-          zh: text`移项后，两边同时除以${coefficient}。`,
-        };
-  const reversal = {
-    en: 'Dividing by a negative number reverses the inequality.',
-    zh: '除以负数，不等号的方向要改变。',
-  };
-  return {
-    ...joinSentences(isReversed ? [method, reversal] : [method]),
-    equation: domain,
-  };
-}
-
 function askRootDomain(
   random: Random,
   { maxCoefficient }: CoefficientParams,
@@ -104,7 +83,7 @@ function askRootDomain(
     answer: createChoiceAnswer(domain, [math`x ${nonNegative} ${-boundary}`]),
     steps: [
       { ...ROOT_RULE, equation: math`${expression} ≥ 0` },
-      explainDomain(coefficient, domain),
+      explainLinearSolution(coefficient, boundary, '≥'),
     ],
     slips: {
       misjudgedDomainBoundary: math`x ${positive} ${boundary}`,
@@ -131,7 +110,7 @@ function askFractionDomain(
     ]),
     steps: [
       { ...DENOMINATOR_RULE, equation: math`${expression} ≠ 0` },
-      explainDomain(coefficient, domain),
+      explainLinearSolution(coefficient, boundary, '≠'),
     ],
     slips: { reversedRootSign: math`x ≠ ${-boundary}` },
   };
@@ -154,7 +133,7 @@ function askRootDenominatorDomain(
         zh: '二次根式在分母上，被开方数既不能是负数，也不能为零。',
         equation: math`${expression} > 0`,
       },
-      explainDomain(coefficient, domain),
+      explainLinearSolution(coefficient, boundary, '>'),
     ],
     slips: {
       misjudgedDomainBoundary: math`x ${nonNegative} ${boundary}`,

@@ -6,6 +6,7 @@ import {
   pickForLevel,
   text,
   toSystem,
+  type CoordPlaneDiagram,
   type GeneratorContext,
   type Point,
   type Problem,
@@ -52,6 +53,14 @@ function pickSystem(random: Random, maxCoefficient: number): LinearSystem {
   );
 }
 
+function explainIntersection(graph: CoordPlaneDiagram, [x, y]: Point): Step {
+  return {
+    en: text`The lines meet at ${math`(${x}, ${y})`}.`,
+    zh: text`两条直线相交于点${math`(${x}, ${y})`}。`,
+    diagram: markSolution(graph, [x, y]),
+  };
+}
+
 function explainCheck({ lines, solution: [x, y] }: LinearSystem): Step {
   return {
     en: text`Check that ${math`x = ${x}`} gives the same ${math`y`} in both equations.`,
@@ -82,11 +91,7 @@ function askSolution(
       zh: '方程组的解同时满足两个方程。哪个点同时在两条直线上？',
     },
     steps: [
-      {
-        en: text`The lines meet at ${math`(${x}, ${y})`}.`,
-        zh: text`两条直线相交于点${math`(${x}, ${y})`}。`,
-        diagram: markSolution(plotLines(...system.lines), [x, y]),
-      },
+      explainIntersection(plotLines(...system.lines), system.solution),
       {
         en: 'The coordinates of that point fit both equations.',
         zh: '交点的坐标就是方程组的解。',
@@ -118,14 +123,10 @@ function askIntersection(
     },
     steps: [
       {
-        en: text`Draw the second line through ${math`(0, ${other.intercept})`} and ${math`(1, ${other.slope + other.intercept})`}.`,
-        zh: text`过点${math`(0, ${other.intercept})`}和${math`(1, ${other.slope + other.intercept})`}画出第二条直线。`,
+        en: text`Substitute ${math`x = 0`} and ${math`x = 1`} into ${formatLinear(other)}. Draw its line through ${math`(0, ${other.intercept})`} and ${math`(1, ${other.slope + other.intercept})`}.`,
+        zh: text`把${math`x = 0`}和${math`x = 1`}分别代入${formatLinear(other)}，过点${math`(0, ${other.intercept})`}和${math`(1, ${other.slope + other.intercept})`}画出这条直线。`,
       },
-      {
-        en: text`The lines meet at ${math`(${x}, ${y})`}.`,
-        zh: text`两条直线相交于点${math`(${x}, ${y})`}。`,
-        diagram: markSolution(plotLines(drawn, other), [x, y]),
-      },
+      explainIntersection(plotLines(drawn, other), system.solution),
       explainCheck(system),
     ],
     slips: { swappedInputAndOutput: [y, x] },
@@ -164,11 +165,7 @@ function askInequality(
       zh: '在交点的哪一侧，实线在虚线的上方？',
     },
     steps: [
-      {
-        en: text`The lines meet at ${math`(${x}, ${y})`}.`,
-        zh: text`两条直线相交于点${math`(${x}, ${y})`}。`,
-        diagram: markSolution(graph, solution),
-      },
+      explainIntersection(graph, solution),
       {
         en: text`The solid line is higher to the ${isRight ? 'right' : 'left'} of that point.`,
         zh: text`在交点的${isRight ? '右' : '左'}侧，实线在虚线上方。`,

@@ -3,6 +3,7 @@ import {
   createRange,
   math,
   pickForLevel,
+  sortAscending,
   text,
   toCoordinates,
   type Diagram,
@@ -106,7 +107,7 @@ function askConflictingPair(random: Random, { minValue }: Params): Problem {
   const values = createRange(minValue, MAX_VALUE);
   const [firstX, secondX, thirdX, ...tableInputs] = random.pickMany(values, 7);
   const [firstY, secondY, ...yValues] = random.pickMany(values, 6);
-  const xValues = tableInputs.sort((left, right) => left - right);
+  const xValues = sortAscending(tableInputs);
   const index = random.pickInteger(0, xValues.length - 1);
   const conflict = toCoordinates([xValues[index], firstY]);
   return {
@@ -161,7 +162,7 @@ function askNonFunctionEquation(random: Random): Problem {
     steps: [
       explainDefinition(),
       {
-        en: text`In ${equation}, ${math`x = ${x}`} gives two values.`,
+        en: text`Substituting ${math`x = ${x}`} into ${equation} gives two values of ${math`y`}.`,
         zh: text`在${equation}中，当${math`x = ${x}`}时，${math`y`}有两个值。`,
         equation: math`y = ±${y}`,
       },

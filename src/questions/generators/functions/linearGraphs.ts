@@ -69,11 +69,11 @@ function explainSigns({ slope, intercept }: LinearFunction): Step[] {
     slope > 0
       ? {
           en: text`The slope, ${slope}, is positive, so the line rises to the right.`,
-          zh: text`${math`k = ${slope}`}，是正数，所以直线从左向右上升。`,
+          zh: text`${math`k = ${slope} > 0`}，所以直线从左向右上升。`,
         }
       : {
           en: text`The slope, ${slope}, is negative, so the line falls to the right.`,
-          zh: text`${math`k = ${slope}`}，是负数，所以直线从左向右下降。`,
+          zh: text`${math`k = ${slope} < 0`}，所以直线从左向右下降。`,
         },
     {
       en: text`It crosses the ${math`y`}-axis at ${math`(0, ${intercept})`}, ${intercept > 0 ? 'above' : 'below'} the origin.`,

@@ -66,12 +66,12 @@ function askPoint(random: Random): Problem {
   ]);
   const [x, y] = points[stepCount];
   const plane = createPlane(0, PLANE_LIMIT);
-  const moves = toQuantity(stepCount, defineNoun('step', '次', ''));
+  const moves = toQuantity(stepCount, defineNoun('step', '步', ''));
   return {
     form: 'point',
     prompt: {
       en: text`Start at ${toCoordinates(points[0])}. Each step adds ${xIncrease} to ${math`x`} and ${yIncrease} to ${math`y`}. Tap the point after ${moves}.`,
-      zh: text`从${toCoordinates(points[0])}开始，${math`x`}每次加${xIncrease}，${math`y`}每次加${yIncrease}。点出加${moves}后的位置。`,
+      zh: text`从${toCoordinates(points[0])}出发，每走一步，${math`x`}加${xIncrease}，${math`y`}加${yIncrease}。点出走${moves}后的位置。`,
     },
     diagram: { ...plane, points: [{ at: points[0] }] },
     answer: createPointAnswer([x, y]),
@@ -118,8 +118,8 @@ function askMultiple(random: Random, { maxIncrease }: Params): Problem {
     diagram,
     answer: createNumberAnswer(multiple, { layout: math`y = □ × x` }),
     hint: {
-      en: 'Compare the two numbers in each column by dividing.',
-      zh: '用每一列下面的数除以上面的数，比一比。',
+      en: 'Skip the first column. In the others, divide the bottom number by the top one.',
+      zh: '从第二列起，用下面的数除以上面的数。',
     },
     steps: [
       {
@@ -163,7 +163,7 @@ function askMatchingTerm(random: Random, { maxIncrease }: Params): Problem {
     },
     steps: [
       {
-        en: text`Find how many times as large each ${math`y`} is as its ${math`x`}.`,
+        en: text`Divide to find what ${math`x`} is multiplied by to get ${math`y`}.`,
         zh: text`先求${math`y`}是对应的${math`x`}的几倍。`,
         equation: math`${yIncrease} ÷ ${xIncrease} = ${multiple}`,
       },

@@ -47,7 +47,7 @@ function formatOpeningTerms(
 
 function explainDifference(first: number, difference: number): Step {
   return {
-    en: 'Subtract neighboring terms to get the common difference.',
+    en: 'Subtract a term from the next one to get the common difference.',
     zh: '用后一项减前一项，求出公差。',
     equation: math`d = ${first + difference} - ${first} = ${difference}`,
   };
@@ -101,12 +101,12 @@ function askGeometricTerm(random: Random, { ratios }: Params): Problem {
     },
     steps: [
       {
-        en: 'Divide neighboring terms to get the common ratio.',
+        en: 'Divide a term by the one before it to get the common ratio.',
         zh: '用后一项除以前一项，求出公比。',
         equation: math`${first * ratio} ÷ ${first} = ${ratio}`,
       },
       {
-        en: text`Multiply the first term by the ratio ${position - 1} times.`,
+        en: text`The ${toOrdinal(position)} term is ${position - 1} steps after the first, and each step multiplies by ${ratio}.`,
         zh: text`从第一项起，要乘${position - 1}次公比。`,
         equation: math`${first} × ${ratio}^${position - 1} = ${findTerm(position)}`,
       },

@@ -31,8 +31,8 @@ interface Params {
 const MAX_RISE = 7;
 
 const HINT = {
-  en: 'Compare the vertical change with the horizontal change, going in the same direction for both.',
-  zh: '用纵坐标的变化量比横坐标的变化量，相减的顺序要一致。',
+  en: 'Divide the vertical change by the horizontal change. Subtract in the same order for both.',
+  zh: '用纵坐标的变化量除以横坐标的变化量，相减的顺序要一致。',
 };
 
 /** Two grid points, the left one first. */

@@ -6,7 +6,6 @@ import {
   math,
   pickForLevel,
   text,
-  toOrdinal,
   toQuantity,
   UNITS,
   type Diagram,
@@ -33,7 +32,7 @@ interface StoryGraph {
 }
 
 const RATE_HINT = {
-  en: 'Find the right part of the graph. How much changes there, and how long does it take?',
+  en: 'Which part of the graph shows this? How big is the change, and how long does it take?',
   zh: '先找到对应的那一段图象：变化了多少？用了多长时间？',
 };
 
@@ -110,7 +109,7 @@ function askPause(random: Random, { maxStageLength }: Params): Problem {
     steps: [
       {
         en: text`The graph is flat from minute ${pauseStart} to minute ${pauseEnd}.`,
-        zh: text`图象的水平段从${toOrdinal(pauseStart)}分钟开始，到${toOrdinal(pauseEnd)}分钟结束。`,
+        zh: text`看图象中水平的一段：两端的横坐标分别是${pauseStart}和${pauseEnd}。`,
       },
       {
         en: 'Subtract the start time from the end time.',
