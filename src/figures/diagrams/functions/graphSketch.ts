@@ -2,9 +2,14 @@ import { createRange } from '../../../math/integers';
 import { math } from '../../../math/notation';
 import type { Language } from '../../../types/language';
 import type { Sentence } from '../../../wording/text';
-import { drawArrow, drawLabel, drawLine } from '../../draw';
-import { createScene, type Scene } from '../../scene';
-import { listArcPoints, rotatePoint, type Point } from '../../vectors';
+import { drawArrow, drawDot, drawLabel, drawLine } from '../../draw';
+import { createScene, type Scene, type SceneElement } from '../../scene';
+import {
+  interpolatePoints,
+  listArcPoints,
+  rotatePoint,
+  type Point,
+} from '../../vectors';
 
 type SketchedCurve =
   | { kind: 'line'; slopeSign: number; interceptSign: number }
@@ -15,10 +20,13 @@ type SketchedCurve =
 interface GraphSketchDiagram {
   type: 'graphSketch';
   curve: SketchedCurve;
+  /** Adds a vertical line, with a dot wherever it meets the curve. */
+  hasVerticalLine?: boolean;
 }
 
 const HALF_WIDTH = 50;
 const HALF_HEIGHT = 40;
+const VERTICAL_LINE_OFFSET = 19;
 const OPENINGS = {
   up: { rotation: 0, zh: '上' },
   right: { rotation: 90, zh: '右' },
@@ -50,12 +58,35 @@ function traceSketch(curve: SketchedCurve): Point[] {
   }
 }
 
+function drawVerticalLineTest(trace: Point[]): SceneElement[] {
+  const reachesRight = trace.some(([x]) => x > VERTICAL_LINE_OFFSET);
+  const lineX = reachesRight ? VERTICAL_LINE_OFFSET : -VERTICAL_LINE_OFFSET;
+  const crossings = trace.slice(1).flatMap((end, index) => {
+    const start = trace[index];
+    const ratio = (lineX - start[0]) / (end[0] - start[0]);
+    return ratio >= 0 && ratio < 1
+      ? [interpolatePoints(start, end, ratio)]
+      : [];
+  });
+  return [
+    drawLine(
+      [
+        [lineX, -HALF_HEIGHT + 4],
+        [lineX, HALF_HEIGHT - 4],
+      ],
+      { color: 'coral', weight: 'thin', isDashed: true },
+    ),
+    ...crossings.map(crossing => drawDot(crossing, 'yellow')),
+  ];
+}
+
 export function drawGraphSketch(
-  { curve }: GraphSketchDiagram,
+  { curve, hasVerticalLine }: GraphSketchDiagram,
   language: Language,
 ): Scene {
   const axisStyle = { color: 'dim', weight: 'thin' } as const;
   const labelStyle = { color: 'dim', fontSize: 13 } as const;
+  const trace = traceSketch(curve);
   return createScene([
     ...drawArrow(
       [
@@ -73,7 +104,8 @@ export function drawGraphSketch(
     ),
     drawLabel(math`x`, [HALF_WIDTH + 8, 0], language, labelStyle),
     drawLabel(math`y`, [10, -HALF_HEIGHT - 7], language, labelStyle),
-    drawLine(traceSketch(curve), { color: 'sky' }),
+    drawLine(trace, { color: 'sky' }),
+    ...(hasVerticalLine ? drawVerticalLineTest(trace) : []),
   ]);
 }
 

@@ -71,7 +71,7 @@ function askFunctionGraph(random: Random): Problem {
       {
         en: 'Only this graph never meets a vertical line twice.',
         zh: '只有这个图象与任何一条竖直的线都不会有两个交点。',
-        diagram: correct,
+        diagram: { ...correct, hasVerticalLine: true },
       },
     ],
     slips: { allowedTwoOutputs: others[0] },
@@ -94,7 +94,7 @@ function askNonFunctionGraph(random: Random): Problem {
       {
         en: text`A vertical line can meet this graph twice, so one ${math`x`} has two values of ${math`y`}.`,
         zh: text`竖直的线与这个图象可以有两个交点，即一个${math`x`}对应两个${math`y`}。`,
-        diagram: correct,
+        diagram: { ...correct, hasVerticalLine: true },
       },
     ],
     slips: {
