@@ -161,8 +161,10 @@ function askMissingCoordinate(
 }
 
 function askFromArea(random: Random, { maxCoordinate }: Params): Problem {
-  const [x, y] = pickPoint(random, maxCoordinate);
-  const k = x * y;
+  const point = pickPoint(random, maxCoordinate);
+  const k = point[0] * point[1];
+  // The sketch has no scale, so P goes where its rectangle is large enough to see.
+  const [x, y] = [7 * Math.sign(point[0]), 5 * Math.sign(point[1])];
   const quadrants =
     k > 0
       ? { en: 'first and third', zh: '第一、第三' }
