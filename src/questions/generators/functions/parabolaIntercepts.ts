@@ -18,6 +18,7 @@ import {
   pickParabola,
   pickRoots,
 } from './parabolas';
+import { labelPoint, sketchMirrorPoints } from './parabolaSketches';
 
 interface Params {
   maxRoot: number;
@@ -181,6 +182,10 @@ function askOtherIntercept(random: Random, { maxRoot }: Params): Problem {
         en: 'Go the same distance on the other side.',
         zh: '另一个交点在对称轴的另一侧，距离相同。',
         equation: algebra`${axis} + ${offset} = ${other}`,
+        diagram: sketchMirrorPoints(
+          labelPoint([known, 0]),
+          labelPoint([other, 0]),
+        ),
       },
     ],
     slips: { mirroredInWrongAxis: -known },

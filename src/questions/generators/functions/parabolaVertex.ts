@@ -29,6 +29,7 @@ import {
   plotParabola,
   type Parabola,
 } from './parabolas';
+import { sketchMirrorPoints } from './parabolaSketches';
 
 function explainVertex(parabola: Parabola): Step {
   const vertex: Point = [parabola.h, parabola.k];
@@ -153,6 +154,8 @@ function askAxisFromPoints(random: Random): Problem {
       {
         en: 'Points at the same height on a parabola are mirror images in its axis.',
         zh: '抛物线上纵坐标相同的两个点关于对称轴对称。',
+        // Points near the axes leave no room for their coordinates.
+        diagram: sketchMirrorPoints({ at: [left, y] }, { at: [right, y] }),
       },
       {
         en: 'The axis is halfway between them.',

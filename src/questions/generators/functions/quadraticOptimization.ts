@@ -21,6 +21,7 @@ import {
   pickParabola,
   type Parabola,
 } from './parabolas';
+import { labelPoint, sketchFlight, sketchSymmetry } from './parabolaSketches';
 
 interface Params extends CoefficientParams {
   maxWidth: number;
@@ -88,6 +89,7 @@ function askGreatestHeight(random: Random): Problem {
       zh: text`${projectile.zh}飞出${math`x`}秒后的高度是${math`y`}米。它最高能到多少米？`,
     },
     display: formatStandardForm(parabola),
+    diagram: sketchFlight(),
     answer: createNumberAnswer(parabola.k, { unit: UNITS.meter }),
     hint: {
       en: 'The highest point is the vertex. Find its time first.',
@@ -192,9 +194,13 @@ function askMaximumOnInterval(random: Random): Problem {
     steps: [
       explainAxis(parabola),
       {
-        en: text`The parabola opens upward, so it is highest at the end farther from the axis, ${math`x = ${farEndpoint}`}.`,
+        en: text`The parabola opens upward, so it is highest at the end farther from the axis. That end is ${math`x = ${farEndpoint}`}.`,
         zh: text`抛物线开口向上，离对称轴越远函数值越大，所以取${math`x = ${farEndpoint}`}。`,
         equation: math`y = ${substituteInto([1, b, c], farEndpoint)} = ${maximum}`,
+        diagram: sketchSymmetry(parabola, [
+          { at: [nearEndpoint, (nearEndpoint - h) ** 2 + k] },
+          labelPoint([farEndpoint, maximum]),
+        ]),
       },
     ],
     slips: { assumedVertexIsMaximum: k },
