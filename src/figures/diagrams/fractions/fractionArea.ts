@@ -11,25 +11,28 @@ export interface FractionAreaDiagram {
   type: 'fractionArea';
   columns: Rational;
   rows: Rational;
+  /** Set where the fractions are lengths, so that both are drawn to one scale. */
+  isSquare?: boolean;
 }
 
-const WIDTH = 190;
-const HEIGHT = 90;
+const OBLONG = { width: 190, height: 90 };
+const SQUARE = { width: 130, height: 130 };
 
 export function drawFractionArea(
-  { columns, rows }: FractionAreaDiagram,
+  { columns, rows, isSquare }: FractionAreaDiagram,
   language: Language,
 ): Scene {
-  const shadedWidth = (WIDTH * columns.numerator) / columns.denominator;
-  const shadedHeight = (HEIGHT * rows.numerator) / rows.denominator;
+  const whole = isSquare ? SQUARE : OBLONG;
+  const shadedWidth = (whole.width * columns.numerator) / columns.denominator;
+  const shadedHeight = (whole.height * rows.numerator) / rows.denominator;
   return createScene([
-    fillPolygon(listRectCorners(0, 0, shadedWidth, HEIGHT), 'sky', 'tint'),
-    fillPolygon(listRectCorners(0, 0, shadedWidth, shadedHeight), 'coral'),
-    ...drawCellGrid(
-      { width: WIDTH, height: HEIGHT },
-      columns.denominator,
-      rows.denominator,
+    fillPolygon(
+      listRectCorners(0, 0, shadedWidth, whole.height),
+      'sky',
+      'tint',
     ),
+    fillPolygon(listRectCorners(0, 0, shadedWidth, shadedHeight), 'coral'),
+    ...drawCellGrid(whole, columns.denominator, rows.denominator),
     drawBrace([0, -3], [shadedWidth, -3], 'sky'),
     drawLabel(columns, [shadedWidth / 2, -34], language, { color: 'sky' }),
     drawBrace([-3, shadedHeight], [-3, 0], 'coral'),

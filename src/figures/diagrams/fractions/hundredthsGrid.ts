@@ -1,5 +1,5 @@
 import { text, type Sentence } from '../../../wording/text';
-import { fillPolygon } from '../../draw';
+import { drawPolygon, fillPolygon } from '../../draw';
 import { createScene, type Scene } from '../../scene';
 import { listRectCorners } from '../../vectors';
 import { drawCellGrid } from './drawCellGrid';
@@ -17,14 +17,17 @@ export function drawHundredthsGrid({
   shadedCount,
 }: HundredthsGridDiagram): Scene {
   const fullWidth = Math.floor(shadedCount / 10) * CELL_SIZE;
+  const partHeight = (shadedCount % 10) * CELL_SIZE;
   const regions = [
-    listRectCorners(0, 0, fullWidth, SIDE),
-    listRectCorners(fullWidth, 0, CELL_SIZE, (shadedCount % 10) * CELL_SIZE),
-  ];
+    { left: 0, width: fullWidth, height: SIDE },
+    { left: fullWidth, width: CELL_SIZE, height: partHeight },
+  ]
+    .filter(({ width, height }) => width > 0 && height > 0)
+    .map(({ left, width, height }) => listRectCorners(left, 0, width, height));
   return createScene([
     ...regions.flatMap(corners => [
-      fillPolygon(corners, 'sky', 'tint'),
       fillPolygon(corners, 'sky'),
+      drawPolygon(corners, { color: 'sky', weight: 'bold' }),
     ]),
     ...drawCellGrid({ width: SIDE, height: SIDE }, 10, 10),
   ]);
