@@ -18,7 +18,7 @@ import type { DenominatorParams } from '../../common/fractions/pickFractions';
 
 const HINT = {
   en: 'The parts are all the same size, so just work out how many parts there are.',
-  zh: '每一份同样大，想一想结果是几个这样的一份。',
+  zh: '每份同样大，想一想结果是几个几分之一。',
 };
 
 function explainCounting(
@@ -107,7 +107,7 @@ function askMissingAddend(
     answer: createNumberAnswer(toFraction(sum - addend, denominator)),
     hint: {
       en: 'How many more parts of this size do you need to reach the sum?',
-      zh: '还差几个这样的一份，才能得到右边的和？',
+      zh: '再加几个几分之一，才能得到右边的和？',
     },
     steps: [
       {

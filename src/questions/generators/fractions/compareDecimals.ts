@@ -5,7 +5,9 @@ import {
   exact,
   getDigit,
   getPlaceName,
+  joinValues,
   math,
+  sortAscending,
   text,
   toDecimal,
   type Expression,
@@ -66,8 +68,12 @@ function pickDecimal(
   );
 }
 
+function findMaxPlaces(decimals: WrittenDecimal[]): number {
+  return Math.max(...decimals.map(({ places }) => places));
+}
+
 function explainPadding(decimals: WrittenDecimal[]): Step {
-  const maxPlaces = Math.max(...decimals.map(({ places }) => places));
+  const maxPlaces = findMaxPlaces(decimals);
   return {
     en: 'Zeros at the end of a decimal do not change its value. Use them to match the number of places.',
     zh: text`小数的末尾添上${0}，大小不变。先把小数位数变得同样多。`,
@@ -138,13 +144,21 @@ function askExtreme(random: Random, whole: number, maxPlaces: number): Problem {
       candidates.length,
   );
   const isGreatest = random.pickBoolean();
+  const values = decimals.map(({ value }) => value);
+  const question = createExtremeQuestion(
+    values,
+    isGreatest,
+    explainPadding(decimals),
+  );
+  const [padding, ordering] = question.steps;
+  const padded = values.map(value => toDecimal(value, findMaxPlaces(decimals)));
   return {
-    ...createExtremeQuestion(
-      decimals.map(({ value }) => value),
-      isGreatest,
-      explainPadding(decimals),
-    ),
+    ...question,
     hint: HINT,
+    steps: [
+      padding,
+      { ...ordering, equation: joinValues(sortAscending(padded), '<') },
+    ],
     slips: {
       judgedDecimalByLength: findExtreme(
         decimals,

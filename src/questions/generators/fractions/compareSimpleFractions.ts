@@ -20,7 +20,7 @@ import type {
 
 const RULES = {
   sameDenominator: {
-    en: 'The denominators match, so the parts are the same size. More parts make more.',
+    en: 'The denominators match, so the parts are the same size. The fraction with more parts is greater.',
     zh: '分母相同，每份一样大，取的份数越多，分数越大。',
   },
   sameNumerator: {

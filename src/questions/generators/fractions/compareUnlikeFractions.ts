@@ -48,7 +48,7 @@ function askSign(fractions: FractionTerms[]): Problem {
     steps: [
       explainRenaming(fractions),
       {
-        en: text`Now the parts are the same size. Compare the numerators: ${toComparison(leftCount, rightCount)}.`,
+        en: text`Now the denominators match. Compare the numerators: ${toComparison(leftCount, rightCount)}.`,
         zh: text`分母相同了，再比较分子：${toComparison(leftCount, rightCount)}。`,
         equation: toComparison(left, right),
         diagram: createFractionModel('bar', fractions),

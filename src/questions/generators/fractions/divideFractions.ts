@@ -89,10 +89,16 @@ function askPieceCount(piece: Rational, pieceCount: number): Problem {
       unit: defineNoun('piece', '段', ''),
     }),
     hint: {
-      en: 'Divide the whole length by the length of one piece.',
-      zh: '求总长里有几个一段的长度，用除法。',
+      en: 'How many times does one piece fit into the whole length? Divide to find out.',
+      zh: '求一个数里面有几个另一个数，用除法。',
     },
-    steps,
+    steps: [
+      {
+        en: 'Divide the whole length by the length of one piece.',
+        zh: '用全长除以每段的长度，就是段数。',
+      },
+      ...steps,
+    ],
     slips,
   };
 }

@@ -70,7 +70,7 @@ function askUnitFractionCount(unit: Rational, whole: number): Problem {
     answer: createNumberAnswer(quotient),
     hint: {
       en: 'How many of these parts fit in one whole? Then think of all the wholes.',
-      zh: '先想一个整体里有几个这样的一份，再想一共有几个整体。',
+      zh: text`先想${1}里面有几个这样的分数单位，再想一共有几个。`,
     },
     steps: [
       {
@@ -86,7 +86,7 @@ function askUnitFractionCount(unit: Rational, whole: number): Problem {
       },
       {
         en: text`There are ${whole} wholes, so multiply.`,
-        zh: text`求${whole}里面有几个${unit}，用乘法。`,
+        zh: text`${whole}里面${unit}的个数，就是${unit.denominator}的${whole}倍。`,
         equation: math`${whole} ÷ ${unit} = ${whole} × ${unit.denominator} = ${quotient}`,
       },
     ],

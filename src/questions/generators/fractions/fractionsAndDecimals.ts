@@ -61,8 +61,8 @@ function askDecimal(fraction: Rational): Problem {
             equation: math`${fraction} = ${numerator} ÷ ${denominator}`,
           }
         : {
-            en: text`Multiply the numerator and denominator by ${factor}.`,
-            zh: text`分子和分母同时乘${factor}。`,
+            en: text`To make the denominator ${renamed.denominator}, multiply the numerator and denominator by ${factor}.`,
+            zh: text`分子和分母同时乘${factor}，把分母化成${renamed.denominator}。`,
             equation: math`${fraction} = ${writeFraction(renamed)}`,
           },
       {

@@ -177,7 +177,7 @@ function askDistribution(
         ),
       },
       {
-        en: 'Combine the two products.',
+        en: `Then ${sumOperator === '+' ? 'add' : 'subtract'} the products.`,
         zh: `再把两个积相${sumOperator === '+' ? '加' : '减'}。`,
         equation: equateToValue(
           math`${firstProduct} ${sumOperator} ${secondProduct}`,
@@ -207,7 +207,7 @@ function askCommonFactor(
     ...createFractionCalculation('commonFactor', expression),
     hint: {
       en: 'Both products share a factor. Use the distributive property backward.',
-      zh: '两个乘法里有相同的因数，可以逆用乘法分配律。',
+      zh: '加号两边有相同的因数，试试乘法分配律。',
     },
     steps: [
       {

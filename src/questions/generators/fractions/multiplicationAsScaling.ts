@@ -28,8 +28,8 @@ const EFFECTS = {
   '>': { en: 'greater than', zh: '大于' },
 };
 const HINT = {
-  en: 'You do not need to multiply. Is the factor less than one, equal to one or greater than one?',
-  zh: text`不用算出积，只要看乘的那个数比${1}大、比${1}小，还是等于${1}。`,
+  en: 'You do not need to multiply. Is the second factor less than, equal to or greater than one?',
+  zh: text`不用算出积，只要把第二个因数和${1}比一比。`,
 };
 
 function pickFactor(
@@ -59,8 +59,8 @@ function explainScaling(base: number, factor: Expression): Step[] {
   const effect = EFFECTS[findComparisonSign(factor, 1)];
   return [
     {
-      en: text`Compare the factor with ${1}.`,
-      zh: text`先把因数和${1}比一比。`,
+      en: text`Compare the second factor with ${1}.`,
+      zh: text`先把第二个因数和${1}比一比。`,
       equation: toComparison(factor, 1),
     },
     {

@@ -9,6 +9,7 @@ import {
   text,
   toDecimal,
   toFraction,
+  type KeypadAnswer,
   type Problem,
   type Random,
   type Step,
@@ -26,29 +27,23 @@ interface Params {
   maxPercent: number;
 }
 
-const HINT = {
-  en: 'Percent means out of one hundred. Think in hundredths.',
-  zh: '百分数表示一个数是另一个数的百分之几，想一想它是几个百分之一。',
+const HUNDREDTHS_HINT = {
+  en: 'Percent means out of one hundred. How many hundredths is this?',
+  zh: '百分之几就是几个百分之一。想一想这里有几个百分之一。',
 };
 
-function createPercentSolution(
-  value: Value,
-  preparation: Step,
-): Pick<Problem, 'answer' | 'hint' | 'steps'> {
+function createPercentAnswer(value: Value): KeypadAnswer {
+  return createNumberAnswer(decimal`${value} × 100`, {
+    layout: math`□%`,
+    form: 'decimal',
+  });
+}
+
+function explainHundredthsAsPercent(percent: number): Step {
   return {
-    answer: createNumberAnswer(decimal`${value} × 100`, {
-      layout: math`□%`,
-      form: 'decimal',
-    }),
-    hint: HINT,
-    steps: [
-      preparation,
-      {
-        en: 'Move the decimal point two places to the right and add the percent sign.',
-        zh: '把小数点向右移动两位，再添上百分号。',
-        equation: math`${toDecimal(value)} = ${convertToPercent(value)}`,
-      },
-    ],
+    en: 'A percent counts hundredths.',
+    zh: '在分子后面添上百分号，写成百分数。',
+    equation: math`${percent}/100 = ${percent}%`,
   };
 }
 
@@ -76,11 +71,15 @@ function askShadedPercent(random: Random): Problem {
       zh: '涂色部分占大正方形的百分之几？',
     },
     diagram: { type: 'hundredthsGrid', shadedCount },
-    ...createPercentSolution(createDecimal(shadedCount, 2), {
-      en: text`${shadedCount} of the ${100} small squares are shaded.`,
-      zh: text`${100}个小格中涂了${shadedCount}个。`,
-      equation: math`${shadedCount}/100 = ${createDecimal(shadedCount, 2)}`,
-    }),
+    answer: createPercentAnswer(createDecimal(shadedCount, 2)),
+    hint: HUNDREDTHS_HINT,
+    steps: [
+      {
+        en: text`${shadedCount} of the ${100} small squares are shaded.`,
+        zh: text`${100}个小格中涂了${shadedCount}个。`,
+      },
+      explainHundredthsAsPercent(shadedCount),
+    ],
     slips: {
       gaveTheOtherPart: 100 - shadedCount,
       confusedPercentWithDecimal: createDecimal(shadedCount, 2),
@@ -100,7 +99,19 @@ function askFractionAsPercent(
       zh: '把分数化成百分数，百分号前可以是小数。',
     },
     display: math`${fraction} = □%`,
-    ...createPercentSolution(fraction, explainFractionAsDecimal(fraction)),
+    answer: createPercentAnswer(fraction),
+    hint: {
+      en: 'Write the fraction as a decimal first, then as a percent.',
+      zh: '先把分数化成小数，再化成百分数。',
+    },
+    steps: [
+      explainFractionAsDecimal(fraction),
+      {
+        en: 'Move the decimal point two places to the right and add the percent sign.',
+        zh: '把小数点向右移动两位，再添上百分号。',
+        equation: math`${toDecimal(fraction)} = ${convertToPercent(fraction)}`,
+      },
+    ],
     slips: {
       confusedPercentWithDecimal: fraction,
       copiedFractionDigits:
@@ -116,11 +127,16 @@ function askDecimalAsPercent(random: Random, params: Params): Problem {
     form: 'decimalToPercent',
     prompt: { en: 'Write the decimal as a percent.', zh: '把小数化成百分数。' },
     display: math`${value} = □%`,
-    ...createPercentSolution(value, {
-      en: 'A percent counts hundredths.',
-      zh: '先看这个小数是百分之几。',
-      equation: math`${value} = ${percent}/100`,
-    }),
+    answer: createPercentAnswer(value),
+    hint: HUNDREDTHS_HINT,
+    steps: [
+      {
+        en: text`Write the decimal as a fraction over ${100}.`,
+        zh: text`把小数写成分母是${100}的分数。`,
+        equation: math`${value} = ${percent}/100`,
+      },
+      explainHundredthsAsPercent(percent),
+    ],
     slips: {
       confusedPercentWithDecimal: value,
       miscountedPointShift: createDecimal(
@@ -139,7 +155,7 @@ function askPercentAsDecimal(random: Random, params: Params): Problem {
     prompt: { en: 'Write the percent as a decimal.', zh: '把百分数化成小数。' },
     display: math`${percent}% = □`,
     answer: createNumberAnswer(value, { form: 'decimal' }),
-    hint: HINT,
+    hint: HUNDREDTHS_HINT,
     steps: [
       explainPercentAsHundredths(percent),
       {
@@ -169,7 +185,10 @@ function askPercentAsFraction(random: Random): Problem {
     answer: createNumberAnswer(createRational(percent, 100), {
       form: 'lowestTerms',
     }),
-    hint: HINT,
+    hint: {
+      en: 'Write the percent as hundredths, then simplify.',
+      zh: text`先写成分母是${100}的分数，再约分。`,
+    },
     steps: [
       explainPercentAsHundredths(percent),
       ...explainReducing(percent, 100),

@@ -24,7 +24,11 @@ import {
 } from '../../common/fractions/pickFractions';
 import { excludeMixedNumbers } from '../../common/fractions/prompts';
 
-const HINT = {
+const SWAP_HINT = {
+  en: 'Two reciprocals multiply to make one. What must happen to the numerator and denominator?',
+  zh: text`乘积是${1}的两个数互为倒数。想一想分子和分母的位置要怎样变。`,
+};
+const CONVERSION_HINT = {
   en: 'Two reciprocals multiply to make one. Write the number as a single fraction first.',
   zh: text`乘积是${1}的两个数互为倒数。先把这个数写成真分数或假分数。`,
 };
@@ -42,16 +46,20 @@ function askReciprocal(
   conversion: Step[] = [],
 ): Problem {
   const reciprocal = invertRational(toRational(value));
+  const swapped =
+    reciprocal.denominator === 1
+      ? math`${writeFraction(reciprocal)} = ${reciprocal}`
+      : reciprocal;
   return {
     form,
     prompt: excludeMixedNumbers(createPrompt(value)),
     answer: createNumberAnswer(reciprocal),
-    hint: HINT,
+    hint: conversion.length > 0 ? CONVERSION_HINT : SWAP_HINT,
     steps: [
       ...conversion,
       {
-        en: text`Swap the numerator and denominator to get ${reciprocal}.`,
-        zh: text`交换分子和分母的位置，得到${reciprocal}。`,
+        en: text`Swap the numerator and denominator to get ${swapped}.`,
+        zh: text`交换分子和分母的位置，得到${swapped}。`,
       },
       {
         en: text`Check that the product is ${1}.`,
@@ -129,10 +137,18 @@ function askOfMixedNumber(random: Random): Problem {
 
 function askMissingFactor(random: Random, maxDenominator: number): Problem {
   const fraction = pickFractionUpTo(random, maxDenominator);
+  const problem = askReciprocal('missingFactor', fraction);
   return {
-    ...askReciprocal('missingFactor', fraction),
+    ...problem,
     prompt: excludeMixedNumbers(MISSING_NUMBER_PROMPT),
     display: math`${fraction} × □ = 1`,
+    steps: [
+      {
+        en: text`The product is ${1}, so the missing number is the reciprocal of ${fraction}.`,
+        zh: text`乘积是${1}，要填的数就是${fraction}的倒数。`,
+      },
+      ...problem.steps,
+    ],
   };
 }
 

@@ -148,12 +148,17 @@ function askRoundingBound(
     },
     steps: [
       {
-        en: text`The least last digit that rounds up is ${5}. The greatest that rounds down is ${4}.`,
-        zh: text`“五入”时末位最小是${5}，“四舍”时末位最大是${4}。`,
-        equation: [math`${least} ≈ ${rounded}`, math`${greatest} ≈ ${rounded}`],
+        en: text`A number just below ${rounded} rounds up to it if it ends in ${5} or more.`,
+        zh: text`“五入”得到${rounded}，原数比它小，末位最小是${5}。`,
+        equation: math`${least} ≈ ${rounded}`,
       },
       {
-        en: text`So the ${bound.en} the number can be is ${bound.value}.`,
+        en: text`A number just above ${rounded} rounds down to it if it ends in ${4} or less.`,
+        zh: text`“四舍”得到${rounded}，原数比它大，末位最大是${4}。`,
+        equation: math`${greatest} ≈ ${rounded}`,
+      },
+      {
+        en: text`So the ${bound.en} possible number is ${bound.value}.`,
         zh: text`所以这个数${bound.zh}是${bound.value}。`,
       },
     ],

@@ -124,7 +124,7 @@ function askWhichIsSimplest(random: Random): Problem {
     },
     answer: createChoiceAnswer(simplest, reducibles),
     hint: {
-      en: 'Try small primes on each fraction. Does one divide both the numerator and the denominator?',
+      en: 'Check each fraction. Can its numerator and denominator still be divided by the same number?',
       zh: '逐个看一看：分子和分母还能同时除以几？',
     },
     steps: [

@@ -123,6 +123,7 @@ function askScaledRatio(
   form: string,
   [first, second]: readonly Value[],
   multiplier: number,
+  preparation: Step[] = [],
 ): Problem {
   const terms: Terms = [
     toFloat(exact`${first} × ${multiplier}`),
@@ -133,6 +134,7 @@ function askScaledRatio(
     prompt: PROMPT,
     display: math`${first} : ${second} = □ : □`,
     ...createRatioSolution(terms, [
+      ...preparation,
       {
         en: text`Multiply both terms by ${multiplier} to make whole numbers.`,
         zh: text`前项和后项同时乘${multiplier}，化成整数比。`,
@@ -171,9 +173,11 @@ export function generateSimplifyRatios(
       maxCommonDenominator: 24,
     }),
   );
-  return askScaledRatio(
-    'fractions',
-    fractions,
-    findCommonDenominator(fractions),
-  );
+  const common = findCommonDenominator(fractions);
+  return askScaledRatio('fractions', fractions, common, [
+    {
+      en: text`The least common multiple of the denominators is ${common}.`,
+      zh: text`两个分母的最小公倍数是${common}。`,
+    },
+  ]);
 }
