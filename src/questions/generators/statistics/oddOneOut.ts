@@ -14,7 +14,13 @@ import {
   type Sentence,
 } from '../../authoring';
 import { keepRepeatedDistractors } from '../../choices';
-import { CATEGORIES, ITEM_COLORS, SIZED_NOUNS, SYMBOLS } from './sortingProps';
+import {
+  CATEGORIES,
+  ITEM_COLORS,
+  SIZE_NAMES_ZH,
+  SIZED_NOUNS,
+  SYMBOLS,
+} from './sortingProps';
 
 interface Puzzle {
   form: string;
@@ -59,7 +65,6 @@ function pickKindPuzzle(random: Random, color: ChalkColor): Puzzle {
 function pickSizePuzzle(random: Random, color: ChalkColor): Puzzle {
   const noun = random.pickOne(SIZED_NOUNS);
   const [oddSize, size] = random.shuffleItems(['big', 'small'] as const);
-  const sizesZh = { big: '大', small: '小' };
   return {
     form: 'differentSize',
     odd: { noun, color, size: oddSize },
@@ -67,7 +72,7 @@ function pickSizePuzzle(random: Random, color: ChalkColor): Puzzle {
     hint: { en: 'Look at how big each one is.', zh: '比一比它们的大小。' },
     reason: {
       en: `Three are ${size}. Only one is ${oddSize}.`,
-      zh: `其他的都${sizesZh[size]}，只有这个${sizesZh[oddSize]}。`,
+      zh: `其他的都${SIZE_NAMES_ZH[size]}，只有一个${SIZE_NAMES_ZH[oddSize]}。`,
     },
   };
 }
@@ -81,7 +86,7 @@ function pickDirectionPuzzle(random: Random, color: ChalkColor): Puzzle {
     hint: { en: 'Look at the top of each picture.', zh: '看一看它们的方向。' },
     reason: {
       en: 'Three are right side up. Only one is upside down.',
-      zh: '其他的都是正着的，只有这个倒过来了。',
+      zh: '其他的都是正着的，只有一个倒过来了。',
     },
   };
 }
@@ -139,7 +144,9 @@ export function generateOddOneOut(
       createChoiceAnswer(toPicture(odd), others.map(toPicture)),
     ),
     hint,
-    steps: [{ ...reason, diagram: toPicture(odd) }],
+    steps: [
+      { ...reason, diagram: { type: 'collection', items: [...others, odd] } },
+    ],
     slips: { choseOneThatBelongs: toPicture(others[0]) },
     identity: `${form}:${odd.noun.one}:${others[0].noun.one}`,
   };

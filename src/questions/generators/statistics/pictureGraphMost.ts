@@ -1,8 +1,6 @@
 import {
   createChoiceAnswer,
-  joinAsList,
   text,
-  toQuantity,
   type Diagram,
   type Problem,
   type Random,
@@ -11,6 +9,7 @@ import {
 import {
   CATEGORIES,
   createSortedGraph,
+  describeGroups,
   listCounts,
   pickGroups,
   type SortedGroup,
@@ -35,9 +34,7 @@ function toPicture({ noun, color }: SortedGroup): Diagram {
 }
 
 function explainCounts(groups: SortedGroup[]): Step {
-  const { en, zh } = joinAsList(
-    groups.map(({ count, noun }) => toQuantity(count, noun)),
-  );
+  const { en, zh } = describeGroups(groups);
   return { en: text`Count each row: ${en}.`, zh: text`一行一行地数：${zh}。` };
 }
 
@@ -74,7 +71,7 @@ function askRowWithCount(random: Random, groups: SortedGroup[]): Problem {
       zh: text`哪一种的数量正好是${target.count}？`,
     },
     answer: createChoiceAnswer(toPicture(target), others.map(toPicture)),
-    hint: { en: 'Count the rows one at a time.', zh: '一行一行地数一数。' },
+    hint: { en: 'Count the pictures in each row.', zh: '一行一行地数一数。' },
     steps: [
       explainCounts(groups),
       {

@@ -16,6 +16,7 @@ import {
   listCounts,
   pickGroups,
   shuffleGroups,
+  SIZE_NAMES_ZH,
   SIZED_NOUNS,
   SYMBOLS,
   type SortedGroup,
@@ -30,6 +31,8 @@ interface SortingTask {
   form: string;
   targetName: Bilingual;
   measureWord: string;
+  /** Replaces the usual Chinese prompt. */
+  promptZh?: string;
   targets: SortedGroup[];
   others: SortedGroup[];
 }
@@ -57,12 +60,12 @@ function pickSizeTask(random: Random, { maxCount }: Params): SortingTask {
   const noun = random.pickOne(SIZED_NOUNS);
   const [size, otherSize] = random.shuffleItems(['big', 'small'] as const);
   const [target, other] = pickGroups(random, [noun, noun], 2, maxCount);
+  const sizeZh = SIZE_NAMES_ZH[size];
   return {
     form: 'countSize',
-    targetName: {
-      en: `${size} ${noun.other}`,
-      zh: `${size === 'big' ? '大' : '小'}${noun.zh}`,
-    },
+    targetName: { en: `${size} ${noun.other}`, zh: `${sizeZh}的${noun.zh}` },
+    // To a child, 小兔子 is any rabbit, so the size has to stand apart from the noun.
+    promptZh: `${noun.zh}有大有小，${sizeZh}的有几${noun.measureWord}？`,
     measureWord: noun.measureWord,
     targets: [{ ...target, size }],
     others: [{ ...other, color: target.color, size: otherSize }],
@@ -97,7 +100,7 @@ export function generateSortAndCount(
     [pickKindTask, pickSizeTask],
     [pickCategoryTask],
   );
-  const { form, targetName, measureWord, targets, others } = pickTask(
+  const { form, targetName, measureWord, promptZh, targets, others } = pickTask(
     random,
     params,
   );
@@ -108,7 +111,7 @@ export function generateSortAndCount(
     form,
     prompt: {
       en: `How many ${targetName.en} are there?`,
-      zh: `数一数，有几${measureWord}${targetName.zh}？`,
+      zh: promptZh ?? `数一数，有几${measureWord}${targetName.zh}？`,
     },
     diagram: shuffleGroups(random, [...targets, ...others]),
     answer: createNumberAnswer(count),

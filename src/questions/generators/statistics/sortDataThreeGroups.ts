@@ -1,12 +1,10 @@
 import {
   capitalizeText,
   createNumberAnswer,
-  joinAsList,
   math,
   pickForLevel,
   sumNumbers,
   text,
-  toQuantity,
   type Diagram,
   type GeneratorContext,
   type Problem,
@@ -20,6 +18,7 @@ import {
 } from './dataSets';
 import {
   createSortedGraph,
+  describeGroups,
   listCounts,
   pickGroups,
   shuffleGroups,
@@ -50,9 +49,7 @@ function createTable(
 }
 
 function explainSortingByShape(groups: SortedGroup[]): Step {
-  const { en, zh } = joinAsList(
-    groups.map(({ count, noun }) => toQuantity(count, noun)),
-  );
+  const { en, zh } = describeGroups(groups);
   return {
     en: text`Sort by shape and count: ${en}.`,
     zh: text`按形状分一分，数一数：${zh}。`,

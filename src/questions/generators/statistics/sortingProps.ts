@@ -6,12 +6,15 @@ import {
   ANIMALS,
   createRange,
   defineNoun,
+  joinAsList,
   OBJECTS,
+  toQuantity,
   type Bilingual,
   type ChalkColor,
   type CountableNoun,
   type Diagram,
   type Random,
+  type Sentence,
 } from '../../authoring';
 
 interface Category {
@@ -35,6 +38,8 @@ export const SYMBOLS: CountableNoun[] = [
   { ...defineNoun('heart', '颗', '爱心'), icon: 'heart' },
   OBJECTS.star,
 ];
+
+export const SIZE_NAMES_ZH = { big: '大', small: '小' };
 
 /** Nouns whose Chinese name has no size word of its own, unlike 小鸟. */
 export const SIZED_NOUNS = [
@@ -115,6 +120,11 @@ export function pickGroups(
     count: counts[index],
     color: ITEM_COLORS[index],
   }));
+}
+
+/** "3 circles, 2 stars" */
+export function describeGroups(groups: readonly SortedGroup[]): Sentence {
+  return joinAsList(groups.map(({ count, noun }) => toQuantity(count, noun)));
 }
 
 export function listCounts(groups: readonly { count: number }[]): number[] {
