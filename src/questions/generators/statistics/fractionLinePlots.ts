@@ -16,12 +16,14 @@ import {
   toQuantity,
   UNITS,
   type Bilingual,
+  type Expression,
   type GeneratorContext,
   type Problem,
   type Random,
   type Unit,
 } from '../../authoring';
 import { explainReducing } from '../../common/fractions/fractionSteps';
+import { excludeMixedNumbers } from '../../common/fractions/prompts';
 import { createDotKey } from './measurements';
 
 interface Params {
@@ -34,10 +36,15 @@ interface PlotContext {
   unit: Unit;
 }
 
+interface Stack {
+  numerator: number;
+  count: number;
+}
+
 interface FractionData extends PlotContext {
   denominator: number;
   /** The ticks that have dots, in ascending order. */
-  stacks: { numerator: number; count: number }[];
+  stacks: Stack[];
 }
 
 const CONTEXTS: PlotContext[] = [
@@ -63,6 +70,18 @@ const CONTEXTS: PlotContext[] = [
   },
 ];
 
+/** 2/3 × 2 = 4/6 × 2 = 8/6 */
+function createStackEquation(
+  { numerator, count }: Stack,
+  denominator: number,
+): Expression {
+  const value = createRational(numerator, denominator);
+  const total = toFraction(numerator * count, denominator);
+  return value.denominator === denominator
+    ? math`${value} × ${count} = ${total}`
+    : math`${value} × ${count} = ${toFraction(numerator, denominator)} × ${count} = ${total}`;
+}
+
 function askTotal(
   _random: Random,
   { noun, measure, unit, denominator, stacks }: FractionData,
@@ -71,10 +90,10 @@ function askTotal(
   const total = sumNumbers(subtotals);
   return {
     form: 'total',
-    prompt: {
+    prompt: excludeMixedNumbers({
       en: `What is the total ${measure.en} of all the ${noun.other}?`,
       zh: `这些${noun.zh}的总${measure.zh}是多少${unit.zh}？`,
-    },
+    }),
     answer: createNumberAnswer(createRational(total, denominator), { unit }),
     hint: {
       en: 'Every dot counts. Find the total of each stack first.',
@@ -84,10 +103,7 @@ function askTotal(
       {
         en: text`Multiply each value by its number of dots. Use the denominator ${denominator}.`,
         zh: text`每个数乘它上方的点数，结果都写成分母是${denominator}的分数。`,
-        equation: stacks.map(
-          ({ numerator, count }) =>
-            math`${createRational(numerator, denominator)} × ${count} = ${toFraction(numerator * count, denominator)}`,
-        ),
+        equation: stacks.map(stack => createStackEquation(stack, denominator)),
       },
       {
         en: 'Add the stacks.',
@@ -119,10 +135,10 @@ function askStackTotal(
   const value = createRational(numerator, denominator);
   return {
     form: 'stackTotal',
-    prompt: {
+    prompt: excludeMixedNumbers({
       en: text`What is the total ${measure.en} of the ${noun.other} that measure ${toQuantity(value, unit)} each?`,
       zh: text`${measure.zh}是${toQuantity(value, unit)}的${noun.zh}，合起来一共是多少${unit.zh}？`,
-    },
+    }),
     answer: createNumberAnswer(exact`${value} × ${count}`, { unit }),
     hint: {
       en: 'Each dot above that value stands for that same amount.',

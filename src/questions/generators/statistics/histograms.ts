@@ -32,6 +32,8 @@ interface Params {
 interface HistogramContext {
   title: Bilingual;
   axisTitle: Bilingual;
+  /** Completes "How many students … less than 80 points?" and "……低于80分". */
+  amountLead: Bilingual;
   unit: Unit;
   firstEdge: number;
   binWidth: number;
@@ -47,6 +49,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Heights in our class', zh: '全班同学的身高' },
     axisTitle: { en: 'Height (cm)', zh: '身高（厘米）' },
+    amountLead: { en: 'have a height of', zh: '身高' },
     unit: UNITS.centimeter,
     firstEdge: 145,
     binWidth: 5,
@@ -54,6 +57,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Science quiz results', zh: '科学测验成绩' },
     axisTitle: { en: 'Quiz score (points)', zh: '测验成绩（分）' },
+    amountLead: { en: 'scored', zh: '成绩' },
     unit: SCORE_UNIT,
     firstEdge: 50,
     binWidth: 10,
@@ -61,6 +65,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'How long we exercise', zh: '同学们的锻炼情况' },
     axisTitle: { en: 'Daily exercise (minutes)', zh: '每天锻炼时间（分钟）' },
+    amountLead: { en: 'exercise for', zh: '锻炼时间' },
     unit: UNITS.minute,
     firstEdge: 10,
     binWidth: 10,
@@ -68,6 +73,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'How heavy our backpacks are', zh: '同学们的书包有多重' },
     axisTitle: { en: 'Backpack mass (kg)', zh: '书包质量（千克）' },
+    amountLead: { en: 'carry', zh: '书包质量' },
     unit: UNITS.kilogram,
     firstEdge: 2,
     binWidth: 1,
@@ -75,6 +81,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Field day results', zh: '运动会成绩' },
     axisTitle: { en: 'Softball throw (m)', zh: '掷垒球成绩（米）' },
+    amountLead: { en: 'threw', zh: '成绩' },
     unit: UNITS.meter,
     firstEdge: 12,
     binWidth: 4,
@@ -107,7 +114,7 @@ function createHistogram(
 }
 
 function askCumulativeCount(random: Random, data: HistogramData): Problem {
-  const { edges, counts, unit } = data;
+  const { edges, counts, unit, amountLead } = data;
   const index = random.pickInteger(2, 3);
   const edge = toQuantity(edges[index], unit);
   const isAtLeast = random.pickBoolean();
@@ -115,8 +122,8 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
   return {
     form: isAtLeast ? 'countAtLeast' : 'countBelow',
     prompt: {
-      en: text`Each bar includes its left end. How many students have a value ${isAtLeast ? 'of at least' : 'under'} ${edge}?`,
-      zh: text`每组含最小值，不含最大值。${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
+      en: text`Each bar includes its left end. How many students ${amountLead.en} ${isAtLeast ? 'at least' : 'less than'} ${edge}?`,
+      zh: text`每组含最小值，不含最大值。${amountLead.zh}${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
     },
     diagram: createHistogram(data),
     answer: createNumberAnswer(sumNumbers(selected), {
@@ -124,7 +131,7 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
     }),
     hint: {
       en: 'Find that value on the horizontal axis. Which side of it do you need?',
-      zh: '先在横轴上找到这个数，想一想要的是它哪一边的几组。',
+      zh: '先在横轴上找到这个数，想一想该看它左边还是右边的几组。',
     },
     steps: [
       {
@@ -204,7 +211,7 @@ function askMissingFrequency(random: Random, data: HistogramData): Problem {
       },
       {
         en: 'Subtract from the total.',
-        zh: '再用总人数去减。',
+        zh: '再用总人数减去这个和。',
         equation: createGapEquation(total, sumNumbers(knownCounts)),
       },
     ],
