@@ -7,6 +7,8 @@ import {
   math,
   text,
   toQuantity,
+  toWord,
+  type Bilingual,
   type Diagram,
   type GeneratorContext,
   type Problem,
@@ -15,7 +17,7 @@ import {
   type Value,
 } from '../../authoring';
 import { expandCounts } from './dataSets';
-import { explainProbability } from './probability';
+import { explainMatches, explainProbability } from './probability';
 
 const HINT = {
   en: 'List every equally likely outcome in a table or a tree, then count those that fit.',
@@ -25,14 +27,10 @@ const DIE_FACES = [1, 2, 3, 4, 5, 6];
 const RED = { en: 'R', zh: '红' };
 const WHITE = { en: 'W', zh: '白' };
 const WHITE_BALL = defineNoun('white ball', '个', '白球');
-const MATCH_MARKS = {
-  yes: { en: 'yes', zh: '是' },
-  no: { en: 'no', zh: '否' },
-};
-const COIN_SIDES = [
-  { en: 'H', zh: '正' },
-  { en: 'T', zh: '反' },
-];
+const YES = { en: 'yes', zh: '是' };
+const NO = { en: 'no', zh: '否' };
+const HEADS = { en: 'H', zh: '正' };
+const COIN_SIDES = [HEADS, { en: 'T', zh: '反' }];
 const SUM_EVENTS = [
   {
     form: 'diceSumEquals',
@@ -74,6 +72,7 @@ function solveByListing(
   outcomeCount: number,
   diagram: Diagram,
   legend: Sentence,
+  matches?: Value[],
 ): Pick<Problem, 'answer' | 'hint' | 'steps'> {
   return {
     answer: createNumberAnswer(createRational(favorableCount, outcomeCount)),
@@ -84,10 +83,7 @@ function solveByListing(
         zh: text`列出所有等可能的结果，共${outcomeCount}种。${legend.zh}`,
         diagram,
       },
-      {
-        en: text`The event happens in ${favorableCount} of them.`,
-        zh: text`其中符合条件的有${favorableCount}种。`,
-      },
+      explainMatches(favorableCount, matches),
       explainProbability(favorableCount, outcomeCount),
     ],
   };
@@ -142,18 +138,28 @@ function askDiceSum(random: Random): Problem {
   };
 }
 
+/** "HT" or "正反". */
+function nameCoinOutcome(sides: Bilingual[]): Value {
+  return toWord({
+    en: sides.map(({ en }) => en).join(''),
+    zh: sides.map(({ zh }) => zh).join(''),
+  });
+}
+
 function askCoins(random: Random): Problem {
   const coinCount = random.pickInteger(2, 3);
   const isExact = random.pickBoolean();
   const target = random.pickInteger(1, isExact ? coinCount : coinCount - 1);
   const stages = createRange(1, coinCount).map(() => COIN_SIDES);
-  const headCounts = stages.reduce(
-    counts => counts.flatMap(count => [count + 1, count]),
-    [0],
+  const outcomes = stages.reduce<Bilingual[][]>(
+    (paths, sides) => paths.flatMap(path => sides.map(side => [...path, side])),
+    [[]],
   );
-  const countMatches = (counts: number[]) =>
-    counts.filter(count => (isExact ? count === target : count >= target))
-      .length;
+  const isMatch = (headCount: number) =>
+    isExact ? headCount === target : headCount >= target;
+  const matches = outcomes.filter(sides =>
+    isMatch(sides.filter(side => side === HEADS).length),
+  );
   return {
     form: isExact ? 'coinsExactly' : 'coinsAtLeast',
     prompt: {
@@ -161,8 +167,8 @@ function askCoins(random: Random): Problem {
       zh: text`抛掷${coinCount}枚质地均匀的硬币，${isExact ? '恰好' : '至少'}有${target}枚正面朝上的概率是多少？用分数表示。`,
     },
     ...solveByListing(
-      countMatches(headCounts),
-      headCounts.length,
+      matches.length,
+      outcomes.length,
       {
         type: 'outcomeTree',
         stages,
@@ -171,10 +177,11 @@ function askCoins(random: Random): Problem {
         en: 'Each path down the tree is one way for the coins to land.',
         zh: '从上到下的每条路径是一种结果。',
       },
+      matches.map(nameCoinOutcome),
     ),
     slips: {
       assumedEquallyLikely: createRational(
-        countMatches(createRange(0, coinCount)),
+        createRange(0, coinCount).filter(isMatch).length,
         coinCount + 1,
       ),
     },
@@ -205,17 +212,20 @@ function countDrawResults(
   return [outcomes.filter(Boolean).length, outcomes.length];
 }
 
+function markDrawResult(result: boolean | null): Sentence | Value | string {
+  if (result === null) {
+    return '';
+  }
+  return result ? applyColor(toWord(YES), 'yellow') : NO;
+}
+
 function askTwoDraws(random: Random, isReplaced: boolean): Problem {
   const redCount = random.pickInteger(2, 4);
   const whiteCount = random.pickInteger(1, 5 - redCount);
   const balls = expandCounts([RED, WHITE], [redCount, whiteCount]);
   const { form, en, zh, redCounts } = random.pickOne(DRAW_EVENTS);
   const results = listDrawResults(balls, redCounts, isReplaced);
-  const cells = results.map(row =>
-    row.map(result =>
-      result === null ? '' : MATCH_MARKS[result ? 'yes' : 'no'],
-    ),
-  );
+  const cells = results.map(row => row.map(markDrawResult));
   return {
     form: `${form}${isReplaced ? 'With' : 'Without'}Replacement`,
     prompt: {
@@ -226,8 +236,8 @@ function askTwoDraws(random: Random, isReplaced: boolean): Problem {
       ...countDrawResults(results),
       createOutcomeTable(balls, cells),
       {
-        en: 'Rows are the first ball and columns the second. Mark the pairs that fit.',
-        zh: '每行表示第一个球，每列表示第二个球，标出是否符合条件。',
+        en: `Rows are the first ball and columns the second. ${isReplaced ? '' : 'No ball can be drawn twice. '}Mark the pairs that fit.`,
+        zh: `每行表示第一个球，每列表示第二个球，${isReplaced ? '' : '同一个球不会摸到两次。'}标出是否符合条件。`,
       },
     ),
     slips: {

@@ -5,14 +5,13 @@ import {
   math,
   sumNumbers,
   text,
-  toList,
   type GeneratorContext,
   type Problem,
   type Random,
   type Sentence,
 } from '../../authoring';
 import { createGapEquation, createSumEquation, pickIntegers } from './dataSets';
-import { explainProbability } from './probability';
+import { explainMatches, explainProbability } from './probability';
 
 interface Params {
   maxSectorCount: number;
@@ -106,10 +105,10 @@ function askSpinner(random: Random, { maxSectorCount }: Params): Problem {
     hint: HINT,
     steps: [
       {
-        en: text`Of the ${sectorCount} numbers, list those that fit.`,
-        zh: text`一共有${sectorCount}种等可能的结果，列出符合条件的。`,
-        equation: toList(matches),
+        en: text`The spinner has ${sectorCount} equally likely outcomes.`,
+        zh: text`一共有${sectorCount}种等可能的结果。`,
       },
+      explainMatches(matches.length, matches),
       explainProbability(matches.length, sectorCount),
     ],
     slips: {
