@@ -16,6 +16,12 @@ export interface LinkGraphDiagram {
   showsLinks?: boolean;
 }
 
+interface Layout {
+  positions: Point[][];
+  /** The lines that start at each member of the first group. */
+  linksByMember: Point[][][];
+}
+
 /** Members of a group share an icon, so color tells them apart. */
 const MEMBER_COLORS: ChalkColor[] = [
   'sky',
@@ -31,7 +37,7 @@ const RING_RADIUS = 58;
 const ROW_SPACING = 90;
 const COLUMN_SPACING = 56;
 
-function layOutRing(count: number): { positions: Point[][]; links: Point[][] } {
+function layOutRing(count: number): Layout {
   const ring = createRange(0, count - 1).map(index =>
     movePoint(CENTER, TOP_ANGLE + (360 * index) / count, RING_RADIUS),
   );
@@ -40,38 +46,39 @@ function layOutRing(count: number): { positions: Point[][]; links: Point[][] } {
   );
   return {
     positions: [ring],
-    links: anchors.flatMap((start, index) =>
+    linksByMember: anchors.map((start, index) =>
       anchors.slice(index + 1).map(end => [start, end]),
     ),
   };
 }
 
-function layOutRows(counts: number[]): {
-  positions: Point[][];
-  links: Point[][];
-} {
+function layOutRows(counts: number[]): Layout {
   const positions = counts.map((count, rowIndex) =>
     createRange(0, count - 1).map<Point>(index => [
       (index - (count - 1) / 2) * COLUMN_SPACING,
       rowIndex * ROW_SPACING,
     ]),
   );
-  const links = positions[0].flatMap(([topX]) =>
+  const linksByMember = positions[0].map(([topX]) =>
     positions[1].map<Point[]>(([bottomX]) => [
       [topX, GLYPH_CLEARANCE],
       [bottomX, ROW_SPACING - GLYPH_CLEARANCE],
     ]),
   );
-  return { positions, links };
+  return { positions, linksByMember };
 }
 
 export function drawLinkGraph({ groups, showsLinks }: LinkGraphDiagram): Scene {
   const counts = groups.map(({ count }) => count);
-  const { positions, links } =
+  const { positions, linksByMember } =
     counts.length === 1 ? layOutRing(counts[0]) : layOutRows(counts);
   return createScene([
     ...(showsLinks
-      ? links.map(link => drawLine(link, { color: 'yellow', weight: 'thin' }))
+      ? linksByMember.flatMap((links, index) =>
+          links.map(link =>
+            drawLine(link, { color: MEMBER_COLORS[index], weight: 'thin' }),
+          ),
+        )
       : []),
     ...groups.flatMap(({ noun }, index) =>
       positions[index].map((position, memberIndex) =>

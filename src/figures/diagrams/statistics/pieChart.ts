@@ -19,7 +19,7 @@ export interface PieChartDiagram {
 
 const RADIUS = 56;
 const DEGREES_PER_PERCENT = 3.6;
-const LINE_HEIGHT = 15;
+const LINE_HEIGHT = 17;
 
 export function drawPieChart(
   { title, sectors }: PieChartDiagram,
