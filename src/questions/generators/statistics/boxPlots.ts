@@ -6,6 +6,7 @@ import {
   pickForLevel,
   sortAscending,
   text,
+  toList,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -33,10 +34,6 @@ const HALVES = [
   { en: 'lower', zh: '前', quartileZh: '下四分位数' },
   { en: 'upper', zh: '后', quartileZh: '上四分位数' },
 ];
-const PLOT_HINT = {
-  en: 'The whiskers end at the least and greatest values. The box’s edges and inner line are the three quartiles.',
-  zh: '两端是最小值和最大值，箱体的两边和中间的竖线是三个四分位数。',
-};
 
 function pickValues(random: Random, { valueCounts }: Params): number[] {
   return random.pickMany(createRange(8, 40), random.pickOne(valueCounts));
@@ -51,7 +48,7 @@ function explainQuartile(half: number[], halfIndex: number): Step {
   return {
     en: `The ${en} quartile is the median of the ${en} half.`,
     zh: `${quartileZh}是${zh}一半数据的中位数。`,
-    equation: createMidpointEquation(half),
+    equation: [toList(half), createMidpointEquation(half)],
   };
 }
 
@@ -141,7 +138,10 @@ function askPlotSpread(random: Random, measurement: Measurement): Problem {
     },
     diagram: createBoxPlot(measurement, [{ summary }]),
     answer: createNumberAnswer(end - start, { unit: measurement.unit }),
-    hint: PLOT_HINT,
+    hint: {
+      en: 'The range spans all the data. The interquartile range spans only the middle half.',
+      zh: '极差看全部数据的两端，四分位距看中间一半数据的两端。',
+    },
     steps: [
       {
         en: text`The ${name.en} is the width of the ${extent.en}, from ${start} to ${end}.`,
@@ -166,7 +166,7 @@ function askPlotQuartile(random: Random, measurement: Measurement): Problem {
     {
       form: 'plotLowerQuartile',
       name: { en: 'lower quartile', zh: '下四分位数' },
-      mark: { en: 'left edge of the box', zh: '箱体的左边' },
+      mark: { en: 'left edge of the box', zh: '箱体左端的竖线' },
       value: summary[1],
     },
     {
@@ -178,7 +178,7 @@ function askPlotQuartile(random: Random, measurement: Measurement): Problem {
     {
       form: 'plotUpperQuartile',
       name: { en: 'upper quartile', zh: '上四分位数' },
-      mark: { en: 'right edge of the box', zh: '箱体的右边' },
+      mark: { en: 'right edge of the box', zh: '箱体右端的竖线' },
       value: summary[3],
     },
   ]);
@@ -190,7 +190,10 @@ function askPlotQuartile(random: Random, measurement: Measurement): Problem {
     },
     diagram: createBoxPlot(measurement, [{ summary }]),
     answer: createNumberAnswer(value, { unit: measurement.unit }),
-    hint: PLOT_HINT,
+    hint: {
+      en: 'The box’s three vertical lines mark the lower quartile, the median and the upper quartile.',
+      zh: '箱体的三条竖线分别表示下四分位数、中位数和上四分位数。',
+    },
     steps: [
       {
         en: `The ${name.en} is the ${mark.en}.`,

@@ -77,9 +77,9 @@ export function createSumEquation(values: readonly number[]): Expression {
   return math`${joinValues(values, '+')} = ${sumNumbers(values)}`;
 }
 
-/** (2 + 3 + 4) ÷ 3 = 3 */
+/** (2 + 3 + 4)/3 = 3, stacked so that five values fit on a line. */
 export function createMeanEquation(values: readonly number[]): Expression {
-  return math`(${joinValues(values, '+')}) ÷ ${values.length} = ${decimal`${sumNumbers(values)} ÷ ${values.length}`}`;
+  return math`(${joinValues(values, '+')})/${values.length} = ${decimal`${sumNumbers(values)} ÷ ${values.length}`}`;
 }
 
 /** 9 − 4 = 5, with the larger value first. */

@@ -72,7 +72,7 @@ function askSeriesTotal(
     hint: LEGEND_HINT,
     steps: [
       {
-        en: `${name.en} has the ${index === 0 ? 'left' : 'right'} bar of each pair.`,
+        en: `In each pair, the bar on the ${index === 0 ? 'left' : 'right'} is for ${name.en}.`,
         zh: `每组中${index === 0 ? '左' : '右'}边的直条表示${name.zh}。`,
         equation: toList(values),
       },

@@ -175,12 +175,12 @@ function askRecapture(random: Random): Problem {
     steps: [
       {
         en: text`Let the pond hold ${math`x`} fish. Set the two shares equal.`,
-        zh: text`设鱼塘里有${math`x`}条鱼，两个比例相等。`,
+        zh: text`设鱼塘里有${math`x`}条鱼，根据有记号的鱼所占的比例列方程。`,
         equation: math`${taggedCount}/x = ${share}`,
       },
       {
         en: 'Solve the proportion.',
-        zh: '解这个比例。',
+        zh: '解这个方程。',
         equation: math`x = ${taggedCount} × ${catchSize} ÷ ${recapturedCount} = ${taggedCount * ratio}`,
       },
     ],

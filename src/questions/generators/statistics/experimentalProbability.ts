@@ -137,19 +137,19 @@ function askFromTable(random: Random): Problem {
     answer: createNumberAnswer(estimate, { places: 1 }),
     hint: {
       en: 'The more trials there are, the more you can trust the relative frequency.',
-      zh: '试验次数越多，频率越接近概率。',
+      zh: '试验次数很多时，频率稳定在哪个数附近？',
     },
     steps: [
       {
         en: 'Find each relative frequency.',
-        zh: '算出每一次的频率。',
+        zh: '算出各组试验的频率。',
         equation: trialCounts.map(
           (count, index) =>
             math`${successCounts[index]} ÷ ${count} = ${decimal`${successCounts[index]} ÷ ${count}`}`,
         ),
       },
       {
-        en: text`As the trials grow, it settles near ${estimate}.`,
+        en: text`As the number of trials grows, it settles near ${estimate}.`,
         zh: text`随着试验次数增加，频率稳定在${estimate}附近。`,
       },
     ],

@@ -73,8 +73,8 @@ function askMissingPercent(data: PieData): Problem {
     diagram: createChart(data, target),
     answer: createNumberAnswer(target.count, { layout: math`□%` }),
     hint: {
-      en: 'All the sectors together make one whole.',
-      zh: '整个圆表示总数，各部分的百分比合起来是一个整体。',
+      en: text`All the sectors together make ${toPercent(100)}.`,
+      zh: text`各部分所占的百分比之和是${toPercent(100)}。`,
     },
     steps: [
       {
@@ -84,7 +84,7 @@ function askMissingPercent(data: PieData): Problem {
       },
       {
         en: 'Subtract from the whole circle.',
-        zh: '再从整体里减去。',
+        zh: text`再用${toPercent(100)}减去这个和。`,
         equation: math`100% - ${knownTotal}% = ${target.count}%`,
       },
     ],

@@ -44,7 +44,7 @@ function askSymbolCount({ title, entries }: Survey, scale: number): Problem {
     }),
     hint: {
       en: 'Read the key under the graph. How many groups of that size can you make?',
-      zh: '先看每颗星星表示几人，再想人数里有几个这样的一份。',
+      zh: '先看每颗星星表示几人，再想这些人能分成这样的几组。',
     },
     steps: [
       {

@@ -74,8 +74,16 @@ export function explainCounts(entries: SurveyEntry[]): Step {
     ({ name, count }) => text`选${name.zh}的有${count}人`,
   );
   return {
-    en: text`${joinLines(english, ', ')}.`,
+    en: text`${joinLines(english, '. ')}.`,
     zh: text`${joinLines(chinese, '，')}。`,
+  };
+}
+
+export function explainAddingVotes(counts: number[]): Step {
+  return {
+    en: 'Add them together.',
+    zh: '把人数加起来。',
+    equation: createSumEquation(counts),
   };
 }
 
@@ -131,14 +139,7 @@ function solveTotal(
     answer: createNumberAnswer(sumNumbers(counts), {
       unit: COUNT_UNITS.student,
     }),
-    steps: [
-      ...chart.explainReading(entries),
-      {
-        en: 'Add them together.',
-        zh: '把人数加起来。',
-        equation: createSumEquation(counts),
-      },
-    ],
+    steps: [...chart.explainReading(entries), explainAddingVotes(counts)],
     slips: {
       ...chart.listMisreadings?.(readCount =>
         sumNumbers(counts.map(readCount)),

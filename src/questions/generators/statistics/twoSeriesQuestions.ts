@@ -2,6 +2,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   text,
+  toQuantity,
   type Problem,
   type Random,
   type Step,
@@ -51,15 +52,19 @@ export function explainPeriod(
   {
     periods,
     seriesNames: [firstName, secondName],
+    unit,
     first,
     second,
   }: TwoSeriesData,
   index: number,
 ): Step {
   const { name } = periods[index];
+  const [firstAmount, secondAmount] = [first, second].map(values =>
+    toQuantity(values[index], unit),
+  );
   return {
-    en: text`Read ${name.en}: ${first[index]} for ${firstName.en} and ${second[index]} for ${secondName.en}.`,
-    zh: text`读出${name.zh}的数据：${firstName.zh}是${first[index]}，${secondName.zh}是${second[index]}。`,
+    en: text`Read the values for ${name.en}: ${firstAmount} for ${firstName.en} and ${secondAmount} for ${secondName.en}.`,
+    zh: text`读出${name.zh}的数据：${firstName.zh}${firstAmount}，${secondName.zh}${secondAmount}。`,
   };
 }
 

@@ -18,6 +18,7 @@ import {
   hasUniqueMaximum,
   pickIntegers,
 } from './dataSets';
+import { explainAddingVotes } from './surveyQuestions';
 import { pickSurvey, toHeading } from './surveys';
 
 interface Params {
@@ -70,11 +71,7 @@ function askRowTotal(random: Random, columns: Column[]): Problem {
         zh: `横着看${zh}这一行。`,
         equation: toList(counts),
       },
-      {
-        en: 'Add them together.',
-        zh: '把人数加起来。',
-        equation: createSumEquation(counts),
-      },
+      explainAddingVotes(counts),
     ],
     slips: {
       readWrongCategory: sumNumbers(columns.map(column => column[otherGroup])),

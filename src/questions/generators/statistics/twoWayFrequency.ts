@@ -26,11 +26,6 @@ function defineTrait(labelEn: string, predicateEn: string, zh: string): Trait {
   return { label: { en: labelEn, zh }, predicate: { en: predicateEn, zh } };
 }
 
-const BASE_NAMES: Record<Base, Bilingual> = {
-  row: { en: 'that one row', zh: '这一行' },
-  column: { en: 'that one column', zh: '这一列' },
-  table: { en: 'the entire table', zh: '全部学生' },
-};
 const CONTEXTS = [
   {
     rows: [
@@ -104,6 +99,14 @@ function createPrompt(
   };
 }
 
+function nameWhole(base: Base, row: Bilingual, column: Bilingual): Bilingual {
+  if (base === 'table') {
+    return { en: 'all the students', zh: '全部学生' };
+  }
+  const { en, zh } = base === 'row' ? row : column;
+  return { en: `the students who ${en}`, zh: `${zh}的学生` };
+}
+
 /** Puts `target` at `index` of a pair. */
 function arrangePair<Item>(target: Item, other: Item, index: number): Item[] {
   return index === 0 ? [target, other] : [other, target];
@@ -128,18 +131,17 @@ export function generateTwoWayFrequency(
     rowIndex,
   );
   const cellsByBase = {
-    row: [target, rowNeighbor],
-    column: [target, columnNeighbor],
+    row: grid[rowIndex],
+    column: grid.map(gridRow => gridRow[columnIndex]),
     table: grid.flat(),
   };
   const percent = (target * 100) / groupSize;
+  const row = rows[rowIndex].predicate;
+  const column = columns[columnIndex].predicate;
+  const whole = nameWhole(base, row, column);
   return {
     form: `${base}Percent`,
-    prompt: createPrompt(
-      base,
-      rows[rowIndex].predicate,
-      columns[columnIndex].predicate,
-    ),
+    prompt: createPrompt(base, row, column),
     diagram: {
       type: 'table',
       title: { en: 'Number of students', zh: '学生人数统计表' },
@@ -156,8 +158,8 @@ export function generateTwoWayFrequency(
     },
     steps: [
       {
-        en: `The whole is ${BASE_NAMES[base].en}. Find its total.`,
-        zh: `把${BASE_NAMES[base].zh}看作整体，求出总人数。`,
+        en: `The whole is ${whole.en}. Add them up.`,
+        zh: `把${whole.zh}看作整体，求出总人数。`,
         equation: createSumEquation(cellsByBase[base]),
       },
       {

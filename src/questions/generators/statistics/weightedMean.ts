@@ -188,8 +188,8 @@ function askPercentWeights(random: Random, params: Params): Problem {
         ),
       },
       {
-        en: 'The weights make one whole, so just add.',
-        zh: '各项权重合起来是一个整体，直接相加。',
+        en: text`The weights total ${math`100%`}, so just add.`,
+        zh: text`权重之和是${math`100%`}，直接相加。`,
         equation: math`${sum} = ${decimal`${sum}`}`,
       },
     ],
@@ -222,7 +222,9 @@ function askFrequencyMean(random: Random): Problem {
     values.length,
     1,
   );
+  const solution = solveWeightedMean(values, counts);
   return {
+    ...solution,
     form: 'frequencyTable',
     prompt: {
       en: `${question.en} Do not round.`,
@@ -237,7 +239,17 @@ function askFrequencyMean(random: Random): Problem {
         [frequency, ...counts],
       ],
     },
-    ...solveWeightedMean(values, counts),
+    hint: {
+      en: 'The bottom row tells how many times to count each value above it.',
+      zh: '第二行表示每个数据出现了几次，出现几次就要算几次。',
+    },
+    steps: [
+      {
+        en: `The weight of each value is its number of ${frequency.en.toLowerCase()}.`,
+        zh: `${value.zh}是数据，对应的${frequency.zh}是它的权。`,
+      },
+      ...solution.steps,
+    ],
   };
 }
 
