@@ -1,9 +1,4 @@
-import { measureRuns } from './measureRuns';
-import { NO_BREAK_SPACE, type Run, type RunOf } from './typeset';
-
-const WORD_JOINER = '\u2060';
-/** Maths up to this wide, in ems, stays on one line of a sentence. */
-const MAX_UNBROKEN_WIDTH = 9;
+import type { Run } from './typeset';
 
 const WORD_OR_IDEOGRAPH =
   /[\u3000-\u9fff\uff00-\uffef] *|[^ \u3000-\u9fff\uff00-\uffef]+ *| +/g;
@@ -42,61 +37,4 @@ export function breakRuns(runs: readonly Run[]): Run[][] {
     chunks[chunks.length - 1].push(piece);
   });
   return chunks;
-}
-
-function isProse(run: Run): boolean {
-  return run.kind === 'text' && run.isProse === true;
-}
-
-/** The width, in ems, of the stretch of maths that the run at `index` belongs to. */
-function measureSurroundingMaths(runs: readonly Run[], index: number): number {
-  const proseFlags = [...runs.map(isProse), true];
-  return measureRuns(
-    runs.slice(
-      proseFlags.lastIndexOf(true, index) + 1,
-      proseFlags.indexOf(true, index),
-    ),
-    1,
-  ).width;
-}
-
-/** Whether `run` continues the value before it, as a unit does a number, or 5角 does 3元. */
-function continuesValue(
-  previous: Run | undefined,
-  run: RunOf<'text'>,
-): boolean {
-  if (previous?.kind !== 'text' || previous.isProse) {
-    return false;
-  }
-  const boundary = previous.text.slice(-1) + run.text[0];
-  return (
-    /\d[\u4e00-\u9fff]/.test(boundary) ||
-    (!run.isProse && /[\u4e00-\u9fff]\d/.test(boundary))
-  );
-}
-
-/** Stops a line from wrapping inside short maths, or between a number and its Chinese unit. */
-export function preventBreaksInValues(runs: readonly Run[]): Run[] {
-  const isSentence = runs.some(isProse);
-  return runs.map((run, index) => {
-    if (run.kind !== 'text') {
-      return run;
-    }
-    const prefix = continuesValue(runs[index - 1], run) ? WORD_JOINER : '';
-    if (run.isProse) {
-      return { ...run, text: prefix + run.text };
-    }
-    const joined =
-      prefix +
-      run.text.replace(
-        /[\u4e00-\u9fff](?=.)|\d(?=[\u4e00-\u9fff])/g,
-        `$&${WORD_JOINER}`,
-      );
-    const isShort =
-      isSentence && measureSurroundingMaths(runs, index) <= MAX_UNBROKEN_WIDTH;
-    return {
-      ...run,
-      text: isShort ? joined.replace(/ /g, NO_BREAK_SPACE) : joined,
-    };
-  });
 }

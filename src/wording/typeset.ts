@@ -21,6 +21,8 @@ type RunContent =
       text: string;
       isVariable?: boolean;
       isProse?: boolean;
+      /** Prose that fills a hole, such as a name. */
+      isWord?: boolean;
       termId?: string;
     }
   | {
@@ -84,19 +86,24 @@ function formatTime(
   return minute === 0 ? `${hour}时` : `${hour}时${minute}分`;
 }
 
+/** 米每秒 is how 米/秒 is read. */
+function writeRateWithSlash(unitName: string): string {
+  return unitName.replace('每', '/');
+}
+
 function formatUnit(
   { operand, unit, isUnitBracketed }: ExpressionOf<'quantity'>,
   context: Context,
 ): string {
   if (isUnitBracketed) {
-    return `（${unit.measureWord ?? unit.zh}）`;
+    return `（${writeRateWithSlash(unit.measureWord ?? unit.zh)}）`;
   }
   if (unit.symbol && (context.language === 'en' || context.usesUnitSymbols)) {
     return NO_BREAK_SPACE + unit.symbol;
   }
   return context.language === 'en'
     ? NO_BREAK_SPACE + getEnglishUnitName(operand, unit)
-    : getChineseUnitName(unit);
+    : writeRateWithSlash(getChineseUnitName(unit));
 }
 
 function typesetRelationSign(sign: RelationSign, language: Language): Run[] {
@@ -252,6 +259,7 @@ function typesetContent(node: Expression, context: Context): Run[] {
         {
           ...createLetter(node.written[language]),
           isProse: !/^[a-z]$/.test(node.written[language]),
+          isWord: true,
         },
       ];
     case 'box':

@@ -4,6 +4,7 @@ import {
   type Expression,
   type Unit,
 } from '../math/expression';
+import { expandMoney } from './money';
 
 function defineUnit(one: string, zh: string, symbol?: string): Unit {
   return { one, other: `${one}s`, zh, symbol };
@@ -62,7 +63,14 @@ export function bracketResultUnit(sides: readonly Expression[]): Expression {
     !listNodes(calculation).some(({ kind }) =>
       ['quantity', 'money', 'time', 'geometry'].includes(kind),
     );
-  return isBareCalculation && result.kind === 'quantity'
-    ? { ...result, isUnitBracketed: true }
+  const quantity =
+    result.kind === 'money' && (result.isDecimal || result.cents % 100 === 0)
+      ? {
+          ...expandMoney({ ...result, isDecimal: true }, 'zh'),
+          color: result.color,
+        }
+      : result;
+  return isBareCalculation && quantity.kind === 'quantity'
+    ? { ...quantity, isUnitBracketed: true }
     : result;
 }

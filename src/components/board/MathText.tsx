@@ -5,7 +5,8 @@ import { markTerms, type Term } from '../../glossary/glossary';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { Expression } from '../../math/expression';
 import type { Language } from '../../types/language';
-import { breakRuns, preventBreaksInValues } from '../../wording/breakRuns';
+import { breakRuns } from '../../wording/breakRuns';
+import { preventBreaks } from '../../wording/preventBreaks';
 import { speakLine } from '../../wording/speakLine';
 import type { Line } from '../../wording/text';
 import { areTextRuns, typesetLine } from '../../wording/typeset';
@@ -38,10 +39,8 @@ export const MathText = memo(function MathText({
 }: MathTextProps) {
   const display = useDisplay();
   const lineLanguage = language ?? display.language;
-  const runs = markTerms(
-    preventBreaksInValues(typesetLine(line, lineLanguage)),
-    terms,
-    lineLanguage,
+  const runs = preventBreaks(
+    markTerms(typesetLine(line, lineLanguage), terms, lineLanguage),
   );
   const font = { size: size * display.typeScale, color };
   const labeling = {
