@@ -35,8 +35,8 @@ export function ChoiceTile({
   const line = describeChoice(choice)[language];
   const spokenName = speakLine(line, language);
   const scene = layout.scenes[index];
-  const listHeight =
-    isShort || isPhoneLandscape ? TOUCH_SIZE.standard : touchSize;
+  const isCrowded = layout.columnCount === 1 && (isShort || isPhoneLandscape);
+  const listHeight = isCrowded ? TOUCH_SIZE.standard : touchSize;
   const textHeight =
     layout.fontSize > 20 ? touchSize * (isTablet ? 2 : 1.3) : listHeight;
   return (

@@ -19,6 +19,8 @@ export interface ChoiceLayout {
 export const TILE_INSET = 16;
 const MAX_PICTURE_SCALE = 1.5;
 const LIST_FONT_SIZE = 16;
+/** In ems. Wider options, such as 7 × 8, run together in a row of four. */
+const MAX_ROW_OPTION_WIDTH = 2.4;
 
 function getTileContentWidth(display: Display, columnCount: number): number {
   return (
@@ -41,7 +43,10 @@ function arrangeText(
   const gridColumnCount = choices.length === 4 ? 2 : choices.length;
   const candidates = [
     ...[32, 24].map(fontSize => ({
-      columnCount: display.isLandscape ? gridColumnCount : choices.length,
+      columnCount:
+        display.isLandscape || widthInEms > MAX_ROW_OPTION_WIDTH
+          ? gridColumnCount
+          : choices.length,
       fontSize,
     })),
     ...[20, 16].map(fontSize => ({
