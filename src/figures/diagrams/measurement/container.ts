@@ -41,12 +41,13 @@ export interface ContainerDiagram {
 }
 
 const SIZE_SCALES = { 1: 0.34, 2: 0.52, 3: 0.74, 4: 1 };
-const FILL_NAMES = [
-  { en: 'empty', zh: '空的' },
-  { en: 'nearly empty', zh: '只装了一点的' },
-  { en: 'half-full', zh: '装了一半的' },
-  { en: 'nearly full', zh: '快装满的' },
-  { en: 'full', zh: '装满的' },
+/** By `filledQuarters`. These avoid "full" and "empty", the words that questions ask about. */
+const FILL_LEVELS = [
+  { en: 'with nothing in it', zh: '什么也没装的' },
+  { en: 'with a little at the bottom', zh: '只装了一点的' },
+  { en: 'filled to the middle', zh: '装到中间的' },
+  { en: 'filled almost to the top', zh: '快装到最上面的' },
+  { en: 'filled to the very top', zh: '一直装到最上面的' },
 ];
 
 function listHandles(vessel: Vessel): Point[][] {
@@ -109,9 +110,10 @@ export function describeContainer({
   filledQuarters,
   size,
 }: ContainerDiagram): Sentence {
-  const adjective = size ? SIZE_NAMES[size] : FILL_NAMES[filledQuarters];
-  return {
-    en: `${adjective.en} ${VESSELS[vessel].en}`,
-    zh: adjective.zh + VESSELS[vessel].zh,
-  };
+  const { en, zh } = VESSELS[vessel];
+  if (size) {
+    return { en: `${SIZE_NAMES[size].en} ${en}`, zh: SIZE_NAMES[size].zh + zh };
+  }
+  const level = FILL_LEVELS[filledQuarters];
+  return { en: `${en} ${level.en}`, zh: level.zh + zh };
 }

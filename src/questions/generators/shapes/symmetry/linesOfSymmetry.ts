@@ -25,6 +25,7 @@ import {
   type FigureParts,
   type FigureSegment,
 } from '../unletteredFigure';
+import { describeFold } from './foldDescriptions';
 import { askMirrorDistance } from './mirrorDistance';
 
 interface Params {
@@ -171,16 +172,7 @@ function askAxis(random: Random): Problem {
     createFoldFigure(shape.kind, [direction], {
       rotation,
       size: [124, 96],
-      description:
-        direction === 90
-          ? {
-              en: 'a line with mirror images on its two sides',
-              zh: '虚线两边像照镜子一样',
-            }
-          : {
-              en: 'a line whose two sides do not face each other evenly',
-              zh: '虚线两边的部分对不齐',
-            },
+      description: describeFold(shape.kind, direction, rotation),
     });
   const wrongDirections = shape.axisCount === 1 ? [0, 50, 140] : [125, 55];
   return {

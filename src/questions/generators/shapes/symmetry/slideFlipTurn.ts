@@ -5,7 +5,6 @@ import {
   pickForLevel,
   Random,
   rotatePoint,
-  wrapNumber,
   type Bilingual,
   type ChalkColor,
   type GeneratorContext,
@@ -21,6 +20,7 @@ import {
   fillOutline,
   translateOutline,
 } from '../unletteredFigure';
+import { getHeading } from './headings';
 
 type Motion = 'slide' | 'flip' | 'turn';
 
@@ -44,6 +44,26 @@ const MOTION_RULES = {
   turn: {
     en: 'In a turn, a thing goes around a point and faces a new way.',
     zh: '旋转时，物体绕着一个点转动，朝向改变。',
+  },
+};
+
+const EVERYDAY_FINDING = {
+  en: 'That is what happens here',
+  zh: '这里正是这样',
+};
+
+const PICTURED_FINDINGS = {
+  slide: {
+    en: 'The two shapes face exactly the same way',
+    zh: '两个图形的朝向完全一样，只是位置变了',
+  },
+  flip: {
+    en: 'Folding the picture down the middle makes the two shapes match',
+    zh: '沿着正中间对折，两个图形能完全重合',
+  },
+  turn: {
+    en: 'The blue shape can spin into place without being flipped over',
+    zh: '蓝色图形不用翻面，转一转就能和黄色图形重合',
   },
 };
 
@@ -87,14 +107,6 @@ const EVERYDAY_MOTIONS: Record<Motion, Bilingual[]> = {
 /** These have no symmetry, so no image can come from two different motions. */
 const ASYMMETRIC_KINDS: readonly FlatKind[] = ['flag', 'boot', 'rightTriangle'];
 
-/** Counterclockwise from the right. */
-const HEADINGS = [
-  { en: 'right', zh: '右' },
-  { en: 'up', zh: '上' },
-  { en: 'left', zh: '左' },
-  { en: 'down', zh: '下' },
-];
-
 const MOTION_HINT = {
   en: 'Does it face the same way, go around a point, or look like a mirror image?',
   zh: '想一想：它是朝向不变，是绕着一个点转，还是像照镜子？',
@@ -130,8 +142,8 @@ function constructPose({ kind, quarterTurns, isFlipped }: Pose): Point[] {
 
 function describePose({ kind, quarterTurns, isFlipped }: Pose): Bilingual {
   const { name } = FLAT_SHAPES[kind];
-  const [tip, top] = [quarterTurns, quarterTurns + 1].map(
-    heading => HEADINGS[wrapNumber(isFlipped ? 2 - heading : heading, 4)],
+  const [tip, top] = [quarterTurns, quarterTurns + 1].map(heading =>
+    getHeading(isFlipped ? 2 - heading : heading),
   );
   return {
     en: `a ${name.en} with its top facing ${top.en} and its tip facing ${tip.en}`,
@@ -163,7 +175,7 @@ function createMotionFigure(pose: Pose, motion: Motion): ShapeDiagram {
   });
 }
 
-function createNamingProblem(motion: Motion) {
+function createNamingProblem(motion: Motion, finding: Bilingual) {
   const name = MOTION_NAMES[motion];
   return {
     answer: createChoiceAnswer(name, Object.values(MOTION_NAMES)),
@@ -171,8 +183,8 @@ function createNamingProblem(motion: Motion) {
     steps: [
       MOTION_RULES[motion],
       {
-        en: `That is what happens here, so it is a ${name.en}.`,
-        zh: `这里正是这样，所以是${name.zh}。`,
+        en: `${finding.en}, so it is a ${name.en}.`,
+        zh: `${finding.zh}，所以是${name.zh}。`,
       },
     ],
     slips: {
@@ -191,7 +203,7 @@ function askEverydayMotion(random: Random, motion: Motion): Problem {
       random.pickOne(EVERYDAY_MOTIONS[motion]),
       { en: 'Is that like a slide, a flip or a turn?', zh: '这属于哪种现象？' },
     ]),
-    ...createNamingProblem(motion),
+    ...createNamingProblem(motion, EVERYDAY_FINDING),
   };
 }
 
@@ -203,7 +215,7 @@ function askPicturedMotion(random: Random, motion: Motion): Problem {
       zh: '蓝色图形经过怎样的运动，能和黄色图形重合？',
     },
     diagram: createMotionFigure(pickPose(random), motion),
-    ...createNamingProblem(motion),
+    ...createNamingProblem(motion, PICTURED_FINDINGS[motion]),
   };
 }
 
@@ -225,7 +237,7 @@ function askImage(random: Random, motion: Motion): Problem {
     },
     diagram: createPoseFigure(pose, 'sky'),
     answer: createChoiceAnswer(createOption(motion), MOTIONS.map(createOption)),
-    hint: MOTION_HINT,
+    hint: MOTION_RULES[motion],
     steps: [
       MOTION_RULES[motion],
       {
