@@ -77,7 +77,7 @@ function askPerimeterFromArea(random: Random, params: SideParams): Problem {
       zh: text`这个长方形的面积是${area}，它的周长是多少？`,
     },
     diagram: createRectangleFigure(rectangle, {
-      unknown: 'length',
+      unlabeled: 'length',
       fill: 'lilac',
     }),
     answer: createMeasureAnswer(calculatePerimeter(rectangle), units.length),
@@ -106,7 +106,7 @@ function askAreaFromPerimeter(random: Random, params: SideParams): Problem {
       en: text`The perimeter of this rectangle is ${perimeter}. Find its area.`,
       zh: text`这个长方形的周长是${perimeter}，它的面积是多少？`,
     },
-    diagram: createRectangleFigure(rectangle, { unknown: 'width' }),
+    diagram: createRectangleFigure(rectangle, { unlabeled: 'width' }),
     answer: createMeasureAnswer(length * width, units.area),
     hint: {
       en: 'Use the perimeter to find the missing side first.',
@@ -133,7 +133,7 @@ function askSquareArea(random: Random, params: SideParams): Problem {
       en: text`The perimeter of this square is ${perimeter}. Find its area.`,
       zh: text`这个正方形的周长是${perimeter}，它的面积是多少？`,
     },
-    diagram: createRectangleFigure(square, { unknown: 'length' }),
+    diagram: createRectangleFigure(square, { unlabeled: 'length' }),
     answer: createMeasureAnswer(length * length, units.area),
     hint: {
       en: 'Use the perimeter to find one side first.',

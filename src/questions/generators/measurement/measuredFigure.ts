@@ -96,6 +96,6 @@ export function createMeasuredFigure({
       ...segments,
       ...labeled.map(({ segment, value }) => ({ ...segment, label: value })),
     ],
-    description: describeMeasures(name, labeled),
+    description: labeled.length === 0 ? name : describeMeasures(name, labeled),
   };
 }

@@ -2,6 +2,7 @@ import {
   listRectCorners,
   math,
   namePoints,
+  text,
   type ChalkColor,
   type Expression,
   type Random,
@@ -43,12 +44,25 @@ export function pickSquare(random: Random, { maxSide }: SideParams): Rectangle {
   return { length: side, width: side, units: pickUnits(random) };
 }
 
+type Side = 'length' | 'width';
+
+interface RectangleStyle {
+  /** The side that the question asks for, which is marked "?". */
+  unknown?: Side;
+  /** A side that is neither given nor asked for. */
+  unlabeled?: Side;
+  fill?: ChalkColor;
+}
+
+const SIDE_ENDS = { length: 'ab', width: 'bc' };
+
 export function createRectangleFigure(
-  { length, width, units }: Rectangle,
-  { unknown, fill }: { unknown?: 'length' | 'width'; fill?: ChalkColor } = {},
+  rectangle: Rectangle,
+  { unknown, unlabeled, fill }: RectangleStyle = {},
 ): ShapeDiagram {
+  const { length, width, units } = rectangle;
   const isSquare = length === width;
-  const bottom = { ends: 'ab', amount: unknown === 'length' ? null : length };
+  const sides: Side[] = isSquare ? ['length'] : ['length', 'width'];
   return createMeasuredFigure({
     name: isSquare
       ? { en: 'square', zh: '正方形' }
@@ -60,16 +74,13 @@ export function createRectangleFigure(
     segments: isSquare
       ? ['ab', 'bc', 'cd', 'da'].map(ends => ({ ends, tickCount: 1 }))
       : [],
-    measures: isSquare
-      ? [{ ...bottom, name: 'side' }]
-      : [
-          { ...bottom, name: 'length' },
-          {
-            ends: 'bc',
-            name: 'width',
-            amount: unknown === 'width' ? null : width,
-          },
-        ],
+    measures: sides
+      .filter(side => side !== unlabeled)
+      .map(side => ({
+        ends: SIDE_ENDS[side],
+        name: isSquare ? 'side' : side,
+        amount: side === unknown ? null : rectangle[side],
+      })),
     size: [200, 115],
   });
 }
@@ -83,7 +94,7 @@ export function calculatePerimeter({ length, width }: Rectangle): Expression {
 export function explainRectanglePerimeter(rectangle: Rectangle): Step {
   return {
     en: 'The perimeter of a rectangle is twice the sum of its length and width.',
-    zh: '长方形的周长等于长与宽的和乘二。',
+    zh: text`长方形的周长等于长与宽的和乘${2}。`,
     equation: appendResult(
       calculatePerimeter(rectangle),
       rectangle.units.length,
@@ -134,7 +145,7 @@ export function explainWidthFromPerimeter({
 export function explainSideFromPerimeter({ length, units }: Rectangle): Step {
   return {
     en: 'A square has four equal sides, so divide its perimeter by four.',
-    zh: '正方形的四条边相等，边长等于周长除以四。',
+    zh: text`正方形的四条边相等，边长等于周长除以${4}。`,
     equation: appendResult(math`${4 * length} ÷ 4`, units.length),
   };
 }
