@@ -2,6 +2,7 @@ import {
   joinValues,
   math,
   pickForLevel,
+  text,
   toDecimal,
   UNITS,
   type Expression,
@@ -62,7 +63,7 @@ function askCuboid(random: Random, params: SideParams): Problem {
       },
       {
         en: 'Each has a matching face opposite it, so double the sum.',
-        zh: '相对的面面积相等，所以把它们的和乘二。',
+        zh: text`相对的面面积相等，所以把它们的和乘${2}。`,
         equation: appendResult(area, units.area),
       },
     ],
@@ -152,7 +153,7 @@ function askWrapper(random: Random, params: SideParams): Problem {
   return {
     form: 'wrapper',
     prompt: {
-      en: 'A label covers the sides of this box, but not the top or bottom. What is its area?',
+      en: 'A label covers the sides of this box, but not the top or bottom. What is the area of the label?',
       zh: '围着这个长方体盒子贴一圈商标纸（上、下面不贴），商标纸的面积至少是多少？',
     },
     diagram: createCuboidFigure(cuboid),

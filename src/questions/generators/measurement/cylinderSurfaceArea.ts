@@ -45,7 +45,7 @@ function explainSideArea(cylinder: CircularSolid): Step[] {
       equation: appendResult(calculateCircumference(cylinder), units.length),
     },
     {
-      en: 'The curved side is the circumference times the height.',
+      en: 'The area of the curved side is the circumference times the height.',
       zh: '侧面积等于底面周长乘高。',
       equation: appendResult(calculateSideArea(cylinder), units.area),
     },
@@ -130,7 +130,7 @@ function askOpenCan(random: Random, params: RadiusParams): Problem {
   return {
     form: 'openTop',
     prompt: appendPiValue({
-      en: 'This can has a bottom but no lid. What is the area of its metal?',
+      en: 'This can has a bottom but no lid. How much metal is needed to make it?',
       zh: '做这样一个无盖的圆柱形铁罐，至少要用多少铁皮？',
     }),
     ...createSurfaceTask(
