@@ -29,7 +29,7 @@ export function drawLengths(
         [x, 0],
         [x, bottom],
       ],
-      { weight: 'grid' },
+      { weight: 'thin', color: 'dim', isDashed: true },
     ),
   );
   // Questions refer to several objects by color, so a color-blind learner needs the names.

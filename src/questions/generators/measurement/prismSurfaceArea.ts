@@ -1,3 +1,4 @@
+import type { HorizontalPrism } from '../../../figures/diagrams/common/solid/solidDiagram';
 import {
   math,
   text,
@@ -12,7 +13,7 @@ import {
   pickRightTriangle,
   pickUnits,
 } from '../../common/measures/measures';
-import { explainEndArea, pickPrismLength } from './prisms';
+import { explainEndArea, isHiddenCornerClear, pickPrismLength } from './prisms';
 import type { SideParams } from './rectangles';
 import { createSolidFigure } from './solids';
 
@@ -21,15 +22,19 @@ export function askPrismSurfaceArea(
   { maxSide }: SideParams,
 ): Problem {
   const { run: base, height, slant } = pickRightTriangle(random, maxSide + 3);
-  const [length, units] = [pickPrismLength(random, base), pickUnits(random)];
-  const prism = {
-    shape: 'horizontalPrism',
-    base,
-    topBase: 0,
-    topOffset: 0,
-    height,
-    length,
-  } as const;
+  const prism = random.pickWhere<HorizontalPrism>(
+    () => ({
+      shape: 'horizontalPrism',
+      base,
+      topBase: 0,
+      topOffset: 0,
+      height,
+      length: pickPrismLength(random, base),
+    }),
+    isHiddenCornerClear,
+  );
+  const { length } = prism;
+  const units = pickUnits(random);
   const endArea = (base * height) / 2;
   const sides = math`(${base} + ${height} + ${slant}) × ${length}`;
   const area = math`${toDecimal(sides)} + ${endArea} × 2`;
@@ -52,7 +57,7 @@ export function askPrismSurfaceArea(
     steps: [
       explainEndArea(prism, units),
       {
-        en: 'The three rectangles together are the perimeter of the base times the length.',
+        en: 'The area of the three rectangles is the perimeter of the base times the length.',
         zh: '侧面积等于底面周长乘侧棱长。',
         equation: appendResult(sides, units.area),
       },

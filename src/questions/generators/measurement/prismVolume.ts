@@ -18,6 +18,7 @@ import {
 import {
   calculateEndArea,
   explainEndArea,
+  isHiddenCornerClear,
   pickTriangularPrism,
 } from './prisms';
 import { askLateralArea, askPrismSurfaceArea } from './prismSurfaceArea';
@@ -62,21 +63,32 @@ function askVolume(prism: HorizontalPrism, units: UnitSystem): Problem {
   };
 }
 
+function pickClearTriangularPrism(
+  random: Random,
+  params: SideParams,
+): HorizontalPrism {
+  return random.pickWhere(
+    () => pickTriangularPrism(random, params),
+    isHiddenCornerClear,
+  );
+}
+
 function askTriangularVolume(random: Random, params: SideParams): Problem {
-  return askVolume(pickTriangularPrism(random, params), pickUnits(random));
+  return askVolume(pickClearTriangularPrism(random, params), pickUnits(random));
 }
 
 function askTrapezoidalVolume(random: Random, params: SideParams): Problem {
-  const prism = pickTriangularPrism(random, params);
-  return askVolume(
-    { ...prism, topBase: random.pickInteger(prism.base / 2, prism.base - 2) },
-    pickUnits(random),
-  );
+  const prism = random.pickWhere(() => {
+    const triangular = pickTriangularPrism(random, params);
+    const { base } = triangular;
+    return { ...triangular, topBase: random.pickInteger(base / 2, base - 2) };
+  }, isHiddenCornerClear);
+  return askVolume(prism, pickUnits(random));
 }
 
 function askMissingLength(random: Random, params: SideParams): Problem {
   const [prism, units] = [
-    pickTriangularPrism(random, params),
+    pickClearTriangularPrism(random, params),
     pickUnits(random),
   ];
   const { base, height, length } = prism;

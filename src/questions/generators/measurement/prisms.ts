@@ -1,7 +1,29 @@
+import { projectPolyhedron } from '../../../figures/diagrams/common/solid/polyhedra';
 import type { HorizontalPrism } from '../../../figures/diagrams/common/solid/solidDiagram';
-import { math, type Expression, type Random, type Step } from '../../authoring';
+import {
+  math,
+  measureDistance,
+  projectOntoLine,
+  type Expression,
+  type Random,
+  type Step,
+} from '../../authoring';
 import { appendResult, type UnitSystem } from '../../common/measures/measures';
 import type { SideParams } from './rectangles';
+
+/** As a fraction of the base. */
+const MIN_CORNER_CLEARANCE = 0.08;
+
+/** A hidden corner that is drawn on the slanted front edge makes a prism look like a pyramid. */
+export function isHiddenCornerClear(prism: HorizontalPrism): boolean {
+  const { base, topBase, height } = prism;
+  const { hiddenEdges, visibleEdges } = projectPolyhedron(prism);
+  const [corner] = hiddenEdges
+    .flat()
+    .filter(vertex => !visibleEdges.flat().includes(vertex));
+  const foot = projectOntoLine(corner, [base, 0], [topBase, height]);
+  return measureDistance(corner, foot) >= MIN_CORNER_CLEARANCE * base;
+}
 
 export function pickPrismLength(random: Random, base: number): number {
   return random.pickInteger(base, base + 6);

@@ -62,7 +62,15 @@ export function createDistanceFigure(
     type: 'shape',
     points: { O: [0, 0], P: [distance, 0] },
     circles: [{ center: 'O', radius }],
-    segments: [{ ends: 'OP', label: distance, color: 'sky', isDashed: true }],
+    segments: [
+      {
+        ends: 'OP',
+        label: distance,
+        color: 'sky',
+        isDashed: true,
+        hasBrace: distance > radius,
+      },
+    ],
     dots: 'OP',
     description: {
       en: text`A circle with center ${math`O`} and radius ${radius}.`,
