@@ -98,7 +98,7 @@ function askWhole(random: Random, dissection: Dissection): Problem {
     ),
     hint: {
       en: 'Imagine the gap closing. Trace around the outside of both pieces.',
-      zh: '想象中间的缝合上了，再用手指沿着外边画一圈。',
+      zh: '想象两块紧紧挨在一起，再用手指沿着外边画一圈。',
     },
     steps: explainJoin(dissection),
     slips: {

@@ -3,8 +3,10 @@ import {
   createChoiceAnswer,
   pickForLevel,
   Random,
+  text,
   type GeneratorContext,
   type Problem,
+  type Step,
 } from '../../../authoring';
 import { pickOthers } from '../selection';
 import { FIGURE_SIZES } from '../unletteredFigure';
@@ -20,7 +22,7 @@ import {
   SIMILAR_KINDS,
 } from './flatFigures';
 import { FLAT_SHAPES } from './flatShapes';
-import type { FlatKind } from './outlines';
+import { constructOutline, type FlatKind } from './outlines';
 
 interface Params {
   kinds: BasicKind[];
@@ -73,7 +75,7 @@ function askByName(random: Random, { kinds }: Params): Problem {
     steps: [
       describeFeatures(kind),
       {
-        en: `This is a ${name.en}, however it is turned.`,
+        en: `Turn it any way you like. It is still a ${name.en}.`,
         zh: `不管怎么转，它都是${name.zh}。`,
       },
     ],
@@ -115,6 +117,18 @@ function askRotatedMatch(random: Random): Problem {
   };
 }
 
+function explainNonTriangle(kind: FlatKind): Step {
+  const cornerCount = constructOutline(kind).length;
+  const feature =
+    kind === 'semicircle'
+      ? { en: 'a curved side', zh: '一条弯弯的边' }
+      : { en: text`${cornerCount} corners`, zh: text`${cornerCount}个角` };
+  return {
+    en: text`This shape has ${feature.en}, so it is not a triangle.`,
+    zh: text`这个图形有${feature.zh}，所以不是三角形。`,
+  };
+}
+
 function askNonTriangle(random: Random): Problem {
   const kind = random.pickOne(NON_TRIANGLE_KINDS);
   const correct = pickTiltedFigure(random, kind);
@@ -134,13 +148,7 @@ function askNonTriangle(random: Random): Problem {
       en: 'Count the corners of each shape.',
       zh: '数一数每个图形有几个角。',
     },
-    steps: [
-      describeFeatures('triangle'),
-      {
-        en: 'This shape has a different number of corners. It is not a triangle.',
-        zh: '这个图形的角不是三个，所以它不是三角形。',
-      },
-    ],
+    steps: [describeFeatures('triangle'), explainNonTriangle(kind)],
     slips: {
       rejectedUnusualTriangle: pickTiltedFigure(random, 'scaleneTriangle'),
     },

@@ -6,6 +6,7 @@ import {
   type CoordPlaneDiagram,
   type Point,
   type Problem,
+  type Sentence,
   type Step,
 } from '../../../authoring';
 import {
@@ -20,15 +21,36 @@ const ORDER_HINT = {
   zh: '第一个数看横向，第二个数看纵向。',
 };
 
-function explainPosition(point: Point, plane: CoordPlaneDiagram): Step[] {
+/** By axis. */
+const NO_MOVES = [
+  { en: 'neither left nor right', zh: '不用左右移动' },
+  { en: 'neither up nor down', zh: '不用上下移动' },
+];
+
+function createRoutePlane(
+  point: Point,
+  plane: CoordPlaneDiagram,
+): CoordPlaneDiagram {
   const [x, y] = point;
-  const [across, upward] = point.map((distance, axisIndex) => {
-    const move = describeMove(axisIndex, distance, GRID_CELL);
-    return distance === 0
-      ? { en: 'no move in that direction', zh: '在这个方向上不移动' }
-      : move;
-  });
   const corner: Point[] = x === 0 || y === 0 ? [] : [[x, 0]];
+  return {
+    ...plane,
+    paths: [{ vertices: [[0, 0], ...corner, point], hasArrow: true }],
+    points: [{ at: point, label: toCoordinates(point), color: 'mint' }],
+  };
+}
+
+function describeAxisMoves(point: Point): Sentence[] {
+  return point.map((distance, axisIndex) =>
+    distance === 0
+      ? NO_MOVES[axisIndex]
+      : describeMove(axisIndex, distance, GRID_CELL),
+  );
+}
+
+function explainPlotting(point: Point, plane: CoordPlaneDiagram): Step[] {
+  const [x, y] = point;
+  const [across, upward] = describeAxisMoves(point);
   return [
     {
       en: text`Start at the origin. The first number, ${x}, means ${across.en}.`,
@@ -37,19 +59,30 @@ function explainPosition(point: Point, plane: CoordPlaneDiagram): Step[] {
     {
       en: text`The second number, ${y}, means ${upward.en}. That is the point ${toCoordinates(point)}.`,
       zh: text`第二个数${y}表示${upward.zh}。这个点就是${toCoordinates(point)}。`,
-      diagram: {
-        ...plane,
-        paths: [{ vertices: [[0, 0], ...corner, point], hasArrow: true }],
-        points: [{ at: point, label: toCoordinates(point), color: 'mint' }],
-      },
+      diagram: createRoutePlane(point, plane),
     },
   ];
 }
 
-function createPositionGuidance([x, y]: Point, plane: CoordPlaneDiagram) {
+function explainReading(point: Point, plane: CoordPlaneDiagram): Step[] {
+  const [x, y] = point;
+  const [across, upward] = describeAxisMoves(point);
+  return [
+    {
+      en: text`From the origin, ${math`A`} is ${across.en}, so the first number is ${x}.`,
+      zh: text`从原点到点${math`A`}，${across.zh}，所以第一个数是${x}。`,
+    },
+    {
+      en: text`It is ${upward.en}, so the second number is ${y}. The point is ${toCoordinates(point)}.`,
+      zh: text`${upward.zh}，所以第二个数是${y}。点${math`A`}就是${toCoordinates(point)}。`,
+      diagram: createRoutePlane(point, plane),
+    },
+  ];
+}
+
+function createPositionGuidance([x, y]: Point) {
   return {
     hint: ORDER_HINT,
-    steps: explainPosition([x, y], plane),
     slips: {
       swappedCoordinates: [y, x],
       ignoredCoordinateSign: [Math.abs(x), Math.abs(y)],
@@ -66,7 +99,8 @@ export function askPlot(point: Point, plane: CoordPlaneDiagram): Problem {
     },
     diagram: plane,
     answer: createPointAnswer(point),
-    ...createPositionGuidance(point, plane),
+    steps: explainPlotting(point, plane),
+    ...createPositionGuidance(point),
   };
 }
 
@@ -97,6 +131,7 @@ export function askRead(point: Point, plane: CoordPlaneDiagram): Problem {
       },
     },
     answer: createPairAnswer(point),
-    ...createPositionGuidance(point, plane),
+    steps: explainReading(point, plane),
+    ...createPositionGuidance(point),
   };
 }

@@ -25,7 +25,7 @@ interface GridRectangle extends Quadrilateral {
 }
 
 const LENGTH_HINT = {
-  en: 'For a side that crosses an axis, add the distances on the two sides of the axis.',
+  en: 'When a segment crosses an axis, add its lengths on each side of that axis.',
   zh: '线段跨过坐标轴时，把它在坐标轴两侧的长度加起来。',
 };
 
@@ -62,17 +62,11 @@ function explainLength(name: string, start: Point, end: Point): Step {
     Math.max(start[axisIndex], end[axisIndex]),
   ];
   const side = math`${name}`;
+  const crossedAxis = axisIndex === 0 ? math`y` : math`x`;
   return {
-    ...(axisIndex === 0
-      ? {
-          en: text`${side} is horizontal, so subtract the ${math`x`}-coordinates.`,
-          zh: text`${side}平行于${math`x`}轴，长度是横坐标之差。`,
-        }
-      : {
-          en: text`${side} is vertical, so subtract the ${math`y`}-coordinates.`,
-          zh: text`${side}平行于${math`y`}轴，长度是纵坐标之差。`,
-        }),
-    equation: math`${side} = ${high} - ${low} = ${high - low}`,
+    en: text`${side} crosses the ${crossedAxis}-axis. Add the distances from its ends to that axis.`,
+    zh: text`${side}跨过${crossedAxis}轴，把两端到${crossedAxis}轴的距离相加。`,
+    equation: math`${side} = ${Math.abs(low)} + ${high} = ${high - low}`,
   };
 }
 
@@ -194,7 +188,7 @@ function askTriangleArea(
       explainLength('BC', B, C),
       {
         en: 'The area is half of base times height.',
-        zh: '三角形的面积等于底乘高除以二。',
+        zh: '三角形的面积是底乘高的一半。',
         equation: math`${width} × ${height} ÷ 2 = ${area}`,
       },
     ],

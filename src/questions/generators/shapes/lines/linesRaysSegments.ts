@@ -6,6 +6,7 @@ import {
   createChoiceAnswer,
   createNumberAnswer,
   joinAsList,
+  joinSentences,
   joinValues,
   math,
   pickForLevel,
@@ -26,6 +27,7 @@ const FIGURE_KINDS = [
       en: 'A segment has two endpoints, so it can be measured.',
       zh: '线段有两个端点，可以量出长度。',
     },
+    arrows: { en: 'no arrows', zh: '两端都没有箭头' },
   },
   {
     name: { en: 'ray', zh: '射线' },
@@ -34,6 +36,7 @@ const FIGURE_KINDS = [
       en: 'A ray has one endpoint and goes on forever in one direction.',
       zh: '射线只有一个端点，向一端无限延伸。',
     },
+    arrows: { en: 'an arrow at just one end', zh: '只有一端有箭头' },
   },
   {
     name: { en: 'line', zh: '直线' },
@@ -42,6 +45,7 @@ const FIGURE_KINDS = [
       en: 'A line has no endpoints and goes on forever in both directions.',
       zh: '直线没有端点，向两端无限延伸。',
     },
+    arrows: { en: 'arrows at both ends', zh: '两端都有箭头' },
   },
 ];
 const [SEGMENT, RAY, LINE] = FIGURE_KINDS;
@@ -91,6 +95,11 @@ const CLUES = [
   },
 ];
 
+const ARROW_RULE = {
+  en: 'An arrow shows that a figure keeps going.',
+  zh: '箭头表示可以向这一端一直延伸。',
+};
+
 const ENDPOINT_HINT = {
   en: 'Think about each end: does it stop, or go on forever?',
   zh: '想一想它的两端：是到此为止，还是无限延伸？',
@@ -137,11 +146,23 @@ function createNamingProblem(kind: FigureKind) {
 
 function askName(random: Random): Problem {
   const kind = random.pickOne(FIGURE_KINDS);
+  const naming = createNamingProblem(kind);
   return {
     form: 'name',
     prompt: { en: 'What is this figure?', zh: '图中画的是什么？' },
     diagram: pickFigure(random, pickPointNames(random), kind.extensions),
-    ...createNamingProblem(kind),
+    ...naming,
+    hint: joinSentences([ARROW_RULE, ENDPOINT_HINT]),
+    steps: [
+      joinSentences([
+        ARROW_RULE,
+        {
+          en: `This one has ${kind.arrows.en}.`,
+          zh: `图中${kind.arrows.zh}。`,
+        },
+      ]),
+      ...naming.steps,
+    ],
     identity: `name ${kind.name.en}`,
   };
 }

@@ -38,10 +38,17 @@ interface Params {
   rotations: number[];
 }
 
+/** These also describe figures, so they name no kind of angle. */
 const COMPARISONS = {
   acute: { en: 'is narrower than a square corner', zh: '比三角尺上最大的角小' },
   right: { en: 'fits a square corner exactly', zh: '和三角尺上最大的角一样大' },
   obtuse: { en: 'is wider than a square corner', zh: '比三角尺上最大的角大' },
+};
+
+const RIGHT_ANGLE_COMPARISONS_ZH = {
+  acute: '比直角小',
+  right: '和三角尺上的直角一样大',
+  obtuse: '比直角大',
 };
 
 /** The kind of each corner, in the order of the outline's vertices. */
@@ -120,7 +127,7 @@ function explainKind(degrees: number, rotation: number): Step[] {
     DEFINITIONS,
     {
       en: `This angle ${COMPARISONS[kind].en}, so it is ${addArticle(name.en)} angle.`,
-      zh: `这个角${COMPARISONS[kind].zh}，所以是${name.zh}。`,
+      zh: `这个角${RIGHT_ANGLE_COMPARISONS_ZH[kind]}，所以是${name.zh}。`,
       diagram: createAngleFigure(degrees, rotation, FIGURE_SIZES.compact, true),
     },
   ];

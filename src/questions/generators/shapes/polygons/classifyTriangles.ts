@@ -91,7 +91,7 @@ function createAnglesFigure(angles: number[]): ShapeDiagram {
   };
 }
 
-function explainLargestAngle(largest: number): Step[] {
+function explainLargestAngle(largest: number, diagram?: ShapeDiagram): Step[] {
   const kind = classifyAngle(largest);
   const name = getTriangleName(kind);
   const sign = { acute: '<', right: '=', obtuse: '>' }[kind];
@@ -100,6 +100,7 @@ function explainLargestAngle(largest: number): Step[] {
       en: text`The largest angle is ${math`${largest}°`}, which is ${addArticle(kind)} angle.`,
       zh: text`最大的角是${math`${largest}°`}，是${ANGLE_KIND_NAMES[kind].zh}。`,
       equation: kind === 'right' ? undefined : math`${largest}° ${sign} 90°`,
+      diagram,
     },
     { en: `So it is ${addArticle(name.en)}.`, zh: `所以它是${name.zh}。` },
   ];
@@ -190,7 +191,10 @@ function askPicture(random: Random): Problem {
     },
     answer: createChoiceAnswer(correct, distractors),
     hint: LARGEST_ANGLE_HINT,
-    steps: explainLargestAngle(triangles[0][0]),
+    steps: explainLargestAngle(
+      triangles[0][0],
+      createAnglesFigure(triangles[0]),
+    ),
     identity: `picture ${kinds[0]}`,
   };
 }

@@ -32,9 +32,14 @@ const CONFUSED_SIDE_COUNTS: Record<number, number | undefined> = {
   8: 6,
 };
 
-const NAMING_HINT = {
+const CORNERS_HINT = {
   en: 'A polygon is named for its number of sides. It has as many corners as sides.',
   zh: '多边形是按边的条数来命名的，角的个数和边的条数一样多。',
+};
+
+const PICTURE_HINT = {
+  en: 'Count the sides. In these names, tri means three, quad four, penta five, hexa six and octa eight.',
+  zh: '按顺序数一数有几条边。多边形是按边的条数来命名的。',
 };
 
 function createNameChoices([sideCount, ...otherCounts]: number[]) {
@@ -44,7 +49,6 @@ function createNameChoices([sideCount, ...otherCounts]: number[]) {
       POLYGON_NAMES[sideCount],
       otherCounts.map(count => POLYGON_NAMES[count]),
     ),
-    hint: NAMING_HINT,
     slips: {
       confusedPolygonNames: confusedCount && POLYGON_NAMES[confusedCount],
     },
@@ -70,6 +74,7 @@ function askName(random: Random, sideCounts: number[]): Problem {
       FIGURE_SIZES.question,
     ),
     ...createNameChoices(sideCounts),
+    hint: PICTURE_HINT,
     steps: [explainSideCount(outline), explainPolygonName(outline.length)],
   };
 }
@@ -90,7 +95,7 @@ function askPicture(
       createPolygonFigure(outline, random.pickOne(SHAPE_COLORS)),
       otherCounts.map(count => pickPolygonFigure(random, count)),
     ),
-    hint: NAMING_HINT,
+    hint: PICTURE_HINT,
     steps: [explainPolygonName(sideCount), explainSideCount(outline)],
   };
 }
@@ -105,6 +110,7 @@ function askFromCorners(random: Random, sideCounts: number[]): Problem {
       zh: text`${person.name}用线段围成了一个有${sideCount}个角的图形。它叫什么？`,
     },
     ...createNameChoices(sideCounts),
+    hint: CORNERS_HINT,
     steps: [
       explainSideCount(constructRegularPolygon(sideCount)),
       explainPolygonName(sideCount),

@@ -141,8 +141,8 @@ function askTileChoice(random: Random): Problem {
     steps: [
       explainFullTurn(),
       {
-        en: text`${count} corners of the ${TILE_NAMES[sideCount].en} ${doesTile ? 'fit exactly' : 'leave a gap too small for another'}.`,
-        zh: text`${count}个${TILE_NAMES[sideCount].zh}的角拼在一起，${doesTile ? '正好铺满' : '剩下的空隙放不下另一个'}。`,
+        en: text`Around a point, ${count} ${TILE_NAMES[sideCount].en}s ${doesTile ? 'fit exactly' : 'leave a gap too small for another'}.`,
+        zh: text`在同一点拼${count}个${TILE_NAMES[sideCount].zh}，${doesTile ? '正好铺满' : '剩下的空隙放不下另一个'}。`,
         equation: math`${degrees}° × ${count} = ${degrees * count}°`,
         diagram: createTilesFigure(
           createRange(1, count).map(() => sideCount),

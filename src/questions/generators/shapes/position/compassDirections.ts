@@ -181,7 +181,7 @@ function askFacing(random: Random, heading: number): Problem {
     },
     answer: createHeadingAnswer(heading + turn),
     hint: {
-      en: 'Sketch a compass, and turn it until the direction faced points away from you.',
+      en: `Sketch a compass. Imagine standing at its center and facing the same way as ${person.subject} does.`,
       zh: '画一个方向板，把面对的方向转到自己的正前方再看。',
     },
     steps: [
@@ -190,8 +190,8 @@ function askFacing(random: Random, heading: number): Problem {
         zh: text`按顺时针方向，依次是${clockwiseOrder.zh}。`,
       },
       {
-        en: `From ${facing.en}, ${rule.en} points to ${person.possessive} ${side.en}. That is ${result.en}.`,
-        zh: `从${facing.zh}${rule.zh}就到了${side.zh}，是${result.zh}。`,
+        en: `To look ${turn === 4 ? 'behind' : side.en}, ${person.subject} makes ${rule.en}, from ${facing.en} to ${result.en}.`,
+        zh: `面向${facing.zh}方，${rule.zh}就面向${result.zh}方，所以${side.zh}是${result.zh}。`,
       },
     ],
     slips: { reversedLeftAndRight: getHeadingName(heading - turn) },

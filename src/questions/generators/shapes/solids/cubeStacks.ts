@@ -153,7 +153,7 @@ export function explainStackView(
   return [
     orientation[viewpoint],
     {
-      en: text`From left to right, the heights are ${viewHeights.en}.`,
+      en: text`Left to right, the heights are ${viewHeights.en}.`,
       zh: text`从左到右，层数依次是${viewHeights.zh}。`,
       diagram,
     },

@@ -92,7 +92,7 @@ function askFlat(random: Random): Problem {
     steps: [
       {
         en: `A ${name.en} lies flat on paper. The others are solid.`,
-        zh: `${name.zh}平平地画在纸上，是平面图形。别的都是立体图形。`,
+        zh: `${name.zh}画在纸上，平平的，是平面图形。别的都是立体图形。`,
       },
     ],
     slips: { confusedFlatAndSolid: pickSolidFigure(random, solidKind) },
