@@ -10,6 +10,7 @@ import {
   type Problem,
   type Random,
   type Rational,
+  type Sentence,
 } from '../../authoring';
 import { createMeasureAnswer } from '../../common/measures/measures';
 import { appendExactPiInstruction, createPiAnswer } from './circles';
@@ -32,10 +33,14 @@ const HINT = {
   en: 'What fraction of a full turn is the central angle?',
   zh: '想一想：圆心角占周角的几分之几？',
 };
-const REVERSE_HINT = {
-  en: 'Write the arc length formula, put in what you know, and solve.',
-  zh: '写出弧长公式，代入已知量，再解方程。',
-};
+
+function createFormulaHint(): Sentence {
+  const [angle, formula] = [math`n°`, math`(nπr)/180`];
+  return {
+    en: text`An arc of ${angle} has length ${formula}. Put in what you know, and solve.`,
+    zh: text`${angle}的圆心角所对的弧长是${formula}。代入已知量，再解方程。`,
+  };
+}
 
 /** The arc is longer than π, and its coefficient is an integer, a half or a third. */
 function pickSector(random: Random, { angles, maxRadius }: Params): Sector {
@@ -115,7 +120,7 @@ function askAngle(random: Random, params: Params): Problem {
     },
     diagram: createSectorFigure(random, sector, 'angle'),
     answer: createNumberAnswer(angle, { layout: math`∠AOB = □°` }),
-    hint: REVERSE_HINT,
+    hint: createFormulaHint(),
     steps: [
       {
         en: text`Let the angle be ${math`n°`} in the arc length formula.`,
@@ -142,7 +147,7 @@ function askRadius(random: Random, params: Params): Problem {
     },
     diagram: createSectorFigure(random, sector, 'radius'),
     answer: createMeasureAnswer(radius, UNITS.centimeter),
-    hint: REVERSE_HINT,
+    hint: createFormulaHint(),
     steps: [
       {
         en: text`Let the radius be ${math`r`} in the arc length formula.`,

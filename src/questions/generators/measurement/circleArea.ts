@@ -65,7 +65,10 @@ function askArea(random: Random, params: RadiusParams): Problem {
         zh: '算出半径的平方。',
         equation: math`${radius}^2 = ${radius} × ${radius} = ${radius ** 2}`,
       },
-      explainArea(radius, units.area),
+      {
+        ...explainArea(radius, units.area),
+        equation: appendResult(math`3.14 × ${radius ** 2}`, units.area),
+      },
     ],
     slips: {
       confusedRadiusAndDiameter: calculateCircleArea(getGivenLength(circle)),
@@ -95,7 +98,7 @@ function askFromCircumference(
     steps: [
       {
         en: 'Divide by pi, then halve, to get the radius.',
-        zh: '周长除以圆周率，再除以二，得到半径。',
+        zh: text`周长除以圆周率，再除以${2}，得到半径。`,
         equation: appendResult(math`${circumference} ÷ 3.14 ÷ 2`, UNITS.meter),
       },
       explainArea(radius, UNITS.squareMeter),
@@ -198,7 +201,11 @@ function askSquareCorners(random: Random, params: RadiusParams): Problem {
       zh: '圆的直径等于正方形的边长。',
     },
     steps: [
-      ...explainRadius({ radius, given: 'diameter', units }),
+      {
+        en: 'The diameter equals the side of the square. Halve it to get the radius.',
+        zh: '圆的直径等于正方形的边长，半径是它的一半。',
+        equation: appendResult(math`${side} ÷ 2`, units.length),
+      },
       explainArea(radius, units.area),
       {
         en: 'Take the circle from the square.',

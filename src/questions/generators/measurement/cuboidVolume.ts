@@ -70,7 +70,13 @@ function askCube(random: Random, params: SideParams): Problem {
     diagram: createCubeFigure(edge, units.length),
     answer: createMeasureAnswer(edge ** 3, units.volume),
     hint: HINT,
-    steps: explainVolume({ ...face, height: edge }),
+    steps: [
+      {
+        en: 'The length, width and height of a cube are all the same.',
+        zh: '正方体的长、宽、高都等于棱长。',
+      },
+      ...explainVolume({ ...face, height: edge }),
+    ],
     slips: {
       addedDimensions: 3 * edge,
       stoppedAfterFirstStep: edge ** 2,

@@ -45,7 +45,7 @@ function askCylinder(random: Random, params: RadiusParams): Problem {
     diagram: createCircularSolidFigure('cylinder', cylinder),
     answer: createMeasureAnswer(math`${baseArea} × ${height}`, units.volume),
     hint: {
-      en: 'As for a prism, start with the area of the base.',
+      en: 'Treat it like a prism: find the area of the base, then multiply by the height.',
       zh: '和长方体一样，先求底面积，再乘高。',
     },
     steps: [

@@ -116,11 +116,11 @@ function askExtremeAmount(
     },
     reasons: [
       {
-        en: 'They are the same size, so the lowest water is the least.',
+        en: `They are the same size. This ${en} has the least, because its water is lowest.`,
         zh: `${zh}一样大，水面最低的，水最少。`,
       },
       {
-        en: 'They are the same size, so the highest water is the most.',
+        en: `They are the same size. This ${en} has the most, because its water is highest.`,
         zh: `${zh}一样大，水面最高的，水最多。`,
       },
     ],

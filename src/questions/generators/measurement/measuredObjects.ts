@@ -81,7 +81,7 @@ export function createDifferenceTask(
         ];
         return {
           en: text`The ${name.en} is ${length} long.`,
-          zh: text`${name.zh}有${length}长。`,
+          zh: text`${name.zh}长${length}。`,
         };
       }),
       {

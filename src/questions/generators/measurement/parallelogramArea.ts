@@ -81,7 +81,10 @@ function askMissingMeasure(random: Random, params: SideParams): Problem {
       {
         en: 'Base times height gives the area.',
         zh: '底和高的积等于面积。',
-        equation: math`${shape[known]} × ? = ${base * height}`,
+        equation:
+          unknown === 'base'
+            ? math`? × ${height} = ${base * height}`
+            : math`${base} × ? = ${base * height}`,
       },
       {
         en: `Divide the area by the ${known}.`,

@@ -81,7 +81,7 @@ function askSquare(random: Random, params: SideParams): Problem {
     steps: explainFormula(
       {
         en: 'All four sides are equal, so the perimeter is four times one side.',
-        zh: '正方形的四条边相等，周长等于边长乘四。',
+        zh: text`四条边都相等，周长等于边长乘${4}。`,
       },
       perimeter,
       units.length,

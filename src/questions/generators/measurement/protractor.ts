@@ -91,8 +91,8 @@ function askBetweenRays(random: Random): Problem {
     },
     steps: [
       {
-        en: text`On the inner scale, the rays are at ${start} and ${end}.`,
-        zh: text`两条边分别对着内圈刻度${start}和${end}。`,
+        en: text`The long marks are ${math`10°`} apart. On the inner scale, the rays are at ${start} and ${end}.`,
+        zh: text`相邻的长刻度线相差${math`10°`}。两条边分别对着内圈刻度${start}和${end}。`,
       },
       {
         en: 'The angle is the difference.',

@@ -5,6 +5,7 @@ import {
   createBoxesAnswer,
   createMixedNumber,
   createNumberAnswer,
+  defineNoun,
   math,
   pickForLevel,
   text,
@@ -27,6 +28,8 @@ const HINT = {
   en: 'Count the equal spaces in one inch. That tells you what fraction each space is.',
   zh: '先数一英寸平均分成了几小格，就知道每小格是几分之一英寸。',
 };
+
+const SMALL_SPACE = defineNoun('small space', '个', '小格');
 
 function pickRuler(
   random: Random,
@@ -66,9 +69,22 @@ function explainReading({ objects, ticksPerUnit }: RulerDiagram): Step {
   const inches = toQuantity(endInch - startInch, UNITS.inch);
   const extra = end % ticksPerUnit;
   return {
-    en: text`From ${startInch} to ${endInch} is ${inches}, and the ${LONG_OBJECT_NAMES[objectType].en} covers ${extra} more of the small spaces.`,
+    en: text`The part from mark ${startInch} to mark ${endInch} is ${inches} long. The ${LONG_OBJECT_NAMES[objectType].en} goes ${toQuantity(extra, SMALL_SPACE)} past that.`,
     zh: text`从刻度${startInch}到刻度${endInch}是${inches}，还多出${extra}小格。`,
   };
+}
+
+/** Empty unless the reading is two quarters. */
+function explainHalfInch(spaceCount: number, ticksPerUnit: number): Step[] {
+  const [quarters, half] = [toFraction(2, 4), toFraction(1, 2)];
+  return spaceCount === 2 && ticksPerUnit === 4
+    ? [
+        {
+          en: text`You can also write ${quarters} as ${half}.`,
+          zh: text`其中${quarters}也可以写成${half}。`,
+        },
+      ]
+    : [];
 }
 
 function askPartOfInch(random: Random, { maxLength }: LengthParams): Problem {
@@ -94,6 +110,7 @@ function askPartOfInch(random: Random, { maxLength }: LengthParams): Problem {
         zh: text`${zh}占了${length}小格。`,
         equation: toQuantity(fraction, UNITS.inch),
       },
+      ...explainHalfInch(length, ticksPerUnit),
     ],
     slips: {
       countedMarksNotSpaces: toFraction(length + 1, ticksPerUnit),
@@ -139,6 +156,7 @@ function askMixedNumber(random: Random, { maxLength }: LengthParams): Problem {
           UNITS.inch,
         ),
       },
+      ...explainHalfInch(extra, ticksPerUnit),
     ],
     slips: {
       ignoredStartOfObject: [startInch + whole, extra, ticksPerUnit],

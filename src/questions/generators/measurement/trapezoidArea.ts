@@ -59,7 +59,7 @@ function askTrapezoidArea(random: Random, shape: SlantedShape): Problem {
       },
       {
         en: 'Multiply by the height, then divide by two.',
-        zh: '再乘高，除以二。',
+        zh: text`再乘高，除以${2}。`,
         equation: appendResult(area, units.area),
       },
     ],
@@ -99,7 +99,7 @@ function askMissingHeight(random: Random, params: SideParams): Problem {
     steps: [
       {
         en: 'Double the area to undo the halving.',
-        zh: '面积乘二，得到两底之和与高的积。',
+        zh: text`面积乘${2}，得到两底之和与高的积。`,
         equation: appendResult(math`${area} × 2`),
       },
       {
@@ -133,8 +133,8 @@ function askLogPile(random: Random): Problem {
     },
     steps: explainFormula(
       {
-        en: 'As for a trapezoid, add the top and bottom rows, multiply by the number of rows, and halve.',
-        zh: '和梯形面积一样：顶层根数加底层根数，乘层数，再除以二。',
+        en: 'Use the trapezoid formula: add the top and bottom rows, multiply by the number of rows, and halve.',
+        zh: text`和梯形面积一样：顶层根数加底层根数，乘层数，再除以${2}。`,
       },
       total,
       log,

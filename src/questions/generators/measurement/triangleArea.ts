@@ -26,8 +26,8 @@ import {
 } from './slantedFigures';
 
 const FORMULA = {
-  en: 'Two copies of a triangle make a parallelogram. So its area is base times height, divided by two.',
-  zh: '两个完全一样的三角形能拼成平行四边形，所以三角形的面积等于底乘高除以二。',
+  en: 'Two copies of a triangle make a parallelogram. So the area of one is half of base times height.',
+  zh: '两个完全一样的三角形能拼成平行四边形，所以三角形的面积是底乘高的一半。',
 };
 
 function pickTriangle(random: Random, params: SideParams): SlantedShape {
@@ -135,7 +135,7 @@ function askMissingMeasure(random: Random, params: SideParams): Problem {
     steps: [
       {
         en: 'Double the area to get base times height.',
-        zh: '面积乘二，得到底和高的积。',
+        zh: text`面积乘${2}，得到底和高的积。`,
         equation: appendResult(math`${area} × 2`),
       },
       {
