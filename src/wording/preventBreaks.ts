@@ -49,7 +49,7 @@ function isInShortMaths(runs: readonly Run[], index: number): boolean {
   );
 }
 
-/** Whether `run` continues the value before it, as in 6厘米, 3元5角, 12月2日 and (x + 5)°. */
+/** Whether `run` continues the value before it, as in 6厘米, 3元5角, 12月2日, x轴 and (x + 5)°. */
 function continuesValue(
   previous: Run | undefined,
   run: RunOf<'text'>,
@@ -65,7 +65,7 @@ function continuesValue(
     return /月\d/.test(boundary);
   }
   return (
-    /\d[\u4e00-\u9fff]|\)[°%]/.test(boundary) ||
+    /\d[\u4e00-\u9fff]|\)[°%]|[xy]轴/.test(boundary) ||
     (!run.isProse && /[\u4e00-\u9fff]\d/.test(boundary))
   );
 }
@@ -89,6 +89,7 @@ export function preventBreaks(runs: readonly Run[]): Run[] {
     if (!run.isProse && text.includes(' ') && isInShortMaths(runs, index)) {
       text = text.replace(/ /g, NO_BREAK_SPACE);
     }
+    text = text.replace(/^-(?=axis)/, `-${WORD_JOINER}`);
     if (index === runs.length - 1) {
       text = text.replace(LAST_IDEOGRAPH, `${WORD_JOINER}$&`);
     }

@@ -93,9 +93,9 @@ function declareTests(language) {
     await practice.play(0, 1);
     await practice.play(9);
     await app.tapButton('summary.review', { count: 1 });
-    await expect(app.getByTestId('feedback')).toContainText(
-      describeSlip(missed.slips[0].id).feedback[language],
-    );
+    await expect
+      .poll(() => app.readText('feedback'))
+      .toContain(describeSlip(missed.slips[0].id).feedback[language]);
     await expect(app.getByTestId('step')).toHaveCount(missed.steps.length);
     await app.tapButton('review.trySimilar');
     await practice.answerCorrectly(
@@ -170,9 +170,9 @@ function declareTests(language) {
     await app.tapButton('common.back');
     await practice.start('count-to-5');
     const otherLanguage = getOtherLanguage(language);
-    await expect(app.getByTestId('other-prompt')).toHaveText(
-      formatLine(practice.question.prompt[otherLanguage], otherLanguage),
-    );
+    await expect
+      .poll(() => app.readText('other-prompt'))
+      .toBe(formatLine(practice.question.prompt[otherLanguage], otherLanguage));
   });
 
   test('search covers all grades and both languages', async ({ app, page }) => {

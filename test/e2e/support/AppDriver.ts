@@ -34,6 +34,14 @@ export class AppDriver {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
 
+  /** Without the invisible joiners that keep a line from breaking. */
+  async readText(testId) {
+    return (await this.getByTestId(testId).textContent()).replaceAll(
+      '\u2060',
+      '',
+    );
+  }
+
   getOption(name) {
     return this.page.getByRole('radio', { name, exact: true });
   }
