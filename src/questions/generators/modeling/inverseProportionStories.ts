@@ -1,3 +1,4 @@
+import { getChineseUnitName } from '../../../wording/units';
 import {
   createNumberAnswer,
   createRational,
@@ -37,13 +38,12 @@ function listVariables({ letters }: InverseSituation): Expression[] {
   return letters.map(letter => math`${letter}`);
 }
 
-function createSketch({
-  situation: { letters },
-  product,
-  known,
-}: Variation): Diagram {
-  const [input, output] = known;
-  const label = toCoordinates(known);
+function createSketch(
+  { situation: { letters }, product }: Variation,
+  point: Point,
+): Diagram {
+  const [input, output] = point;
+  const label = toCoordinates(point);
   return {
     type: 'coordPlane',
     isSketch: true,
@@ -60,7 +60,7 @@ function createSketch({
       title: math`${letters[1]}`,
     },
     curves: [{ kind: 'hyperbola', k: product }],
-    points: [{ at: known, label }],
+    points: [{ at: point, label }],
     description: {
       en: text`One branch of a hyperbola passes through ${label}.`,
       zh: text`双曲线的一支经过点${label}。`,
@@ -82,10 +82,12 @@ function createPrompt(
 }
 
 function explainFormula({
-  situation: { letters },
+  situation,
   product,
   known: [input, output],
 }: Variation): Step[] {
+  const [inputName, outputName] = situation.names;
+  const [inputLetter, outputLetter] = listVariables(situation);
   return [
     {
       en: 'The two quantities vary inversely, so their product is constant.',
@@ -93,9 +95,9 @@ function explainFormula({
       equation: math`${input} × ${output} = ${product}`,
     },
     {
-      en: 'Write the function.',
-      zh: '写出函数解析式。',
-      equation: math`${letters[1]} = ${product}/${letters[0]}`,
+      en: text`Divide that product by the ${inputName.en} ${inputLetter} to get the ${outputName.en} ${outputLetter}.`,
+      zh: text`用这个定值除以${inputName.zh}${inputLetter}，就得到${outputName.zh}${outputLetter}。`,
+      equation: math`${outputLetter} = ${product}/${inputLetter}`,
     },
   ];
 }
@@ -113,7 +115,7 @@ function askOutputValue(variation: Variation): Problem {
       variation,
       situation.askOutput(toQuantity(input, situation.inputUnit)),
     ),
-    diagram: createSketch(variation),
+    diagram: createSketch(variation, known),
     answer: createNumberAnswer(output, { unit: situation.outputUnit }),
     hint: HINT,
     steps: [
@@ -138,10 +140,10 @@ function askFormula(variation: Variation): Problem {
   return {
     form: 'findFormula',
     prompt: createPrompt(variation, {
-      en: text`Write the ${outputName.en} ${outputLetter} in terms of the ${inputName.en} ${inputLetter}.`,
-      zh: text`写出${outputName.zh}${outputLetter}关于${inputName.zh}${inputLetter}的函数解析式。`,
+      en: text`In these units, write the ${outputName.en} ${outputLetter} in terms of the ${inputName.en} ${inputLetter}.`,
+      zh: text`写出${outputName.zh}${outputLetter}（${getChineseUnitName(situation.outputUnit)}）关于${inputName.zh}${inputLetter}（${getChineseUnitName(situation.inputUnit)}）的函数解析式。`,
     }),
-    diagram: createSketch(variation),
+    diagram: createSketch(variation, known),
     answer: createNumberAnswer(product, {
       layout: math`${outputLetter} = □/${inputLetter}`,
     }),
@@ -179,7 +181,7 @@ function askInputLimit(variation: Variation): Problem {
       {
         en: text`${outputLetter} falls as ${inputLetter} grows, so ${inputLetter} must be at least ${input}.`,
         zh: text`${outputLetter}随${inputLetter}的增大而减小，所以${inputLetter}至少是${input}。`,
-        diagram: createSketch(variation),
+        diagram: createSketch(variation, variation.target),
       },
     ],
     slips: {
