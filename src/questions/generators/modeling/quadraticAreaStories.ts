@@ -10,8 +10,8 @@ import {
   type Random,
 } from '../../authoring';
 import {
+  createQuadraticStoryHint,
   explainQuadraticStory,
-  QUADRATIC_STORY_HINT,
 } from './quadraticStorySteps';
 
 export function askLawnWidth(random: Random): Problem {
@@ -44,7 +44,10 @@ export function askLawnWidth(random: Random): Problem {
       },
     },
     answer: createNumberAnswer(width, { unit: UNITS.meter }),
-    hint: QUADRATIC_STORY_HINT,
+    hint: createQuadraticStoryHint({
+      en: 'The two sides multiply to give the area.',
+      zh: '长乘宽等于面积。',
+    }),
     steps: explainQuadraticStory({
       setup: {
         en: text`Let the width be ${math`x`} meters. Width times length is the area.`,
@@ -91,7 +94,13 @@ export function askPenDepth(random: Random): Problem {
         { ends: 'ab' },
         { ends: 'bc', label: math`x` },
       ],
-      notes: [{ at: 'm', label: { en: 'wall', zh: '墙' }, color: 'coral' }],
+      notes: [
+        {
+          at: 'm',
+          label: { en: text`wall, ${wall}`, zh: text`墙长${wall}` },
+          color: 'coral',
+        },
+      ],
       size: [200, 85],
       description: {
         en: text`Each of the two sides that meet the wall is ${math`x`} meters long.`,
@@ -99,18 +108,22 @@ export function askPenDepth(random: Random): Problem {
       },
     },
     answer: createNumberAnswer(depth, { unit: UNITS.meter }),
-    hint: QUADRATIC_STORY_HINT,
+    hint: createQuadraticStoryHint({
+      en: text`After two sides of ${math`x`}, how much fence is left for the third?`,
+      zh: text`围好两条长为${math`x`}的边，还剩多长的篱笆？`,
+    }),
     steps: explainQuadraticStory({
       setup: {
         en: text`The side parallel to the wall is ${math`${fence} - 2x`} meters long.`,
         zh: text`与墙平行的一边长${math`(${fence} - 2x)`}米，根据面积列方程。`,
         equation: math`x(${fence} - 2x) = ${depth * length}`,
       },
+      leadingCoefficient: -2,
       root: depth,
       rejectedRoot: halfLength,
       rejection: {
-        en: text`The smaller root needs ${toQuantity(2 * depth, UNITS.meter)} of wall`,
-        zh: text`取较小的根时，需要${2 * depth}米长的墙`,
+        en: text`With ${math`x = ${halfLength}`} the third side is ${toQuantity(2 * depth, UNITS.meter)}. That is longer than the wall`,
+        zh: text`当${math`x = ${halfLength}`}时，与墙平行的一边长${2 * depth}米，超过了墙长`,
       },
     }),
     slips: { keptImpossibleRoot: halfLength, answeredForOtherUnknown: length },
@@ -150,7 +163,11 @@ export function askCornerCut(random: Random): Problem {
           color: 'coral' as const,
         })),
       ),
-      segments: [{ ends: 'ak', label: math`x`, color: 'yellow' }],
+      segments: [
+        { ends: 'ab', label: lengthLabel },
+        { ends: 'bc', label: widthLabel },
+        { ends: 'ak', label: math`x`, color: 'yellow' },
+      ],
       size: [200, 95],
       description: {
         en: text`A rectangle has a square of side ${math`x`} marked at each corner.`,
@@ -158,13 +175,17 @@ export function askCornerCut(random: Random): Problem {
       },
     },
     answer: createNumberAnswer(cut, { unit: UNITS.centimeter }),
-    hint: QUADRATIC_STORY_HINT,
+    hint: createQuadraticStoryHint({
+      en: text`Use ${math`x`} to write the length and width of the base.`,
+      zh: text`先用含${math`x`}的式子表示盒底的长和宽。`,
+    }),
     steps: explainQuadraticStory({
       setup: {
         en: text`Each side of the base is ${math`2x`} shorter than the card.`,
         zh: text`盒底的长和宽都比纸板少${math`2x`}。`,
         equation: math`(${length} - 2x)(${width} - 2x) = ${baseLength * baseWidth}`,
       },
+      leadingCoefficient: 4,
       root: cut,
       rejectedRoot,
       rejection: {

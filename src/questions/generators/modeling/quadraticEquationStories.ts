@@ -18,8 +18,8 @@ import {
   askPenDepth,
 } from './quadraticAreaStories';
 import {
+  createQuadraticStoryHint,
   explainQuadraticStory,
-  QUADRATIC_STORY_HINT,
 } from './quadraticStorySteps';
 
 const NEGATIVE_COUNT = {
@@ -39,7 +39,10 @@ function askTeamCount(random: Random): Problem {
     answer: createNumberAnswer(teamCount, {
       unit: defineNoun('team', '支', ''),
     }),
-    hint: QUADRATIC_STORY_HINT,
+    hint: createQuadraticStoryHint({
+      en: text`With ${math`x`} teams, how many games does each play? Count each game only once.`,
+      zh: text`设有${math`x`}支球队，每队赛几场？同一场比赛不能算两次。`,
+    }),
     steps: explainQuadraticStory({
       setup: {
         en: text`Each of ${math`x`} teams plays ${math`x - 1`} others. That counts every game twice.`,
@@ -68,7 +71,10 @@ function askRowCount(random: Random): Problem {
       zh: text`礼堂里有${rowCount * rowLength}把椅子，每排同样多，每排的椅子数比排数多${excess}。一共有多少排？`,
     },
     answer: createNumberAnswer(rowCount, { unit: COUNT_UNITS.row }),
-    hint: QUADRATIC_STORY_HINT,
+    hint: createQuadraticStoryHint({
+      en: text`With ${math`x`} rows, how many chairs are in each?`,
+      zh: text`设有${math`x`}排，每排有多少把椅子？`,
+    }),
     steps: explainQuadraticStory({
       setup: {
         en: text`With ${math`x`} rows, each row has ${math`x + ${excess}`} chairs.`,

@@ -1,31 +1,54 @@
-import { algebra, math, text, type Sentence, type Step } from '../../authoring';
+import {
+  algebra,
+  joinSentences,
+  math,
+  text,
+  type Sentence,
+  type Step,
+} from '../../authoring';
+import { describeOperation } from '../../common/equationSteps';
 
 /** A story whose equation is equivalent to (x − `root`)(x − `rejectedRoot`) = 0. */
 interface QuadraticModel {
   setup: Step;
+  /** Of x² once the setup's equation is expanded. The default is 1. */
+  leadingCoefficient?: number;
   root: number;
   rejectedRoot: number;
   rejection: Sentence;
 }
 
-export const QUADRATIC_STORY_HINT = {
-  en: text`Call the unknown ${math`x`} and write an equation. It has two roots: check which one fits the story.`,
-  zh: text`设所求的量为${math`x`}，列出方程。方程有两个根，要检验哪个符合题意。`,
-};
+export function createQuadraticStoryHint(firstMove: Sentence): Sentence {
+  return joinSentences([
+    firstMove,
+    {
+      en: 'Write an equation, and keep the root that fits the story.',
+      zh: '列方程求解，再检验哪个根符合题意。',
+    },
+  ]);
+}
 
 export function explainQuadraticStory({
   setup,
+  leadingCoefficient = 1,
   root,
   rejectedRoot,
   rejection,
 }: QuadraticModel): Step[] {
+  const writeStandardForm = (scale: number) =>
+    algebra`${scale}x^2 + ${-scale * (root + rejectedRoot)}x + ${scale * root * rejectedRoot} = 0`;
+  const division = {
+    ...describeOperation('÷', leadingCoefficient),
+    equation: writeStandardForm(1),
+  };
   return [
     setup,
     {
       en: 'Expand, and simplify to standard form.',
       zh: '整理成一般形式。',
-      equation: algebra`x^2 + ${-root - rejectedRoot}x + ${root * rejectedRoot} = 0`,
+      equation: writeStandardForm(leadingCoefficient),
     },
+    ...(leadingCoefficient === 1 ? [] : [division]),
     {
       en: text`Factor: ${-root} and ${-rejectedRoot} have a product of ${root * rejectedRoot} and a sum of ${-root - rejectedRoot}.`,
       zh: text`${-root}与${-rejectedRoot}的积是${root * rejectedRoot}，和是${-root - rejectedRoot}，据此分解因式。`,
