@@ -6,9 +6,11 @@ import {
   joinSentences,
   math,
   text,
+  toDecimal,
   toExpression,
   toQuantity,
   toRational,
+  type Diagram,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -31,7 +33,32 @@ import {
 
 const PERCENTS = [10, 15, 20, 25, 30, 35, 40, 45, 60, 70, 75, 80];
 
-function explainWhole(share: Value, part: Rational): Step[] {
+/** The share that is used comes first, as it does in the story. */
+function createRemainderBar(usedShare: Expression, remainder: Value): Diagram {
+  const { numerator, denominator } = toRational(usedShare);
+  return {
+    type: 'barModel',
+    bars: [
+      {
+        parts: [
+          { size: numerator, color: 'sky' },
+          { size: denominator - numerator, color: 'coral' },
+        ],
+        braces: [
+          { label: math`?` },
+          { label: usedShare, span: [0, 0], isBelow: true },
+          { label: remainder, span: [1, 1], isBelow: true },
+        ],
+      },
+    ],
+  };
+}
+
+function explainWhole(share: Expression, part: Rational): Step[] {
+  const calculation =
+    share.kind === 'fraction'
+      ? math`${part} × ${invertRational(toRational(share))}`
+      : math`${part} ÷ ${toDecimal(share)}`;
   return [
     {
       en: text`Call the whole ${math`x`}. Then ${share} of ${math`x`} is ${part}.`,
@@ -41,7 +68,7 @@ function explainWhole(share: Value, part: Rational): Step[] {
     {
       en: 'Divide the amount by its share of the whole.',
       zh: '用已知的量除以它对应的分率。',
-      equation: math`x = ${part} ÷ ${share} = ${part} × ${invertRational(toRational(share))} = ${exact`${part} ÷ ${share}`}`,
+      equation: math`x = ${part} ÷ ${share} = ${calculation} = ${exact`${part} ÷ ${share}`}`,
     },
   ];
 }
@@ -80,7 +107,7 @@ function askFromRemainder(
   const remainingFraction = exact`1 - ${share}`;
   const remainingShare =
     share.kind === 'fraction'
-      ? remainingFraction
+      ? toExpression(remainingFraction)
       : convertToPercent(remainingFraction);
   const remainder = exact`${whole} × ${remainingFraction}`;
   return {
@@ -89,11 +116,7 @@ function askFromRemainder(
       describeRemainder(share, toQuantity(remainder, unit)),
       question,
     ]),
-    diagram: createShareBar(
-      remainingFraction,
-      math`?`,
-      toQuantity(remainder, unit),
-    ),
+    diagram: createRemainderBar(share, toQuantity(remainder, unit)),
     answer: createNumberAnswer(whole, { unit }),
     hint: {
       en: 'The amount you know is what remains. What share of the whole is that?',

@@ -35,6 +35,7 @@ interface Change {
 }
 
 function createChangeBars(
+  names: PercentChangeSituation['names'],
   { before, after }: Change,
   beforeLabel: Value,
 ): Diagram {
@@ -43,14 +44,14 @@ function createChangeBars(
     type: 'barModel',
     bars: [
       {
-        name: { en: 'original', zh: '原来' },
+        name: names[0],
         parts: [
           { size: before, label: beforeLabel },
           ...(before < after ? [difference] : []),
         ],
       },
       {
-        name: { en: 'new', zh: '现在' },
+        name: names[1],
         parts: [
           { size: after, label: after },
           ...(after < before ? [difference] : []),
@@ -61,7 +62,7 @@ function createChangeBars(
 }
 
 function askPercentOfChange(
-  { unit, isIncrease, askPercent }: PercentChangeSituation,
+  { unit, isIncrease, names, askPercent }: PercentChangeSituation,
   change: Change,
 ): Problem {
   const { before, after, percent } = change;
@@ -69,7 +70,7 @@ function askPercentOfChange(
   return {
     form: isIncrease ? 'percentIncrease' : 'percentDecrease',
     prompt: askPercent(toQuantity(before, unit), toQuantity(after, unit)),
-    diagram: createChangeBars(change, before),
+    diagram: createChangeBars(names, change, before),
     answer: createNumberAnswer(percent, { layout: math`□%` }),
     hint: {
       en: 'Find the amount of change, then compare it with the original amount.',
@@ -96,7 +97,7 @@ function askPercentOfChange(
 }
 
 function askOriginalAmount(
-  { unit, isIncrease, askOriginal }: PercentChangeSituation,
+  { unit, isIncrease, names, askOriginal }: PercentChangeSituation,
   change: Change,
 ): Problem {
   const { before, after } = change;
@@ -107,7 +108,7 @@ function askOriginalAmount(
   return {
     form: isIncrease ? 'originalBeforeIncrease' : 'originalBeforeDecrease',
     prompt: askOriginal(rate, toQuantity(after, unit)),
-    diagram: createChangeBars(change, math`?`),
+    diagram: createChangeBars(names, change, math`?`),
     answer: createNumberAnswer(before, { unit }),
     hint: {
       en: 'The percent is a percent of the original amount, which you do not know. Write an equation.',

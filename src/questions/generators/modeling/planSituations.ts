@@ -19,6 +19,8 @@ export interface PlanSituation {
   names: [Bilingual, Bilingual];
   /** The Chinese verb that takes the amount, as 租 in 租5天. */
   verbZh: string;
+  /** What the amount measures, for the Chinese title of a graph's axis. */
+  amountNameZh: string;
   /** Introduces the plan without a fee when a graph gives its price. */
   graphCaption: Sentence;
   describeFeePlan: (fee: Expression, rate: Expression) => Sentence;
@@ -36,6 +38,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'paying per visit', zh: '不办卡' },
     ],
     verbZh: '游泳',
+    amountNameZh: '次数',
     graphCaption: {
       en: 'The graph shows the cost without it.',
       zh: '不办卡的费用如图。',
@@ -59,6 +62,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the shop', zh: '找网店' },
     ],
     verbZh: '定制',
+    amountNameZh: '数量',
     graphCaption: {
       en: 'The graph shows what a shop charges.',
       zh: '网店的收费如图。',
@@ -82,6 +86,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the hotel', zh: '向酒店租' },
     ],
     verbZh: '租',
+    amountNameZh: '时间',
     graphCaption: {
       en: 'The graph shows what a hotel charges.',
       zh: '向酒店租的费用如图。',
@@ -105,6 +110,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the market', zh: '在市场买' },
     ],
     verbZh: '买',
+    amountNameZh: '质量',
     graphCaption: {
       en: 'The graph shows what a market charges.',
       zh: '在市场买的费用如图。',
@@ -128,6 +134,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'the courier', zh: '用快运' },
     ],
     verbZh: '运',
+    amountNameZh: '路程',
     graphCaption: {
       en: 'The graph shows what a courier charges.',
       zh: '快运的收费如图。',
@@ -151,6 +158,7 @@ export const PLAN_SITUATIONS: PlanSituation[] = [
       { en: 'renting', zh: '租用' },
     ],
     verbZh: '使用',
+    amountNameZh: '时间',
     graphCaption: {
       en: 'The graph shows the full cost of renting.',
       zh: '租用的总费用如图。',

@@ -80,7 +80,7 @@ export function createCostChart(
       step: maxCount / 2,
       title: {
         en: situation.unit.other,
-        zh: `数量（${getChineseUnitName(situation.unit)}）`,
+        zh: `${situation.amountNameZh}（${getChineseUnitName(situation.unit)}）`,
       },
     },
     yAxis: {

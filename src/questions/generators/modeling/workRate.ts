@@ -60,12 +60,15 @@ function createRateBar(
           { size: first * second - first - second, isDashed: true },
         ],
         braces: [
-          { label: toFraction(1, first), span: [0, 0] },
-          { label: secondLabel, span: [1, 1], isBelow: true },
+          { label: 1 },
+          {
+            label: math`1/${first} + ${secondLabel}`,
+            span: [0, 1],
+            isBelow: true,
+          },
         ],
       },
     ],
-    total: 1,
   };
 }
 
@@ -116,6 +119,9 @@ function askIndividualTime(
   const { unit } = situation;
   const [first, second] = times;
   const joint = findJointTime(times);
+  const [jointRate, firstRate] = [joint, first].map(time =>
+    createRational(1, time),
+  );
   return {
     form: 'secondAlone',
     prompt: joinSentences([
@@ -127,13 +133,9 @@ function askIndividualTime(
     hint: HINT,
     steps: [
       {
-        en: text`Call the whole ${1}. Take the rate you know from the combined rate.`,
-        zh: text`把总量看作单位“${1}”，用效率和减去已知的效率。`,
-        equation: writeFractionSum(
-          createRational(1, joint),
-          '-',
-          createRational(1, first),
-        ),
+        en: text`Call the whole ${1}. The combined rate is ${jointRate} of it per ${unit.one}. Take away the rate you know, ${firstRate}.`,
+        zh: text`把总量看作单位“${1}”，效率和是${jointRate}，从中减去已知的效率${firstRate}。`,
+        equation: writeFractionSum(jointRate, '-', firstRate),
         diagram: createRateBar(times, math`?`),
       },
       explainTime(1, second),
