@@ -64,7 +64,7 @@ function explainChange(unit: Unit, base: number, change: Rational): Step[] {
   return [
     {
       en: text`The ${change} is a fraction of ${toQuantity(base, unit)}, so that amount is the whole.`,
-      zh: text`${change}是和${toQuantity(base, unit)}相比的，把它看作单位“${1}”。`,
+      zh: text`题中是和${toQuantity(base, unit)}相比，所以把${toQuantity(base, unit)}看作单位“${1}”。`,
     },
     {
       en: text`The difference is ${change} of the whole.`,

@@ -80,10 +80,15 @@ function askCount(
       unit: omitChineseNoun(noun),
       form: 'integer',
     }),
-    hint: {
-      en: 'The bottom number tells how many equal groups to make. The top number tells how many groups to take.',
-      zh: '分母是几，就平均分成几份；分子是几，就取其中的几份。',
-    },
+    hint: isRemainder
+      ? {
+          en: 'Make as many equal groups as the bottom number says. The question asks about the groups that the fraction leaves out.',
+          zh: '分母是几，就平均分成几份。注意题目问的是剩下的那几份。',
+        }
+      : {
+          en: 'The bottom number tells how many equal groups to make. The top number tells how many groups to take.',
+          zh: '分母是几，就平均分成几份；分子是几，就取其中的几份。',
+        },
     steps: [
       {
         en: text`Split the ${noun.other} into ${denominator} equal groups.`,

@@ -108,7 +108,7 @@ export function askMeetingAfterHeadStart(random: Random): Problem {
     form: 'meetingAfterHeadStart',
     prompt: {
       en: text`Two stations are ${gap} apart. A freight train leaves one at ${toQuantity(slowSpeed, SPEED_UNITS.kilometerPerHour)}. After ${toQuantity(1, UNITS.hour)}, an express leaves the other at ${toQuantity(fastSpeed, SPEED_UNITS.kilometerPerHour)} to meet it. How long does the express travel before they meet?`,
-      zh: text`两站相距${gap}。慢车从甲站开往乙站，每小时行${slowSpeed}千米；${1}小时后快车从乙站相向开出，每小时行${fastSpeed}千米。快车开出多少小时后两车相遇？`,
+      zh: text`甲、乙两站相距${gap}。慢车从甲站开往乙站，每小时行${slowSpeed}千米；${1}小时后快车从乙站相向开出，每小时行${fastSpeed}千米。快车开出多少小时后两车相遇？`,
     },
     answer: createNumberAnswer(time, { unit: UNITS.hour }),
     hint: HINT,

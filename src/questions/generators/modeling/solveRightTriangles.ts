@@ -31,6 +31,11 @@ import {
 } from './trigSituations';
 
 const SIDE_ENDS = { opposite: 'BC', adjacent: 'AC', hypotenuse: 'AB' };
+const SIDE_NAMES = {
+  opposite: { en: 'opposite side', zh: '对边' },
+  adjacent: { en: 'adjacent side', zh: '邻边' },
+  hypotenuse: { en: 'hypotenuse', zh: '斜边' },
+};
 const RATIO_NAMES = ['sin', 'cos', 'tan'] as const;
 
 function writeTripleRatio(name: RatioName, angle: TripleAngle): Expression {
@@ -114,13 +119,14 @@ export function generateSolveRightTriangles(
   const [operator, inverseOperator] =
     asked === numeratorSide ? ['×', '÷'] : ['÷', '×'];
   const ratio = writeTripleRatio(name, angle);
-  const unknown = math`${SIDE_ENDS[asked]}`;
+  const knownSide = math`${SIDE_ENDS[known]}`;
+  const askedSide = math`${SIDE_ENDS[asked]}`;
   const measure = toQuantity(length, UNITS.meter);
   return {
     form: situation.form,
     prompt: joinSentences([
       situation.describeStory(measure, math`${angle}°`),
-      { en: text`Use ${givens.en}.`, zh: text`（取${givens.zh}）` },
+      { en: text`Use ${givens.en}.`, zh: text`（参考数据：${givens.zh}）` },
     ]),
     diagram: createFigure(situation, angle, measure),
     answer: createNumberAnswer(result, { unit: UNITS.meter }),
@@ -130,19 +136,23 @@ export function generateSolveRightTriangles(
     },
     steps: [
       {
+        en: text`Seen from ${math`∠A`}, we know the ${SIDE_NAMES[known].en} ${knownSide} and need the ${SIDE_NAMES[asked].en} ${askedSide}.`,
+        zh: text`对${math`∠A`}来说，已知${SIDE_NAMES[known].zh}${knownSide}，要求${SIDE_NAMES[asked].zh}${askedSide}。`,
+      },
+      {
         en,
         zh,
         equation: math`${name} ${angle}° = ${SIDE_ENDS[numeratorSide]}/${SIDE_ENDS[denominatorSide]}`,
       },
       {
-        en: text`Solve for ${unknown}.`,
-        zh: text`用已知的边表示${unknown}。`,
-        equation: math`${unknown} = ${SIDE_ENDS[known]} ${operator} ${name} ${angle}°`,
+        en: text`Solve for ${askedSide}.`,
+        zh: text`用已知的边表示${askedSide}。`,
+        equation: math`${askedSide} = ${knownSide} ${operator} ${name} ${angle}°`,
       },
       {
         en: 'Substitute the given values.',
         zh: '代入数据计算。',
-        equation: math`${unknown} ≈ ${length} ${operator} ${ratio} = ${result}`,
+        equation: math`${askedSide} ≈ ${length} ${operator} ${ratio} = ${result}`,
       },
     ],
     slips: {

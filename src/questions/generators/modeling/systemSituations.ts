@@ -17,6 +17,8 @@ export interface SystemSituation {
   form: string;
   /** Names both unknowns. */
   prompt: Sentence;
+  /** The two equalities in words, in the order of the equations. */
+  facts: Sentence;
   solution: { x: number; y: number };
   /** The coefficient of x in the first equation, in which y has the coefficient 1. */
   firstCoefficient: number;
@@ -41,6 +43,10 @@ export function pickTicketSituation(
   ].map(amount => toMoney(100 * amount, currency));
   return {
     form: 'tickets',
+    facts: {
+      en: 'Adults and children make up the group, and their tickets make up the total cost.',
+      zh: '成人与儿童的人数之和是总人数，两种票的钱数之和是总钱数。',
+    },
     solution: { x, y },
     firstCoefficient: 1,
     secondCoefficients: [adultPrice, childPrice],
@@ -55,6 +61,10 @@ export function pickBasketballSituation(random: Random): SystemSituation {
   const [x, y] = [random.pickInteger(12, 28), random.pickInteger(3, 11)];
   return {
     form: 'basketball',
+    facts: {
+      en: 'One equation counts the baskets, and the other counts the points.',
+      zh: '两种球的个数之和是投中的总数，得分之和是总分。',
+    },
     solution: { x, y },
     firstCoefficient: 1,
     secondCoefficients: [2, 3],
@@ -69,6 +79,10 @@ export function pickRiverSituation(random: Random): SystemSituation {
   const [x, y] = [random.pickInteger(14, 28), random.pickInteger(2, 5)];
   return {
     form: 'river',
+    facts: {
+      en: 'The current adds to the boat’s speed downstream, and takes from it upstream.',
+      zh: '顺流速度是静水速度加水流速度，逆流速度是静水速度减水流速度。',
+    },
     solution: { x, y },
     firstCoefficient: 1,
     secondCoefficients: [1, -1],
@@ -96,6 +110,10 @@ export function pickSnackSituation(
   const unit = getMainMoneyUnit(currency);
   return {
     form: 'snacks',
+    facts: {
+      en: 'In each order, the cost of the teas and buns makes up the total.',
+      zh: '每次买茶和买面包的钱数之和，等于这一次的总价。',
+    },
     solution: { x, y },
     firstCoefficient: firstTeas,
     secondCoefficients: [secondTeas, secondBuns],
@@ -115,6 +133,10 @@ export function pickTruckSituation(random: Random): SystemSituation {
   );
   return {
     form: 'trucks',
+    facts: {
+      en: 'One equation compares the two loads, and the other adds up the loads of all the trucks.',
+      zh: '先看每辆大货车比小货车多装多少，再看这些车一共装多少。',
+    },
     solution: { x, y },
     firstCoefficient: -1,
     secondCoefficients: [smallCount, largeCount],
@@ -137,6 +159,10 @@ export function pickQuizSituation(random: Random): SystemSituation {
   const score = reward * x - penalty * y;
   return {
     form: 'quiz',
+    facts: {
+      en: 'Every answer is right or wrong, and the score is the points won minus the points lost.',
+      zh: '答对与答错的题数之和是总题数，得的分减去扣的分是总分。',
+    },
     solution: { x, y },
     firstCoefficient: 1,
     secondCoefficients: [reward, -penalty],

@@ -77,8 +77,7 @@ function explainSystem(situation: SystemSituation): Step[] {
   };
   return [
     {
-      en: 'Write an equation for each fact in the story.',
-      zh: '根据题中的两个等量关系，列出方程组。',
+      ...situation.facts,
       equation: toSystem(first, second),
       diagram: createFirstFactBars(situation),
     },

@@ -199,7 +199,7 @@ export const WORK_SITUATIONS: WorkSituation[] = [
     }),
     describeHeadStart: time => ({
       en: text`The horse eats from it for ${time}, and then they share the rest.`,
-      zh: text`马先吃了${time}，剩下的马和驴一起吃。`,
+      zh: text`马先吃了${time}，剩下的草料由马和驴一起吃。`,
     }),
     togetherQuestion: {
       en: 'How long will it feed both?',
