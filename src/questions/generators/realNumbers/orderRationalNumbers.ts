@@ -73,7 +73,7 @@ function askExtreme(random: Random, { limit, kinds }: SignedParams): Problem {
   );
   return {
     ...createExtremeQuestion(values, isGreatest, {
-      en: text`Negative numbers are less than ${0}, and the farther from ${0} they are, the less they are.`,
+      en: text`Negative numbers are less than ${0}. The farther one is from ${0}, the smaller it is.`,
       zh: text`负数都小于${0}；几个负数相比，绝对值大的反而小。`,
     }),
     hint: HINT,
@@ -116,7 +116,7 @@ function askFromNumberLine(random: Random): Problem {
   return {
     form: `${side.en}OnLine`,
     prompt: {
-      en: text`The numbers ${math`a`} and ${math`b`} are shown on the number line. Which of these is the ${side.en}?`,
+      en: text`The numbers ${math`a`} and ${math`b`} are shown on the number line. Which of the four options is the ${side.en}?`,
       zh: text`有理数${math`a`}、${math`b`}在数轴上的位置如图所示，下面哪个数${side.zh}？`,
     },
     diagram: { ...line, marks: givenMarks },
