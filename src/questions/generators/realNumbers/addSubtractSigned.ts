@@ -200,8 +200,9 @@ function askTemperatureDifference(random: Random): Problem {
   const [highReading, lowReading] = [high, low].map(degrees =>
     toQuantity(degrees, DEGREE_CELSIUS),
   );
+  const subtraction = askResult(high, '-', low);
   return {
-    ...askResult(high, '-', low),
+    ...subtraction,
     form: 'temperatureDifference',
     prompt: {
       en: text`One winter day the high was ${highReading} and the low was ${lowReading}. How much warmer was the high than the low?`,
@@ -213,6 +214,16 @@ function askTemperatureDifference(random: Random): Problem {
       en: 'Subtract the low from the high. Take care with the minus sign of the low.',
       zh: '用最高气温减去最低气温，注意减数是负数。',
     },
+    steps: [
+      {
+        en: 'The rise from the low to the high is the high minus the low.',
+        zh: '求高多少，用最高气温减去最低气温。',
+        equation: math`${high} - ${low}`,
+        diagram: createJumpLine(low, high - low),
+      },
+      // The subtraction's own number line would show readings that are not in the story.
+      ...subtraction.steps.map(step => ({ ...step, diagram: undefined })),
+    ],
   };
 }
 

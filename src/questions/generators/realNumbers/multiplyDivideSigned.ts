@@ -41,12 +41,29 @@ function explainSign(operands: readonly Value[]): Step {
   const negativeCount = operands.filter(
     operand => toNumber(operand) < 0,
   ).length;
-  const parity =
-    negativeCount % 2 === 0
-      ? { en: 'even, so the result is positive', zh: '偶数，所以结果是正数' }
-      : { en: 'odd, so the result is negative', zh: '奇数，所以结果是负数' };
+  const isPositive = negativeCount % 2 === 0;
+  if (operands.length === 2) {
+    return isPositive
+      ? {
+          en: 'The two signs are the same, so the result is positive.',
+          zh: '两数相乘或相除，同号得正。',
+        }
+      : {
+          en: 'The two signs differ, so the result is negative.',
+          zh: '两数相乘或相除，异号得负。',
+        };
+  }
+  const parity = isPositive
+    ? {
+        en: 'An even count gives a positive result',
+        zh: '偶数，所以结果是正数',
+      }
+    : {
+        en: 'An odd count gives a negative result',
+        zh: '奇数，所以结果是负数',
+      };
   return {
-    en: text`The count of negative numbers is ${negativeCount}. That is ${parity.en}.`,
+    en: text`Count the negative numbers: ${negativeCount}. ${parity.en}.`,
     zh: text`算式中有${negativeCount}个负数，个数是${parity.zh}。`,
   };
 }

@@ -92,16 +92,20 @@ function askOppositeQuantity(random: Random, limit: number): Problem {
   const asked = (isNegative ? pair.negative : pair.positive)(
     toQuantity(askedSize, pair.unit),
   );
-  const record = toQuantity(
+  const givenRecord = toQuantity(
     math`${isNegative ? '+' : '-'}${givenSize}`,
     pair.unit,
   );
   const value = isNegative ? -askedSize : askedSize;
+  const askedRecord = toQuantity(
+    math`${isNegative ? '-' : '+'}${askedSize}`,
+    pair.unit,
+  );
   return {
     form: 'oppositeQuantity',
     prompt: {
-      en: text`If ${given.en} is written as ${record}, how is ${asked.en} written?`,
-      zh: text`如果${given.zh}记作${record}，那么${asked.zh}记作什么？`,
+      en: text`If ${given.en} is written as ${givenRecord}, how is ${asked.en} written?`,
+      zh: text`如果${given.zh}记作${givenRecord}，那么${asked.zh}记作什么？`,
     },
     answer: createNumberAnswer(value, { unit: pair.unit }),
     hint: {
@@ -114,8 +118,8 @@ function askOppositeQuantity(random: Random, limit: number): Problem {
         zh: `这两个量的意义相反，所以要用${isNegative ? '负' : '正'}数表示。`,
       },
       {
-        en: text`Its size is ${askedSize}, so write ${toQuantity(value, pair.unit)}.`,
-        zh: text`${asked.zh}记作${toQuantity(value, pair.unit)}。`,
+        en: text`Its size is ${askedSize}, so write ${askedRecord}${isNegative ? '' : text`, or just ${toQuantity(value, pair.unit)}`}.`,
+        zh: text`${asked.zh}记作${askedRecord}${isNegative ? '' : text`，也可以省略正号，写成${toQuantity(value, pair.unit)}`}。`,
       },
     ],
     slips: { reversedDirectionSign: -value },

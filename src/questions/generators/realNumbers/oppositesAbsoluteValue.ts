@@ -91,10 +91,14 @@ function askAbsoluteValue(random: Random, magnitude: Expression): Problem {
     prompt: { en: 'Simplify.', zh: '化简。' },
     display: math`${isNegated ? '-' : ''}${absolute} = □`,
     answer: createNumberAnswer(result),
-    hint: {
-      en: 'Work out the bars first. They give a distance, which is never negative.',
-      zh: '先求绝对值。绝对值表示距离，不会是负数。',
-    },
+    // In −|−9|, the number in the bars reads the same as the answer.
+    hidesNumberWords: isNegated,
+    hint: isNegated
+      ? {
+          en: 'Work out the bars first. Then look at the sign outside them.',
+          zh: '先求绝对值，再看绝对值符号外面的符号。',
+        }
+      : DISTANCE_RULE,
     steps: [
       {
         ...DISTANCE_RULE,

@@ -53,7 +53,7 @@ function askLikeRadicals(random: Random, { maxCoefficient }: Params): Problem {
     display: math`sqrt(${values[0]}) ${operator} sqrt(${values[1]}) = □sqrt(□)`,
     answer: createRadicalAnswer(result),
     hint: {
-      en: 'Simplify each root first. Then combine matching roots, as you would like terms.',
+      en: 'Simplify each root first. Matching roots combine just as like terms do.',
       zh: '先把各项化成最简二次根式，再合并被开方数相同的项。',
     },
     steps: [

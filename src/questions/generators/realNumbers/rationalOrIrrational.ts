@@ -184,7 +184,7 @@ function askIrrationalCount(
     steps: [
       ...examples.map(({ reason }) => reason),
       {
-        en: text`The count of irrational numbers is ${count}.`,
+        en: text`So ${count} of the numbers ${count === 1 ? 'is' : 'are'} irrational.`,
         zh: text`无理数一共有${count}个。`,
       },
     ],

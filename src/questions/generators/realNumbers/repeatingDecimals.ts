@@ -36,7 +36,7 @@ interface Expansion {
 }
 
 const TERMINATION_RULE = {
-  en: 'A fraction in lowest terms terminates only if its denominator has no prime factor other than two or five.',
+  en: text`In lowest terms, a fraction gives a terminating decimal only if every prime factor of its denominator is ${2} or ${5}.`,
   zh: text`最简分数的分母只含质因数${2}或${5}，才能化成有限小数。`,
 };
 
@@ -178,6 +178,7 @@ function askFraction(random: Random): Problem {
   );
   const scale = 10 ** listDigits(block).length;
   const repeating = toRepeatingDecimal('0.', String(block));
+  const scaled = toRepeatingDecimal(`${block}.`, String(block));
   return {
     form: 'toFraction',
     prompt: {
@@ -194,12 +195,15 @@ function askFraction(random: Random): Problem {
       {
         en: text`Let ${math`x = ${repeating}`}, and multiply by ${scale}.`,
         zh: text`设${math`x = ${repeating}`}，两边同时乘${scale}。`,
-        equation: math`${scale}x = ${toRepeatingDecimal(`${block}.`, String(block))}`,
+        equation: math`${scale}x = ${scaled}`,
       },
       {
         en: text`Subtract ${math`x`}. The repeating parts cancel.`,
         zh: '两式相减，循环的部分抵消了。',
-        equation: math`${scale - 1}x = ${block}`,
+        equation: [
+          math`${scale}x - x = ${scaled} - ${repeating}`,
+          math`${scale - 1}x = ${block}`,
+        ],
       },
       {
         en: text`Divide both sides by ${scale - 1}.`,

@@ -71,9 +71,24 @@ export function toComplement({ name, angle }: SpecialRatio): SpecialRatio {
 }
 
 export function explainRatioValue(ratio: SpecialRatio): Step[] {
-  const { opposite, adjacent, hypotenuse } = SQUARED_SIDES[ratio.angle];
+  const squaredSides = SQUARED_SIDES[ratio.angle];
+  const { opposite, adjacent, hypotenuse } = squaredSides;
   const angle = math`${ratio.angle}°`;
-  const { en, zh } = TRIG_RATIOS[ratio.name];
+  const { numeratorSide, denominatorSide, en, zh } = TRIG_RATIOS[ratio.name];
+  const [top, bottom] = [numeratorSide, denominatorSide].map(side =>
+    writeSquareRoot(createRational(squaredSides[side])),
+  );
+  const needsRationalizing = !Number.isInteger(
+    Math.sqrt(squaredSides[denominatorSide]),
+  );
+  const quotient = needsRationalizing
+    ? math`${top}/${bottom}`
+    : writeRatioValue(ratio);
+  const rationalizing = {
+    en: text`Multiply the numerator and denominator by ${bottom}.`,
+    zh: text`分子和分母同时乘${bottom}，化去分母中的根号。`,
+    equation: math`${quotient} = ${writeRatioValue(ratio)}`,
+  };
   const diagram: Diagram = {
     type: 'shape',
     points: {
@@ -103,10 +118,7 @@ export function explainRatioValue(ratio: SpecialRatio): Step[] {
       zh: text`含${angle}角的直角三角形，三边的比如图所示。`,
       diagram,
     },
-    {
-      en,
-      zh,
-      equation: math`${writeRatio(ratio)} = ${writeRatioValue(ratio)}`,
-    },
+    { en, zh, equation: math`${writeRatio(ratio)} = ${quotient}` },
+    ...(needsRationalizing ? [rationalizing] : []),
   ];
 }

@@ -137,8 +137,8 @@ function askCombination(
       math`sqrt(${squareRoot ** 2}) ${operator} cbrt(${cubeRoot ** 3})`,
     ),
     hint: {
-      en: 'Find each root first. The cube root of a negative number is negative.',
-      zh: '先分别开方。负数的立方根是负数。',
+      en: 'Find each root first. A cube root has the same sign as the number under it.',
+      zh: '先分别开方。立方根与被开方数同号。',
     },
     steps: [
       explainSquare(squareRoot, squareRoot ** 2),
