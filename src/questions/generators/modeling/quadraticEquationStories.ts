@@ -40,7 +40,7 @@ function askTeamCount(random: Random): Problem {
       unit: defineNoun('team', '支', ''),
     }),
     hint: createQuadraticStoryHint({
-      en: text`With ${math`x`} teams, how many games does each play? Count each game only once.`,
+      en: text`Count the games for ${math`x`} teams, each game only once.`,
       zh: text`设有${math`x`}支球队，每队赛几场？同一场比赛不能算两次。`,
     }),
     steps: explainQuadraticStory({

@@ -126,7 +126,7 @@ export function generateSolveRightTriangles(
     form: situation.form,
     prompt: joinSentences([
       situation.describeStory(measure, math`${angle}°`),
-      { en: text`Use ${givens.en}.`, zh: text`（参考数据：${givens.zh}）` },
+      { en: text`Use ${givens.en}.`, zh: text`（取${givens.zh}）` },
     ]),
     diagram: createFigure(situation, angle, measure),
     answer: createNumberAnswer(result, { unit: UNITS.meter }),
