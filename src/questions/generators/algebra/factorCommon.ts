@@ -164,17 +164,19 @@ function askCommonFactor(random: Random): Problem {
 
 function askBinomialFactor(random: Random): Problem {
   const shift = random.pickInteger(1, 7);
+  // Two equal factors would be written as a square, which the boxes cannot hold.
   const [a, b] = random.pickWhere(
     () => pickBinomial(random, 5, 7),
-    ([, constant]) => Math.abs(constant) > 1,
+    ([coefficient, constant]) =>
+      Math.abs(constant) > 1 && (coefficient > 1 || constant !== -shift),
   );
   const common = math`(x - ${shift})`;
   const isReversed = random.pickBoolean();
   const aligned = algebra`${a}x${common} + ${b}${common}`;
   const alignment = {
-    en: text`The two differences are opposites: ${math`${shift} - x = -${common}`}.`,
-    zh: text`两个括号里的式子互为相反数：${math`${shift} - x = -${common}`}。`,
-    equation: aligned,
+    en: 'The two differences are opposites. Rewrite the second to match the first.',
+    zh: '两个括号里的式子互为相反数，先把它们化成相同的。',
+    equation: [math`${shift} - x = -${common}`, aligned],
   };
   return {
     form: isReversed ? 'oppositeBinomials' : 'commonBinomial',
