@@ -63,7 +63,7 @@ function pickConstants(random: Random): {
 
 function explainCancellation(canceled: Expression, result: Expression): Step {
   return {
-    en: text`Cancel the common factor ${canceled}.`,
+    en: text`Cancel ${canceled} from the top and the bottom.`,
     zh: text`约去公因式${canceled}。`,
     equation: result,
   };

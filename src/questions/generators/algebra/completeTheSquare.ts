@@ -13,7 +13,7 @@ import { describeOperation } from '../../common/equationSteps';
 import { writePolynomial } from './polynomials';
 import { addNegativeNote } from './prompts';
 import {
-  explainRootCheck,
+  explainRadicalRootCheck,
   explainSquareRoots,
   isSquareFree,
   writeQuadraticEquation,
@@ -161,10 +161,7 @@ function askRoots(square: Square): Problem {
         ...describeOperation(p > 0 ? '-' : '+', Math.abs(p)),
         equation: math`x = ${-p} ± sqrt(${q})`,
       },
-      explainRootCheck(
-        writeQuadraticEquation([1, 2 * p, c]),
-        ['+', '-'].map(sign => math`${-p} ${sign} sqrt(${q})`),
-      ),
+      explainRadicalRootCheck([1, 2 * p, c], -p, q),
     ],
     slips: {
       reversedSignsOfRoots: [p, q],

@@ -6,6 +6,7 @@ import {
   text,
   toQuantity,
   toSymbol,
+  type Bilingual,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -42,18 +43,47 @@ const GRAPH_HINT = {
   zh: '大于向右，小于向左；实心圆点包括这个数，空心圆圈不包括。',
 };
 
-function explainGraph(ray: Ray): Step[] {
-  const isGreater = getDirection(ray) > 0;
+function describeDirection(ray: Ray): Record<'side' | 'comparison', Bilingual> {
+  return getDirection(ray) > 0
+    ? {
+        side: { en: 'right', zh: '右' },
+        comparison: { en: 'greater', zh: '大' },
+      }
+    : { side: { en: 'left', zh: '左' }, comparison: { en: 'less', zh: '小' } };
+}
+
+function explainDrawingGraph(ray: Ray): Step[] {
+  const { side, comparison } = describeDirection(ray);
   return [
     {
-      en: text`Numbers ${isGreater ? 'greater' : 'less'} than ${ray.boundary} lie to its ${isGreater ? 'right' : 'left'}.`,
-      zh: text`比${ray.boundary}${isGreater ? '大' : '小'}的数在它的${isGreater ? '右' : '左'}边。`,
+      en: text`Numbers ${comparison.en} than ${ray.boundary} lie to its ${side.en}.`,
+      zh: text`比${ray.boundary}${comparison.zh}的数在它的${side.zh}边。`,
     },
     {
       ...explainEndpoint(ray),
       equation: writeRay(ray),
       diagram: createRayGraph([ray]),
     },
+  ];
+}
+
+function explainReadingGraph(ray: Ray): Step[] {
+  const { side, comparison } = describeDirection(ray);
+  const endpoint = isStrict(ray)
+    ? {
+        en: text`The dot is open, so ${ray.boundary} itself is left out.`,
+        zh: text`${ray.boundary}处是空心圆圈，解集不包括这个数。`,
+      }
+    : {
+        en: text`The dot is solid, so ${ray.boundary} itself is included.`,
+        zh: text`${ray.boundary}处是实心圆点，解集包括这个数。`,
+      };
+  return [
+    {
+      en: text`The ray goes ${side.en}, over the numbers ${comparison.en} than ${ray.boundary}.`,
+      zh: text`线向${side.zh}画，表示比${ray.boundary}${comparison.zh}的数。`,
+    },
+    { ...endpoint, equation: writeRay(ray) },
   ];
 }
 
@@ -67,7 +97,7 @@ function askInequality(ray: Ray): Problem {
     diagram: createRayGraph([ray]),
     ...createRayOptions(ray, writeRay),
     hint: GRAPH_HINT,
-    steps: explainGraph(ray),
+    steps: explainReadingGraph(ray),
   };
 }
 
@@ -81,7 +111,7 @@ function askGraph(ray: Ray): Problem {
     display: writeRay(ray),
     ...createRayOptions(ray, variant => createRayGraph([variant], 2)),
     hint: GRAPH_HINT,
-    steps: explainGraph(ray),
+    steps: explainDrawingGraph(ray),
   };
 }
 
@@ -104,7 +134,7 @@ function askFromWords(ray: Ray): Problem {
         en: text`“${capitalizeText(phrase.en)}” is written with the sign ${toSymbol(ray.sign)}.`,
         zh: text`“${phrase.zh}”用符号“${toSymbol(ray.sign)}”表示。`,
       },
-      explainGraph(ray)[1],
+      explainDrawingGraph(ray)[1],
     ],
   };
 }
@@ -129,7 +159,7 @@ function askSolution(ray: Ray, random: Random): Problem {
       zh: '把每个数分别代入，看不等式是否成立。',
     },
     steps: [
-      ...explainGraph(ray),
+      ...explainDrawingGraph(ray),
       {
         en: text`Of the options, only ${solution} is in that part.`,
         zh: text`这几个数中，只有${solution}在这个范围内。`,

@@ -4,13 +4,16 @@ import {
   createRange,
   defineNoun,
   getMainMoneyUnit,
+  listRectCorners,
   math,
+  namePoints,
   pickForLevel,
   text,
   toPercent,
   toQuantity,
   UNITS,
   type Currency,
+  type Diagram,
   type GeneratorContext,
   type Problem,
   type Random,
@@ -83,6 +86,35 @@ function createTaxiStory(random: Random, currency: Currency): Story {
   };
 }
 
+/** Any width would do, because only the labels are given. */
+const SKETCHED_GARDEN_WIDTH = 10;
+
+function createGardenSketch(excess: number): Diagram {
+  const length = math`x + ${excess}`;
+  return {
+    type: 'shape',
+    points: namePoints(
+      'abcd',
+      listRectCorners(
+        0,
+        0,
+        SKETCHED_GARDEN_WIDTH + excess,
+        SKETCHED_GARDEN_WIDTH,
+      ),
+    ),
+    polygons: [{ vertices: 'abcd', color: 'mint' }],
+    segments: [
+      { ends: 'ab', label: length },
+      { ends: 'bc', label: math`x` },
+    ],
+    size: [180, 80],
+    description: {
+      en: text`A rectangle is ${math`x`} wide and ${length} long.`,
+      zh: text`一个长方形，宽为${math`x`}，长为${length}。`,
+    },
+  };
+}
+
 function createGardenStory(random: Random): Story {
   const excess = random.pickInteger(3, 12);
   return {
@@ -104,10 +136,11 @@ function createGardenStory(random: Random): Story {
         en: text`The length is ${math`x + ${excess}`}. Add the width.`,
         zh: text`长是${math`(x + ${excess})`}米，先求长与宽的和。`,
         equation: math`x + ${excess} + x = 2x + ${excess}`,
+        diagram: createGardenSketch(excess),
       },
       {
-        en: 'The perimeter is twice that sum.',
-        zh: '周长是长与宽的和的两倍。',
+        en: text`The perimeter is twice that sum, or ${math`2(2x + ${excess})`}.`,
+        zh: text`周长是这个和的两倍，即${math`2(2x + ${excess})`}。`,
       },
     ],
   };

@@ -26,15 +26,14 @@ export function writePartialProducts(
   );
 }
 
-export function explainFactorCheck(
-  left: Polynomial,
-  right: Polynomial,
-  variable = 'x',
-): Step {
+export function explainFactorCheck(left: Polynomial, right: Polynomial): Step {
   return {
     en: 'Check by multiplying the factors out.',
     zh: '检验：把两个因式乘开，得到原来的多项式。',
-    equation: math`${writePartialProducts(left, right, variable)} = ${writePolynomial(multiplyPolynomials(left, right), variable)}`,
+    equation: [
+      writePartialProducts(left, right),
+      writePolynomial(multiplyPolynomials(left, right)),
+    ],
   };
 }
 

@@ -20,7 +20,7 @@ import { addNegativeNote } from './prompts';
 import {
   createRootsQuestion,
   explainDiscriminant,
-  explainRootCheck,
+  explainRadicalRootCheck,
   findDiscriminant,
   isSquareFree,
   pickQuadratic,
@@ -40,11 +40,16 @@ function writeFormula(): Expression {
   return math`x = (-b ± sqrt(b^2 - 4ac))/(2a)`;
 }
 
-function createHint(): Sentence {
-  return {
-    en: text`Make the right side zero, then use ${writeFormula()}.`,
-    zh: text`先化成一般形式，再代入${writeFormula()}。`,
-  };
+function createHint(needsRearranging = false): Sentence {
+  return needsRearranging
+    ? {
+        en: text`Make the right side zero, then use ${writeFormula()}.`,
+        zh: text`先化成一般形式，再代入${writeFormula()}。`,
+      }
+    : {
+        en: text`Read each coefficient with its sign, then use ${writeFormula()}.`,
+        zh: text`连同符号写出各项系数，再代入${writeFormula()}。`,
+      };
 }
 
 function explainFormula(quadratic: Polynomial): Step[] {
@@ -96,7 +101,7 @@ function askRationalRoots(
         },
       ],
     ),
-    hint: createHint(),
+    hint: createHint(needsRearranging),
     slips: {
       reversedSignsOfRoots: roots.map(negateRational),
       misreadFormulaDenominator: roots.map(root => exact`${root} × ${a}`),
@@ -128,12 +133,7 @@ function askRadicalRoots(
     hint: createHint(),
     steps: [
       ...explainFormula(quadratic),
-      explainRootCheck(
-        writeQuadraticEquation(quadratic),
-        ['+', '-'].map(
-          sign => math`(${-b} ${sign} sqrt(${discriminant}))/${2 * a}`,
-        ),
-      ),
+      explainRadicalRootCheck(quadratic, -b, discriminant, 2 * a),
     ],
     slips: {
       reversedSignsOfRoots: [b, discriminant, 2 * a],

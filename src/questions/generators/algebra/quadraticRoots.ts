@@ -1,5 +1,6 @@
 import { substituteVariables } from '../../../math/substituteVariables';
 import {
+  algebra,
   createBoxesAnswer,
   findGcd,
   joinSentences,
@@ -69,10 +70,30 @@ export function explainDiscriminant(quadratic: Polynomial): Step[] {
   ];
 }
 
-export function explainRootCheck(
-  equation: Expression,
-  roots: readonly Value[],
+/** Checks the root (`constant` + √`radicand`) / `denominator` term by term. */
+export function explainRadicalRootCheck(
+  [a, b, c]: Polynomial,
+  constant: number,
+  radicand: number,
+  denominator = 1,
 ): Step {
+  const writeNumber = (whole: number, rootCount: number) =>
+    algebra`(${whole} + ${rootCount}sqrt(${radicand}))/${denominator}`;
+  const linearPart = b * constant;
+  const squarePart = -c * denominator - linearPart;
+  const root = math`x = ${writeNumber(constant, 1)}`;
+  return {
+    en: text`Check ${root}. Work out each term, and the square roots cancel.`,
+    zh: text`检验：把${root}代入各项，相加时根号部分正好抵消。`,
+    equation: [
+      math`${algebra`${a}x^2`} = ${writeNumber(squarePart, -b)}`,
+      math`${algebra`${b}x`} = ${writeNumber(linearPart, b)}`,
+      algebra`(${squarePart} + ${linearPart})/${denominator} + ${c} = 0`,
+    ],
+  };
+}
+
+function explainRootCheck(equation: Expression, roots: readonly Value[]): Step {
   return {
     en: 'Check: each root makes the original equation true.',
     zh: '检验：把两个根分别代入，原方程都成立。',

@@ -59,19 +59,20 @@ function createHint(): Sentence {
   };
 }
 
-function explainSumAndProduct(quadratic: Polynomial): Step[] {
-  const [a, b, c] = quadratic;
-  return [
-    explainCoefficients(quadratic),
-    {
-      en: 'The coefficients give the sum and the product of the roots.',
-      zh: '由根与系数的关系，求出两根的和与积。',
-      equation: [
-        math`x_1 + x_2 = -b/a = ${createRational(-b, a)}`,
-        math`x_1 x_2 = c/a = ${createRational(c, a)}`,
-      ],
-    },
-  ];
+function explainSum([a, b]: Polynomial): Step {
+  return {
+    en: 'The coefficients give the sum of the roots.',
+    zh: '由根与系数的关系，求两根的和。',
+    equation: math`x_1 + x_2 = -b/a = ${createRational(-b, a)}`,
+  };
+}
+
+function explainProduct([a, , c]: Polynomial): Step {
+  return {
+    en: 'The coefficients give the product of the roots.',
+    zh: '由根与系数的关系，求两根的积。',
+    equation: math`x_1 x_2 = c/a = ${createRational(c, a)}`,
+  };
 }
 
 function askSumOrProduct(random: Random, params: Params): Problem {
@@ -91,7 +92,10 @@ function askSumOrProduct(random: Random, params: Params): Problem {
       layout: isSum ? math`x_1 + x_2 = □` : math`x_1 x_2 = □`,
     }),
     hint: createHint(),
-    steps: explainSumAndProduct(quadratic),
+    steps: [
+      explainCoefficients(quadratic),
+      isSum ? explainSum(quadratic) : explainProduct(quadratic),
+    ],
     slips: {
       mistookSignInRootRelation: createRational(-numerator, a),
       ignoredLeadingCoefficient: numerator,
@@ -132,7 +136,9 @@ function askSymmetricExpression(random: Random): Problem {
       zh: '把式子变形，用两根的和与两根的积来表示。',
     },
     steps: [
-      ...explainSumAndProduct(quadratic),
+      explainCoefficients(quadratic),
+      explainSum(quadratic),
+      explainProduct(quadratic),
       {
         en: 'Write the expression with that sum and product.',
         zh: '把要求的式子用两根的和与积表示。',

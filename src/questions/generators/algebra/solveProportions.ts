@@ -63,7 +63,7 @@ function pickFractionTerms(random: Random, { maxScale }: Params): Proportion {
 function explainProportion(
   terms: Proportion,
   unknownIndex: number,
-  isDecimal: boolean,
+  form: keyof typeof TERM_PICKERS,
 ): Step[] {
   const crossTerm = terms[3 - unknownIndex];
   const knownProduct = joinValues(
@@ -75,12 +75,21 @@ function explainProportion(
   const equation: LinearEquation = {
     left: [crossTerm, 0],
     right: [0, knownProduct],
-    isDecimal,
+    isDecimal: form === 'decimalTerms',
   };
+  const rule =
+    form === 'fractionBars'
+      ? {
+          en: 'In a proportion, the cross products are equal.',
+          zh: '根据比例的基本性质，分子和分母交叉相乘，积相等。',
+        }
+      : {
+          en: 'The product of the outer terms equals the product of the inner terms.',
+          zh: '根据比例的基本性质，两个外项的积等于两个内项的积。',
+        };
   return [
     {
-      en: 'In a proportion, the cross products are equal.',
-      zh: '根据比例的基本性质，两个外项的积等于两个内项的积。',
+      ...rule,
       equation: [
         algebra`${crossTerm}x = ${knownProduct}`,
         writeLinearEquation(equation),
@@ -145,7 +154,7 @@ export function generateSolveProportions(
             en: 'The two outer terms and the two inner terms have the same product.',
             zh: '先找出外项和内项，再把比例改写成两个积相等的方程。',
           },
-    steps: explainProportion(terms, unknownIndex, form === 'decimalTerms'),
+    steps: explainProportion(terms, unknownIndex, form),
     slips: {
       pairedWrongProportionTerms: exact`${crossTerm} × ${neighbor} ÷ ${counterpart}`,
       keptDifferenceNotQuotient: exact`${counterpart} + ${neighbor} - ${crossTerm}`,

@@ -3,6 +3,7 @@ import {
   algebra,
   createNumberAnswer,
   findLcm,
+  joinValues,
   math,
   pickForLevel,
   text,
@@ -75,6 +76,11 @@ function explainElimination(rows: Row[], column: number): Step[] {
     scalePolynomial(scaled[1], areOpposite ? 1 : -1),
   );
   const eliminated = math`${VARIABLES[column]}`;
+  const operator = areOpposite ? '+' : '-';
+  const keptTerms = scaled.map(
+    row => algebra`${row[1 - column]}${VARIABLES[1 - column]}`,
+  );
+  const totals = scaled.map(([, , total]) => total);
   const scalingSteps = ORDINALS.map((ordinal, index) => ({
     en: text`Multiply both sides of the ${ordinal.en} equation by ${multipliers[index]}.`,
     zh: text`${ordinal.zh}个方程两边同时乘${multipliers[index]}。`,
@@ -85,7 +91,10 @@ function explainElimination(rows: Row[], column: number): Step[] {
     {
       en: text`The ${eliminated} terms are ${areOpposite ? 'opposites, so add the two equations' : 'equal, so subtract the second equation from the first'}.`,
       zh: text`${eliminated}的系数${areOpposite ? '互为相反数，把两个方程相加' : '相等，用第一个方程减第二个方程'}，消去${eliminated}。`,
-      equation: writeRow(combined),
+      equation: [
+        math`${joinValues(keptTerms, operator)} = ${joinValues(totals, operator)}`,
+        writeRow(combined),
+      ],
     },
     ...explainIsolating({
       left: [combined[1 - column], 0],
