@@ -141,7 +141,7 @@ function askWholeFact(random: Random, family: Family): Problem {
       equivalents: 'reject',
     }),
     hint: {
-      en: 'The biggest number is the whole. Decide where it goes first.',
+      en: 'The biggest number is the whole. First decide where it goes.',
       zh: '最大的数是总数，先想一想它应该放在哪里。',
     },
     steps: explainFamily(family),
@@ -167,7 +167,10 @@ function askUnrelatedFact(random: Random, family: Family): Problem {
       unrelatedFact,
       random.shuffleItems(listFacts(family)),
     ),
-    hint: HINT,
+    hint: {
+      en: 'Read the three numbers in each fact. Look for a new number.',
+      zh: '看一看每道算式里的三个数，哪一道里有别的数？',
+    },
     steps: [
       ...explainFamily(family),
       {

@@ -6,7 +6,6 @@ import {
   sumNumbers,
   text,
   toList,
-  type Bilingual,
   type Diagram,
   type Expression,
   type Problem,
@@ -22,7 +21,7 @@ interface DotPattern {
   listRows: (position: number) => number[];
   /** The number of dots in figure n. */
   writeRule: () => Expression;
-  explanation: Bilingual;
+  explanation: Sentence;
 }
 
 const SQUARE_PICTURE: Diagram = { type: 'layeredSquare', layerCount: 4 };
@@ -33,7 +32,7 @@ const QUADRATIC_PATTERNS: DotPattern[] = [
     writeRule: () => math`n × n`,
     explanation: {
       en: 'Each figure is a square. Its number tells the rows and the dots in each row.',
-      zh: '每个图都是正方形：是图几，就有几行，每行就有几个点。',
+      zh: '每个图都是正方形，行数和每行的点数都等于图的序号。',
     },
   },
   {
@@ -41,7 +40,7 @@ const QUADRATIC_PATTERNS: DotPattern[] = [
     writeRule: () => math`n × (n + 1)`,
     explanation: {
       en: 'The figure number tells the rows. Each row has one more dot than that.',
-      zh: '是图几，就有几行，每行的点数比行数多一。',
+      zh: text`行数等于图的序号，每行的点数比行数多${1}。`,
     },
   },
   {
@@ -49,7 +48,7 @@ const QUADRATIC_PATTERNS: DotPattern[] = [
     writeRule: () => math`(1 + n) × n ÷ 2`,
     explanation: {
       en: 'The rows count up to the figure number. Add the first and last rows, multiply by the number of rows, and halve.',
-      zh: '是图几，就从一加到几。用首尾两行的和乘行数，再除以二。',
+      zh: text`各行的点数从${1}依次增加到图的序号。用首尾两行点数的和乘行数，再除以${2}。`,
     },
   },
 ];

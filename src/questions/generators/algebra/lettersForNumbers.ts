@@ -65,8 +65,8 @@ function askShorthand(random: Random): Problem {
       [short, confused].map(term => math`${term} + y + ${coefficient}`),
     ),
     hint: {
-      en: 'Only a multiplication sign can be left out. A letter times itself is that letter squared.',
-      zh: '只有乘号可以省略。两个相同的字母相乘，可以写成平方。',
+      en: 'Only a multiplication sign can be left out. Is the first letter added to itself, or multiplied by itself?',
+      zh: '只有乘号可以省略。看清两个相同的字母是相加还是相乘。',
     },
     steps: [
       {

@@ -52,7 +52,7 @@ function explainSolving(inequality: LinearEquation, ray: Ray): Step[] {
 }
 
 const HINT = {
-  en: 'Solve it like an equation. If you multiply or divide by a negative number, reverse the sign.',
+  en: 'Solve it like an equation. If you multiply or divide by a negative number, reverse the inequality sign.',
   zh: '像解方程那样求解。两边乘或除以同一个负数时，不等号的方向要改变。',
 };
 

@@ -6,6 +6,7 @@ import {
   exact,
   math,
   pickForLevel,
+  text,
   type Expression,
   type GeneratorContext,
   type Problem,
@@ -120,6 +121,10 @@ function askSubtrahend(random: Random, params: Params): Problem {
   return {
     form: 'subtractFrom',
     ...createEquationQuestion(writeLinearEquation(equation), x),
+    hint: {
+      en: text`Here ${math`x`} is what is taken away. Try adding ${math`x`} to both sides.`,
+      zh: text`这里的${math`x`}是减数，可以先在两边同时加上${math`x`}。`,
+    },
     steps: explainLinearEquation(equation),
     slips: { invertedWrongOperation: exact`${minuend} + ${difference}` },
   };

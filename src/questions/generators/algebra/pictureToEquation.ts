@@ -84,7 +84,7 @@ function explainAction(action: Action, noun: CountableNoun): Step[] {
   const changeSentence =
     change > 0
       ? {
-          en: text`Put ${change} more with them. That is adding.`,
+          en: text`Bring ${change} more. That is adding.`,
           zh: text`和另外${changed}合起来，用加法。`,
         }
       : {
@@ -94,7 +94,7 @@ function explainAction(action: Action, noun: CountableNoun): Step[] {
   return [
     {
       en: text`Start with ${toQuantity(start, noun)}.`,
-      zh: text`先有${toQuantity(start, noun)}。`,
+      zh: text`原来有${toQuantity(start, noun)}。`,
     },
     { ...changeSentence, equation: writeSentence(action) },
   ];

@@ -151,11 +151,11 @@ function askQuotient(random: Random, params: Params): Problem {
     steps: [
       changesDivisor
         ? {
-            en: 'More shares make each share smaller: the quotient changes the opposite way to the divisor.',
+            en: 'Multiplying the divisor divides the quotient. Dividing the divisor multiplies the quotient.',
             zh: '被除数不变，除数乘几，商反而除以几；除数除以几，商反而乘几。',
           }
         : {
-            en: 'More to share makes each share bigger: the quotient changes the same way as the dividend.',
+            en: 'When the dividend is multiplied or divided by a number, so is the quotient.',
             zh: '除数不变，被除数乘几或除以几，商也乘几或除以几。',
           },
       explainChange({ en: 'So the quotient', zh: '所以商' }, quotient, effect),
@@ -195,7 +195,7 @@ function askSameQuotient(random: Random, params: Params): Problem {
       },
       explainChange(
         {
-          en: 'To keep the quotient, the dividend too',
+          en: 'To keep the quotient the same, the dividend',
           zh: '要使商不变，被除数也',
         },
         dividend,

@@ -34,8 +34,8 @@ const DEGREE_RULE = {
 };
 
 const DEGREE_HINT = {
-  en: 'Every variable counts toward the degree, even one with no exponent written.',
-  zh: '每个字母的指数都要算上，没有写出指数的字母也不能漏掉。',
+  en: 'The degree adds up the exponents. Every variable counts, even with no exponent written.',
+  zh: '次数是各字母的指数的和，没有写出指数的字母也不能漏掉。',
 };
 
 function pickExponents(random: Random, { maxExponent }: Params): Exponents {
@@ -86,6 +86,8 @@ function askMonomialCoefficient(random: Random, params: Params): Problem {
   const coefficient = createRational(numerator, denominator);
   return {
     form: 'monomialCoefficient',
+    // The only number with words would be the answer.
+    hidesNumberWords: true,
     prompt: {
       en: 'What is the coefficient of this monomial?',
       zh: '这个单项式的系数是多少？',
@@ -141,9 +143,10 @@ function askPolynomialDegree(random: Random, { maxExponent }: Params): Problem {
       zh: '先分别求出每一项的次数，再比较。',
     },
     steps: [
-      ...terms.map((term, index) => ({
-        en: text`The term ${term} has degree ${degrees[index]}.`,
-        zh: text`${term}这一项的次数是${degrees[index]}。`,
+      ...exponents.map(({ x, y }, index) => ({
+        en: text`The term ${terms[index]} has degree ${x + y}.`,
+        zh: text`${terms[index]}这一项的次数是${x + y}。`,
+        equation: y > 0 ? math`${x} + ${y} = ${x + y}` : undefined,
       })),
       {
         en: text`A polynomial takes the highest degree among its terms: ${degree}.`,
@@ -164,6 +167,8 @@ function askTermCoefficient(random: Random): Problem {
   const coefficient = polynomial[index];
   return {
     form: 'termCoefficient',
+    // The words for − 7x would be "seven", without the sign.
+    hidesNumberWords: true,
     prompt: {
       en: text`What is the coefficient of the term of degree ${3 - index}?`,
       zh: `这个多项式的${['三', '二', '一'][index]}次项的系数是多少？`,
@@ -171,8 +176,8 @@ function askTermCoefficient(random: Random): Problem {
     display: writePolynomial(polynomial),
     answer: createNumberAnswer(coefficient),
     hint: {
-      en: 'Each term keeps the sign in front of it.',
-      zh: '多项式的每一项都包括它前面的符号。',
+      en: 'Find the term by its exponent. What number, with its sign, multiplies the variable part?',
+      zh: '先根据指数找到这一项，再看它的数字因数，注意带上前面的符号。',
     },
     steps: [
       {

@@ -112,12 +112,12 @@ function explainOrder(calculation: Calculation): Step[] {
   const words = describeCalculation(calculation);
   return [
     {
-      en: `The ${firstName.en} is found first.`,
+      en: `Find the ${firstName.en} first.`,
       zh: `先求${firstName.zh}。`,
       equation: inner,
     },
     {
-      en: `Then that result is used to find the ${lastName.en}.`,
+      en: `Then use that result to find the ${lastName.en}.`,
       zh: `再用这个结果求${lastName.zh}。`,
       equation: outer,
     },
