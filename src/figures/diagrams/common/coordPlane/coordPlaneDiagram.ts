@@ -1,4 +1,4 @@
-import { clampNumber } from '../../../../math/integers';
+import { clampNumber, createRange } from '../../../../math/integers';
 import type { ChalkColor } from '../../../../types/chalk';
 import type { Sentence } from '../../../../wording/text';
 import type { StrokeStyle } from '../../../draw';
@@ -50,6 +50,10 @@ const MAX_HEIGHT = 204;
 
 export function countCells({ minimum, maximum, step = 1 }: Axis): number {
   return (maximum - minimum) / step;
+}
+
+export function listGridValues({ minimum, maximum, step = 1 }: Axis): number[] {
+  return createRange(minimum, maximum, step);
 }
 
 export function getCellSize({ xAxis, yAxis }: CoordPlaneDiagram): number {

@@ -1,4 +1,3 @@
-import { createRange } from '../../../../math/integers';
 import { math } from '../../../../math/notation';
 import type { Language } from '../../../../types/language';
 import {
@@ -11,44 +10,27 @@ import {
   fillPolygon,
 } from '../../../draw';
 import {
-  findFreePosition,
   listPositionsAround,
   listPositionsBeside,
-  offsetLabel,
   placeLabel,
 } from '../../../placeLabel';
 import {
   createScene,
-  type Label,
   type Scene,
   type SceneElement,
   type Stroke,
 } from '../../../scene';
 import { measureDirection, type Point } from '../../../vectors';
 import {
-  countCells,
+  listGridValues,
   toScenePoint,
-  type Axis,
   type CoordPlaneDiagram,
   type PlanePath,
 } from './coordPlaneDiagram';
 import { traceCurve } from './curves';
+import { drawScale } from './drawScale';
 
 const AXIS_OVERHANG = 18;
-const SCALE_STYLE = { color: 'dim', fontSize: 13 } as const;
-
-function listGridValues({ minimum, maximum, step = 1 }: Axis): number[] {
-  return createRange(minimum, maximum, step);
-}
-
-function listScaleValues(axis: Axis): number[] {
-  const hasWideLabels = axis.minimum < 0 || axis.maximum > 10;
-  const skipsAlternateLabels = countCells(axis) > (hasWideLabels ? 7 : 10);
-  const interval = (axis.step ?? 1) * (skipsAlternateLabels ? 2 : 1);
-  return listGridValues(axis).filter(
-    value => value !== 0 && value % interval === 0,
-  );
-}
 
 function drawGrid(diagram: CoordPlaneDiagram): Stroke[] {
   const { xAxis, yAxis } = diagram;
@@ -81,43 +63,6 @@ function drawPath(path: PlanePath, vertices: Point[]): SceneElement[] {
   return path.fill
     ? [fillPolygon(vertices, path.fill, 'tint'), outline]
     : [outline];
-}
-
-/** A scale number moves to the other side of its axis, or is omitted, where a graph covers it. */
-function drawScale(
-  diagram: CoordPlaneDiagram,
-  language: Language,
-  obstacles: readonly SceneElement[],
-): Label[] {
-  const entries = [
-    { content: 'O', at: [0, 0] as const, sides: [135, 45, 225] },
-    ...listScaleValues(diagram.xAxis).map(x => ({
-      content: x,
-      at: [x, 0] as const,
-      sides: [90, 270],
-    })),
-    ...listScaleValues(diagram.yAxis).map(y => ({
-      content: y,
-      at: [0, y] as const,
-      sides: [180, 0],
-    })),
-  ];
-  const labels: Label[] = [];
-  for (const { content, at, sides } of diagram.isSketch
-    ? entries.slice(0, 1)
-    : entries) {
-    const label = drawLabel(content, [0, 0], language, SCALE_STYLE);
-    const positions = sides.flatMap(side =>
-      [3, 7].map(gap =>
-        offsetLabel(toScenePoint(diagram, at), side, label, gap),
-      ),
-    );
-    const center = findFreePosition(label, positions, obstacles);
-    if (center && findFreePosition(label, [center], labels)) {
-      labels.push({ ...label, center });
-    }
-  }
-  return labels;
 }
 
 export function drawCoordPlane(
