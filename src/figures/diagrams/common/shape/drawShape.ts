@@ -33,6 +33,7 @@ import {
   findArcOffset,
   placeAngleLabel,
 } from './angleMarks';
+import { findLabelDirection } from './labelDirection';
 import { drawSegmentMarks, placeSegmentLabel } from './segmentMarks';
 import {
   isLettered,
@@ -201,8 +202,9 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
         ? undefined
         : drawMeasureLabel(angle.label, language),
   }));
+  const outlines = drawOutlines(diagram, projectPoint);
   const elements = [
-    ...drawOutlines(diagram, projectPoint),
+    ...outlines,
     ...markedAngles.flatMap(({ angle, wedge, label }) =>
       drawAngleMark(wedge, angle, angle.color ?? label?.color ?? 'mint'),
     ),
@@ -213,7 +215,8 @@ export function drawShape(diagram: ShapeDiagram, language: Language): Scene {
     const center = findLabelOrigin(diagram, name, projectPoint);
     const outward =
       measureDistance(center, point) < 1 ? 90 : measureDirection(center, point);
-    return [point, ...listPositionsAround(point, outward, label)];
+    const direction = findLabelDirection(point, outward, outlines);
+    return [point, ...listPositionsAround(point, direction, label)];
   }
 
   // The labels with the least freedom are placed first.
