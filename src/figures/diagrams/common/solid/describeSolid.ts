@@ -71,6 +71,9 @@ function getDimensionName({ shape }: Solid, dimension: Dimension): Bilingual {
 }
 
 export function describeSolid(diagram: SolidDiagram): Sentence {
+  if (diagram.description) {
+    return diagram.description;
+  }
   const name = getSolidName(diagram);
   const measures = DIMENSIONS.flatMap(dimension => {
     const value = diagram.labels?.[dimension];

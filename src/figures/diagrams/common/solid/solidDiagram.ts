@@ -1,5 +1,6 @@
 import type { Value } from '../../../../math/expression';
 import type { ChalkColor } from '../../../../types/chalk';
+import type { Sentence } from '../../../../wording/text';
 import type { Point } from '../../../vectors';
 
 export type RoundSolid =
@@ -53,6 +54,8 @@ export type SolidDiagram = Solid & {
   color?: ChalkColor;
   /** For answer options. */
   isSmall?: boolean;
+  /** Replaces the default description, which names the solid. */
+  description?: Sentence;
 };
 
 interface DimensionLine {

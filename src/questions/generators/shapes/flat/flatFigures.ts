@@ -48,6 +48,21 @@ export const SIMILAR_KINDS: Partial<Record<FlatKind, FlatKind>> = {
   cross: 'star',
 };
 
+/** In Chinese "round" and "circle" are both 圆, so these avoid the word. */
+const UNNAMED_ROUND_APPEARANCES: Partial<Record<FlatKind, string>> = {
+  circle: '像车轮一样的图形',
+  oval: '像鸡蛋一样的图形',
+};
+
+/** For an option of a prompt that names the shape, because the option's description is spoken. */
+export function hideShapeName(
+  figure: ShapeDiagram,
+  kind: FlatKind,
+): ShapeDiagram {
+  const zh = UNNAMED_ROUND_APPEARANCES[kind] ?? figure.description.zh;
+  return { ...figure, description: { ...figure.description, zh } };
+}
+
 export function createOutlineFigure(
   outline: readonly Point[],
   description: Sentence,

@@ -14,6 +14,7 @@ import { describeFeatures } from './basicShapes';
 import {
   createFlatFigure,
   createSmallOption,
+  hideShapeName,
   pickUprightFigure,
   SIMILAR_KINDS,
 } from './flatFigures';
@@ -67,7 +68,7 @@ function explainObjectShape(noun: PicturedNoun, kind: FirstKind): Step[] {
 
 function askByName(random: Random, kind: FirstKind): Problem {
   const { name } = FLAT_SHAPES[kind];
-  const correct = pickUprightFigure(random, kind);
+  const correct = hideShapeName(pickUprightFigure(random, kind), kind);
   const similarKind = SIMILAR_KINDS[kind];
   return {
     form: 'byName',
@@ -88,7 +89,8 @@ function askByName(random: Random, kind: FirstKind): Problem {
     ],
     slips: {
       confusedSimilarShapes:
-        similarKind && pickUprightFigure(random, similarKind),
+        similarKind &&
+        hideShapeName(pickUprightFigure(random, similarKind), similarKind),
     },
     identity: `name ${kind}`,
   };

@@ -17,6 +17,7 @@ import {
   type BasicKind,
 } from './basicShapes';
 import {
+  hideShapeName,
   pickTiltedFigure,
   pickUprightFigure,
   SIMILAR_KINDS,
@@ -57,7 +58,7 @@ function askByName(random: Random, { kinds }: Params): Problem {
   const kind = random.pickOne(kinds);
   const { name } = FLAT_SHAPES[kind];
   const variant = kind === 'triangle' ? random.pickOne(TRIANGLE_KINDS) : kind;
-  const correct = pickTiltedFigure(random, variant);
+  const correct = hideShapeName(pickTiltedFigure(random, variant), variant);
   const similarKind = SIMILAR_KINDS[kind];
   return {
     form: 'byName',
@@ -81,7 +82,8 @@ function askByName(random: Random, { kinds }: Params): Problem {
     ],
     slips: {
       confusedSimilarShapes:
-        similarKind && pickTiltedFigure(random, similarKind),
+        similarKind &&
+        hideShapeName(pickTiltedFigure(random, similarKind), similarKind),
     },
     identity: `name ${variant}`,
     hidesNumberWords: true,

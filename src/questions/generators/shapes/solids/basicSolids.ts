@@ -4,6 +4,8 @@ import type { FlatKind } from '../flat/outlines';
 export type BasicSolidKind = 'cube' | 'cuboid' | 'cylinder' | 'cone' | 'sphere';
 
 interface BasicSolid {
+  /** What is seen, in words that do not name the solid. */
+  appearance: Bilingual;
   /** Completes "It …" and "它……", and is true of no other basic solid. */
   trait: Bilingual;
   /** The flat shape that a child is most likely to call it. */
@@ -23,6 +25,10 @@ export const BASIC_SOLID_KINDS: readonly BasicSolidKind[] = [
 
 export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
   cube: {
+    appearance: {
+      en: 'a shape with a square on every side',
+      zh: '方方正正、每个面都一样的图形',
+    },
     trait: {
       en: 'has flat faces that are all squares',
       zh: '方方正正，每个面都是正方形',
@@ -35,6 +41,10 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
     ],
   },
   cuboid: {
+    appearance: {
+      en: 'a long shape that is flat on every side',
+      zh: '长长方方、每个面都平平的图形',
+    },
     trait: {
       en: 'is long and has only flat faces',
       zh: '长长方方，每个面都是平的',
@@ -47,6 +57,10 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
     ],
   },
   cylinder: {
+    appearance: {
+      en: 'a round shape with two flat ends',
+      zh: '上下一样粗、两头是圆的图形',
+    },
     trait: {
       en: 'can roll and has two flat ends',
       zh: '能滚动，两头是平平的圆',
@@ -60,6 +74,10 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
     ],
   },
   cone: {
+    appearance: {
+      en: 'a shape with a round bottom and a pointy top',
+      zh: '底下圆、顶上尖的图形',
+    },
     trait: {
       en: 'has a round bottom and a pointy top',
       zh: '底下圆圆的，顶上尖尖的',
@@ -72,6 +90,7 @@ export const BASIC_SOLIDS: Record<BasicSolidKind, BasicSolid> = {
     ],
   },
   sphere: {
+    appearance: { en: 'a shape that is round all over', zh: '圆滚滚的图形' },
     trait: {
       en: 'is round all over and rolls every way',
       zh: '圆滚滚的，往哪边都能滚',

@@ -1,3 +1,4 @@
+import type { SolidDiagram } from '../../../../figures/diagrams/common/solid/solidDiagram';
 import {
   createChoiceAnswer,
   pickForLevel,
@@ -18,10 +19,22 @@ const TOUCH_HINT = {
   zh: '想象摸一摸：它是平平的、圆圆的，还是尖尖的？能不能滚？',
 };
 
-function createSolidChoice(random: Random, kind: BasicSolidKind) {
+/** An option's description is spoken, so it must not repeat a name that the prompt asks for. */
+function pickUnnamedFigure(random: Random, kind: BasicSolidKind): SolidDiagram {
+  return {
+    ...pickSolidFigure(random, kind),
+    description: BASIC_SOLIDS[kind].appearance,
+  };
+}
+
+function createSolidChoice(
+  random: Random,
+  kind: BasicSolidKind,
+  pickFigure: typeof pickUnnamedFigure = pickSolidFigure,
+) {
   const { trait, similarSolidKind } = BASIC_SOLIDS[kind];
   const name = getKindName(kind);
-  const correct = pickSolidFigure(random, kind);
+  const correct = pickFigure(random, kind);
   // A cube is a cuboid, so it is never offered against one.
   const otherKinds = pickOthers(
     random,
@@ -33,7 +46,7 @@ function createSolidChoice(random: Random, kind: BasicSolidKind) {
   return {
     answer: createChoiceAnswer(
       correct,
-      otherKinds.map(other => pickSolidFigure(random, other)),
+      otherKinds.map(other => pickFigure(random, other)),
     ),
     hint: TOUCH_HINT,
     steps: [
@@ -44,7 +57,7 @@ function createSolidChoice(random: Random, kind: BasicSolidKind) {
     ],
     slips: {
       confusedSimilarSolids:
-        similarSolidKind && pickSolidFigure(random, similarSolidKind),
+        similarSolidKind && pickFigure(random, similarSolidKind),
     },
   };
 }
@@ -55,7 +68,7 @@ function askByName(random: Random, kind: BasicSolidKind): Problem {
   return {
     form: 'byName',
     prompt: { en: `Tap the ${name.en}.`, zh: `哪一个是${name.zh}？点一点它。` },
-    ...createSolidChoice(random, kind),
+    ...createSolidChoice(random, kind, pickUnnamedFigure),
     hint: {
       en: `A ${name.en} is shaped like ${example.en}.`,
       zh: `想一想${example.zh}的样子，它就是${name.zh}。`,
