@@ -29,7 +29,7 @@ export const UNITS = {
   liter: { ...defineUnit('liter', '升', 'L'), baseAmount: 1000 },
   gram: { ...defineUnit('gram', '克', 'g'), baseAmount: 1 },
   kilogram: { ...defineUnit('kilogram', '千克', 'kg'), baseAmount: 1000 },
-  tonne: { ...defineUnit('tonne', '吨'), baseAmount: 1e6 },
+  tonne: { ...defineUnit('metric ton', '吨'), baseAmount: 1e6 },
   second: { ...defineUnit('second', '秒'), baseAmount: 1 },
   minute: { ...defineUnit('minute', '分钟'), baseAmount: 60 },
   hour: { ...defineUnit('hour', '小时'), baseAmount: 3600 },

@@ -14,7 +14,7 @@ const UNIT_SCALES = {
   milliliter: 0.001,
   'cubic meter': 1000,
   kilogram: 1000,
-  tonne: 1e6,
+  'metric ton': 1e6,
   second: 1 / 60,
   hour: 60,
   day: 1440,

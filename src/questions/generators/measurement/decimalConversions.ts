@@ -47,7 +47,12 @@ interface Params {
   maxPlaces: number;
 }
 
-const MEASURE_PAIRS = [M_TO_CM, KM_TO_M, KG_TO_G, TONNE_TO_KG, SQUARE_M_TO_DM];
+// The symbol keeps a conversion with three units on one line.
+const T_TO_KG = {
+  ...TONNE_TO_KG,
+  large: { ...TONNE_TO_KG.large, symbol: 't' },
+};
+const MEASURE_PAIRS = [M_TO_CM, KM_TO_M, KG_TO_G, T_TO_KG, SQUARE_M_TO_DM];
 const VOLUME_PAIRS = [CUBIC_DM_TO_CM, CUBIC_M_TO_DM, L_TO_ML];
 const CAPACITY_PAIRS = [CUBIC_M_TO_L, CUBIC_DM_TO_ML, L_TO_CUBIC_CM];
 

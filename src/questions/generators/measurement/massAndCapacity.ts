@@ -80,12 +80,12 @@ function askTotalTonnes(random: Random): Problem {
   return {
     form: 'totalTonnes',
     prompt: {
-      en: text`One machine weighs ${unitMass}. How many tonnes do ${count} of these machines weigh?`,
+      en: text`One machine weighs ${unitMass}. How many metric tons do ${count} of these machines weigh?`,
       zh: text`一台机器重${unitMass}，${count}台这样的机器共重多少吨？`,
     },
     answer: createMeasureAnswer(total / 1000, UNITS.tonne),
     hint: {
-      en: 'Find the total in kilograms, then change it to tonnes.',
+      en: 'Find the total in kilograms, then change it to metric tons.',
       zh: '先算一共多少千克，再换算成吨。',
     },
     steps: [
