@@ -88,13 +88,15 @@ function getMaxCopyCount(
   return Math.max(1, countEquivalentChoices(distractors.map(toChoice), choice));
 }
 
-/** Options that only name lettered parts of the figure read best as A, B, C, D. */
+/** Options that only name lettered parts of the figure read best in order: "A", "B" or "Point A", "Point B". */
 function sortIfLettered(choices: Choice[]): Choice[] {
-  const getLetter = (choice: Choice) =>
+  const getName = (choice: Choice) =>
     choice.kind === 'text' ? formatLine(choice.sentence.en, 'en') : '';
-  return choices.every(choice => /^[A-Z]$/.test(getLetter(choice)))
+  return choices.every(choice =>
+    /^([A-Z][a-z]+\s)?[A-Z]$/.test(getName(choice)),
+  )
     ? [...choices].sort((left, right) =>
-        getLetter(left) < getLetter(right) ? -1 : 1,
+        getName(left) < getName(right) ? -1 : 1,
       )
     : choices;
 }
