@@ -37,9 +37,11 @@ function drawFace(
       [width, row * unitSize],
     ]),
   ];
+  // A rod's cubes are counted one by one; lines as strong would clutter a face of 100.
+  const weight = columnCount === 1 ? 'thin' : 'grid';
   return [
     fillPolygon(outline, color, 'tint'),
-    ...dividers.map(points => drawLine(points, { color, weight: 'grid' })),
+    ...dividers.map(points => drawLine(points, { color, weight })),
     drawPolygon(outline, { color, weight: 'thin' }),
   ];
 }

@@ -49,7 +49,7 @@ const PIECE_STYLES: Record<
 };
 const NOTE_WIDTH = 68;
 const NOTE_HEIGHT = 40;
-const COIN_CELL_SIZE = 59;
+const COIN_CELL_SIZE = 63;
 
 export function isNote(cents: number, currency: Currency): boolean {
   return !PIECE_STYLES[currency][cents].radius;
@@ -99,7 +99,7 @@ export function drawCoins({
   maxColumnCount,
 }: CoinsDiagram): Scene {
   const hasNotes = pieces.some(cents => isNote(cents, currency));
-  const cellWidth = hasNotes ? NOTE_WIDTH + 6 : COIN_CELL_SIZE;
+  const cellWidth = hasNotes ? NOTE_WIDTH + 9 : COIN_CELL_SIZE;
   const rowCount = Math.ceil(
     pieces.length / (maxColumnCount ?? (hasNotes ? 4 : 5)),
   );
