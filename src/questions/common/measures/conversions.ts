@@ -40,7 +40,7 @@ export function explainRate({ large, small, rate }: UnitPair): Step {
   };
 }
 
-function askToSmallUnit(pair: UnitPair, largeAmount: Value): Problem {
+export function askToSmallUnit(pair: UnitPair, largeAmount: Value): Problem {
   const { large, small, rate, mistakenRate } = pair;
   const product = math`${largeAmount} × ${rate}`;
   return {
@@ -64,7 +64,7 @@ function askToSmallUnit(pair: UnitPair, largeAmount: Value): Problem {
   };
 }
 
-function askToLargeUnit(pair: UnitPair, largeAmount: Value): Problem {
+export function askToLargeUnit(pair: UnitPair, largeAmount: Value): Problem {
   const { large, small, rate, mistakenRate } = pair;
   const smallAmount = decimal`${largeAmount} × ${rate}`;
   const quotient = math`${smallAmount} ÷ ${rate}`;

@@ -1,12 +1,19 @@
 import {
+  createRange,
+  joinAsList,
+  math,
   pickForLevel,
+  text,
+  toQuantity,
   UNITS,
   type GeneratorContext,
   type Problem,
   type Random,
 } from '../../authoring';
 import {
-  askEitherDirection,
+  askToLargeUnit,
+  askToSmallUnit,
+  explainRate,
   type UnitPair,
 } from '../../common/measures/conversions';
 import { askEstimate } from '../../common/measures/estimates';
@@ -42,12 +49,28 @@ const PAIRS: UnitPair[] = [
   },
 ];
 
+/** Counts sixties, because grade 3 does not divide by two-digit numbers. */
+function askBySixties(pair: UnitPair, count: number): Problem {
+  const { large, small, rate } = pair;
+  const total = count * rate;
+  const multiples = joinAsList(createRange(rate, total, rate));
+  return {
+    ...askToLargeUnit(pair, count),
+    steps: [
+      explainRate(pair),
+      {
+        en: text`Count by sixties: ${multiples.en}. That is ${count} sixties.`,
+        zh: text`六十、六十地数：${multiples.zh}，一共有${count}个${rate}。`,
+        equation: math`${toQuantity(total, small)} = ${toQuantity(count, large)}`,
+      },
+    ],
+  };
+}
+
 function askConversion(random: Random, { maxCount }: Params): Problem {
-  return askEitherDirection(
-    random,
-    random.pickOne(PAIRS),
-    random.pickInteger(2, maxCount),
-  );
+  const pair = random.pickOne(PAIRS);
+  const count = random.pickInteger(2, maxCount);
+  return random.pickOne([askToSmallUnit, askBySixties])(pair, count);
 }
 
 function askCompound(random: Random): Problem {
