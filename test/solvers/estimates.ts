@@ -2,8 +2,8 @@ import { evaluateInBaseUnits } from './units';
 
 // Generous real-world ranges in base units. A second option inside a range is a second right answer.
 const PLAUSIBLE_RANGES = {
-  'area of Beijing': [1e9, 2e10],
   'area of a basketball court': [200, 700],
+  'area of a big city': [1e8, 2e10],
   'area of a classroom': [30, 120],
   'area of a school desk top': [0.2, 2],
   'area of a stamp': [3e-4, 3e-3],
