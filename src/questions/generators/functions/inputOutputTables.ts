@@ -39,6 +39,8 @@ const OPERATIONS: Record<Operator, Bilingual & { inverse: Operator }> = {
 };
 
 const EXAMPLE_COUNT = 3;
+/** Grade 3 multiplies and divides within 100. */
+const MAX_TABLE_VALUE = 100;
 
 const HINT = {
   en: 'How does each top number turn into the one below it? The same rule must work every time.',
@@ -56,12 +58,16 @@ function pickTable(
 ): RuleTable {
   const operator = random.pickOne(['+', '-', '×', '×', '÷']);
   const operand = random.pickInteger(2, maxOperand);
-  const smaller = sortAscending(
-    random.pickMany(createRange(2, maxInput), EXAMPLE_COUNT + 1),
+  const toLarger = (value: number) =>
+    operator === '+' || operator === '-' ? value + operand : value * operand;
+  const smaller = random.pickWhere(
+    () =>
+      sortAscending(
+        random.pickMany(createRange(2, maxInput), EXAMPLE_COUNT + 1),
+      ),
+    values => values.every(value => toLarger(value) <= MAX_TABLE_VALUE),
   );
-  const larger = smaller.map(value =>
-    operator === '+' || operator === '-' ? value + operand : value * operand,
-  );
+  const larger = smaller.map(toLarger);
   const [inputs, outputs] =
     operator === '+' || operator === '×'
       ? [smaller, larger]
