@@ -9,10 +9,14 @@ interface ChoiceListProps {
   choices: readonly Choice[];
 }
 
+export function getPictureWidth(choices: readonly Choice[]): `${number}%` {
+  return choices.length === 3 ? '31%' : '47%';
+}
+
 /** A question's options, for reading only. */
 export function ChoiceList({ choices }: ChoiceListProps) {
   const { language } = useDisplay();
-  const pictureWidth = choices.length === 3 ? '31%' : '47%';
+  const pictureWidth = getPictureWidth(choices);
   return (
     <View style={styles.choices}>
       {choices.map((choice, index) =>

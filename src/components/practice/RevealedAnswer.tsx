@@ -7,6 +7,7 @@ import { DiagramView } from '../board/DiagramView';
 import { LargeMath } from '../board/LargeMath';
 import { MathText } from '../board/MathText';
 import { ChalkText } from '../common/ChalkText';
+import { getPictureWidth } from './ChoiceList';
 
 interface RevealedAnswerProps {
   question: Question;
@@ -18,11 +19,16 @@ export function RevealedAnswer({ question }: RevealedAnswerProps) {
 
   function renderAnswer() {
     const choice =
-      answer.kind === 'choice'
-        ? answer.choices[answer.correctIndex]
-        : undefined;
-    if (choice?.kind === 'picture') {
-      return <DiagramView diagram={choice.diagram} />;
+      answer.kind === 'choice' && answer.choices[answer.correctIndex];
+    if (choice && choice.kind === 'picture') {
+      // As wide as an option, because a question can be about size.
+      return (
+        <View
+          style={[styles.picture, { width: getPictureWidth(answer.choices) }]}
+        >
+          <DiagramView diagram={choice.diagram} />
+        </View>
+      );
     }
     const line = describeAnswer(question)[language];
     const [firstPart] = listParts(line);
@@ -44,5 +50,6 @@ export function RevealedAnswer({ question }: RevealedAnswerProps) {
 }
 
 const styles = StyleSheet.create({
-  answer: { alignSelf: 'stretch', alignItems: 'center' },
+  answer: { alignSelf: 'stretch', alignItems: 'center', gap: 4 },
+  picture: { paddingHorizontal: 6 },
 });

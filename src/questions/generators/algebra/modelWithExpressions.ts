@@ -29,10 +29,10 @@ function createPercentStory(random: Random): Story {
   return {
     form: 'percentChange',
     situation: {
-      en: text`An orchard produced ${math`x`} tonnes of pears last year. This year it produced ${toPercent(percent)} ${isIncrease ? 'more' : 'less'}.`,
+      en: text`An orchard produced ${math`x`} metric tons of pears last year. This year it produced ${toPercent(percent)} ${isIncrease ? 'more' : 'less'}.`,
       zh: text`某果园去年产梨${math`x`}吨，今年比去年${isIncrease ? '增产' : '减产'}${toPercent(percent)}。`,
     },
-    quantity: { en: 'this year’s crop in tonnes', zh: '今年产梨的吨数' },
+    quantity: { en: 'this year’s crop in metric tons', zh: '今年产梨的吨数' },
     expression: writeScaled(100 + change),
     distractors: [algebra`x + ${createDecimal(change, 2)}`],
     slips: {
