@@ -5,7 +5,7 @@ import {
   type ClockHand,
 } from '../../figures/diagrams/common/clock';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useResponse } from '../../hooks/useResponse';
+import { useResponseStore } from '../../hooks/useResponse';
 import { addMinutes, getInitialTime } from '../../practice/clockHands';
 import type { TimeAnswer } from '../../questions/answers';
 import { ChalkText } from '../common/ChalkText';
@@ -21,14 +21,13 @@ const HANDS: ClockHand[] = ['hour', 'minute'];
 /** Sets the clock without dragging. */
 export function ClockSteppers({ answer }: ClockSteppersProps) {
   const { translate, isLandscape } = useDisplay();
-  const time =
-    useResponse(state => state.response.time) ?? getInitialTime(answer);
-  const setResponse = useResponse(state => state.setResponse);
+  const responseStore = useResponseStore();
 
   function stepHand(hand: ClockHand, direction: 1 | -1) {
+    const { response, setResponse } = responseStore.getState();
     setResponse({
       time: addMinutes(
-        time,
+        response.time ?? getInitialTime(answer),
         direction * (hand === 'hour' ? 60 : answer.minuteStep),
       ),
     });

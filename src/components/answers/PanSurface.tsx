@@ -12,7 +12,10 @@ interface PanSurfaceProps {
   testID: string;
 }
 
-/** Covers its parent and reports one finger, from touch down, in the parent's coordinates. */
+/**
+ * Covers its parent and reports one finger, from touch down, in the parent's coordinates.
+ * Each render sends the gesture's configuration to the native side, so only its children should follow a drag.
+ */
 export function PanSurface({
   children,
   isEnabled,

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import type { ScratchpadStore } from '../../stores/scratchpadStore';
 import { PanSurface } from '../answers/PanSurface';
+import { ActiveStroke } from './ActiveStroke';
 import { InkLayer } from './InkLayer';
 
 interface ScratchpadProps {
@@ -8,10 +9,9 @@ interface ScratchpadProps {
   isOpen: boolean;
 }
 
-/** Finished strokes have their own layer, so that drawing costs the same however many there are. */
 export function Scratchpad({ store, isOpen }: ScratchpadProps) {
-  const { strokes, activeStroke, startStroke, extendStroke, finishStroke } =
-    useStore(store);
+  const strokes = useStore(store, state => state.strokes);
+  const { startStroke, extendStroke, finishStroke } = store.getState();
   return (
     (isOpen || strokes.length > 0) && (
       <PanSurface
@@ -22,7 +22,7 @@ export function Scratchpad({ store, isOpen }: ScratchpadProps) {
         onEnd={finishStroke}
       >
         <InkLayer strokes={strokes} />
-        <InkLayer strokes={[activeStroke]} />
+        <ActiveStroke store={store} />
       </PanSurface>
     )
   );
