@@ -9,14 +9,14 @@ import { AppRoot } from './src/components/app/AppRoot';
 import { COLORS } from './src/config/theme';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import type { Services } from './src/services/Services';
-import { createAppRuntime } from './src/stores/appRuntime';
+import { startAppRuntime } from './src/stores/appRuntime';
 
 interface AppProps {
   services: Services;
 }
 
 export function App({ services }: AppProps) {
-  const [runtime] = useState(() => createAppRuntime(services));
+  const [runtime] = useState(() => startAppRuntime(services));
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />

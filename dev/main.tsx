@@ -1,12 +1,12 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createBrowserServices } from './browser/createBrowserServices';
-import { openIndexedDbFileSystem } from './browser/openIndexedDbFileSystem';
+import { createIndexedDbFileSystem } from './browser/createIndexedDbFileSystem';
 import { addSampleFamily } from './sample/addSampleFamily';
 
 const query = new URLSearchParams(location.search);
 const isSample = query.has('sample');
-const fileSystem = await openIndexedDbFileSystem(
+const fileSystem = createIndexedDbFileSystem(
   isSample ? 'chalktrail-sample' : 'chalktrail',
 );
 

@@ -16,15 +16,19 @@ export interface AppRuntime {
   gateStore: StoreApi<GateState>;
 }
 
-export function createAppRuntime(services: Services): AppRuntime {
+/** Also starts reading the stored data, so that the reads overlap the first render. */
+export function startAppRuntime(services: Services): AppRuntime {
   const noticeStore = createNoticeStore(services);
   const learnerStore = createLearnerStore(services, noticeStore);
+  const gateStore = createGateStore(services);
+  learnerStore.getState().loadLearners();
+  gateStore.getState().loadLock();
   return {
     services,
     voiceQueue: new VoiceQueue(services.speaker, services.logError),
     noticeStore,
     learnerStore,
     sessionStore: createSessionStore(services, learnerStore, noticeStore),
-    gateStore: createGateStore(services),
+    gateStore,
   };
 }

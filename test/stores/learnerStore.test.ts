@@ -1,15 +1,15 @@
 import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
-import { createAppRuntime } from '../../src/stores/appRuntime';
+import { startAppRuntime } from '../../src/stores/appRuntime';
 import { MemoryRepository } from '../fakes/MemoryRepository';
 
 test('a learner who could not be saved stays usable, and the failure is shown', async () => {
-  const repository = Object.assign(new MemoryRepository(), {
-    shouldFailNextWrite: true,
-  });
-  const { learnerStore, noticeStore } = createAppRuntime({
+  const repository = new MemoryRepository();
+  const { learnerStore, noticeStore } = startAppRuntime({
     repository,
     logError: jest.fn(),
   });
+  await waitForPendingPromises();
+  repository.shouldFailNextWrite = true;
   learnerStore
     .getState()
     .addLearner({ name: 'Mia', grade: 'G3', language: 'en' });
@@ -22,10 +22,10 @@ test('a launch that cannot list the learners fails instead of showing an empty a
   const repository = Object.assign(new MemoryRepository(), {
     listLearners: () => Promise.reject(new Error('EIO')),
   });
-  const { learnerStore } = createAppRuntime({
+  const { learnerStore } = startAppRuntime({
     repository,
     logError: jest.fn(),
   });
-  await learnerStore.getState().loadLearners();
+  await waitForPendingPromises();
   expect(learnerStore.getState().status).toBe('failed');
 });

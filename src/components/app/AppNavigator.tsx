@@ -4,7 +4,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { COLORS } from '../../config/theme';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootStackParams } from '../../types/navigation';
@@ -44,7 +44,7 @@ function renderAdultLayout({ children }: { children: ReactElement }) {
   return <LearnerScope isForAdult>{children}</LearnerScope>;
 }
 
-export function AppNavigator() {
+export const AppNavigator = memo(function AppNavigator() {
   const { gateStore } = useRuntime();
 
   function revokePassOutsideAdultRoutes(state: NavigationState | undefined) {
@@ -91,4 +91,4 @@ export function AppNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

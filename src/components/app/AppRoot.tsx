@@ -16,11 +16,6 @@ export function AppRoot() {
   const isInForeground = useIsAppInForeground();
   const [hasCrashed, setCrashed] = useState(false);
 
-  useEffect(() => {
-    gateStore.getState().loadLock();
-    loadLearners();
-  }, [gateStore, loadLearners]);
-
   useEffect(
     () => gateStore.getState().revokePass(),
     [gateStore, isInForeground, hasCrashed],
@@ -44,11 +39,12 @@ export function AppRoot() {
         <CrashScreen onRestart={() => setCrashed(false)} />
       ) : (
         <RenderGuard onError={handleRenderError} fallback={null}>
-          {status === 'ready' && <AppNavigator />}
-          {status === 'failed' && (
+          {status === 'failed' ? (
             <Screen>
               <LoadFailure onRetry={loadLearners} />
             </Screen>
+          ) : (
+            <AppNavigator />
           )}
         </RenderGuard>
       )}

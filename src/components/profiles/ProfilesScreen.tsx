@@ -11,6 +11,7 @@ import { Wordmark } from './Wordmark';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { language, translate, typeScale, isLandscape } = useDisplay();
+  const isLoading = useLearnerStore(state => state.status === 'loading');
   const learners = useLearnerStore(state => state.learners);
   const selectLearner = useLearnerStore(state => state.selectLearner);
   const setGuestLanguage = useLearnerStore(state => state.setGuestLanguage);
@@ -35,47 +36,51 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           <View style={[styles.languages, { minWidth: 150 * typeScale }]}>
             <LanguageOptions language={language} onSelect={setGuestLanguage} />
           </View>
-          <FlatList
-            data={learners}
-            initialNumToRender={4}
-            windowSize={3}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={
-              <>
-                {!isLandscape && <Wordmark />}
-                <ChalkText size={19} isCentered>
-                  {translate(
-                    learners.length > 0
-                      ? 'profiles.question'
-                      : 'profiles.emptyTitle',
-                  )}
-                </ChalkText>
-              </>
-            }
-            ListEmptyComponent={
-              <ChalkText
-                size={15}
-                color="dim"
-                isCentered
-                style={styles.message}
-              >
-                {translate('profiles.emptyMessage')}
-              </ChalkText>
-            }
-            renderItem={({ item }) => (
-              <LearnerCard
-                learner={item}
-                onOpen={() => openLearner(item.id, 'Home')}
-                onEdit={() => openLearner(item.id, 'EditLearner')}
+          {!isLoading && (
+            <>
+              <FlatList
+                data={learners}
+                initialNumToRender={4}
+                windowSize={3}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                  <>
+                    {!isLandscape && <Wordmark />}
+                    <ChalkText size={19} isCentered>
+                      {translate(
+                        learners.length > 0
+                          ? 'profiles.question'
+                          : 'profiles.emptyTitle',
+                      )}
+                    </ChalkText>
+                  </>
+                }
+                ListEmptyComponent={
+                  <ChalkText
+                    size={15}
+                    color="dim"
+                    isCentered
+                    style={styles.message}
+                  >
+                    {translate('profiles.emptyMessage')}
+                  </ChalkText>
+                }
+                renderItem={({ item }) => (
+                  <LearnerCard
+                    learner={item}
+                    onOpen={() => openLearner(item.id, 'Home')}
+                    onEdit={() => openLearner(item.id, 'EditLearner')}
+                  />
+                )}
               />
-            )}
-          />
-          <Button
-            variant="main"
-            icon="plus"
-            label={translate('profiles.add')}
-            onPress={() => navigation.navigate('AddLearner')}
-          />
+              <Button
+                variant="main"
+                icon="plus"
+                label={translate('profiles.add')}
+                onPress={() => navigation.navigate('AddLearner')}
+              />
+            </>
+          )}
         </View>
       </View>
     </Screen>
