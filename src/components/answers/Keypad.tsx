@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../config/theme';
 import { useDisplay, type Display } from '../../hooks/useDisplay';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import type { MessageKey } from '../../i18n/translate';
 import type { KeypadKey } from '../../practice/keypadEntry';
 import { KEY_GAP } from '../layout/boardMetrics';
 import { KeypadButton } from './KeypadButton';
@@ -24,6 +25,13 @@ const KEY_ROWS = {
     full: ['1 2 3 4 5 backspace', '6 7 8 9 0 /', '- .'],
     digitsOnly: ['1 2 3 4 5', '6 7 8 9 0', 'backspace'],
   },
+};
+
+const KEY_NAMES: Partial<Record<KeypadKey, MessageKey>> = {
+  backspace: 'keypad.backspace',
+  '.': 'keypad.point',
+  '-': 'keypad.minus',
+  '/': 'keypad.fractionBar',
 };
 
 function getKeyHeight({ isLandscape, isTablet, touchSize }: Display): number {
@@ -54,6 +62,8 @@ export function Keypad({
             <View key={key} style={[styles.cell, { width: keyWidth }]}>
               <KeypadButton
                 keypadKey={key}
+                name={KEY_NAMES[key] ? display.translate(KEY_NAMES[key]) : key}
+                typeScale={display.typeScale}
                 onPress={pressKey}
                 isDisabled={isDisabled}
               />

@@ -1,8 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../config/theme';
-import { useDisplay } from '../../hooks/useDisplay';
-import type { MessageKey } from '../../i18n/translate';
 import type { KeypadKey } from '../../practice/keypadEntry';
 import { ChalkText } from '../common/ChalkText';
 import { Icon } from '../common/Icon';
@@ -10,25 +8,20 @@ import { Touchable } from '../common/Touchable';
 
 interface KeypadButtonProps {
   keypadKey: KeypadKey;
+  name: string;
+  typeScale: number;
   onPress: (key: KeypadKey) => void;
   isDisabled?: boolean;
 }
 
-const KEY_NAMES: Partial<Record<KeypadKey, MessageKey>> = {
-  backspace: 'keypad.backspace',
-  '.': 'keypad.point',
-  '-': 'keypad.minus',
-  '/': 'keypad.fractionBar',
-};
-
+/** Reads no context, so that a language switch renders only the keys whose names change. */
 export const KeypadButton = memo(function KeypadButton({
   keypadKey,
+  name,
+  typeScale,
   onPress,
   isDisabled,
 }: KeypadButtonProps) {
-  const { translate, typeScale } = useDisplay();
-  const nameKey = KEY_NAMES[keypadKey];
-
   function renderFace() {
     if (keypadKey === 'backspace') {
       return <Icon name="backspace-outline" size={22 * typeScale} />;
@@ -51,7 +44,7 @@ export const KeypadButton = memo(function KeypadButton({
 
   return (
     <Touchable
-      aria-label={nameKey ? translate(nameKey) : keypadKey}
+      aria-label={name}
       disabled={isDisabled}
       onPress={() => onPress(keypadKey)}
       style={[styles.key, isDisabled && styles.disabled]}
