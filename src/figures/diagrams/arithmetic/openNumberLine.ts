@@ -76,7 +76,7 @@ export function describeOpenNumberLine({
       zh: text`在数线上从${start}出发。`,
     },
     ...jumps.map(({ size, endValue }) => ({
-      en: text`Jump ${direction} by ${size ?? 'an unknown amount'}${endValue === undefined ? '' : text`, endValue on ${endValue}`}.`,
+      en: text`Jump ${direction} by ${size ?? 'an unknown amount'}${endValue === undefined ? '' : text`, landing on ${endValue}`}.`,
       zh: text`向${direction === 'forward' ? '右' : '左'}跳${size ?? '一段未知的距离'}${endValue === undefined ? '' : text`，到${endValue}`}。`,
     })),
   ]);
