@@ -121,7 +121,7 @@ function askLastJump(calculation: AdditiveCalculation): Problem {
     },
     steps: [
       {
-        en: text`The jumps must make ${right}. Subtract the ones that are shown.`,
+        en: text`The jumps must make ${right}. Subtract the distance already jumped.`,
         zh: text`一共要跳${right}，去掉已经跳过的。`,
         equation: math`${joinValues([right, ...shownJumps.map(jump => jump.right)], '-')} = ${lastJump.right}`,
       },

@@ -86,7 +86,7 @@ function askUnitFractionCount(unit: Rational, whole: number): Problem {
       },
       {
         en: text`There are ${whole} wholes, so multiply.`,
-        zh: text`${whole}里面${unit}的个数，就是${unit.denominator}的${whole}倍。`,
+        zh: text`${whole}里面有${whole}个${1}，每个${1}里面都有${unit.denominator}个${unit}，用乘法。`,
         equation: math`${whole} ÷ ${unit} = ${whole} × ${unit.denominator} = ${quotient}`,
       },
     ],

@@ -124,7 +124,7 @@ function askWhichIsSimplest(random: Random): Problem {
     },
     answer: createChoiceAnswer(simplest, reducibles),
     hint: {
-      en: 'Check each fraction. Can its numerator and denominator still be divided by the same number?',
+      en: 'Check each fraction. Do its numerator and denominator share a factor greater than one?',
       zh: '逐个看一看：分子和分母还能同时除以几？',
     },
     steps: [

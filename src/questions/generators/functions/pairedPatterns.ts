@@ -118,8 +118,8 @@ function askMultiple(random: Random, { maxIncrease }: Params): Problem {
     diagram,
     answer: createNumberAnswer(multiple, { layout: math`y = □ × x` }),
     hint: {
-      en: 'Skip the first column. In the others, divide the bottom number by the top one.',
-      zh: '从第二列起，用下面的数除以上面的数。',
+      en: 'Skip the column of zeros. In the others, divide the bottom number by the top one.',
+      zh: '跳过都是零的那一列，用下面的数除以上面的数。',
     },
     steps: [
       {

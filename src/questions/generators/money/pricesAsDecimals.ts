@@ -1,6 +1,7 @@
 import {
   createDecimal,
   getMainMoneyUnit,
+  joinSentences,
   math,
   MONEY_UNITS,
   text,
@@ -106,6 +107,13 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
   const smallCoins = pieces.filter(piece => piece < 100);
   const problem = askDecimal(cents, currency);
   const amount = toNamedUnits(cents, currency);
+  const smallCoinsStep = joinSentences([
+    {
+      en: `Start with the coins worth less than one ${unit.one}.`,
+      zh: `先看面值不满一${unit.zh}的硬币。`,
+    },
+    explainTotal(smallCoins, currency),
+  ]);
   return {
     ...problem,
     form: 'piecesToDecimal',
@@ -115,7 +123,7 @@ function askPicturedDecimal(cents: number, currency: Currency): Problem {
     },
     diagram: createCoinsPicture(pieces, currency),
     steps: [
-      ...(smallCoins.length > 1 ? [explainTotal(smallCoins, currency)] : []),
+      ...(smallCoins.length > 1 ? [smallCoinsStep] : []),
       {
         en: text`All the money together is ${amount}.`,
         zh: text`所有的钱合起来是${amount}。`,

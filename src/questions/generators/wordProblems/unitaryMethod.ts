@@ -72,7 +72,7 @@ function askNewAmount(data: RateData): Problem {
       explainRate(data),
       {
         en: text`Multiply to find the amount for ${target}.`,
-        zh: text`${target}就是${newCount}个${toQuantity(rate, amountUnit)}，用乘法。`,
+        zh: text`再求${newCount}个${toQuantity(rate, amountUnit)}是多少，用乘法。`,
         equation: math`${rate} × ${newCount} = ${rate * newCount}`,
       },
     ],
