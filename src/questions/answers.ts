@@ -2,6 +2,7 @@ import type { Diagram } from '../figures/diagrams';
 import type { ClockTime } from '../figures/diagrams/common/clock';
 import type { Point } from '../figures/vectors';
 import type { Expression, Unit, Value } from '../math/expression';
+import { math } from '../math/notation';
 import { BOX, toDecimal, toExpression, toQuantity } from '../math/values';
 import type { Currency } from '../types/language';
 import type { Sentence } from '../wording/text';
@@ -92,6 +93,14 @@ export function createNumberAnswer(
       layout: unit ? toQuantity(layout, unit) : layout,
     },
   );
+}
+
+/** `percent` is the number before the sign: 45 for 45%. */
+export function createPercentAnswer(
+  percent: Value,
+  options?: Pick<KeypadOptions, 'form'>,
+): KeypadAnswer {
+  return createNumberAnswer(percent, { layout: math`□%`, ...options });
 }
 
 /** The problem's slips become options first, then `distractors` in order. Duplicates are dropped. */

@@ -79,8 +79,8 @@ function formatAnswer({ answer }: Question): string {
   );
 }
 
-/** Tests whether an example has the answer of `original`, or a step with all of its numbers, as 3 + 3 = 6 has. */
-function createGiveawayTest(
+/** The predicate is true when an example has the answer of `original`, or a step with all of its numbers, as 3 + 3 = 6 has. */
+function createRevealPredicate(
   original: Question,
 ): (example: Question) => boolean {
   const answer = formatAnswer(original);
@@ -104,7 +104,7 @@ export function pickSimilarQuestion(
 ): Question {
   const random = new Random(seed);
   const originalIdentity = getIdentity(original);
-  const doesRevealOriginal = createGiveawayTest(original);
+  const doesRevealOriginal = createRevealPredicate(original);
   const candidates: { question: Question; penalty: number }[] = [];
   for (let drawCount = 0; drawCount < MAX_DRAWS_PER_LEVEL; drawCount++) {
     const question = buildQuestion(topic, {

@@ -37,7 +37,7 @@ function drawFace(
       [width, row * unitSize],
     ]),
   ];
-  // A rod's cubes are counted one by one; lines as strong would clutter a face of 100.
+  // A rod's cubes must be countable; 'thin' dividers would clutter a face of 100.
   const weight = columnCount === 1 ? 'thin' : 'grid';
   return [
     fillPolygon(outline, color, 'tint'),

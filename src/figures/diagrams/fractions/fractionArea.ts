@@ -15,14 +15,14 @@ export interface FractionAreaDiagram {
   isSquare?: boolean;
 }
 
-const OBLONG = { width: 190, height: 90 };
-const SQUARE = { width: 130, height: 130 };
+const RECTANGLE_SIZE = { width: 190, height: 90 };
+const SQUARE_SIZE = { width: 130, height: 130 };
 
 export function drawFractionArea(
   { columns, rows, isSquare }: FractionAreaDiagram,
   language: Language,
 ): Scene {
-  const whole = isSquare ? SQUARE : OBLONG;
+  const whole = isSquare ? SQUARE_SIZE : RECTANGLE_SIZE;
   const shadedWidth = (whole.width * columns.numerator) / columns.denominator;
   const shadedHeight = (whole.height * rows.numerator) / rows.denominator;
   return createScene([

@@ -123,7 +123,7 @@ function askOverlappingJobs(random: Random, { sideJobCount }: Params): Problem {
 
 /** How an odd `count` keeps the pan full. */
 function explainTakingTurns(count: number): Step {
-  const opening =
+  const prefix =
     count > 3
       ? {
           en: 'Cook pairs until three are left. Those take turns',
@@ -131,8 +131,8 @@ function explainTakingTurns(count: number): Step {
         }
       : { en: 'The three take turns', zh: '三张饼轮换着烙' };
   return {
-    en: `${opening.en}: first and second, then first and third, then second and third.`,
-    zh: `${opening.zh}：先烙第一、二张，再烙第一、三张，最后烙第二、三张，每次各烙一面。`,
+    en: `${prefix.en}: first and second, then first and third, then second and third.`,
+    zh: `${prefix.zh}：先烙第一、二张，再烙第一、三张，最后烙第二、三张，每次各烙一面。`,
   };
 }
 

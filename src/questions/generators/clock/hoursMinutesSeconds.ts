@@ -50,7 +50,7 @@ const PAIRS: UnitPair[] = [
 ];
 
 /** Counts sixties, because grade 3 does not divide by two-digit numbers. */
-function askBySixties(pair: UnitPair, count: number): Problem {
+function askToLargeUnitByCounting(pair: UnitPair, count: number): Problem {
   const { large, small, rate } = pair;
   const total = count * rate;
   const multiples = joinAsList(createRange(rate, total, rate));
@@ -70,7 +70,10 @@ function askBySixties(pair: UnitPair, count: number): Problem {
 function askConversion(random: Random, { maxCount }: Params): Problem {
   const pair = random.pickOne(PAIRS);
   const count = random.pickInteger(2, maxCount);
-  return random.pickOne([askToSmallUnit, askBySixties])(pair, count);
+  return random.pickOne([askToSmallUnit, askToLargeUnitByCounting])(
+    pair,
+    count,
+  );
 }
 
 function askCompound(random: Random): Problem {

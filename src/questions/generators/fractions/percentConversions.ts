@@ -1,6 +1,7 @@
 import {
   createDecimal,
   createNumberAnswer,
+  createPercentAnswer,
   createRange,
   createRational,
   decimal,
@@ -9,11 +10,9 @@ import {
   text,
   toDecimal,
   toFraction,
-  type KeypadAnswer,
   type Problem,
   type Random,
   type Step,
-  type Value,
 } from '../../authoring';
 import { convertToPercent } from '../../common/fractions/calculations';
 import {
@@ -31,13 +30,6 @@ const HUNDREDTHS_HINT = {
   en: 'Percent means out of one hundred. How many hundredths is this?',
   zh: '百分之几就是几个百分之一。想一想这里有几个百分之一。',
 };
-
-function createPercentAnswer(value: Value): KeypadAnswer {
-  return createNumberAnswer(decimal`${value} × 100`, {
-    layout: math`□%`,
-    form: 'decimal',
-  });
-}
 
 function explainHundredthsAsPercent(percent: number): Step {
   return {
@@ -71,7 +63,7 @@ function askShadedPercent(random: Random): Problem {
       zh: '涂色部分占大正方形的百分之几？',
     },
     diagram: { type: 'hundredthsGrid', shadedCount },
-    answer: createPercentAnswer(createDecimal(shadedCount, 2)),
+    answer: createPercentAnswer(shadedCount, { form: 'decimal' }),
     hint: HUNDREDTHS_HINT,
     steps: [
       {
@@ -99,7 +91,9 @@ function askFractionAsPercent(
       zh: '把分数化成百分数，百分号前可以是小数。',
     },
     display: math`${fraction} = □%`,
-    answer: createPercentAnswer(fraction),
+    answer: createPercentAnswer(decimal`${fraction} × 100`, {
+      form: 'decimal',
+    }),
     hint: {
       en: 'Write the fraction as a decimal first, then as a percent.',
       zh: '先把分数化成小数，再化成百分数。',
@@ -127,7 +121,7 @@ function askDecimalAsPercent(random: Random, params: Params): Problem {
     form: 'decimalToPercent',
     prompt: { en: 'Write the decimal as a percent.', zh: '把小数化成百分数。' },
     display: math`${value} = □%`,
-    answer: createPercentAnswer(value),
+    answer: createPercentAnswer(percent, { form: 'decimal' }),
     hint: HUNDREDTHS_HINT,
     steps: [
       {

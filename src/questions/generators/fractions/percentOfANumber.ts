@@ -1,6 +1,7 @@
 import {
   COUNT_UNITS,
   createNumberAnswer,
+  createPercentAnswer,
   createRange,
   createRational,
   math,
@@ -116,7 +117,7 @@ function askPercent({ percent, whole, part }: Portion): Problem {
     },
     // Equal parts would let the percent be read from the bar.
     diagram: createShareBar(share, whole, part, { isDivided: false }),
-    answer: createNumberAnswer(percent, { layout: math`□%`, form: 'integer' }),
+    answer: createPercentAnswer(percent, { form: 'integer' }),
     hint: {
       en: 'Divide the part by the whole, then write the result as a percent.',
       zh: '用部分除以整体，再把结果化成百分数。',

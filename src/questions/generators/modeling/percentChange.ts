@@ -1,6 +1,7 @@
 import {
   createDecimal,
   createNumberAnswer,
+  createPercentAnswer,
   createRational,
   decimal,
   exact,
@@ -71,7 +72,7 @@ function askPercentOfChange(
     form: isIncrease ? 'percentIncrease' : 'percentDecrease',
     prompt: askPercent(toQuantity(before, unit), toQuantity(after, unit)),
     diagram: createChangeBars(names, change, before),
-    answer: createNumberAnswer(percent, { layout: math`□%` }),
+    answer: createPercentAnswer(percent),
     hint: {
       en: 'Find the amount of change, then compare it with the original amount.',
       zh: text`先求相差的量，再看它占原来的量（单位“${1}”）的百分之几。`,

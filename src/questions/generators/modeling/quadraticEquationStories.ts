@@ -2,6 +2,7 @@ import {
   COUNT_UNITS,
   createDecimal,
   createNumberAnswer,
+  createPercentAnswer,
   decimal,
   defineNoun,
   exact,
@@ -103,7 +104,7 @@ function askGrowthRate(random: Random): Problem {
       en: text`A town had ${start} charging stations for electric cars. Two years later it has ${end}. The number grew by the same percent each year. What percent?`,
       zh: text`某市原有充电桩${start}个，两年后增加到${end}个。每年的增长率相同，求这个增长率。`,
     },
-    answer: createNumberAnswer(percent, { layout: math`□%` }),
+    answer: createPercentAnswer(percent),
     hint: {
       en: 'Each year multiplies the number by the same factor, so two years multiply it by the square.',
       zh: '第二年是在第一年的基础上增长的，要连续乘两次相同的倍数。',

@@ -18,9 +18,9 @@ interface QuadraticModel {
   rejection: Sentence;
 }
 
-export function createQuadraticStoryHint(firstMove: Sentence): Sentence {
+export function createQuadraticStoryHint(setupHint: Sentence): Sentence {
   return joinSentences([
-    firstMove,
+    setupHint,
     {
       en: 'Write an equation, and keep the root that fits the story.',
       zh: '列方程求解，再检验哪个根符合题意。',

@@ -1,6 +1,7 @@
 import {
   createChoiceAnswer,
   createDecimal,
+  createPercentAnswer,
   decimal,
   exact,
   joinSentences,
@@ -16,7 +17,6 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { pickYearlyChange, type YearlyChange } from './growthStories';
-import { createPercentAnswer } from './percents';
 
 function explainFactor({ percent, operator, factor }: YearlyChange): Step {
   return {

@@ -1,4 +1,5 @@
 import {
+  createPercentAnswer,
   exact,
   joinSentences,
   math,
@@ -13,11 +14,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import {
-  createPercentAnswer,
-  createPercentEquation,
-  describeDiscount,
-} from './percents';
+import { createPercentEquation, describeDiscount } from './percents';
 
 interface Params {
   percentsOff: number[];

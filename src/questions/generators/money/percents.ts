@@ -1,19 +1,13 @@
 import { spellEachDigit } from '../../../wording/numerals';
 import {
-  createNumberAnswer,
   decimal,
   math,
   text,
   toPercent,
   type Expression,
-  type KeypadAnswer,
   type Sentence,
   type Value,
 } from '../../authoring';
-
-export function createPercentAnswer(percent: Value): KeypadAnswer {
-  return createNumberAnswer(percent, { layout: math`□%` });
-}
 
 /** 36 ÷ 80 = 0.45 = 45%. */
 export function createPercentEquation(part: Value, whole: Value): Expression {

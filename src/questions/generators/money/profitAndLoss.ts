@@ -1,4 +1,5 @@
 import {
+  createPercentAnswer,
   decimal,
   exact,
   getMainMoneyUnit,
@@ -19,11 +20,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer, type Offer } from './goods';
-import {
-  createPercentAnswer,
-  createPercentEquation,
-  describeDiscount,
-} from './percents';
+import { createPercentEquation, describeDiscount } from './percents';
 
 interface Params {
   /** Of the cost. A negative percent is a loss. */

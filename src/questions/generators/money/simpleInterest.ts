@@ -1,5 +1,6 @@
 import {
   createDecimal,
+  createPercentAnswer,
   decimal,
   exact,
   joinSentences,
@@ -18,7 +19,7 @@ import {
   type Step,
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
-import { createPercentAnswer, createPercentEquation } from './percents';
+import { createPercentEquation } from './percents';
 
 interface Params {
   /** Yearly rates in hundredths of a percent: 275 is 2.75%. */

@@ -1,5 +1,6 @@
 import {
   createDecimal,
+  createPercentAnswer,
   decimal,
   exact,
   joinSentences,
@@ -17,7 +18,7 @@ import {
 } from '../../authoring';
 import { createAmountAnswer, toAmount } from './amounts';
 import { COSTLY_PRODUCTS, pickOffer } from './goods';
-import { createPercentAnswer, createPercentEquation } from './percents';
+import { createPercentEquation } from './percents';
 
 interface Params {
   taxPercents: number[];

@@ -75,18 +75,18 @@ export function explainRatioValue(ratio: SpecialRatio): Step[] {
   const { opposite, adjacent, hypotenuse } = squaredSides;
   const angle = math`${ratio.angle}°`;
   const { numeratorSide, denominatorSide, en, zh } = TRIG_RATIOS[ratio.name];
-  const [top, bottom] = [numeratorSide, denominatorSide].map(side =>
+  const [numerator, denominator] = [numeratorSide, denominatorSide].map(side =>
     writeSquareRoot(createRational(squaredSides[side])),
   );
   const needsRationalizing = !Number.isInteger(
     Math.sqrt(squaredSides[denominatorSide]),
   );
   const quotient = needsRationalizing
-    ? math`${top}/${bottom}`
+    ? math`${numerator}/${denominator}`
     : writeRatioValue(ratio);
   const rationalizing = {
-    en: text`Multiply the numerator and denominator by ${bottom}.`,
-    zh: text`分子和分母同时乘${bottom}，化去分母中的根号。`,
+    en: text`Multiply the numerator and denominator by ${denominator}.`,
+    zh: text`分子和分母同时乘${denominator}，化去分母中的根号。`,
     equation: math`${quotient} = ${writeRatioValue(ratio)}`,
   };
   const diagram: Diagram = {

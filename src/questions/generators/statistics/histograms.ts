@@ -1,6 +1,7 @@
 import {
   COUNT_UNITS,
   createNumberAnswer,
+  createPercentAnswer,
   createRange,
   decimal,
   math,
@@ -33,7 +34,7 @@ interface HistogramContext {
   title: Bilingual;
   axisTitle: Bilingual;
   /** Completes "How many students … less than 80 points?" and "……低于80分". */
-  amountLead: Bilingual;
+  amountPrefix: Bilingual;
   unit: Unit;
   firstEdge: number;
   binWidth: number;
@@ -49,7 +50,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Heights in our class', zh: '全班同学的身高' },
     axisTitle: { en: 'Height (cm)', zh: '身高（厘米）' },
-    amountLead: { en: 'have a height of', zh: '身高' },
+    amountPrefix: { en: 'have a height of', zh: '身高' },
     unit: UNITS.centimeter,
     firstEdge: 145,
     binWidth: 5,
@@ -57,7 +58,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Science quiz results', zh: '科学测验成绩' },
     axisTitle: { en: 'Quiz score (points)', zh: '测验成绩（分）' },
-    amountLead: { en: 'scored', zh: '成绩' },
+    amountPrefix: { en: 'scored', zh: '成绩' },
     unit: SCORE_UNIT,
     firstEdge: 50,
     binWidth: 10,
@@ -65,7 +66,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'How long we exercise', zh: '同学们的锻炼情况' },
     axisTitle: { en: 'Daily exercise (minutes)', zh: '每天锻炼时间（分钟）' },
-    amountLead: { en: 'exercise for', zh: '锻炼时间' },
+    amountPrefix: { en: 'exercise for', zh: '锻炼时间' },
     unit: UNITS.minute,
     firstEdge: 10,
     binWidth: 10,
@@ -73,7 +74,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'How heavy our backpacks are', zh: '同学们的书包有多重' },
     axisTitle: { en: 'Backpack mass (kg)', zh: '书包质量（千克）' },
-    amountLead: { en: 'carry', zh: '书包质量' },
+    amountPrefix: { en: 'carry', zh: '书包质量' },
     unit: UNITS.kilogram,
     firstEdge: 2,
     binWidth: 1,
@@ -81,7 +82,7 @@ const CONTEXTS: HistogramContext[] = [
   {
     title: { en: 'Field day results', zh: '运动会成绩' },
     axisTitle: { en: 'Softball throw (m)', zh: '掷垒球成绩（米）' },
-    amountLead: { en: 'threw', zh: '成绩' },
+    amountPrefix: { en: 'threw', zh: '成绩' },
     unit: UNITS.meter,
     firstEdge: 12,
     binWidth: 4,
@@ -114,7 +115,7 @@ function createHistogram(
 }
 
 function askCumulativeCount(random: Random, data: HistogramData): Problem {
-  const { edges, counts, unit, amountLead } = data;
+  const { edges, counts, unit, amountPrefix } = data;
   const index = random.pickInteger(2, 3);
   const edge = toQuantity(edges[index], unit);
   const isAtLeast = random.pickBoolean();
@@ -122,8 +123,8 @@ function askCumulativeCount(random: Random, data: HistogramData): Problem {
   return {
     form: isAtLeast ? 'countAtLeast' : 'countBelow',
     prompt: {
-      en: text`Each bar includes its left end. How many students ${amountLead.en} ${isAtLeast ? 'at least' : 'less than'} ${edge}?`,
-      zh: text`每组含最小值，不含最大值。${amountLead.zh}${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
+      en: text`Each bar includes its left end. How many students ${amountPrefix.en} ${isAtLeast ? 'at least' : 'less than'} ${edge}?`,
+      zh: text`每组含最小值，不含最大值。${amountPrefix.zh}${isAtLeast ? '不低于' : '低于'}${edge}的有多少人？`,
     },
     diagram: createHistogram(data),
     answer: createNumberAnswer(sumNumbers(selected), {
@@ -164,7 +165,7 @@ function askBinPercent(random: Random, data: HistogramData): Problem {
       zh: text`${edges[index]}到${edges[index + 1]}这一组的人数占总人数的百分之几？`,
     },
     diagram: createHistogram(data),
-    answer: createNumberAnswer(percent, { layout: math`□%` }),
+    answer: createPercentAnswer(percent),
     hint: {
       en: 'First find how many students there are in all.',
       zh: '先求出总人数。',

@@ -1,6 +1,7 @@
 import {
   COUNT_UNITS,
   createNumberAnswer,
+  createPercentAnswer,
   decimal,
   joinValues,
   math,
@@ -71,7 +72,7 @@ function askMissingPercent(data: PieData): Problem {
       zh: `选${target.name.zh}的人数占总人数的百分之几？`,
     },
     diagram: createChart(data, target),
-    answer: createNumberAnswer(target.count, { layout: math`□%` }),
+    answer: createPercentAnswer(target.count),
     hint: {
       en: text`All the sectors together make ${toPercent(100)}.`,
       zh: text`各部分所占的百分比之和是${toPercent(100)}。`,

@@ -1,5 +1,5 @@
 import {
-  createNumberAnswer,
+  createPercentAnswer,
   math,
   sumNumbers,
   type Bilingual,
@@ -151,7 +151,7 @@ export function generateTwoWayFrequency(
         ...rows.map(({ label }, index) => [label, ...grid[index]]),
       ],
     },
-    answer: createNumberAnswer(percent, { layout: math`□%` }),
+    answer: createPercentAnswer(percent),
     hint: {
       en: 'Decide which group is the whole: one row, one column, or everyone.',
       zh: '先想清楚把谁看作整体：一行、一列，还是全部学生？',

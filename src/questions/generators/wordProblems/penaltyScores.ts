@@ -11,8 +11,8 @@ import { defineCountUnit, type Story } from './story';
 interface PenaltyStory extends Story<
   [reward: number, penalty: number, attemptCount: number, score: number]
 > {
-  /** A clause that says that nothing went wrong. */
-  perfectRun: Bilingual;
+  /** A clause stating that every attempt earned `reward`. */
+  assumption: Bilingual;
   /** A noun in English, and a verb in Chinese. */
   miss: { one: string; other: string; zh: string };
 }
@@ -20,7 +20,7 @@ interface PenaltyStory extends Story<
 const STORIES: PenaltyStory[] = [
   {
     unit: defineCountUnit('answer', '题'),
-    perfectRun: { en: 'every answer was right', zh: '全部答对' },
+    assumption: { en: 'every answer was right', zh: '全部答对' },
     miss: { one: 'wrong answer', other: 'wrong answers', zh: '答错' },
     describeStory: (reward, penalty, attemptCount, score) => ({
       en: text`In a quiz, a right answer earns ${reward} points and a wrong one loses ${penalty}. A team gives ${attemptCount} answers and scores ${score} points. How many are wrong?`,
@@ -29,7 +29,7 @@ const STORIES: PenaltyStory[] = [
   },
   {
     unit: defineCountUnit('throw', '次'),
-    perfectRun: { en: 'every throw was a hit', zh: '全部套中' },
+    assumption: { en: 'every throw was a hit', zh: '全部套中' },
     miss: { one: 'miss', other: 'misses', zh: '没套中' },
     describeStory: (reward, penalty, attemptCount, score) => ({
       en: text`In a ring toss, a hit earns ${reward} points and a miss loses ${penalty}. After ${attemptCount} throws I have ${score} points. How many throws missed?`,
@@ -40,7 +40,7 @@ const STORIES: PenaltyStory[] = [
 
 /** The assumption method where one kind of result subtracts from the total (倒扣问题). */
 export function askMissCount(random: Random): Problem {
-  const { unit, perfectRun, miss, describeStory } = random.pickOne(STORIES);
+  const { unit, assumption, miss, describeStory } = random.pickOne(STORIES);
   const reward = random.pickOne([5, 8, 10]);
   const penalty = random.pickInteger(2, 4);
   const missCount = random.pickInteger(2, 6);
@@ -54,13 +54,13 @@ export function askMissCount(random: Random): Problem {
     prompt: describeStory(reward, penalty, attemptCount, score),
     answer: createNumberAnswer(missCount, { unit }),
     hint: {
-      en: `Suppose ${perfectRun.en}. How much does each ${miss.one} lower that score?`,
-      zh: `假设${perfectRun.zh}，能得多少分？有一${unit.zh}${miss.zh}，就少得几分？`,
+      en: `Suppose ${assumption.en}. How much does each ${miss.one} lower that score?`,
+      zh: `假设${assumption.zh}，能得多少分？有一${unit.zh}${miss.zh}，就少得几分？`,
     },
     steps: [
       {
-        en: `Suppose ${perfectRun.en}, and find the score.`,
-        zh: `假设${perfectRun.zh}，求出总分。`,
+        en: `Suppose ${assumption.en}, and find the score.`,
+        zh: `假设${assumption.zh}，求出总分。`,
         equation: math`${attemptCount} × ${reward} = ${perfectScore}`,
       },
       {

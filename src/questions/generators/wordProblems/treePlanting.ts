@@ -34,7 +34,7 @@ interface Arrangement extends SpacingSituation {
 }
 
 /** A number of posts or of gaps. `zh` names the number, as in 间隔数. */
-interface Tally {
+interface NamedCount {
   count: number;
   one: string;
   other: string;
@@ -73,11 +73,11 @@ const LAYOUTS: Record<
   },
 };
 
-function tallyGaps({ gapCount }: Arrangement): Tally {
+function countGaps({ gapCount }: Arrangement): NamedCount {
   return { count: gapCount, one: 'gap', other: 'gaps', zh: '间隔数' };
 }
 
-function tallyPosts({ noun, layout, gapCount }: Arrangement): Tally {
+function countPosts({ noun, layout, gapCount }: Arrangement): NamedCount {
   return {
     count: gapCount + LAYOUTS[layout].extraPostCount,
     one: noun.one,
@@ -86,19 +86,23 @@ function tallyPosts({ noun, layout, gapCount }: Arrangement): Tally {
   };
 }
 
-function explainRule(layout: PostLayout, known: Tally, sought: Tally): Step {
+function explainRule(
+  layout: PostLayout,
+  known: NamedCount,
+  unknown: NamedCount,
+): Step {
   const { condition } = LAYOUTS[layout];
-  if (sought.count === known.count) {
+  if (unknown.count === known.count) {
     return {
-      en: text`${condition.en}, there are as many ${sought.other} as ${known.other}: ${sought.count}.`,
-      zh: text`${condition.zh}，${sought.zh}等于${known.zh}，也是${sought.count}。`,
+      en: text`${condition.en}, there are as many ${unknown.other} as ${known.other}: ${unknown.count}.`,
+      zh: text`${condition.zh}，${unknown.zh}等于${known.zh}，也是${unknown.count}。`,
     };
   }
-  const isMore = sought.count > known.count;
+  const isMore = unknown.count > known.count;
   return {
-    en: `${condition.en}, there is one ${isMore ? 'more' : 'fewer'} ${sought.one} than there are ${known.other}.`,
-    zh: text`${condition.zh}，${sought.zh}比${known.zh}${isMore ? '多' : '少'}${1}。`,
-    equation: math`${known.count} ${isMore ? '+' : '-'} 1 = ${sought.count}`,
+    en: `${condition.en}, there is one ${isMore ? 'more' : 'fewer'} ${unknown.one} than there are ${known.other}.`,
+    zh: text`${condition.zh}，${unknown.zh}比${known.zh}${isMore ? '多' : '少'}${1}。`,
+    equation: math`${known.count} ${isMore ? '+' : '-'} 1 = ${unknown.count}`,
   };
 }
 
@@ -126,8 +130,8 @@ function askPostCount(arrangement: Arrangement): Problem {
   const { noun, line, loop, layout, spacing, gapCount } = arrangement;
   const site = layout === 'loop' ? loop : line;
   const length = toQuantity(spacing * gapCount, UNITS.meter);
-  const postTally = tallyPosts(arrangement);
-  const postCount = postTally.count;
+  const namedPostCount = countPosts(arrangement);
+  const postCount = namedPostCount.count;
   const extent =
     layout === 'loop'
       ? { en: 'around', zh: '周长' }
@@ -162,7 +166,7 @@ function askPostCount(arrangement: Arrangement): Problem {
         zh: '总长除以间距，求出间隔数。',
         equation: math`${spacing * gapCount} ÷ ${spacing} = ${gapCount}`,
       },
-      explainRule(layout, tallyGaps(arrangement), postTally),
+      explainRule(layout, countGaps(arrangement), namedPostCount),
     ],
     slips: {
       mismatchedPostsAndGaps: postCount === gapCount ? gapCount + 1 : gapCount,
@@ -172,8 +176,8 @@ function askPostCount(arrangement: Arrangement): Problem {
 
 function askLength(arrangement: Arrangement): Problem {
   const { noun, line, layout, spacing, gapCount } = arrangement;
-  const postTally = tallyPosts(arrangement);
-  const postCount = postTally.count;
+  const namedPostCount = countPosts(arrangement);
+  const postCount = namedPostCount.count;
   const posts = toQuantity(postCount, noun);
   const question =
     layout === 'loop'
@@ -199,7 +203,7 @@ function askLength(arrangement: Arrangement): Problem {
       zh: '总长是由间隔组成的，先想有多少个间隔。',
     },
     steps: [
-      explainRule(layout, postTally, tallyGaps(arrangement)),
+      explainRule(layout, namedPostCount, countGaps(arrangement)),
       {
         en: 'Multiply one gap by the number of gaps.',
         zh: '间距乘间隔数等于总长。',

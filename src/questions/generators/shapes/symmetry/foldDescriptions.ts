@@ -4,7 +4,9 @@ import type { FlatKind } from '../flat/outlines';
 import { getHeading } from './headings';
 
 /** The part that shows which way a shape faces, and whether it is on top before the shape is turned. */
-const LANDMARKS: Partial<Record<FlatKind, Bilingual & { isOnTop: boolean }>> = {
+const ORIENTATION_FEATURES: Partial<
+  Record<FlatKind, Bilingual & { isOnTop: boolean }>
+> = {
   isoscelesTriangle: { en: 'sharpest corner', zh: '最尖的角', isOnTop: true },
   trapezoid: { en: 'shorter base', zh: '较短的底', isOnTop: true },
   kite: { en: 'sharpest corner', zh: '最尖的角', isOnTop: false },
@@ -16,20 +18,20 @@ const LANDMARKS: Partial<Record<FlatKind, Bilingual & { isOnTop: boolean }>> = {
 
 function describeTurnedShape(kind: FlatKind, rotation: number): Bilingual {
   const { name } = FLAT_SHAPES[kind];
-  const landmark = LANDMARKS[kind];
-  if (!landmark) {
+  const feature = ORIENTATION_FEATURES[kind];
+  if (!feature) {
     return rotation % 180 === 0
       ? { en: `a wide ${name.en}`, zh: `横放的${name.zh}` }
       : { en: `a tall ${name.en}`, zh: `竖放的${name.zh}` };
   }
-  const heading = getHeading(rotation / 90 + (landmark.isOnTop ? 1 : -1));
+  const heading = getHeading(rotation / 90 + (feature.isOnTop ? 1 : -1));
   return {
-    en: `${addArticle(name.en)} whose ${landmark.en} faces ${heading.en}`,
-    zh: `${landmark.zh}朝${heading.zh}的${name.zh}`,
+    en: `${addArticle(name.en)} whose ${feature.en} faces ${heading.en}`,
+    zh: `${feature.zh}朝${heading.zh}的${name.zh}`,
   };
 }
 
-function describeCourse(direction: number): Bilingual {
+function describeLineDirection(direction: number): Bilingual {
   const degrees = wrapNumber(direction, 180);
   if (degrees % 90 === 0) {
     return degrees === 0
@@ -48,16 +50,16 @@ function describeCourse(direction: number): Bilingual {
   };
 }
 
-/** Says how a shape and a line across it lie, and leaves the folding to the learner. Angles are counterclockwise. */
+/** Omits whether the line is an axis of symmetry. `direction` and `rotation` are counterclockwise degrees. */
 export function describeFold(
   kind: FlatKind,
   direction: number,
   rotation: number,
 ): Bilingual {
   const shape = describeTurnedShape(kind, rotation);
-  const course = describeCourse(direction + rotation);
+  const lineDirection = describeLineDirection(direction + rotation);
   return {
-    en: `${shape.en}, with a line through its middle that ${course.en}`,
-    zh: `${shape.zh}，虚线穿过中间，${course.zh}`,
+    en: `${shape.en}, with a line through its middle that ${lineDirection.en}`,
+    zh: `${shape.zh}，虚线穿过中间，${lineDirection.zh}`,
   };
 }

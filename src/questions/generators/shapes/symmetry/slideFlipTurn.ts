@@ -47,12 +47,12 @@ const MOTION_RULES = {
   },
 };
 
-const EVERYDAY_FINDING = {
+const EVERYDAY_REASON = {
   en: 'That is what happens here',
   zh: '这里正是这样',
 };
 
-const PICTURED_FINDINGS = {
+const PICTURED_REASONS = {
   slide: {
     en: 'The two shapes face exactly the same way',
     zh: '两个图形的朝向完全一样，只是位置变了',
@@ -175,7 +175,7 @@ function createMotionFigure(pose: Pose, motion: Motion): ShapeDiagram {
   });
 }
 
-function createNamingProblem(motion: Motion, finding: Bilingual) {
+function createNamingProblem(motion: Motion, reason: Bilingual) {
   const name = MOTION_NAMES[motion];
   return {
     answer: createChoiceAnswer(name, Object.values(MOTION_NAMES)),
@@ -183,8 +183,8 @@ function createNamingProblem(motion: Motion, finding: Bilingual) {
     steps: [
       MOTION_RULES[motion],
       {
-        en: `${finding.en}, so it is a ${name.en}.`,
-        zh: `${finding.zh}，所以是${name.zh}。`,
+        en: `${reason.en}, so it is a ${name.en}.`,
+        zh: `${reason.zh}，所以是${name.zh}。`,
       },
     ],
     slips: {
@@ -203,7 +203,7 @@ function askEverydayMotion(random: Random, motion: Motion): Problem {
       random.pickOne(EVERYDAY_MOTIONS[motion]),
       { en: 'Is that like a slide, a flip or a turn?', zh: '这属于哪种现象？' },
     ]),
-    ...createNamingProblem(motion, EVERYDAY_FINDING),
+    ...createNamingProblem(motion, EVERYDAY_REASON),
   };
 }
 
@@ -215,7 +215,7 @@ function askPicturedMotion(random: Random, motion: Motion): Problem {
       zh: '蓝色图形经过怎样的运动，能和黄色图形重合？',
     },
     diagram: createMotionFigure(pickPose(random), motion),
-    ...createNamingProblem(motion, PICTURED_FINDINGS[motion]),
+    ...createNamingProblem(motion, PICTURED_REASONS[motion]),
   };
 }
 
