@@ -21,6 +21,7 @@ const WRITTEN_FAULTS = {
   'a coefficient of 1': /(?<![\d.,/^_√])1[a-z](?![a-z])/,
   'a letter over 1': /\b[a-z]\/1(?![\d.,])/,
   'a programming value': /undefined|NaN|Infinity|\bnull\b|\[object/,
+  'an identifier': /\b[a-z]{3,}[A-Z][a-z]{2}/,
   'a plural after 1': new RegExp(
     `(?<![\\d.,/^:−∠_]|[+−×÷=] |(?:and|or|to|by) )\\b1 (?!(?:${NON_PLURALS})\\b)[a-z]*[a-rt-z]s\\b`,
   ),

@@ -48,7 +48,7 @@ const SITUATIONS: Situation[] = [
     greater: { noun: defineNoun('tricycle', '辆', '三轮车'), rate: 3 },
     unit: defineCountUnit('wheel', '个轮子'),
     describeStory: (lowRate, highRate, count, total) => ({
-      en: text`Bicycles have ${lowRate} wheels and tricycles have ${highRate}. A shop has ${count} of them, with ${total} wheels in all.`,
+      en: text`Bicycles have ${lowRate} wheels and tricycles have ${highRate}. A shop has a mix of ${count} bicycles and tricycles, with ${total} wheels in all.`,
       zh: text`自行车有${lowRate}个轮子，三轮车有${highRate}个轮子。两种车共${count}辆，有${total}个轮子。`,
     }),
   },

@@ -16,7 +16,10 @@ export const BASIC_KINDS: readonly BasicKind[] = [
 
 /** Completes "A circle has …" and "圆……". */
 export const DEFINING_FEATURES: Record<BasicKind, Bilingual> = {
-  circle: { en: 'a round edge and no corners', zh: '是圆圆的，没有角' },
+  circle: {
+    en: 'a perfectly round edge and no corners',
+    zh: '是圆圆的，不扁也不长，没有角',
+  },
   triangle: { en: 'three sides and three corners', zh: '有三条边、三个角' },
   square: {
     en: 'four equal sides and square corners',
