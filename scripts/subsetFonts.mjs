@@ -1,4 +1,5 @@
-// Rebuilds assets/fonts. Usage: npm run fonts -- <path to LXGWWenKai-Bold.ttf>
+// Rebuilds assets/fonts. Usage: npm run fonts -- [path to LXGWWenKai-Bold.ttf]
+// Without the path, the Chinese font is left as it is.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createFont } from 'fonteditor-core';
 import subsetFont from 'subset-font';
@@ -79,9 +80,6 @@ function deriveFont(buffer, postScriptName, glyphScale = 1) {
 }
 
 const [chineseFontPath] = process.argv.slice(2);
-if (!chineseFontPath) {
-  throw new Error('Missing argument: path to LXGWWenKai-Bold.ttf');
-}
 
 const latinCharacters =
   getCharacterRange(0x20, 0x17f) +
@@ -105,15 +103,17 @@ const fonts = {
   'ChalktrailMath-Italic': deriveFont(
     await createSubset(
       `${GOOGLE_FONTS}/stix-two-text/500Medium_Italic/STIXTwoText_500Medium_Italic.ttf`,
-      getCharacterRange(0x61, 0x7a) + 'αβθ',
+      getCharacterRange(0x61, 0x7a) + 'αβθI',
     ),
     'ChalktrailMath-Italic',
     1.2,
   ),
-  'ChalktrailKai-Bold': deriveFont(
-    await createSubset(chineseFontPath, chineseCharacters),
-    'ChalktrailKai-Bold',
-  ),
+  ...(chineseFontPath && {
+    'ChalktrailKai-Bold': deriveFont(
+      await createSubset(chineseFontPath, chineseCharacters),
+      'ChalktrailKai-Bold',
+    ),
+  }),
   MaterialDesignIcons: await createSubset(
     'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
     listIconNames(sourceText).map(toIconCharacter),

@@ -9,6 +9,9 @@ const MAX_UNBROKEN_SIDE_WIDTH = 7;
 const MAX_UNBROKEN_WORD_LENGTH = 4;
 
 const INSIDE_CHINESE_VALUE = /[\u4e00-\u9fff](?=.)|[\d/](?=[\u4e00-\u9fff])/g;
+/** Split, these mislead: a line that starts after 不 says the opposite. */
+const UNBREAKABLE_WORD =
+  /[不没][\u4e00-\u9fff]|[多至最]少|[至最]多|一共|[角方边]形/g;
 const LAST_IDEOGRAPH = /[\u4e00-\u9fff][。？！：”）]+$/;
 
 function isProse(run: Run): boolean {
@@ -62,7 +65,7 @@ function continuesValue(
   }
   const boundary = previous.text.slice(-1) + run.text[0];
   if (previous.isProse) {
-    return /月\d/.test(boundary);
+    return /[月加减乘]\d|点[A-Z]/.test(boundary);
   }
   return (
     /\d[\u4e00-\u9fff]|\)[°%]|[xy]轴/.test(boundary) ||
@@ -76,7 +79,7 @@ function joinChineseCharacters(run: RunOf<'text'>): string {
     !run.isProse || (isWord && text.length <= MAX_UNBROKEN_WORD_LENGTH);
   return staysWhole
     ? text.replace(INSIDE_CHINESE_VALUE, `$&${WORD_JOINER}`)
-    : text;
+    : text.replace(UNBREAKABLE_WORD, word => [...word].join(WORD_JOINER));
 }
 
 /** Stops a line from wrapping inside short maths, a value or a name, or before its last Chinese character. */

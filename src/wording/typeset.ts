@@ -66,8 +66,9 @@ function createText(text: string): Run {
   return { kind: 'text', text };
 }
 
+/** I takes the maths font too, because the chalk I looks like a 1. */
 function createLetter(text: string): RunOf<'text'> {
-  return { kind: 'text', text, isVariable: /^[a-zαβθ]$/.test(text) };
+  return { kind: 'text', text, isVariable: /^[a-zαβθI]$/.test(text) };
 }
 
 function createSubscript(subscript: string | undefined): Run[] {
@@ -170,7 +171,7 @@ function typesetContent(node: Expression, context: Context): Run[] {
       return node.symbol === 'arc'
         ? [{ kind: 'accent', mark: 'arc', text: node.name }]
         : [
-            createText(node.symbol + node.name),
+            createLetter(node.symbol + node.name),
             ...createSubscript(node.subscript),
           ];
     case 'signed':

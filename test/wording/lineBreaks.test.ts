@@ -10,6 +10,7 @@ import { UNITS } from '../../src/wording/units';
 test.each([
   ['Let |x = 11.', 'en', text`Let ${math`x = 11`}.`],
   ['有|12只|小鸭。', 'zh', text`有${12}只小鸭。`],
+  ['不低|于|80分|的|有|多少人？', 'zh', text`不低于${80}分的有多少人？`],
   ['先|通分。', 'zh', text`先通分。`],
   [
     '给|小明|两|本书。',

@@ -18,6 +18,9 @@ interface ChoiceGridProps {
   usesDescriptions?: boolean;
 }
 
+/** About how many characters of number words fit across a row of options. */
+const CHARACTERS_PER_ROW = 44;
+
 export function ChoiceGrid({
   question,
   choices,
@@ -34,6 +37,13 @@ export function ChoiceGrid({
         ? DESCRIPTION_LAYOUT
         : arrangeChoices(choices, question.diagram !== undefined, display),
     [usesDescriptions, choices, question, display],
+  );
+
+  const numberWords = choices.map(choice =>
+    showsNumberWords ? getChoiceWords(question, choice) : '',
+  );
+  const mayWordsWrap = numberWords.some(
+    ({ length }) => length * layout.columnCount > CHARACTERS_PER_ROW,
   );
 
   function selectChoice(choiceIndex: number, spokenName: string) {
@@ -57,9 +67,8 @@ export function ChoiceGrid({
             choice={choice}
             index={index}
             layout={layout}
-            numberWords={
-              showsNumberWords ? getChoiceWords(question, choice) : ''
-            }
+            numberWords={numberWords[index]}
+            isTopAligned={mayWordsWrap}
             isAnswered={isAnswered}
             onSelect={selectChoice}
           />

@@ -17,6 +17,8 @@ interface ChoiceTileProps {
   index: number;
   layout: ChoiceLayout;
   numberWords: string;
+  /** Keeps the numerals of a row on one line, however many lines their words take. */
+  isTopAligned: boolean;
   isAnswered: boolean;
   onSelect: (index: number, spokenName: string) => void;
 }
@@ -26,6 +28,7 @@ export function ChoiceTile({
   index,
   layout,
   numberWords,
+  isTopAligned,
   isAnswered,
   onSelect,
 }: ChoiceTileProps) {
@@ -48,6 +51,7 @@ export function ChoiceTile({
       onPress={() => onSelect(index, spokenName)}
       style={[
         styles.tile,
+        isTopAligned && styles.topAligned,
         isSelected && (isAnswered ? styles.correct : styles.selected),
         {
           minHeight: Math.max(
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     backgroundColor: COLORS.raised,
   },
+  topAligned: { justifyContent: 'flex-start' },
   selected: { borderColor: COLORS.yellow, backgroundColor: COLORS.board },
   correct: { borderColor: COLORS.mint, backgroundColor: COLORS.board },
   marker: { position: 'absolute', top: 3, left: 3 },
