@@ -1,3 +1,4 @@
+import { createRange } from '../../src/math/integers';
 import { expect, test } from './support/fixtures';
 import {
   readFiles,
@@ -58,6 +59,24 @@ test('a damaged file is set aside, the parent is told, and the backup takes over
     '{"formatVersion":1,"da',
   );
   await waitForStoredSessions(page, [{ total: 1 }]);
+});
+
+test('a learner is listed after a directory of many files', async ({
+  app,
+  page,
+}) => {
+  await app.openWithLearner();
+  await expect
+    .poll(async () =>
+      Object.keys(await readFiles(page)).filter(path =>
+        /profile\.json(\.bak)?$/.test(path),
+      ),
+    )
+    .toHaveLength(2);
+  const paths = createRange(1, 250).map(index => `learners/0/${index}.json`);
+  await writeFiles(page, Object.fromEntries(paths.map(path => [path, ''])));
+  await page.reload();
+  await expect(app.getByTestId('learner')).toContainText('Mia');
 });
 
 test('the gate stays locked across a relaunch', async ({ app, page }) => {
