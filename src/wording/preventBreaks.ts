@@ -84,9 +84,14 @@ function joinChineseCharacters(run: RunOf<'text'>): string {
 
 /** Stops a line from wrapping inside short maths, a value or a name, or before its last Chinese character. */
 export function preventBreaks(runs: readonly Run[]): Run[] {
-  return runs.map((run, index) => {
+  return runs.flatMap<Run>((run, index) => {
     if (run.kind !== 'text') {
       return run;
+    }
+    const prefix = continuesValue(runs[index - 1], run) ? WORD_JOINER : '';
+    if (run.termId) {
+      // A term is a link, and its text is its accessible name.
+      return prefix ? [{ kind: 'text', text: prefix }, run] : run;
     }
     let text = joinChineseCharacters(run);
     if (!run.isProse && text.includes(' ') && isInShortMaths(runs, index)) {
@@ -96,7 +101,6 @@ export function preventBreaks(runs: readonly Run[]): Run[] {
     if (index === runs.length - 1) {
       text = text.replace(LAST_IDEOGRAPH, `${WORD_JOINER}$&`);
     }
-    const prefix = continuesValue(runs[index - 1], run) ? WORD_JOINER : '';
     return { ...run, text: prefix + text };
   });
 }

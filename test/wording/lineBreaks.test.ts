@@ -36,3 +36,13 @@ test.each([
     expected,
   );
 });
+
+test('a glossary term keeps its exact text', () => {
+  const term = {
+    kind: 'text',
+    text: '三角形',
+    isProse: true,
+    termId: 'triangle',
+  };
+  expect(preventBreaks([term])).toEqual([term]);
+});
