@@ -35,9 +35,13 @@ test('Default grade in browser', async ({ app }) => {
   await expect(app.getOption('Elementary')).toBeChecked();
   await expect(app.getOption('Grade 3')).toBeChecked();
   await expect(app.getByTestId('topic-time-to-the-minute')).toBeVisible();
-  for (const row of await app.getByTestId(/^topic-/).all()) {
-    await expect(row.getByLabel(/^Difficulty [1-5] of 5$/)).toBeAttached();
-    await expect(row).toContainText('–');
+  // One snapshot, because the list drops rows once it has measured them.
+  const rows = await app
+    .getByTestId(/^topic-/)
+    .evaluateAll(elements => elements.map(({ innerHTML }) => innerHTML));
+  for (const row of rows) {
+    expect(row).toMatch(/aria-label="Difficulty [1-5] of 5"/);
+    expect(row).toContain('>–<');
   }
 });
 

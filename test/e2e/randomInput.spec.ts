@@ -65,6 +65,12 @@ async function performRandomAction(page, random, { controls, gateProduct }) {
   }
 }
 
+async function listQuestionKeys(page) {
+  return (await readSessions(page)).flatMap(({ id, attempts }) =>
+    attempts.map(({ questionSeed }) => id + questionSeed),
+  );
+}
+
 test('random taps, backs, rotations and language switches break nothing', async ({
   app,
   page,
@@ -73,7 +79,12 @@ test('random taps, backs, rotations and language switches break nothing', async 
   test.setTimeout(60_000 + ACTION_COUNT * 500);
   const random = new Random(test.info().repeatEachIndex + 1);
   await practice.open('make-ten-addition');
-  for (let index = 0; index < ACTION_COUNT; index++) {
+  // Timing decides which taps count, so the run goes on until one has finished a question.
+  for (
+    let index = 0;
+    index < ACTION_COUNT || (await listQuestionKeys(page)).length === 0;
+    index++
+  ) {
     let screen;
     await expect
       .poll(
@@ -87,10 +98,7 @@ test('random taps, backs, rotations and language switches break nothing', async 
   }
 
   await app.open();
-  const sessions = await readSessions(page);
-  const questionKeys = sessions.flatMap(({ id, attempts }) =>
-    attempts.map(({ questionSeed }) => id + questionSeed),
-  );
+  const questionKeys = await listQuestionKeys(page);
   expect(questionKeys.length).toBeGreaterThan(0);
   expect(new Set(questionKeys).size).toBe(questionKeys.length);
   expect((await readFiles(page))['errors.json']).toBeUndefined();
