@@ -63,6 +63,9 @@ export function bracketResultUnit(sides: readonly Expression[]): Expression {
     !listNodes(calculation).some(({ kind }) =>
       ['quantity', 'money', 'time', 'geometry'].includes(kind),
     );
+  if (!isBareCalculation) {
+    return result;
+  }
   const quantity =
     result.kind === 'money' && (result.isDecimal || result.cents % 100 === 0)
       ? {
@@ -70,7 +73,7 @@ export function bracketResultUnit(sides: readonly Expression[]): Expression {
           color: result.color,
         }
       : result;
-  return isBareCalculation && quantity.kind === 'quantity'
+  return quantity.kind === 'quantity'
     ? { ...quantity, isUnitBracketed: true }
     : result;
 }
