@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { selectActiveLearner } from '../stores/learnerStore';
 import type { Topic } from '../types/curriculum';
 import type { RootStackParams } from '../types/navigation';
 import type { Learner } from '../types/records';
-import { useLearner } from './useLearner';
-import { useLearnerStore, useSessionStore } from './useRuntime';
+import { useRuntime } from './useRuntime';
 
 export type ScreenProps<Name extends keyof RootStackParams> =
   NativeStackScreenProps<RootStackParams, Name>;
@@ -21,27 +21,27 @@ const PRACTICE_PARENTS = ['Profiles', 'Home', 'Browser', 'Search'];
 
 export function useStartPractice(): (topic: Topic, learner?: Learner) => void {
   const navigation = useAppNavigation();
-  const activeLearner = useLearner();
-  const selectLearner = useLearnerStore(state => state.selectLearner);
-  const startSession = useSessionStore(state => state.startSession);
-  return (topic, learner = activeLearner) => {
+  const { learnerStore, sessionStore } = useRuntime();
+  return (topic, learner = selectActiveLearner(learnerStore.getState())) => {
     // The second tap of a double tap arrives after this screen has lost focus.
-    if (!navigation.isFocused()) {
+    if (!learner || !navigation.isFocused()) {
       return;
     }
-    if (learner.id !== activeLearner.id) {
+    const { activeLearnerId, selectLearner } = learnerStore.getState();
+    if (learner.id !== activeLearnerId) {
       selectLearner(learner.id);
     }
-    startSession(learner, topic);
-    const parents = navigation
-      .getState()
-      .routes.filter(({ name }) => PRACTICE_PARENTS.includes(name));
-    navigation.reset({
-      index: parents.length,
-      routes: [
-        ...parents.map(({ key, name }) => ({ key, name })),
-        { name: 'Practice' },
-      ],
+    sessionStore.getState().startSession(learner, topic);
+    navigation.dispatch(state => {
+      // The route objects are kept, because a screen renders again when its route is a new object.
+      const parents = state.routes.filter(({ name }) =>
+        PRACTICE_PARENTS.includes(name),
+      );
+      return CommonActions.reset({
+        ...state,
+        index: parents.length,
+        routes: [...parents, { name: 'Practice' }],
+      });
     });
   };
 }

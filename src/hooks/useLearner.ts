@@ -1,9 +1,10 @@
 import { createContext, useContext } from 'react';
-import { EMPTY_PROGRESS } from '../progress/accumulateProgress';
 import type { Learner, Progress } from '../types/records';
 import { useLearnerStore } from './useRuntime';
 
 export const LearnerContext = createContext<Learner | null>(null);
+
+export const ProgressContext = createContext<Progress | undefined>(undefined);
 
 export function useLearner(): Learner {
   const learner = useContext(LearnerContext);
@@ -19,9 +20,7 @@ export function useUpdateLearner(): (changes: Partial<Learner>) => void {
   return changes => updateLearner(id, changes);
 }
 
-/** Undefined while loading. Unreadable progress counts as none, so that a child can still practice. */
+/** Undefined while loading. */
 export function useLearnerProgress(): Progress | undefined {
-  const { id } = useLearner();
-  const progress = useLearnerStore(state => state.progressByLearnerId[id]);
-  return progress === 'failed' ? EMPTY_PROGRESS : progress;
+  return useContext(ProgressContext);
 }

@@ -25,6 +25,22 @@ export interface LearnerState {
   resetTopic: (learnerId: string, topicId: string) => Promise<void>;
 }
 
+export function selectActiveLearner({
+  learners,
+  activeLearnerId,
+}: LearnerState): Learner | undefined {
+  return learners.find(({ id }) => id === activeLearnerId);
+}
+
+/** Undefined while loading. Unreadable progress counts as none, so that a child can still practice. */
+export function selectActiveProgress({
+  progressByLearnerId,
+  activeLearnerId = '',
+}: LearnerState): Progress | undefined {
+  const progress = progressByLearnerId[activeLearnerId];
+  return progress === 'failed' ? EMPTY_PROGRESS : progress;
+}
+
 export function createLearnerStore(
   services: Services,
   noticeStore: StoreApi<NoticeState>,

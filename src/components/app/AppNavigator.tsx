@@ -25,6 +25,7 @@ import { SummaryScreen } from '../summary/SummaryScreen';
 import { BrowserScreen } from '../topics/BrowserScreen';
 import { SearchScreen } from '../topics/SearchScreen';
 import { LearnerScope } from './LearnerScope';
+import { ScreenDisplayProvider } from './ScreenDisplayProvider';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -35,6 +36,10 @@ const THEME = {
 
 /** A pass through the gate ends on navigating to any other route. */
 const ADULT_ROUTES = ['EditLearner', 'Progress', 'TopicProgress'];
+
+function renderGuestLayout({ children }: { children: ReactElement }) {
+  return <ScreenDisplayProvider>{children}</ScreenDisplayProvider>;
+}
 
 function renderChildLayout({ children }: { children: ReactElement }) {
   return <LearnerScope>{children}</LearnerScope>;
@@ -60,8 +65,10 @@ export const AppNavigator = memo(function AppNavigator() {
       onStateChange={revokePassOutsideAdultRoutes}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Profiles" component={ProfilesScreen} />
-        <Stack.Screen name="AddLearner" component={AddLearnerScreen} />
+        <Stack.Group screenLayout={renderGuestLayout}>
+          <Stack.Screen name="Profiles" component={ProfilesScreen} />
+          <Stack.Screen name="AddLearner" component={AddLearnerScreen} />
+        </Stack.Group>
         <Stack.Group screenLayout={renderChildLayout}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Browser" component={BrowserScreen} />

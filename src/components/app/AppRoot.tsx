@@ -4,13 +4,13 @@ import { useLearnerStore, useRuntime } from '../../hooks/useRuntime';
 import { LoadFailure } from '../common/LoadFailure';
 import { RenderGuard } from '../common/RenderGuard';
 import { Screen } from '../layout/Screen';
+import { AppDisplayProvider } from './AppDisplayProvider';
 import { AppNavigator } from './AppNavigator';
 import { CrashScreen } from './CrashScreen';
-import { DisplayProvider } from './DisplayProvider';
 
 export function AppRoot() {
   const { services, gateStore, voiceQueue } = useRuntime();
-  const status = useLearnerStore(state => state.status);
+  const hasLoadFailed = useLearnerStore(state => state.status === 'failed');
   const guestLanguage = useLearnerStore(state => state.guestLanguage);
   const loadLearners = useLearnerStore(state => state.loadLearners);
   const isInForeground = useIsAppInForeground();
@@ -34,12 +34,12 @@ export function AppRoot() {
   }
 
   return (
-    <DisplayProvider language={guestLanguage}>
+    <AppDisplayProvider language={guestLanguage}>
       {hasCrashed ? (
         <CrashScreen onRestart={() => setCrashed(false)} />
       ) : (
         <RenderGuard onError={handleRenderError} fallback={null}>
-          {status === 'failed' ? (
+          {hasLoadFailed ? (
             <Screen>
               <LoadFailure onRetry={loadLearners} />
             </Screen>
@@ -48,6 +48,6 @@ export function AppRoot() {
           )}
         </RenderGuard>
       )}
-    </DisplayProvider>
+    </AppDisplayProvider>
   );
 }

@@ -1,10 +1,15 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { isYoungGrade } from '../../curriculum/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFrozenWhileCovered } from '../../hooks/useFrozenWhileCovered';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
-import { LearnerContext } from '../../hooks/useLearner';
+import { LearnerContext, ProgressContext } from '../../hooks/useLearner';
 import { useLearnerStore, useRuntime } from '../../hooks/useRuntime';
-import { DisplayProvider } from './DisplayProvider';
+import {
+  selectActiveLearner,
+  selectActiveProgress,
+} from '../../stores/learnerStore';
+import { ScreenDisplayProvider } from './ScreenDisplayProvider';
 
 interface LearnerScopeProps {
   children: ReactNode;
@@ -14,15 +19,11 @@ interface LearnerScopeProps {
 
 /** Gives a screen the active learner, in that learner's language. Returns to Profiles once the learner is deleted. */
 export function LearnerScope({ children, isForAdult }: LearnerScopeProps) {
-  const activeLearner = useLearnerStore(({ learners, activeLearnerId }) =>
-    learners.find(({ id }) => id === activeLearnerId),
-  );
+  const learner = useFrozenWhileCovered(useLearnerStore(selectActiveLearner));
+  const progress = useFrozenWhileCovered(useLearnerStore(selectActiveProgress));
   const { voiceQueue } = useRuntime();
   const navigation = useAppNavigation();
   const isActive = useIsScreenActive();
-  // A covered screen catches up after the top one has painted.
-  const deferredLearner = useDeferredValue(activeLearner);
-  const learner = isActive ? activeLearner : deferredLearner;
   // Cleanups run before effects, so this stops the old screen's speech before the new screen speaks.
   useEffect(
     () => (isActive ? () => voiceQueue.flushOnLeavingScreen() : undefined),
@@ -36,12 +37,14 @@ export function LearnerScope({ children, isForAdult }: LearnerScopeProps) {
   return (
     learner && (
       <LearnerContext value={learner}>
-        <DisplayProvider
-          language={learner.language}
-          isYoung={!isForAdult && isYoungGrade(learner.grade)}
-        >
-          {children}
-        </DisplayProvider>
+        <ProgressContext value={progress}>
+          <ScreenDisplayProvider
+            language={learner.language}
+            isYoung={!isForAdult && isYoungGrade(learner.grade)}
+          >
+            {children}
+          </ScreenDisplayProvider>
+        </ProgressContext>
       </LearnerContext>
     )
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -11,7 +12,7 @@ const ITEMS = [
   { routeName: 'Settings', icon: 'cog', labelKey: 'home.settings' },
 ] as const;
 
-export function HomeMenu() {
+export const HomeMenu = memo(function HomeMenu() {
   const { translate, typeScale, isLandscape } = useDisplay();
   const navigation = useAppNavigation();
   return (
@@ -32,7 +33,7 @@ export function HomeMenu() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flexDirection: 'row', gap: 8 },

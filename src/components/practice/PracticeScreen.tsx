@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useIsVoiceMissing } from '../../hooks/useIsVoiceMissing';
 import { useLearner } from '../../hooks/useLearner';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSpeech } from '../../hooks/useSpeech';
-import { useVoiceAvailability } from '../../hooks/useVoiceAvailability';
 import {
   getCurrentRound,
   isSessionFinished,
@@ -32,7 +32,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const { streak } = measureStreaks(listOutcomes(session));
 
   // The note shows once a session, on the question where the voice is first found missing.
-  const isVoiceMissing = useVoiceAvailability(language) === false || !voiceOn;
+  const isVoiceMissing = useIsVoiceMissing(language) || !voiceOn;
   const [voiceNotePosition, setVoiceNotePosition] = useState<number>();
   if (isVoiceMissing && voiceNotePosition === undefined) {
     setVoiceNotePosition(position);

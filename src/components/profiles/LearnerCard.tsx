@@ -1,5 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useLearnerStore } from '../../hooks/useRuntime';
 import { translateMessage } from '../../i18n/translate';
 import type { Learner } from '../../types/records';
 import { ChalkText } from '../common/ChalkText';
@@ -9,24 +12,35 @@ import { Avatar } from './Avatar';
 
 interface LearnerCardProps {
   learner: Learner;
-  onOpen: () => void;
-  onEdit: () => void;
 }
 
-export function LearnerCard({ learner, onOpen, onEdit }: LearnerCardProps) {
+export const LearnerCard = memo(function LearnerCard({
+  learner,
+}: LearnerCardProps) {
   const { translate } = useDisplay();
+  const navigation = useAppNavigation();
+  const selectLearner = useLearnerStore(state => state.selectLearner);
+
+  function openScreen(routeName: 'Home' | 'EditLearner') {
+    // A second finger on another card must not change the learner under the screen that is opening.
+    if (navigation.isFocused()) {
+      selectLearner(learner.id);
+      navigation.navigate(routeName);
+    }
+  }
+
   return (
     <PressableCard
       testID="learner"
-      onPress={onOpen}
-      onLongPress={onEdit}
+      onPress={() => openScreen('Home')}
+      onLongPress={() => openScreen('EditLearner')}
       accessory={
         <RoundButton
           isBare
           icon="pencil-outline"
           color="dim"
           label={translate('profiles.edit', { name: learner.name })}
-          onPress={onEdit}
+          onPress={() => openScreen('EditLearner')}
         />
       }
       style={styles.card}
@@ -42,7 +56,7 @@ export function LearnerCard({ learner, onOpen, onEdit }: LearnerCardProps) {
       </View>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { minHeight: 80, paddingRight: 4 },

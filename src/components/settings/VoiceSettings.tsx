@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useIsVoiceMissing } from '../../hooks/useIsVoiceMissing';
 import { useLearner, useUpdateLearner } from '../../hooks/useLearner';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useVoiceAvailability } from '../../hooks/useVoiceAvailability';
 import { SPEECH_RATES } from '../../voice/Speaker';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,7 +21,7 @@ export function VoiceSettings() {
   const { voiceOn, speechRate } = useLearner();
   const updateLearner = useUpdateLearner();
   const { voiceQueue } = useRuntime();
-  const isVoiceMissing = useVoiceAvailability(language) === false;
+  const isVoiceMissing = useIsVoiceMissing(language);
   const [wasTested, setTested] = useState(false);
 
   /** Uses the queue directly, so that the test works while reading aloud is off. */

@@ -7,17 +7,15 @@ import {
 import { createDisplay, DisplayContext } from '../../hooks/useDisplay';
 import type { Language } from '../../types/language';
 
-interface DisplayProviderProps {
+interface AppDisplayProviderProps {
   children: ReactNode;
   language: Language;
-  isYoung?: boolean;
 }
 
-export function DisplayProvider({
+export function AppDisplayProvider({
   children,
   language,
-  isYoung = false,
-}: DisplayProviderProps) {
+}: AppDisplayProviderProps) {
   const { fontScale } = useWindowDimensions();
   // The measured frame follows an iPad split view, which the window dimensions can miss.
   const frame = useSafeAreaFrame();
@@ -25,8 +23,8 @@ export function DisplayProvider({
   const width = frame.width - left - right;
   const height = frame.height - top - bottom;
   const display = useMemo(
-    () => createDisplay({ width, height, fontScale }, language, isYoung),
-    [width, height, fontScale, language, isYoung],
+    () => createDisplay({ width, height, fontScale }, language, false),
+    [width, height, fontScale, language],
   );
   return <DisplayContext value={display}>{children}</DisplayContext>;
 }
