@@ -1,4 +1,5 @@
 import type { Progress, SessionLog, TopicProgress } from '../types/records';
+import { addToDailyTotals } from './dailyTotals';
 import { countFirstTryCorrect, countStars } from './sessionLog';
 
 export const EMPTY_PROGRESS: Progress = { topics: {}, days: {} };
@@ -40,18 +41,14 @@ export function accumulateProgress(
   sessions: readonly SessionLog[],
 ): Progress {
   const topics = { ...progress.topics };
-  const days = { ...progress.days };
   for (const session of sessions.filter(
     ({ attempts }) => attempts.length > 0,
   )) {
     topics[session.topicId] = accumulateTopic(topics[session.topicId], session);
-    for (const { localDate, correct } of session.attempts) {
-      const day = days[localDate] ?? { attempts: 0, correct: 0 };
-      days[localDate] = {
-        attempts: day.attempts + 1,
-        correct: day.correct + Number(correct),
-      };
-    }
   }
+  const days = addToDailyTotals(
+    progress.days,
+    sessions.flatMap(({ attempts }) => attempts),
+  );
   return { topics, days };
 }

@@ -10,6 +10,7 @@ import {
   type Topic,
 } from '../types/curriculum';
 import type { Progress, Tally, TopicProgress } from '../types/records';
+import { findDayTally } from './dailyTotals';
 import { addDays } from './dates';
 
 export interface Totals extends Tally {
@@ -136,7 +137,7 @@ export function createOverview(progress: Progress, today: string): Overview {
     .sort((left, right) => compareAccuracy(right, left));
   const rankedModes = modes.filter(isSignificant);
   const hasRanking = new Set(rankedModes.map(getAccuracyPercent)).size > 1;
-  const lastOffset = progress.days[addDays(today, 1)] ? 1 : 0;
+  const lastOffset = findDayTally(progress.days, addDays(today, 1)) ? 1 : 0;
   const dates = createRange(lastOffset + 1 - CHART_DAY_COUNT, lastOffset).map(
     offset => addDays(today, offset),
   );
@@ -157,7 +158,10 @@ export function createOverview(progress: Progress, today: string): Overview {
     weakestMode: hasRanking ? rankedModes.at(-1) : undefined,
     focusTopic: findFocusTopic(adviceTopics),
     slips: listFrequentSlips(adviceTopics),
-    days: dates.map(date => ({ date, tally: progress.days[date] })),
+    days: dates.map(date => ({
+      date,
+      tally: findDayTally(progress.days, date),
+    })),
     grades: GRADE_IDS.map(gradeId => ({
       gradeId,
       topics: topics

@@ -2,6 +2,7 @@ import { sumNumbers } from '../math/integers';
 import type { ChalkColor, IconName } from '../types/chalk';
 import type { Bilingual } from '../types/language';
 import type { Progress } from '../types/records';
+import { countConsecutiveDays, findDayTally } from './dailyTotals';
 import { addDays } from './dates';
 import stickers from './stickers.json';
 
@@ -40,21 +41,6 @@ export function listNewStickers(
 export function countDaysInARow({ days }: Progress, today: string): number {
   const lastDate = [1, 0, -1]
     .map(offset => addDays(today, offset))
-    .find(date => days[date]);
-  if (!lastDate) {
-    return 0;
-  }
-  const dates = Object.keys(days).sort();
-  const lastIndex = dates.lastIndexOf(lastDate);
-  // A binary search for the longest unbroken tail, since a run can last years.
-  let [shortest, longest] = [1, lastIndex + 1];
-  while (shortest < longest) {
-    const length = Math.ceil((shortest + longest) / 2);
-    if (dates[lastIndex + 1 - length] === addDays(lastDate, 1 - length)) {
-      shortest = length;
-    } else {
-      longest = length - 1;
-    }
-  }
-  return shortest;
+    .find(date => findDayTally(days, date));
+  return lastDate ? countConsecutiveDays(days, lastDate) : 0;
 }

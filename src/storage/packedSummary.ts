@@ -1,6 +1,6 @@
 // The stored form of a summary. It has no field names, because a phone decodes files
 // in JavaScript, and Home waits for this one.
-import type { Progress, TopicProgress } from '../types/records';
+import type { DailyTotals, Progress, TopicProgress } from '../types/records';
 import type { Summary, TopicSegments } from './summary';
 
 type PackedTopic = [
@@ -20,8 +20,7 @@ type PackedTopic = [
 export interface PackedSummary {
   segmentCount: number;
   topics: Record<string, PackedTopic>;
-  /** By YYYY-MM: the attempts and the correct count of day 1, then of day 2, and so on. */
-  months: Record<string, number[]>;
+  months: DailyTotals;
 }
 
 function packTopic(
@@ -76,33 +75,6 @@ function unpackTopic(
   return [topic, { latest, withMisses }];
 }
 
-function packDays(days: Progress['days']): PackedSummary['months'] {
-  const months: PackedSummary['months'] = {};
-  for (const [date, { attempts, correct }] of Object.entries(days)) {
-    const month = date.slice(0, 7);
-    const offset = 2 * (Number(date.slice(8)) - 1);
-    months[month] ??= new Array(2 * 31).fill(0);
-    months[month].splice(offset, 2, attempts, correct);
-  }
-  return months;
-}
-
-function unpackDays(months: PackedSummary['months']): Progress['days'] {
-  const days: Progress['days'] = {};
-  for (const [month, counts] of Object.entries(months)) {
-    for (let offset = 0; offset < counts.length; offset += 2) {
-      if (counts[offset] > 0) {
-        const day = String(offset / 2 + 1).padStart(2, '0');
-        days[`${month}-${day}`] = {
-          attempts: counts[offset],
-          correct: counts[offset + 1],
-        };
-      }
-    }
-  }
-  return days;
-}
-
 export function packSummary({
   segmentCount,
   progress,
@@ -114,7 +86,7 @@ export function packSummary({
       packTopic(topic, segmentsByTopicId[topicId]),
     ]),
   );
-  return { segmentCount, topics, months: packDays(progress.days) };
+  return { segmentCount, topics, months: progress.days };
 }
 
 export function unpackSummary(
@@ -130,7 +102,7 @@ export function unpackSummary(
   }
   return {
     segmentCount: packed.segmentCount,
-    progress: { topics, days: unpackDays(packed.months) },
+    progress: { topics, days: packed.months },
     segmentsByTopicId,
   };
 }

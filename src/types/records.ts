@@ -107,11 +107,16 @@ export interface TopicHistory {
   misses: MissedAttempt[];
 }
 
+/**
+ * By local YYYY-MM: the attempts and the correct count of day 1, then of day 2, and so on.
+ * Ten years are then 120 entries to load and copy. Read it through `progress/dailyTotals`.
+ */
+export type DailyTotals = Partial<Record<string, readonly number[]>>;
+
 /** Derived from the session logs, and rebuilt from them when needed. */
 export interface Progress {
   topics: Record<string, TopicProgress>;
-  /** By local date. */
-  days: Record<string, Tally>;
+  days: DailyTotals;
 }
 
 export interface GateLock {

@@ -1,7 +1,18 @@
 import { createRange } from '../../src/math/integers';
+import { findDayTally } from '../../src/progress/dailyTotals';
+import { addDays } from '../../src/progress/dates';
 import { FORMAT_VERSION } from '../../src/storage/migrations';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { launchRepository, readState, TOPIC_IDS } from './repositoryCalls';
+
+function indexTalliesByDate(dailyTotals) {
+  const dates = Object.keys(dailyTotals).flatMap(month =>
+    createRange(0, 30).map(offset => addDays(`${month}-01`, offset)),
+  );
+  return Object.fromEntries(
+    dates.map(date => [date, findDayTally(dailyTotals, date)]),
+  );
+}
 
 /** A repository's state as fixtures record it, with each trend beside its topic's totals. */
 async function readFixtureState(repository) {
@@ -17,7 +28,10 @@ async function readFixtureState(repository) {
       );
       return {
         learner,
-        progress: { ...progress, topics: Object.fromEntries(topics) },
+        progress: {
+          topics: Object.fromEntries(topics),
+          days: indexTalliesByDate(progress.days),
+        },
         misses: histories.map(({ misses }) => misses),
       };
     },
