@@ -15,29 +15,31 @@ import * as theorems from './theorems';
 import * as wholeNumbers from './wholeNumbers';
 import * as wordProblems from './wordProblems';
 
-const GENERATORS: Partial<Record<string, Generator<never>>> = {
-  ...algebra,
-  ...arithmetic,
-  ...clock,
-  ...fractions,
-  ...functions,
-  ...measurement,
-  ...modeling,
-  ...money,
-  ...realNumbers,
-  ...shapes,
-  ...statistics,
-  ...theorems,
-  ...wholeNumbers,
-  ...wordProblems,
-};
+// Not merged into one object: that would make a phone evaluate every generator to use one.
+const FAMILIES: Record<string, Generator<never>>[] = [
+  algebra,
+  arithmetic,
+  clock,
+  fractions,
+  functions,
+  measurement,
+  modeling,
+  money,
+  realNumbers,
+  shapes,
+  statistics,
+  theorems,
+  wholeNumbers,
+  wordProblems,
+];
 
 /** The key "makeTenAddition" names the exported function `generateMakeTenAddition`. */
 export function getGenerator(generatorKey: string): Generator<unknown> {
-  const generator = GENERATORS[`generate${capitalizeText(generatorKey)}`];
-  if (!generator) {
+  const exportName = `generate${capitalizeText(generatorKey)}`;
+  const family = FAMILIES.find(generators => exportName in generators);
+  if (!family) {
     throw new Error(`No generator for generatorKey "${generatorKey}"`);
   }
   // Params come from JSON, so the topic tests check their shape instead of the compiler.
-  return generator as Generator<unknown>;
+  return family[exportName] as Generator<unknown>;
 }
