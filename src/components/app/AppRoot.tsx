@@ -10,7 +10,7 @@ import { CrashScreen } from './CrashScreen';
 
 export function AppRoot() {
   const { services, gateStore, voiceQueue } = useRuntime();
-  const hasLoadFailed = useLearnerStore(state => state.status === 'failed');
+  const status = useLearnerStore(state => state.status);
   const guestLanguage = useLearnerStore(state => state.guestLanguage);
   const loadLearners = useLearnerStore(state => state.loadLearners);
   const isInForeground = useIsAppInForeground();
@@ -39,13 +39,12 @@ export function AppRoot() {
         <CrashScreen onRestart={() => setCrashed(false)} />
       ) : (
         <RenderGuard onError={handleRenderError} fallback={null}>
-          {hasLoadFailed ? (
+          {status === 'failed' && (
             <Screen>
               <LoadFailure onRetry={loadLearners} />
             </Screen>
-          ) : (
-            <AppNavigator />
           )}
+          {status === 'ready' && <AppNavigator />}
         </RenderGuard>
       )}
     </AppDisplayProvider>

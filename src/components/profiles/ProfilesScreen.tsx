@@ -10,7 +10,6 @@ import { Wordmark } from './Wordmark';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { language, translate, typeScale, isLandscape } = useDisplay();
-  const isLoading = useLearnerStore(state => state.status === 'loading');
   const setGuestLanguage = useLearnerStore(state => state.setGuestLanguage);
 
   return (
@@ -25,17 +24,14 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           <View style={[styles.languages, { minWidth: 150 * typeScale }]}>
             <LanguageOptions language={language} onSelect={setGuestLanguage} />
           </View>
-          {!isLoading && (
-            <>
-              <LearnerList />
-              <Button
-                variant="main"
-                icon="plus"
-                label={translate('profiles.add')}
-                onPress={() => navigation.navigate('AddLearner')}
-              />
-            </>
-          )}
+
+          <LearnerList />
+          <Button
+            variant="main"
+            icon="plus"
+            label={translate('profiles.add')}
+            onPress={() => navigation.navigate('AddLearner')}
+          />
         </View>
       </View>
     </Screen>
