@@ -18,7 +18,7 @@ import type { TimeAnswer } from '../../questions/answers';
 import { speakLine } from '../../wording/speakLine';
 import { FittedScene } from '../board/FittedScene';
 import { ChalkText } from '../common/ChalkText';
-import { ClockHands } from './ClockHands';
+import { MovableHand } from './MovableHand';
 import { PanSurface } from './PanSurface';
 
 interface ClockInputProps {
@@ -75,7 +75,8 @@ export function ClockInput({ answer, isEnabled }: ClockInputProps) {
             onMove={position => moveHand(fromViewPoint(face, scale, position))}
             onEnd={() => setDragging(false)}
           >
-            <ClockHands answer={answer} face={face} scale={scale} />
+            <MovableHand hand="minute" answer={answer} scale={scale} />
+            <MovableHand hand="hour" answer={answer} scale={scale} />
           </PanSurface>
         )}
       />

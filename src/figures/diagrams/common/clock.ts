@@ -26,22 +26,28 @@ export const HAND_COLORS: Record<ClockHand, ChalkColor> = {
 const CENTER: Point = [0, 0];
 const RADIUS = 96;
 const MARKER_RADIUS = 90;
+const HUB_RADIUS = 4.5;
+const KNOB_RADIUS = 7;
 const HAND_LENGTHS: Record<ClockHand, number> = { hour: 37, minute: 59 };
 
-/** `turn` is the fraction of a full turn clockwise from 12. */
 function locateOnDial(turn: number, distance: number): Point {
   return movePoint(CENTER, turn * 360 - 90, distance);
 }
 
-export function locateHandTip(
+/** The fraction of a full turn clockwise from 12. */
+export function getHandTurn(
   { hour, minute }: ClockTime,
+  hand: ClockHand,
+): number {
+  return hand === 'hour' ? (hour + minute / 60) / 12 : minute / 60;
+}
+
+export function locateHandTip(
+  time: ClockTime,
   hand: ClockHand,
   scale = 1,
 ): Point {
-  return locateOnDial(
-    hand === 'hour' ? (hour + minute / 60) / 12 : minute / 60,
-    HAND_LENGTHS[hand] * scale,
-  );
+  return locateOnDial(getHandTurn(time, hand), HAND_LENGTHS[hand] * scale);
 }
 
 export function drawClockFace(isSmall = false, scale = 1): SceneElement[] {
@@ -76,25 +82,38 @@ export function drawClockFace(isSmall = false, scale = 1): SceneElement[] {
   ];
 }
 
-/** The minute hand ends inside the numerals, so a dot identifies its tick when that has no numeral. */
-function drawMinuteMarker(minute: number, scale: number): SceneElement[] {
+/** The minute hand ends inside the numerals, so a dot identifies a tick that has no numeral. */
+function drawMinuteMarker(minute: number, scale = 1): SceneElement {
   const position = locateOnDial(minute / 60, MARKER_RADIUS * scale);
-  return minute % 5 === 0 ? [] : [drawDot(position, HAND_COLORS.minute, 2.5)];
+  return drawDot(position, HAND_COLORS.minute, 2.5);
+}
+
+function drawHand(hand: ClockHand, tip: Point): SceneElement {
+  return drawLine([CENTER, tip], { color: HAND_COLORS[hand], weight: 'bold' });
 }
 
 export function drawClockHands(time: ClockTime, scale = 1): SceneElement[] {
   return [
-    ...drawMinuteMarker(time.minute, scale),
-    drawLine([CENTER, locateHandTip(time, 'minute', scale)], {
-      color: HAND_COLORS.minute,
-      weight: 'bold',
-    }),
-    drawLine([CENTER, locateHandTip(time, 'hour', scale)], {
-      color: HAND_COLORS.hour,
-      weight: 'bold',
-    }),
-    drawDot(CENTER, 'chalk', 4.5),
+    ...(time.minute % 5 === 0 ? [] : [drawMinuteMarker(time.minute, scale)]),
+    drawHand('minute', locateHandTip(time, 'minute', scale)),
+    drawHand('hour', locateHandTip(time, 'hour', scale)),
+    drawDot(CENTER, 'chalk', HUB_RADIUS),
   ];
+}
+
+/** A hand to drag, pointing at 12. The scene is centered on the hub, so that its view can rotate in place. */
+export function drawUprightHand(hand: ClockHand, minuteStep: number): Scene {
+  const tip = locateOnDial(0, HAND_LENGTHS[hand]);
+  const hasMarker = hand === 'minute' && minuteStep % 5 !== 0;
+  return createScene(
+    [
+      ...(hasMarker ? [drawMinuteMarker(0)] : []),
+      drawHand(hand, tip),
+      drawDot(tip, HAND_COLORS[hand], KNOB_RADIUS),
+      drawDot(CENTER, 'chalk', HUB_RADIUS),
+    ],
+    { left: -KNOB_RADIUS, top: -RADIUS, right: KNOB_RADIUS, bottom: RADIUS },
+  );
 }
 
 export function drawClock(diagram: ClockDiagram): Scene {
