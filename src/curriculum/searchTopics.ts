@@ -39,15 +39,16 @@ function createSearchIndex() {
   });
 }
 
+function findTopics(terms: string[]): Topic[] {
+  const stems = terms.map(term => removeSuffix(normalizeText(term)));
+  searchIndex ??= createSearchIndex();
+  return searchIndex
+    .filter(({ text }) => stems.every(stem => text.includes(stem)))
+    .map(({ topic }) => topic);
+}
+
 /** Searches titles, mode names and textbook units in both languages: for the whole query, or else for all of its words. */
 export function searchTopics(query: string): Topic[] {
-  const index = (searchIndex ??= createSearchIndex());
-  const findTopics = (terms: string[]) =>
-    index
-      .filter(({ text }) =>
-        terms.every(term => text.includes(removeSuffix(normalizeText(term)))),
-      )
-      .map(({ topic }) => topic);
   const phraseMatches = findTopics([query]);
   return phraseMatches.length > 0
     ? phraseMatches

@@ -18,6 +18,7 @@ export function LearnerList() {
     <FlatList
       data={learners}
       initialNumToRender={4}
+      maxToRenderPerBatch={3}
       windowSize={3}
       contentContainerStyle={styles.list}
       ListHeaderComponent={LearnerListHeader}

@@ -20,7 +20,8 @@ export function TopicList({ topics, header, showsGrades }: TopicListProps) {
       data={topics}
       extraData={progress}
       initialNumToRender={8}
-      windowSize={5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       ListHeaderComponent={header}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
