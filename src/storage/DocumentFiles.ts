@@ -57,16 +57,28 @@ export class DocumentFiles {
   /** Moves only onto free names, because iOS refuses to replace a file. */
   async save(path: string, data: unknown): Promise<void> {
     const { fileSystem } = this;
-    await fileSystem.remove(`${path}.tmp`);
-    await fileSystem.write(
-      `${path}.tmp`,
-      JSON.stringify({ formatVersion: FORMAT_VERSION, data }),
-    );
+    await this.writeCopy(`${path}.tmp`, data);
     if (await fileSystem.exists(path)) {
       await fileSystem.remove(`${path}.bak`);
       await fileSystem.move(path, `${path}.bak`);
     }
     await fileSystem.move(`${path}.tmp`, path);
+  }
+
+  /** Saves `data` as the backup too. No earlier data is left from the moment that a load returns `data`. */
+  async overwrite(path: string, data: unknown): Promise<void> {
+    await this.writeCopy(`${path}.bak`, data);
+    await this.writeCopy(`${path}.tmp`, data);
+    await this.fileSystem.remove(path);
+    await this.fileSystem.move(`${path}.tmp`, path);
+  }
+
+  private async writeCopy(copyPath: string, data: unknown): Promise<void> {
+    await this.fileSystem.remove(copyPath);
+    await this.fileSystem.write(
+      copyPath,
+      JSON.stringify({ formatVersion: FORMAT_VERSION, data }),
+    );
   }
 
   private async recover<Data>(

@@ -52,10 +52,13 @@ export class LearnerDirectory {
     });
   }
 
-  /** Saves twice, so that the backup holds `data` too and nothing that came before it. */
-  queueSaveWithBackup(name: string, data: unknown): void {
-    this.queueSave(name, data);
-    this.queueSave(name, data);
+  /** Like `queueSave`, but keeps no backup of the earlier data. */
+  queueOverwrite(name: string, data: unknown): void {
+    this.pendingChanges.push({
+      name,
+      data,
+      apply: () => this.documents.overwrite(`${this.path}/${name}`, data),
+    });
   }
 
   queueRemovalOfDamagedCopies(containedText: string): void {

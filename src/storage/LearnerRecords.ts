@@ -67,7 +67,7 @@ export class LearnerRecords {
       this.updateProfile({ resettingTopicId: topicId });
       await history.removeTopic(topicId);
       this.profile = { ...this.profile, resettingTopicId: null };
-      this.directory.queueSaveWithBackup(PROFILE_NAME, this.profile);
+      this.directory.queueOverwrite(PROFILE_NAME, this.profile);
     });
   }
 

@@ -109,9 +109,9 @@ export class SessionHistory {
     this.summary = summary;
     this.openSessions = changedSegments.get(openIndex) ?? this.openSessions;
     changedSegments.forEach((sessions, index) =>
-      this.directory.queueSaveWithBackup(getSegmentName(index), sessions),
+      this.directory.queueOverwrite(getSegmentName(index), sessions),
     );
-    this.directory.queueSaveWithBackup(SUMMARY_NAME, packSummary(summary));
+    this.directory.queueOverwrite(SUMMARY_NAME, packSummary(summary));
     this.directory.queueRemovalOfDamagedCopies(JSON.stringify(topicId));
   }
 

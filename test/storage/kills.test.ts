@@ -7,6 +7,7 @@ import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createTestLearner } from '../fakes/records';
 import {
   applyCalls,
+  createFilesFromCalls,
   createHistoryCalls,
   createRandomCalls,
   getExpectedState,
@@ -97,4 +98,30 @@ describe.each(['ios', 'android'])('with the move rule of %s', platform => {
     },
     120_000,
   );
+
+  test('a reset that a kill interrupts leaves no backup of the topic once it is finished', async () => {
+    const outcomes = await listKillOutcomes(
+      await createFilesFromCalls(createHistoryCalls(25)),
+      platform,
+      fileSystem =>
+        new FileRepository(fileSystem).resetTopic('learner-1', 'slope'),
+    );
+    const pathsWithTopic = [];
+    for (const killedFiles of outcomes) {
+      const fileSystem = new MemoryFileSystem(killedFiles, platform);
+      const [{ progress }] = await recoverState(fileSystem);
+      if (!progress.topics.slope) {
+        pathsWithTopic.push(
+          [...fileSystem.files]
+            .filter(
+              ([path, text]) =>
+                !path.includes('profile') && text.includes('slope'),
+            )
+            .map(([path]) => path),
+        );
+      }
+    }
+    expect(pathsWithTopic.length).toBeGreaterThan(20);
+    expect(pathsWithTopic.flat()).toEqual([]);
+  });
 });
