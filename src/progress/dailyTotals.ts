@@ -24,9 +24,10 @@ export function findDayTally(
     : undefined;
 }
 
-export function addToDailyTotals(
+function changeDailyTotals(
   totals: DailyTotals,
   attempts: readonly SessionAttempt[],
+  sign: 1 | -1,
 ): DailyTotals {
   const changedMonths: Record<string, number[]> = {};
   for (const { localDate, correct } of attempts) {
@@ -34,10 +35,29 @@ export function addToDailyTotals(
     changedMonths[month] ??=
       totals[month]?.slice() ??
       new Array(COUNTS_PER_DAY * MAX_DAYS_PER_MONTH).fill(0);
-    changedMonths[month][offset] += 1;
-    changedMonths[month][offset + 1] += Number(correct);
+    changedMonths[month][offset] += sign;
+    changedMonths[month][offset + 1] += correct ? sign : 0;
   }
   return { ...totals, ...changedMonths };
+}
+
+export function addToDailyTotals(
+  totals: DailyTotals,
+  attempts: readonly SessionAttempt[],
+): DailyTotals {
+  return changeDailyTotals(totals, attempts, 1);
+}
+
+/** Drops the months that are left without attempts. */
+export function subtractFromDailyTotals(
+  totals: DailyTotals,
+  attempts: readonly SessionAttempt[],
+): DailyTotals {
+  return Object.fromEntries(
+    Object.entries(changeDailyTotals(totals, attempts, -1)).filter(
+      ([, counts]) => counts?.some(count => count > 0),
+    ),
+  );
 }
 
 /** The length of the unbroken run of practice days that ends on `lastDate`. */

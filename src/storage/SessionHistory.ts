@@ -7,7 +7,9 @@ import { isPackedSummary, isSegment } from './schemas';
 import {
   appendSegment,
   EMPTY_SUMMARY,
+  listHistorySegments,
   listTopicSegments,
+  subtractTopic,
   SUMMARY_NAME,
   type Summary,
 } from './summary';
@@ -16,6 +18,13 @@ const SESSIONS_PER_SEGMENT = 10;
 
 function getSegmentName(index: number): string {
   return `sessions-${index}.json`;
+}
+
+function omitTopic(
+  sessions: readonly SessionLog[],
+  topicId: string,
+): SessionLog[] {
+  return sessions.filter(session => session.topicId !== topicId);
 }
 
 async function findLastSegmentIndex(
@@ -89,35 +98,36 @@ export class SessionHistory {
     }
   }
 
-  /** Reads every segment, and changes nothing unless all of them could be read. */
+  /** Changes nothing unless every segment that it needs could be read. */
   async removeTopic(topicId: string): Promise<void> {
-    const openIndex = this.summary.segmentCount;
     const changedSegments = new Map<number, SessionLog[]>();
-    let summary = EMPTY_SUMMARY;
-    for (let index = 0; index <= openIndex; index++) {
-      const sessions =
-        index === openIndex ? this.openSessions : await this.loadSegment(index);
-      const keptSessions = sessions.filter(
-        session => session.topicId !== topicId,
+    const removedSessions: SessionLog[] = [];
+    for (const index of listTopicSegments(this.summary, topicId)) {
+      const sessions = await this.loadSegment(index);
+      const topicSessions = sessions.filter(
+        session => session.topicId === topicId,
       );
-      if (keptSessions.length < sessions.length) {
-        changedSegments.set(index, keptSessions);
+      if (topicSessions.length > 0) {
+        changedSegments.set(index, omitTopic(sessions, topicId));
+        removedSessions.push(...topicSessions);
       }
-      summary =
-        index < openIndex ? appendSegment(summary, keptSessions) : summary;
     }
-    this.summary = summary;
-    this.openSessions = changedSegments.get(openIndex) ?? this.openSessions;
+    // Sessions are missing after an interrupted reset or damage, and only then is the summary rebuilt.
+    this.summary =
+      subtractTopic(this.summary, topicId, removedSessions) ??
+      (await this.summarizeWithoutTopic(topicId));
+    this.openSessions = omitTopic(this.openSessions, topicId);
+    changedSegments.set(this.summary.segmentCount, this.openSessions);
     changedSegments.forEach((sessions, index) =>
       this.directory.queueOverwrite(getSegmentName(index), sessions),
     );
-    this.directory.queueOverwrite(SUMMARY_NAME, packSummary(summary));
+    this.directory.queueOverwrite(SUMMARY_NAME, packSummary(this.summary));
     this.directory.queueRemovalOfDamagedCopies(JSON.stringify(topicId));
   }
 
   async loadTopicHistory(topicId: string): Promise<TopicHistory> {
     const segments = await Promise.all(
-      listTopicSegments(this.summary, topicId).map(index =>
+      listHistorySegments(this.summary, topicId).map(index =>
         this.loadSegment(index),
       ),
     );
@@ -149,6 +159,15 @@ export class SessionHistory {
     }
     this.openSessions = await this.loadSegment(openIndex);
     this.directory.queueSave(SUMMARY_NAME, packSummary(this.summary));
+  }
+
+  private async summarizeWithoutTopic(topicId: string): Promise<Summary> {
+    let summary = EMPTY_SUMMARY;
+    while (summary.segmentCount < this.summary.segmentCount) {
+      const sessions = await this.loadSegment(summary.segmentCount);
+      summary = appendSegment(summary, omitTopic(sessions, topicId));
+    }
+    return summary;
   }
 
   private async loadSegment(index: number): Promise<SessionLog[]> {

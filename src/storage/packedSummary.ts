@@ -1,9 +1,9 @@
 // The stored form of a summary. It has no field names, because a phone decodes files
 // in JavaScript, and Home waits for this one.
 import type { DailyTotals, Progress, TopicProgress } from '../types/records';
-import type { Summary, TopicSegments } from './summary';
+import type { Summary } from './summary';
 
-type PackedTopic = [
+type PackedTotals = [
   attempts: number,
   correct: number,
   firstTryCorrect: number,
@@ -13,6 +13,13 @@ type PackedTopic = [
   lastSessionAttempts: number,
   lastSessionCorrect: number,
   slipCounts: Record<string, number>,
+];
+
+/** `totals` is null while the topic has only sessions without attempts. */
+type PackedTopic = [
+  totals: PackedTotals | null,
+  firstSegment: number,
+  lastSegment: number,
   latestSegments: number[],
   segmentsWithMisses: number[],
 ];
@@ -23,10 +30,7 @@ export interface PackedSummary {
   months: DailyTotals;
 }
 
-function packTopic(
-  topic: TopicProgress,
-  { latest, withMisses }: TopicSegments,
-): PackedTopic {
+function packTotals(topic: TopicProgress): PackedTotals {
   return [
     topic.attempts,
     topic.correct,
@@ -37,12 +41,10 @@ function packTopic(
     topic.lastSession.attempts,
     topic.lastSession.correct,
     topic.slipCounts,
-    latest,
-    withMisses,
   ];
 }
 
-function unpackTopic(
+function unpackTotals(
   learnerId: string,
   topicId: string,
   [
@@ -55,11 +57,9 @@ function unpackTopic(
     lastSessionAttempts,
     lastSessionCorrect,
     slipCounts,
-    latest,
-    withMisses,
-  ]: PackedTopic,
-): [TopicProgress, TopicSegments] {
-  const topic = {
+  ]: PackedTotals,
+): TopicProgress {
+  return {
     learnerId,
     topicId,
     attempts,
@@ -72,7 +72,6 @@ function unpackTopic(
     lastSession: { attempts: lastSessionAttempts, correct: lastSessionCorrect },
     slipCounts,
   };
-  return [topic, { latest, withMisses }];
 }
 
 export function packSummary({
@@ -80,12 +79,13 @@ export function packSummary({
   progress,
   segmentsByTopicId,
 }: Summary): PackedSummary {
-  const topics = Object.fromEntries(
-    Object.entries(progress.topics).map(([topicId, topic]) => [
-      topicId,
-      packTopic(topic, segmentsByTopicId[topicId]),
-    ]),
-  );
+  const topics: PackedSummary['topics'] = {};
+  for (const [topicId, segments] of Object.entries(segmentsByTopicId)) {
+    const { first, last, latest, withMisses } = segments;
+    const topic = progress.topics[topicId];
+    const totals = topic ? packTotals(topic) : null;
+    topics[topicId] = [totals, first, last, latest, withMisses];
+  }
   return { segmentCount, topics, months: progress.days };
 }
 
@@ -96,9 +96,11 @@ export function unpackSummary(
   const topics: Progress['topics'] = {};
   const segmentsByTopicId: Summary['segmentsByTopicId'] = {};
   for (const [topicId, packedTopic] of Object.entries(packed.topics)) {
-    const [topic, segments] = unpackTopic(learnerId, topicId, packedTopic);
-    topics[topicId] = topic;
-    segmentsByTopicId[topicId] = segments;
+    const [totals, first, last, latest, withMisses] = packedTopic;
+    segmentsByTopicId[topicId] = { first, last, latest, withMisses };
+    if (totals) {
+      topics[topicId] = unpackTotals(learnerId, topicId, totals);
+    }
   }
   return {
     segmentCount: packed.segmentCount,

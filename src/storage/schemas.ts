@@ -99,7 +99,7 @@ const isSessionLog = matchFields<SessionLog>({
 
 const isNumberList = matchArray(isNumber);
 
-const isPackedTopic = matchTuple([
+const isPackedTotals = matchTuple([
   isNumber,
   isNumber,
   isNumber,
@@ -109,6 +109,12 @@ const isPackedTopic = matchTuple([
   isNumber,
   isNumber,
   matchRecord(isNumber),
+]);
+
+const isPackedTopic = matchTuple([
+  allowNull(isPackedTotals),
+  isNumber,
+  isNumber,
   isNumberList,
   isNumberList,
 ]);

@@ -130,3 +130,40 @@ test('after a topic is reset, no backup or damaged copy holds it', async () => {
   await (await launchRepository(fileSystem)).resetTopic('learner-1', 'slope');
   expect(JSON.stringify(fileSystem.snapshotFiles())).not.toContain('slope');
 });
+
+/** Fifty sessions, of which only the 16th is on "discounts" and has `attemptCount` attempts. */
+function createCallsWithOneDiscountsSession(attemptCount) {
+  const calls = createHistoryCalls(49);
+  const session = createTestSession({ id: 'other', topicId: 'discounts' });
+  const callIndex = calls.findIndex(([, { id }]) => id === 'session-15');
+  return [
+    ...calls.slice(0, callIndex),
+    ['startSession', session],
+    ...createRange(1, attemptCount).map(position => [
+      'recordAttempt',
+      createTestAttempt(session, position),
+    ]),
+    ...calls.slice(callIndex),
+  ];
+}
+
+test('resetting a topic reads only the segments from its first session to its last', async () => {
+  const fileSystem = new MemoryFileSystem(
+    await createFilesFromCalls(createCallsWithOneDiscountsSession(3)),
+  );
+  const repository = await launchRepository(fileSystem);
+  await repository.progressFor({ id: 'learner-1' });
+  fileSystem.readPaths = [];
+  await repository.resetTopic('learner-1', 'discounts');
+  expect(fileSystem.readPaths).toEqual(['learners/learner-1/sessions-1.json']);
+});
+
+test('resetting a topic removes its sessions without attempts', async () => {
+  const fileSystem = new MemoryFileSystem(
+    await createFilesFromCalls(createCallsWithOneDiscountsSession(0)),
+  );
+  await (
+    await launchRepository(fileSystem)
+  ).resetTopic('learner-1', 'discounts');
+  expect(JSON.stringify(fileSystem.snapshotFiles())).not.toContain('discounts');
+});
