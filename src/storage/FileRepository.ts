@@ -141,7 +141,11 @@ export class FileRepository implements Repository {
   private async loadHistory(
     learnerId: string,
   ): Promise<SessionHistory | undefined> {
-    return (await this.loadRecords()).get(learnerId)?.loadHistory();
+    const records = (await this.loadRecords()).get(learnerId);
+    const history = await records?.loadHistory();
+    // Stores a summary that loading has rebuilt. If that fails, the learner's next write retries it.
+    await Promise.allSettled([records?.flush()]);
+    return history;
   }
 
   private editRecords(

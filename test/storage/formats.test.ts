@@ -70,6 +70,15 @@ describe.each(createRange(1, FORMAT_VERSION))(
       ).toMatchObject(state);
     });
 
+    test('has its summaries stored in the current format once it is read', async () => {
+      const fileSystem = new MemoryFileSystem(files);
+      await readState(await launchRepository(fileSystem));
+      const summaryVersions = [...fileSystem.files]
+        .filter(([path]) => path.endsWith('summary.json'))
+        .map(([, text]) => JSON.parse(text).formatVersion);
+      expect(new Set(summaryVersions)).toEqual(new Set([FORMAT_VERSION]));
+    });
+
     test('keeps no record of a topic that is reset', async () => {
       const fileSystem = new MemoryFileSystem(files);
       const repository = await launchRepository(fileSystem);
