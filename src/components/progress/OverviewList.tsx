@@ -1,16 +1,11 @@
 import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { getTitle } from '../../curriculum/catalog';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useToday } from '../../hooks/useToday';
-import { formatRelativeDate } from '../../progress/formatDate';
 import type { Overview } from '../../progress/overview';
 import type { Learner } from '../../types/records';
 import { ChalkText } from '../common/ChalkText';
-import { PressableCard } from '../common/PressableCard';
-import { AccuracyBar } from './AccuracyBar';
 import { OverviewCards } from './OverviewCards';
+import { TopicAccuracyRow } from './TopicAccuracyRow';
 
 interface OverviewListProps {
   overview: Overview;
@@ -21,9 +16,7 @@ export const OverviewList = memo(function OverviewList({
   overview,
   learner,
 }: OverviewListProps) {
-  const { language, translate } = useDisplay();
-  const navigation = useAppNavigation();
-  const today = useToday();
+  const { translate } = useDisplay();
   return (
     <SectionList
       sections={overview.grades.map(({ gradeId, topics }) => ({
@@ -43,23 +36,7 @@ export const OverviewList = memo(function OverviewList({
           {translate(`grades.${section.key}`)}
         </ChalkText>
       )}
-      renderItem={({ item }) => (
-        <PressableCard
-          testID={`progress-${item.topicId}`}
-          onPress={() =>
-            navigation.navigate('TopicProgress', {
-              learnerId: learner.id,
-              topicId: item.topicId,
-            })
-          }
-        >
-          <AccuracyBar
-            title={getTitle(item.topic, language)}
-            totals={item}
-            note={formatRelativeDate(item.lastPracticedDate, today, translate)}
-          />
-        </PressableCard>
-      )}
+      renderItem={({ item }) => <TopicAccuracyRow practicedTopic={item} />}
       ListFooterComponent={
         <ChalkText size={12} color="dim" isCentered>
           {`${translate('progress.accuracyNote')}\n${translate('progress.privacy')}`}
