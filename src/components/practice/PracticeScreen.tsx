@@ -1,49 +1,29 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useIsVoiceMissing } from '../../hooks/useIsVoiceMissing';
-import { useLearner } from '../../hooks/useLearner';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSpeech } from '../../hooks/useSpeech';
-import {
-  getCurrentRound,
-  isSessionFinished,
-  listOutcomes,
-} from '../../practice/session';
-import { measureStreaks } from '../../progress/sessionLog';
-import { getPraiseKey } from '../../voice/praise';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { isSessionFinished } from '../../practice/session';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Screen } from '../layout/Screen';
-import { PracticeHeader } from './PracticeHeader';
-import { RoundPlayer } from './RoundPlayer';
+import { SessionPlayer } from './SessionPlayer';
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
-  const { language, translate, isYoung } = useDisplay();
+  const { translate, isYoung } = useDisplay();
   const { speakNow } = useSpeech();
-  const { voiceOn } = useLearner();
-  const session = useSession();
-  const { submitResponse, showNextQuestion, quitSession } =
-    useRuntime().sessionStore.getState();
-  const isFinished = isSessionFinished(session);
+  const { quitSession } = useRuntime().sessionStore.getState();
+  const isFinished = isSessionFinished(useSession());
   const leaving = useLeaveConfirmation(true);
-  const position = session.rounds.length;
-  const { streak } = measureStreaks(listOutcomes(session));
 
-  // The note shows once a session, on the question where the voice is first found missing.
-  const isVoiceMissing = useIsVoiceMissing(language) || !voiceOn;
-  const [voiceNotePosition, setVoiceNotePosition] = useState<number>();
-  if (isVoiceMissing && voiceNotePosition === undefined) {
-    setVoiceNotePosition(position);
-  }
-
-  function showSummary() {
+  const showSummary = useStableCallback<void>(() => {
     if (navigation.isFocused()) {
       leaving.allowLeaving();
       navigation.replace('Summary');
     }
-  }
+  });
 
   const handleLeaveRequest = useEffectEvent(() => {
     if (isFinished) {
@@ -64,19 +44,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
 
   return (
     <Screen isFullWidth>
-      <RoundPlayer
-        header={<PracticeHeader rounds={session.rounds} streak={streak} />}
-        round={getCurrentRound(session)}
-        praise={translate(
-          getPraiseKey(streak, session.learnerGrade, session.seed + position),
-          { streak },
-        )}
-        nextLabel={translate(isFinished ? 'practice.finish' : 'practice.next')}
-        showsVoiceNote={isVoiceMissing && voiceNotePosition === position}
-        isPaused={leaving.isAsking}
-        onSubmit={submitResponse}
-        onNext={isFinished ? showSummary : showNextQuestion}
-      />
+      <SessionPlayer isPaused={leaving.isAsking} onFinish={showSummary} />
       {leaving.isAsking && !isFinished && (
         <ConfirmDialog
           favorsCancel
