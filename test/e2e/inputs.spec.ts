@@ -198,3 +198,18 @@ test('leaving after the tenth question opens the summary', async ({
   await app.tapButton('practice.quit');
   await expect(app.getButton('summary.retry')).toBeVisible();
 });
+
+test('the clock’s hands point at the time that is set', async ({
+  app,
+  practice,
+}) => {
+  app.seed = practice.findSeed(
+    'time-to-the-minute',
+    ({ answer }) => answer.kind === 'time',
+  );
+  await practice.open('time-to-the-minute');
+  await practice.enterResponse({ time: { hour: 3, minute: 30 } });
+  const hands = app.getByTestId('clock').locator('> div');
+  await expect(hands.first()).toHaveAttribute('style', /rotate\(180deg\)/);
+  await expect(hands.last()).toHaveAttribute('style', /rotate\(105deg\)/);
+});
