@@ -7,7 +7,7 @@ const FAMILIES = readdirSync('src/questions/generators').filter(
   name => !name.includes('.'),
 );
 
-// The registries merge their families by spreading, where a repeated key would win silently.
+// In a registry, a key that two families define would hide one of them silently.
 test.each([
   ['generator', family => require(`../../src/questions/generators/${family}`)],
   ['slip', family => require(`../../src/questions/slips/${family}.json`)],
