@@ -141,11 +141,10 @@ test('Offline', async ({ app, page, context, practice }) => {
 });
 
 test('Clock input', async ({ app, practice }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'half-hour',
     ({ answer }) => answer.hour === 3 && answer.minute === 30,
   );
-  await practice.open('half-hour');
   await practice.dragClockTo({ hour: 3, minute: 30 }, 9);
   await practice.checkWithClockPaused();
   await expect(app.getByTestId('tick')).toBeVisible();

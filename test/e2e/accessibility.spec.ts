@@ -68,11 +68,10 @@ test('a screen reader gets the prompt and the feedback, and the voice stays sile
 });
 
 test('the clock can be set without dragging', async ({ app, practice }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'half-hour',
     ({ answer }) => answer.hour === 8 && answer.minute === 30,
   );
-  await practice.open('half-hour');
   for (const key of [
     'clock.hourBack',
     'clock.minuteForward',
@@ -87,11 +86,10 @@ test('a grid point can be chosen without touching the grid', async ({
   app,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'four-quadrants',
     ({ answer }) => answer.point?.join() === '-1,2',
   );
-  await practice.open('four-quadrants');
   for (const key of ['point.left', 'point.up', 'point.up', 'practice.check']) {
     await app.tapButton(key);
   }

@@ -21,11 +21,10 @@ test('a diagram that throws is replaced by its description, and logged', async (
   practice,
 }) => {
   await makeFunctionThrow(page, 'figures/diagrams/index.ts', 'drawDiagram');
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'exterior-angles',
     ({ form }) => form === 'exterior',
   );
-  await practice.open('exterior-angles');
   await expect(app.getByTestId('board')).toContainText('Marked in the figure');
   await expect
     .poll(async () => (await readFiles(page))['errors.json'])

@@ -68,15 +68,13 @@ test('the keypad stops at its stated length', async ({
 });
 
 test('a hardware keyboard fills two roots in either order', async ({
-  app,
   page,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'quadratics-by-factoring',
     ({ answer }) => answer.isAnyOrder,
   );
-  await practice.open('quadratics-by-factoring');
   const [firstRoot, secondRoot] = createCorrectResponse(
     practice.question.answer,
   ).entries;
@@ -85,11 +83,10 @@ test('a hardware keyboard fills two roots in either order', async ({
 });
 
 test('a coin can be taken back', async ({ app, practice }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'pay-exact-amount',
     ({ answer }) => answer.kind === 'money',
   );
-  await practice.open('pay-exact-amount');
   await app.getByTestId('money-tray').getByRole('button').last().tap();
   await app.getByTestId('paid-money').getByRole('button').tap();
   await practice.answerCorrectly();
@@ -99,11 +96,10 @@ test('the minute hand can be set before the hour hand', async ({
   app,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'half-hour',
     ({ answer }) => answer.hour === 3 && answer.minute === 30,
   );
-  await practice.open('half-hour');
   await practice.dragClockHand(
     'minute',
     [0, 10, 20, 30].map(minute => ({ hour: 9, minute })),
@@ -117,11 +113,10 @@ test('the minute hand can be set before the hour hand', async ({
 });
 
 test('a grid point can be tapped', async ({ app, practice }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'four-quadrants',
     ({ answer }) => answer.point?.join() === '-3,2',
   );
-  await practice.open('four-quadrants');
   await practice.answerCorrectly();
   await expect(app.getByTestId('chosen-point')).toHaveText('(−3, 2)');
 });
@@ -174,12 +169,11 @@ test('typing after a nudge about the form replaces the entry', async ({
   page,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'simplify-fractions',
     ({ answer }) =>
       answer.form === 'lowestTerms' && answer.values[0].kind === 'fraction',
   );
-  await practice.open('simplify-fractions');
   const [entry] = createCorrectResponse(practice.question.answer).entries;
   await page.keyboard.type(`${entry.replace('/', '0/')}0\n`);
   await expect(app.getByTestId('feedback')).toHaveText(
@@ -203,11 +197,10 @@ test('the clock’s hands point at the time that is set', async ({
   app,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'time-to-the-minute',
     ({ answer }) => answer.kind === 'time',
   );
-  await practice.open('time-to-the-minute');
   await practice.enterResponse({ time: { hour: 3, minute: 30 } });
   const hands = app.getByTestId('clock').locator('> div');
   await expect(hands.first()).toHaveAttribute('style', /rotate\(180deg\)/);

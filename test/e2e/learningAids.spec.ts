@@ -111,12 +111,11 @@ function declareTests(language) {
     page,
     practice,
   }) => {
-    app.seed = practice.findSeed(
+    await practice.openMatchingQuestion(
       'perimeter',
       question =>
         hasTerm(question, 'perimeter') && question.answer.kind === 'keypad',
     );
-    await practice.open('perimeter');
     const term = getTerm('perimeter');
     await app
       .getByTestId('prompt')
@@ -137,10 +136,9 @@ function declareTests(language) {
     page,
     practice,
   }) => {
-    app.seed = practice.findSeed('name-basic-shapes', question =>
+    await practice.openMatchingQuestion('name-basic-shapes', question =>
       hasTerm(question, 'triangle'),
     );
-    await practice.open('name-basic-shapes');
     const term = getTerm('triangle');
     const termButton = app
       .getByTestId('prompt')
@@ -212,12 +210,11 @@ function declareTests(language) {
     app,
     practice,
   }) => {
-    app.seed = practice.findSeed(
+    await practice.openMatchingQuestion(
       'count-to-5',
       ({ diagram }) =>
         diagram?.groups?.length === 1 && diagram.groups[0].count === 3,
     );
-    await practice.open('count-to-5');
     for (const index of [2, 0, 1]) {
       await app.getByTestId('countable').nth(index).tap();
     }

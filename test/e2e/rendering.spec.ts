@@ -49,11 +49,10 @@ test('dragging a clock hand renders only the hands', async ({
   page,
   practice,
 }) => {
-  app.seed = practice.findSeed(
+  await practice.openMatchingQuestion(
     'time-to-the-minute',
     ({ answer }) => answer.kind === 'time',
   );
-  await practice.open('time-to-the-minute');
   await expectRendersOnlyIn(page, 'clock', await startDrag(app, 'clock'));
 });
 

@@ -45,13 +45,6 @@ export class PracticeDriver {
     };
   }
 
-  /** A seed whose session opens with a question that passes `predicate`. */
-  findSeed(topicId, predicate) {
-    return createRange(1, 2000).find(seed =>
-      predicate(pickNextQuestion(this.createSource(topicId, seed), [])),
-    );
-  }
-
   /** Call when the app has started a session on `topicId`. */
   async followSession(topicId) {
     this.source = this.createSource(topicId, this.app.seed);
@@ -80,6 +73,14 @@ export class PracticeDriver {
   async open(topicId) {
     await this.app.openWithLearner({ grade: getTopic(topicId).gradeId });
     await this.start(topicId);
+  }
+
+  /** Like `open`, with a seed whose first question passes `predicate`. */
+  async openMatchingQuestion(topicId, predicate) {
+    this.app.seed = createRange(1, 2000).find(seed =>
+      predicate(pickNextQuestion(this.createSource(topicId, seed), [])),
+    );
+    await this.open(topicId);
   }
 
   async expectPosition(position) {
